@@ -1,0 +1,3 @@
+import { setGlobalOptions } from "firebase-functions/v2";
+
+setGlobalOptions({ maxInstances: 10 });

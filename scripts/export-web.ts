@@ -1,0 +1,32 @@
+import path from "node:path";
+import { generateSW } from "workbox-build";
+import { PROJECT_ROOT, runTool } from "./tools";
+
+const MAX_PRECACHED_FILE_BYTES = 32 * 1024 * 1024;
+
+/** Exports the entry in `entryDirectory` to its `dist/web`, with a service worker for offline use. */
+async function exportWeb(entryDirectory: string): Promise<void> {
+  const outputDirectory = path.join(entryDirectory, "dist/web");
+  runTool(
+    "npx",
+    ["expo", "export", "--platform", "web", "--output-dir", outputDirectory],
+    entryDirectory,
+  );
+  const { count, size } = await generateSW({
+    globDirectory: outputDirectory,
+    globPatterns: ["**/*"],
+    // Fonts and the SQLite engine are exported under assets/node_modules, which Workbox would skip.
+    globIgnores: [],
+    swDest: path.join(outputDirectory, "service-worker.js"),
+    navigateFallback: "/index.html",
+    maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    clientsClaim: true,
+    // An update waits until every tab has closed, so it never replaces a running service.
+    skipWaiting: false,
+  });
+  console.log(`The service worker precaches ${count} files, ${(size / 1e6).toFixed(1)} MB.`);
+}
+
+void exportWeb(path.resolve(PROJECT_ROOT, process.argv[2] ?? "."));
