@@ -1,0 +1,46 @@
+import { extractChords, splitChordText } from "../music/chord-text";
+import { findClusterStart } from "../text/devanagari";
+
+export interface PositionedChord {
+  readonly text: string;
+  /** Zero-based index into the lyric line. */
+  readonly column: number;
+}
+
+/** A parenthesised remark such as "(last time)", or a run of non-space characters. */
+const TOKEN_PATTERN = /\([A-Za-z\d][a-z]{1,12} [\w .]{1,30}\)|\S+/g;
+const REMARK_PATTERN = /^\([\w .]+\)$/;
+const NO_CHORD_PATTERN = /^\(?N\.?C\.?\)?$/;
+
+/** A lower-case root is valid inside brackets, but on a plain line "a" and "am" are words. */
+function isChordToken(token: string): boolean {
+  return splitChordText(token) !== null && !/^\(?[a-g]|[,!]$/.test(token);
+}
+
+/** Returns the tokens of a line that holds only chords, marks and remarks. Returns null for lyrics. */
+export function parseChordLine(line: string): PositionedChord[] | null {
+  const tokens: PositionedChord[] = [];
+  for (const match of line.matchAll(TOKEN_PATTERN)) {
+    const [text] = match;
+    if (!isChordToken(text) && !REMARK_PATTERN.test(text)) return null;
+    tokens.push({ text, column: match.index });
+  }
+  const hasChord = tokens.some(
+    ({ text }) =>
+      NO_CHORD_PATTERN.test(text) || (isChordToken(text) && extractChords(text).length > 0),
+  );
+  return hasChord ? tokens : null;
+}
+
+/** Returns a ChordPro line with each of `chords`, in ascending column order, inserted into `lyric`. */
+export function insertChords(lyric: string, chords: readonly PositionedChord[]): string {
+  let result = "";
+  let copiedLength = 0;
+  for (const { text, column } of chords) {
+    const index = findClusterStart(lyric, Math.min(column, lyric.length));
+    const separator = column > lyric.length ? " " : "";
+    result += `${lyric.slice(copiedLength, index)}${separator}[${text}]`;
+    copiedLength = index;
+  }
+  return (result + lyric.slice(copiedLength)).trim();
+}

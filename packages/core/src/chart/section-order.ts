@@ -1,0 +1,61 @@
+import { foldText } from "../search/fold-text";
+import type { Chart, ChartSection } from "./chart";
+import { getDirectiveValue } from "./chart-content";
+import { getSectionName } from "./section-labels";
+
+// prettier-ignore
+const ORDER_ABBREVIATIONS = new Map(Object.entries({
+  v: "verse", c: "chorus", ch: "chorus", b: "bridge", br: "bridge", p: "prechorus", pc: "prechorus",
+  i: "intro", o: "outro", e: "ending", t: "tag",
+}));
+
+/** Returns a key under which `"Chorus"`, `"CHORUS 1 (2x)"` and `"C1"` are equal. */
+function createLabelKey(label: string): string {
+  const compactLabel = foldText(label).replace(/\([^()]*\)| [x×] ?\d$| \d[x×]$|[\s-]/g, "");
+  const [, name = "", number = ""] = /^(\D*)([^]*)$/.exec(compactLabel)!;
+  return (ORDER_ABBREVIATIONS.get(name) ?? name) + (number || "1");
+}
+
+export function hasPlayableLines(section: ChartSection): boolean {
+  return section.lines.some(({ type }) => type === "lyric" || type === "literal");
+}
+
+/**
+ * Returns, for each section, the index of the section that supplies its lines. A heading without
+ * lines repeats the latest section with its label or, when unnumbered, the latest of its kind.
+ */
+export function resolveRepeats(sections: readonly ChartSection[]): number[] {
+  const indexByLabel = new Map<string, number>();
+  const indexByKind = new Map<string, number>();
+  if (sections.every(hasPlayableLines)) return sections.map((_, index) => index);
+  return sections.map((section, index) => {
+    if (!section.kind) return index;
+    const labelKey = createLabelKey(getSectionName(section));
+    if (hasPlayableLines(section)) {
+      indexByLabel.set(labelKey, index);
+      indexByKind.set(section.kind, index);
+      return index;
+    }
+    const latestOfKind = indexByKind.get(section.kind);
+    if (!section.label) return latestOfKind ?? index;
+    return (
+      indexByLabel.get(labelKey) ??
+      (section.kind === "chorus" && labelKey.endsWith("1") ? latestOfKind : null) ??
+      index
+    );
+  });
+}
+
+/**
+ * Returns section indexes in the order of the `x_order` directive (`V1 C V2` or `Verse 1, Chorus`).
+ * Unknown names are skipped. Without a usable directive, returns the written order.
+ */
+export function getSungOrder(chart: Pick<Chart, "directives" | "sections">): number[] {
+  const order = getDirectiveValue(chart, "x_order") ?? "";
+  const labelKeys = chart.sections.map((section) => createLabelKey(getSectionName(section)));
+  const names = order.split(order.includes(",") ? "," : /\s+(?!\d)/).filter((name) => name.trim());
+  const indexes = names
+    .map((name) => labelKeys.indexOf(createLabelKey(name)))
+    .filter((index) => index >= 0);
+  return indexes.length > 0 ? indexes : chart.sections.map((_, index) => index);
+}

@@ -1,0 +1,30 @@
+import { Note } from "tonal";
+
+export const SEMITONES_PER_OCTAVE = 12;
+
+/** Wraps a semitone count into 0..11. `wrapPitchClass(-1)` is 11. */
+export function wrapPitchClass(semitones: number): number {
+  return ((semitones % SEMITONES_PER_OCTAVE) + SEMITONES_PER_OCTAVE) % SEMITONES_PER_OCTAVE;
+}
+
+/** Returns the pitch class of a note name, with C as 0. `getPitchClass("Bb")` is 10. */
+export function getPitchClass(note: string): number {
+  return Note.chroma(note);
+}
+
+/** Respells a note that has a double accidental. `"F##"` becomes `"G"`; `"E#"` is unchanged. */
+export function removeDoubleAccidental(note: string): string {
+  return note.length > 2 ? Note.simplify(note) : note;
+}
+
+/** Transposes a note name by a tonal interval name. `transposeNote("E#", "7m")` is `"D#"`. */
+export function transposeNote(note: string, interval: string): string {
+  return removeDoubleAccidental(Note.transpose(note, interval));
+}
+
+/** Converts a typed letter and accidental to a canonical note name. German `H` is B natural. */
+export function normalizeNoteName(letter: string, accidental: string): string {
+  const upperCaseLetter = letter.toUpperCase();
+  const asciiAccidental = accidental.replace("♯", "#").replace("♭", "b");
+  return (upperCaseLetter === "H" ? "B" : upperCaseLetter) + asciiAccidental;
+}
