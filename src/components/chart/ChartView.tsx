@@ -1,0 +1,26 @@
+import { useLingui } from "@lingui/react/macro";
+import type { Arrangement } from "@worship/core/chart/arrange-chart";
+import { SPACING } from "@worship/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "../text/Text";
+import { ChartSectionView } from "./ChartSectionView";
+import type { ChartDisplayProps } from "./LyricLineView";
+
+export function ChartView({
+  arrangement,
+  ...displayProps
+}: ChartDisplayProps & { arrangement: Arrangement }): ReactNode {
+  const { t } = useLingui();
+  if (arrangement.sections.length === 0)
+    return <Text variant="quote" color="textMuted">{t`No lyrics or chords yet.`}</Text>;
+  return (
+    <View testID="chart" style={styles.chart}>
+      {arrangement.sections.map((section, index) => (
+        <ChartSectionView key={index} section={section} view={arrangement.view} {...displayProps} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { gap: SPACING.xl } });

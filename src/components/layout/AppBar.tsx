@@ -1,0 +1,43 @@
+import { useLingui } from "@lingui/react/macro";
+import { SIZES, SPACING } from "@worship/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../controls/IconButton";
+import { Text } from "../text/Text";
+import { navigateBack } from "./navigate-back";
+
+interface AppBarProps {
+  readonly title?: string;
+  /** False in a detail pane, where the list is already beside it. */
+  readonly hasBackButton?: boolean;
+  /** Actions at the trailing end. */
+  readonly children?: ReactNode;
+}
+
+export function AppBar({ title, hasBackButton = true, children }: AppBarProps): ReactNode {
+  const { t } = useLingui();
+  return (
+    <View style={styles.bar}>
+      {hasBackButton && <IconButton icon="arrow-left" label={t`Back`} onPress={navigateBack} />}
+      <View style={styles.title}>
+        {title ? (
+          <Text role="heading" variant="title" color="textStrong" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: SIZES.appBar,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
+  },
+  title: { flex: 1, paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,37 @@
+import { RADII, SPACING } from "@worship/tokens";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "../theme/use-theme";
+
+interface ListDetailProps {
+  /** The list. */
+  readonly children: ReactNode;
+  /** Without a detail, the list fills the width. */
+  readonly detail: ReactNode;
+}
+
+const LIST_PANE_WIDTH = 380;
+
+export function ListDetail({ children, detail }: ListDetailProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.panes}>
+      <View style={detail ? styles.listBesideDetail : styles.list}>{children}</View>
+      {detail ? <View style={styles.detail}>{detail}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: "row" },
+  list: { flex: 1 },
+  listBesideDetail: { width: LIST_PANE_WIDTH },
+  detail: {
+    flex: 1,
+    margin: SPACING.md,
+    marginLeft: 0,
+    borderRadius: RADII.sheet,
+    overflow: "hidden",
+    backgroundColor: colors.panel,
+  },
+}));

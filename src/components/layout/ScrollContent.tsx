@@ -1,0 +1,35 @@
+import { MAX_WIDTHS, SIZES, SPACING } from "@worship/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+/** Bottom padding that lets the end of any list scroll clear of a floating button. */
+export const FLOATING_BUTTON_CLEARANCE = SIZES.fab + SPACING.xxl;
+
+interface ScrollContentProps {
+  readonly maxWidth?: number;
+  readonly children: ReactNode;
+}
+
+/** A scrolling, centred column that keeps the focused field above the keyboard. */
+export function ScrollContent({
+  maxWidth = MAX_WIDTHS.content,
+  children,
+}: ScrollContentProps): ReactNode {
+  return (
+    <KeyboardAwareScrollView bottomOffset={SPACING.xl} keyboardShouldPersistTaps="handled">
+      <View style={[styles.column, { maxWidth }]}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: "100%",
+    alignSelf: "center",
+    gap: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+});

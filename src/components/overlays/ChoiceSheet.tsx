@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { ChoiceProps } from "../controls/choice";
+import { ListRow } from "../layout/ListRow";
+import { Sheet } from "./Sheet";
+
+/** A sheet of radio rows that closes when one is chosen. */
+export function ChoiceSheet<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: ChoiceProps<Value> & { onClose: () => void }): ReactNode {
+  return (
+    <Sheet title={label} onClose={onClose}>
+      <View role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <ListRow
+            key={String(option.value)}
+            role="radio"
+            aria-checked={option.value === value}
+            icon={option.value === value ? "radiobox-marked" : "radiobox-blank"}
+            title={option.label}
+            onPress={() => {
+              onChange(option.value);
+              onClose();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

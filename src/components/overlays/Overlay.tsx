@@ -1,0 +1,78 @@
+import { DURATIONS_MS, ENTER_EASING, SPACING } from "@worship/tokens";
+import { type ReactNode, useEffect } from "react";
+import { Modal, Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, {
+  Easing,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { createThemedStyles } from "../theme/use-theme";
+import { presentActiveToast } from "./toast";
+import { ToastHost } from "./ToastHost";
+
+interface OverlayProps {
+  readonly label: string;
+  readonly alignment: "center" | "flex-end";
+  readonly surfaceStyle: StyleProp<ViewStyle>;
+  /** How far the user has dragged the surface down. */
+  readonly dragOffset?: SharedValue<number>;
+  readonly onClose: () => void;
+  readonly children: ReactNode;
+}
+
+/** The one modal under Sheet and Dialog. It is open while mounted. */
+export function Overlay({
+  label,
+  alignment,
+  surfaceStyle,
+  dragOffset,
+  onClose,
+  children,
+}: OverlayProps): ReactNode {
+  const styles = useStyles();
+  const progress = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * SPACING.xxxl + (dragOffset?.get() ?? 0) }],
+  }));
+  useEffect(() => {
+    progress.set(
+      withTiming(1, { duration: DURATIONS_MS.sheet, easing: Easing.bezier(...ENTER_EASING) }),
+    );
+    return presentActiveToast;
+  }, [progress]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={[styles.frame, { justifyContent: alignment }]}
+        >
+          <Animated.View onAccessibilityEscape={onClose} style={[surfaceStyle, animatedStyle]}>
+            {children}
+          </Animated.View>
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1, alignItems: "center" },
+}));

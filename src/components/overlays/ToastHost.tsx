@@ -1,0 +1,67 @@
+import { MAX_WIDTHS, RADII, SHADOWS, SIZES, SPACING } from "@worship/tokens";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import { Touchable } from "../controls/Touchable";
+import { Text } from "../text/Text";
+import { createThemedStyles } from "../theme/use-theme";
+import { hideToast, type ToastAction } from "./toast";
+
+const TAB_BAR_CLEARANCE = 80;
+
+function Snackbar({
+  text1,
+  isVisible,
+  props: { action },
+}: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
+  const styles = useStyles();
+  if (!isVisible) return null;
+  const runAction = (): void => {
+    hideToast();
+    action?.onPress();
+  };
+  return (
+    <View role="status" pointerEvents={action ? "auto" : "none"} style={styles.snackbar}>
+      <Text variant="supporting" color="onSnackbar" style={styles.message}>
+        {text1}
+      </Text>
+      {action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <Text variant="button" color="gold">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { snackbar: (params) => <Snackbar {...params} /> };
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="snackbar"
+      position="bottom"
+      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  snackbar: {
+    width: "92%",
+    maxWidth: MAX_WIDTHS.form,
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: RADII.field,
+    backgroundColor: colors.snackbar,
+    boxShadow: SHADOWS.toolbar,
+  },
+  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  action: { minHeight: SIZES.touchTarget, justifyContent: "center", paddingHorizontal: SPACING.lg },
+}));

@@ -1,0 +1,123 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useLingui } from "@lingui/react/macro";
+import { getLyricLines } from "@worship/core/chart/chart-content";
+import { parseChart } from "@worship/core/chart/parse-chart";
+import { mergeBodyMetadata } from "@worship/core/songs/merge-body-metadata";
+import type { SongFields } from "@worship/core/songs/song";
+import {
+  createSongFormValues,
+  songFormSchema,
+  type SongFormValues,
+} from "@worship/core/songs/song-form";
+import { detectLyricLanguage } from "@worship/core/text/detect-language";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { reportWriteFailure } from "@/lib/storage/write-failures";
+import { Button } from "../controls/Button";
+import { FormTextField } from "../forms/FormTextField";
+import { UnsavedChangesGuard } from "../forms/UnsavedChangesGuard";
+import { AppBar } from "../layout/AppBar";
+import { ScrollContent } from "../layout/ScrollContent";
+import { useIsWide } from "../layout/use-is-wide";
+import { SongBodyField } from "./SongBodyField";
+import { SongMetadataFields } from "./SongMetadataFields";
+import { SongPreview } from "./SongPreview";
+
+interface SongFormProps {
+  readonly title: string;
+  readonly initialFields: SongFields;
+  /** The form keeps its input when this rejects. */
+  readonly onSave: (fields: SongFields) => Promise<void>;
+  /** Called after a save, once the screen may be left without a question. */
+  readonly onSaved: () => void;
+  /** Lets the screen be left without a question, for example after a deletion. */
+  readonly allowsLeaving?: boolean;
+  /** Content below the fields. */
+  readonly children?: ReactNode;
+}
+
+/** Sets a new song's language from its lyrics, until the user chooses one. */
+function useLanguageDetection(
+  { subscribe, getFieldState, setValue }: UseFormReturn<SongFormValues, unknown, SongFields>,
+  isEnabled: boolean,
+): void {
+  useEffect(() => {
+    if (!isEnabled) return;
+    return subscribe({
+      name: "body",
+      formState: { values: true },
+      callback: ({ values }) => {
+        if (getFieldState("language").isTouched) return;
+        setValue(
+          "language",
+          detectLyricLanguage(getLyricLines(parseChart(values.body)).join("\n")),
+        );
+      },
+    });
+  }, [isEnabled, subscribe, getFieldState, setValue]);
+}
+
+/** The song editor: its app bar, every field and a live preview. Render it inside a Screen. */
+export function SongForm({
+  title,
+  initialFields,
+  onSave,
+  onSaved,
+  allowsLeaving,
+  children,
+}: SongFormProps): ReactNode {
+  const { t } = useLingui();
+  const isWide = useIsWide();
+  const [isSaved, setIsSaved] = useState(false);
+  const form = useForm<SongFormValues, unknown, SongFields>({
+    resolver: valibotResolver(songFormSchema),
+    defaultValues: createSongFormValues(initialFields),
+  });
+  const { control, formState } = form;
+  const submitForm = form.handleSubmit((fields) =>
+    onSave(mergeBodyMetadata(fields)).then(() => setIsSaved(true), reportWriteFailure),
+  );
+  useLanguageDetection(form, initialFields.body === "");
+
+  const notifySaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (isSaved) notifySaved();
+  }, [isSaved]);
+
+  return (
+    <>
+      <AppBar title={title}>
+        <Button
+          label={t`Save`}
+          disabled={formState.isSubmitting || isSaved}
+          onPress={() => void submitForm()}
+        />
+      </AppBar>
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <ScrollContent>
+            <FormTextField control={control} name="title" label={t`Title`} autoCapitalize="words" />
+            <SongBodyField control={control} />
+            <SongMetadataFields control={control} />
+            {children}
+            {!isWide && <SongPreview control={control} />}
+          </ScrollContent>
+        </View>
+        {isWide && (
+          <View style={styles.column}>
+            <ScrollContent>
+              <SongPreview control={control} />
+            </ScrollContent>
+          </View>
+        )}
+      </View>
+      <UnsavedChangesGuard hasChanges={formState.isDirty && !isSaved && !allowsLeaving} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row" },
+  column: { flex: 1 },
+});

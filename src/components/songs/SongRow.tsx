@@ -1,0 +1,57 @@
+import type { SongSummary } from "@worship/core/songs/song";
+import { RADII, SPACING } from "@worship/tokens";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+import { Touchable } from "../controls/Touchable";
+import { Text } from "../text/Text";
+import { createThemedStyles } from "../theme/use-theme";
+import { KeyBadge } from "./KeyBadge";
+
+interface SongRowProps {
+  readonly song: SongSummary;
+  readonly isSelected: boolean;
+  readonly onPress: (songId: string) => void;
+}
+
+export const SongRow = memo(function SongRow({
+  song,
+  isSelected,
+  onPress,
+}: SongRowProps): ReactNode {
+  const styles = useStyles();
+  const details = [song.hymnNumber, song.artist].filter(Boolean).join(" · ");
+  return (
+    <Touchable
+      testID="song-row"
+      onPress={() => onPress(song.id)}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      <View style={styles.texts}>
+        <Text variant="title" color="textStrong" numberOfLines={1}>
+          {song.title}
+        </Text>
+        {details ? (
+          <Text variant="supporting" color="textMuted" numberOfLines={1}>
+            {details}
+          </Text>
+        ) : null}
+      </View>
+      <KeyBadge keyName={song.key} />
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: 68,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    marginHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.row,
+  },
+  selected: { backgroundColor: colors.tonal },
+  texts: { flex: 1 },
+}));

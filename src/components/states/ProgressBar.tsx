@@ -1,0 +1,28 @@
+import { RADII } from "@worship/tokens";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "../theme/use-theme";
+
+/** `fraction` runs from 0 to 1. `label` is spoken only. */
+export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactNode {
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { height: 6, borderRadius: RADII.pill, overflow: "hidden", backgroundColor: colors.tonal },
+  fill: { height: "100%", backgroundColor: colors.primary },
+}));
