@@ -1,0 +1,59 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as v from "valibot";
+import { create, type StoreApi, type UseBoundStore } from "zustand";
+import { createJSONStorage, persist, type StateStorage } from "zustand/middleware";
+import { reportWriteFailure } from "../storage/write-failures";
+
+export const SETTINGS_KEY_PREFIX = "settings/";
+
+const storage: StateStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  setItem: (key, value) => AsyncStorage.setItem(key, value).catch(reportWriteFailure),
+  removeItem: (key) => AsyncStorage.removeItem(key).catch(reportWriteFailure),
+};
+
+/** A settings store with its value type erased, for code that handles all of them. */
+export interface RegisteredSettings {
+  readonly name: string;
+  /** Resolves when the stored values have been read, or could not be. */
+  readonly hydration: Promise<void>;
+  readonly getValues: () => object;
+  /** Replaces all values. Missing or invalid ones take their defaults. */
+  readonly replaceValues: (values: unknown) => void;
+}
+
+const registeredSettings = new Map<string, RegisteredSettings>();
+
+export function listRegisteredSettings(): RegisteredSettings[] {
+  return [...registeredSettings.values()];
+}
+
+/**
+ * Creates a zustand store that is persisted in async-storage. Change it with `setState`.
+ * Every entry of `schema` must be a `v.fallback`, which supplies its default.
+ */
+export function createSettingsStore<Values extends object>(
+  name: string,
+  schema: v.GenericSchema<unknown, Values>,
+): UseBoundStore<StoreApi<Values>> {
+  const parseValues = (stored: unknown): Values =>
+    v.parse(schema, typeof stored === "object" ? { ...stored } : {});
+  let markHydrated: () => void;
+  const hydration = new Promise<void>((resolve) => (markHydrated = resolve));
+  const store = create<Values>()(
+    persist(() => parseValues({}), {
+      name: SETTINGS_KEY_PREFIX + name,
+      version: 1,
+      storage: createJSONStorage(() => storage),
+      merge: parseValues,
+      onRehydrateStorage: () => () => markHydrated(),
+    }),
+  );
+  registeredSettings.set(name, {
+    name,
+    hydration,
+    getValues: store.getState,
+    replaceValues: (values) => store.setState(parseValues(values), true),
+  });
+  return store;
+}
