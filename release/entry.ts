@@ -1,0 +1,4 @@
+import { start } from "./start";
+import { releaseServices } from "./services";
+
+start(releaseServices);

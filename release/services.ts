@@ -1,0 +1,16 @@
+import type { FirebaseSettings } from "@/lib/cloud/firebase-settings";
+import type { Services } from "@/lib/services/services";
+import { openSqliteConnection } from "@/lib/storage/sqlite-connection";
+
+function readFirebaseSettings(): FirebaseSettings | null {
+  const apiKey = process.env.EXPO_PUBLIC_FIREBASE_API_KEY;
+  const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
+  const appId = process.env.EXPO_PUBLIC_FIREBASE_APP_ID;
+  return apiKey && projectId && appId ? { options: { apiKey, projectId, appId } } : null;
+}
+
+export const releaseServices: Services = {
+  openConnection: openSqliteConnection,
+  mediaStores: [],
+  firebase: readFirebaseSettings(),
+};

@@ -1,0 +1,12 @@
+import "@expo/metro-runtime";
+import "@/lib/i18n/plural-rules-polyfill";
+import { registerRootComponent } from "expo";
+import type { Services } from "@/lib/services/services";
+import { followUiLanguage } from "./catalogs";
+import { Root } from "./Root";
+
+/** Starts the app with the `services` that an entry point hands in. */
+export function start(services: Services): void {
+  followUiLanguage();
+  registerRootComponent(() => <Root services={services} />);
+}

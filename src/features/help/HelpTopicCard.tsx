@@ -1,0 +1,44 @@
+import { useLingui } from "@lingui/react/macro";
+import type { HelpTopic } from "@worship/core/help/help-topic";
+import { SPACING } from "@worship/tokens";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSettings } from "@/lib/settings/use-settings";
+import { Button } from "@/src/components/controls/Button";
+import { Card } from "@/src/components/layout/Card";
+import { ListRow } from "@/src/components/layout/ListRow";
+import { Icon } from "@/src/components/text/Icon";
+import { Text } from "@/src/components/text/Text";
+
+export function HelpTopicCard({ topic }: { topic: HelpTopic }): ReactNode {
+  const { t } = useLingui();
+  const language = useSettings((settings) => settings.uiLang);
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={topic.title[language]}
+        aria-expanded={isExpanded}
+        trailing={<Icon name={isExpanded ? "chevron-up" : "chevron-down"} />}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <View style={styles.body}>
+          <Text color="textMuted">{topic.body[language]}</Text>
+          <Button
+            variant="tonal"
+            icon="arrow-right"
+            label={t`Take me there`}
+            onPress={() => router.navigate(topic.route)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0 },
+  body: { alignItems: "flex-start", gap: SPACING.md, paddingBottom: SPACING.lg },
+});

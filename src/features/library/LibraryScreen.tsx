@@ -1,0 +1,68 @@
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useSongSummaries } from "@/lib/songs/use-songs";
+import { IconButton } from "@/src/components/controls/IconButton";
+import { ListDetail } from "@/src/components/layout/ListDetail";
+import { Screen } from "@/src/components/layout/Screen";
+import { TabHeader } from "@/src/components/layout/TabHeader";
+import { useIsWide } from "@/src/components/layout/use-is-wide";
+import { QueryView } from "@/src/components/states/QueryView";
+import { AddSongsSheet } from "./AddSongsSheet";
+import { EmptyLibrary } from "./EmptyLibrary";
+import { SongBrowser } from "./SongBrowser";
+import { SongDetail } from "./SongDetail";
+
+function openSongScreen(songId: string): void {
+  router.push({ pathname: "/song/[id]", params: { id: songId } });
+}
+
+export function LibraryScreen(): ReactNode {
+  const { t } = useLingui();
+  const isWide = useIsWide();
+  const summariesQuery = useSongSummaries();
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
+  const [selectedSongId, setSelectedSongId] = useState<string>();
+  const songs = summariesQuery.data ?? [];
+  const songCount = songs.length;
+  const detailSong = isWide
+    ? (songs.find(({ id }) => id === selectedSongId) ?? songs[0])
+    : undefined;
+
+  return (
+    <Screen isTab>
+      <ListDetail
+        detail={detailSong && <SongDetail key={detailSong.id} songId={detailSong.id} isPane />}
+      >
+        <TabHeader
+          title={t`Library`}
+          subtitle={
+            songCount > 0 ? t`${plural(songCount, { one: "# song", other: "# songs" })}` : undefined
+          }
+        >
+          <IconButton
+            icon="plus"
+            variant="filled"
+            label={t`Add songs`}
+            onPress={() => setIsAddSheetOpen(true)}
+          />
+        </TabHeader>
+        <QueryView query={summariesQuery}>
+          {() =>
+            songCount === 0 ? (
+              <EmptyLibrary />
+            ) : (
+              <SongBrowser
+                allSongs={songs}
+                selectedSongId={detailSong?.id}
+                onPressSong={isWide ? setSelectedSongId : openSongScreen}
+              />
+            )
+          }
+        </QueryView>
+      </ListDetail>
+      {isAddSheetOpen && <AddSongsSheet onClose={() => setIsAddSheetOpen(false)} />}
+    </Screen>
+  );
+}

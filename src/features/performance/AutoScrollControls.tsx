@@ -1,0 +1,69 @@
+import { useLingui } from "@lingui/react/macro";
+import Slider from "@react-native-community/slider";
+import { SIZES, SPACING } from "@worship/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { MAX_SCROLL_SPEED } from "@/lib/songs/song-preferences";
+import { IconButton } from "@/src/components/controls/IconButton";
+import { useColors } from "@/src/components/theme/use-theme";
+
+interface AutoScrollControlsProps {
+  readonly isScrolling: boolean;
+  readonly speed: number;
+  readonly onToggle: () => void;
+  readonly onChangeSpeed: (speed: number) => void;
+}
+
+export function AutoScrollControls({
+  isScrolling,
+  speed,
+  onToggle,
+  onChangeSpeed,
+}: AutoScrollControlsProps): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  return (
+    <View style={styles.controls}>
+      <IconButton
+        variant="tonal"
+        icon={isScrolling ? "pause" : "chevron-double-down"}
+        label={isScrolling ? t`Pause auto-scroll` : t`Start auto-scroll`}
+        onPress={onToggle}
+      />
+      <IconButton
+        icon="tortoise"
+        label={t`Scroll slower`}
+        disabled={speed <= 1}
+        onPress={() => onChangeSpeed(speed - 1)}
+      />
+      <Slider
+        aria-label={t`Auto-scroll speed`}
+        value={speed}
+        minimumValue={1}
+        maximumValue={MAX_SCROLL_SPEED}
+        step={1}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.outline}
+        thumbTintColor={colors.primary}
+        onSlidingComplete={onChangeSpeed}
+        style={styles.slider}
+      />
+      <IconButton
+        icon="rabbit"
+        label={t`Scroll faster`}
+        disabled={speed >= MAX_SCROLL_SPEED}
+        onPress={() => onChangeSpeed(speed + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+  },
+  slider: { flex: 1, height: SIZES.touchTarget },
+});

@@ -1,0 +1,99 @@
+import { useLingui } from "@lingui/react/macro";
+import { MAX_WIDTHS, SPACING } from "@worship/tokens";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
+import type { ServicePlan } from "@/lib/sets/service-plan";
+import { useServicePlan } from "@/lib/sets/use-setlists";
+import { Button } from "@/src/components/controls/Button";
+import { IconButton } from "@/src/components/controls/IconButton";
+import { AppBar } from "@/src/components/layout/AppBar";
+import { navigateBack } from "@/src/components/layout/navigate-back";
+import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
+import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
+import { RecordView } from "@/src/components/states/RecordView";
+import { AddItemActions } from "./AddItemActions";
+import { ServiceHeading } from "./ServiceHeading";
+import { ServiceMenuSheet } from "./ServiceMenuSheet";
+import { SetItemList } from "./SetItemList";
+
+interface ServiceEditorProps {
+  readonly setlistId: string;
+  /** True when the editor is shown beside the list of setlists. */
+  readonly isPane?: boolean;
+  readonly onDuplicated: (setlistId: string) => void;
+}
+
+function LoadedServiceEditor({
+  plan,
+  setlistId,
+  isPane,
+  onDuplicated,
+}: ServiceEditorProps & { plan: ServicePlan }): ReactNode {
+  const { t } = useLingui();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const closeMenu = (): void => setIsMenuOpen(false);
+  return (
+    <>
+      <AppBar hasBackButton={!isPane}>
+        <IconButton
+          icon="dots-vertical"
+          label={t`More actions`}
+          onPress={() => setIsMenuOpen(true)}
+        />
+        <Button
+          icon="play"
+          label={t`Perform`}
+          disabled={plan.items.length === 0}
+          onPress={() =>
+            router.push({ pathname: "/setlist/[id]/perform", params: { id: setlistId } })
+          }
+        />
+      </AppBar>
+      <Animated.ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <View style={styles.column}>
+          <ServiceHeading plan={plan} />
+          <SetItemList plan={plan} scrollRef={scrollRef} />
+          <AddItemActions plan={plan} />
+          <FeatureSlot name="setlistFooter" props={{ plan }} />
+        </View>
+      </Animated.ScrollView>
+      {isMenuOpen && (
+        <ServiceMenuSheet
+          plan={plan}
+          onClose={closeMenu}
+          onDuplicated={onDuplicated}
+          onDeleted={isPane ? closeMenu : navigateBack}
+        />
+      )}
+    </>
+  );
+}
+
+/** Edits one service. Every change is saved as it is made. */
+export function ServiceEditor(props: ServiceEditorProps): ReactNode {
+  const { t } = useLingui();
+  const planQuery = useServicePlan(props.setlistId);
+  return (
+    <RecordView
+      query={planQuery}
+      missingTitle={t`This service is not on this device`}
+      hasBackButton={!props.isPane}
+    >
+      {(plan) => <LoadedServiceEditor {...props} plan={plan} />}
+    </RecordView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: "100%",
+    maxWidth: MAX_WIDTHS.content,
+    alignSelf: "center",
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+});

@@ -1,0 +1,1 @@
+export { AddSongToSetlistSheet, AddToSetlistSheet } from "./AddToSetlistSheet";
