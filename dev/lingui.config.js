@@ -1,0 +1,4 @@
+module.exports = {
+  ...require("../lingui.config"),
+  rootDir: require("node:path").dirname(__dirname),
+};
