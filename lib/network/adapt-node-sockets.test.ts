@@ -1,0 +1,43 @@
+import { expect, onTestFinished, test, vi } from "vitest";
+import { LOOPBACK_HOST, loopbackSockets } from "@/dev/sockets/loopback-sockets";
+
+const BYTES = Uint8Array.of(1, 2, 3);
+
+async function connectToServer(onData) {
+  const server = await loopbackSockets.listenTcp(0, {
+    onConnection: (connection) => ({
+      onData: (bytes) => onData(connection, bytes),
+      onClose: vi.fn(),
+    }),
+  });
+  const handlers = { onData: vi.fn(), onClose: vi.fn() };
+  const client = await loopbackSockets.connectTcp(
+    { host: LOOPBACK_HOST, port: server.port },
+    handlers,
+  );
+  onTestFinished(() => [client, server].forEach((socket) => socket.close()));
+  return { client, handlers };
+}
+
+test("TCP carries bytes in both directions", async () => {
+  const { client, handlers } = await connectToServer((connection, bytes) =>
+    connection.write(bytes),
+  );
+  await client.write(BYTES);
+  await vi.waitFor(() => expect(handlers.onData).toHaveBeenCalledWith(BYTES));
+});
+
+test("a close by the server is reported once", async () => {
+  const { client, handlers } = await connectToServer((connection) => connection.close());
+  await client.write(BYTES);
+  await vi.waitFor(() => expect(handlers.onClose).toHaveBeenCalledOnce());
+});
+
+test("UDP delivers a datagram with its sender", async () => {
+  const onMessage = vi.fn();
+  const socket = await loopbackSockets.openUdp(0, onMessage);
+  onTestFinished(() => socket.close());
+  const address = { host: LOOPBACK_HOST, port: socket.port };
+  socket.send(BYTES, address);
+  await vi.waitFor(() => expect(onMessage).toHaveBeenCalledWith(BYTES, address));
+});
