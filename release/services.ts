@@ -1,4 +1,6 @@
+import { PUBLIC_BIBLE_ENDPOINTS } from "@/lib/bible/bible-endpoints";
 import type { FirebaseSettings } from "@/lib/cloud/firebase-settings";
+import { deviceSockets } from "@/lib/network/device-sockets";
 import type { Services } from "@/lib/services/services";
 import { openSqliteConnection } from "@/lib/storage/sqlite-connection";
 
@@ -11,6 +13,8 @@ function readFirebaseSettings(): FirebaseSettings | null {
 
 export const releaseServices: Services = {
   openConnection: openSqliteConnection,
+  sockets: deviceSockets,
+  bibleEndpoints: PUBLIC_BIBLE_ENDPOINTS,
   mediaStores: [],
   firebase: readFirebaseSettings(),
 };

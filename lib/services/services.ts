@@ -1,4 +1,6 @@
+import type { Sockets } from "@worship/core/network/sockets";
 import { createContext, use } from "react";
+import type { BibleEndpoints } from "../bible/bible-endpoints";
 import type { FirebaseSettings } from "../cloud/firebase-settings";
 import type { MediaStoreProvider } from "../media/media-store";
 import type { SqlConnection } from "../storage/database";
@@ -6,6 +8,9 @@ import type { SqlConnection } from "../storage/database";
 /** What an entry point hands to the app. */
 export interface Services {
   readonly openConnection: () => Promise<SqlConnection>;
+  /** Null where the platform has no raw sockets. */
+  readonly sockets: Sockets | null;
+  readonly bibleEndpoints: BibleEndpoints;
   readonly mediaStores: readonly MediaStoreProvider[];
   /** Null when the build has no Firebase project, which leaves the app fully local. */
   readonly firebase: FirebaseSettings | null;

@@ -23,6 +23,10 @@ export interface SlotProps {
   setlistAddActions: { plan: ServicePlan };
   /** Sections below a service's items. */
   setlistFooter: { plan: ServicePlan };
+  /** Rows of the menu of selected verses. `reference` is written like `"JHN 3:16-18"`. */
+  passageMenu: { reference: string; translationId: string; closeMenu: () => void };
+  /** Cards after a chapter's last verse. `book` is a USFM code such as `"JHN"`. */
+  chapterFooter: { book: string; chapter: number };
   /** Sections of the Settings screen. */
   settings: object;
 }

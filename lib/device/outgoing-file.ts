@@ -1,0 +1,6 @@
+export interface OutgoingFile {
+  /** With its extension. */
+  readonly name: string;
+  readonly mimeType: string;
+  readonly bytes: Uint8Array;
+}

@@ -1,0 +1,9 @@
+export const LEARN = `
+  CREATE TABLE earTrainingResults (
+    id TEXT PRIMARY KEY NOT NULL,
+    exercise TEXT NOT NULL,
+    prompt TEXT NOT NULL,
+    correct INTEGER NOT NULL,
+    at TEXT NOT NULL
+  )
+`;
