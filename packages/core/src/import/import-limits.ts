@@ -1,11 +1,19 @@
-import { ImportError } from "./import-error";
+import { ImportError } from "./import-errors";
 
 export const MAX_IMPORT_FILE_COUNT = 100;
-export const MAX_IMPORT_FILE_MEGABYTES = 20;
+/** Applies to a selected file and to each unpacked entry of an archive. */
+export const MAX_IMPORT_FILE_MEGABYTES = 100;
+/** Totals for one selected archive, including the archives inside it. */
+export const MAX_UNPACKED_MEGABYTES = 500;
+export const MAX_ARCHIVE_ENTRY_COUNT = 30_000;
+/** The selected archive is level 1. */
+export const MAX_ARCHIVE_DEPTH = 3;
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Throws an ImportError when `byteCount` exceeds MAX_IMPORT_FILE_MEGABYTES. */
 export function assertFileSize(byteCount: number): void {
-  if (byteCount > MAX_IMPORT_FILE_MEGABYTES * 1024 * 1024) {
+  if (byteCount > MAX_IMPORT_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
     throw new ImportError(
       "file-too-large",
       `byteCount ${byteCount} exceeds ${MAX_IMPORT_FILE_MEGABYTES} MB`,
