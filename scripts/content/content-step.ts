@@ -1,6 +1,7 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { PROJECT_ROOT } from "../tools";
+import type { PinnedSource } from "./pinned-sources";
 
 export const GENERATED_DIRECTORY = path.join(PROJECT_ROOT, "assets/generated");
 
@@ -8,8 +9,8 @@ export const GENERATED_DIRECTORY = path.join(PROJECT_ROOT, "assets/generated");
 export interface ContentStep {
   /** Files and directories, relative to the project root. A change to any of them reruns the step. */
   readonly inputPaths: readonly string[];
-  /** Runs on every build before the inputs are compared, for example to download one. */
-  readonly prepareInputs?: () => Promise<void>;
+  /** Downloaded before the step runs. Any may still be missing: check `isSourceAvailable`. */
+  readonly pinnedSources?: readonly PinnedSource[];
   readonly buildOutput: () => Promise<void>;
 }
 
