@@ -1,0 +1,42 @@
+import { concatBytes } from "@noble/hashes/utils.js";
+import { strToU8, Zip, ZipDeflate } from "fflate";
+import type { SongFields } from "../songs/song";
+import { printSong } from "../songs/song-chart";
+import { sanitizeFileName } from "../text/file-name";
+
+/** Returns an entry name that is unique in `usedNames`, ignoring case, and records it there. */
+function reserveEntryName(title: string, usedNames: Set<string>): string {
+  const firstName = sanitizeFileName(`${title}.cho`);
+  let name = firstName;
+  for (let copyNumber = 2; usedNames.has(name.toLowerCase()); copyNumber++)
+    name = firstName.replace(/\.cho$/, ` (${copyNumber}).cho`);
+  usedNames.add(name.toLowerCase());
+  return name;
+}
+
+/** Creates a ZIP of one ChordPro file per song. `loadPage` returns an empty list after the last page. */
+export async function createLibraryArchive(
+  loadPage: (pageIndex: number) => Promise<readonly SongFields[]>,
+): Promise<Uint8Array> {
+  const pageBuffers: Uint8Array[] = [];
+  const chunks: Uint8Array[] = [];
+  const usedNames = new Set<string>();
+  const archive = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (
+    let songs = await loadPage(0);
+    songs.length > 0;
+    songs = await loadPage(pageBuffers.length)
+  ) {
+    for (const song of songs) {
+      const entry = new ZipDeflate(reserveEntryName(song.title, usedNames));
+      archive.add(entry);
+      entry.push(strToU8(printSong(song)), true);
+    }
+    pageBuffers.push(concatBytes(...chunks.splice(0)));
+  }
+  archive.end();
+  return concatBytes(...pageBuffers, ...chunks);
+}

@@ -1,0 +1,88 @@
+import { useLingui } from "@lingui/react/macro";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { describeKeys } from "@/src/components/chart/describe-keys";
+import { ListRow } from "@/src/components/layout/ListRow";
+import { Sheet } from "@/src/components/overlays/Sheet";
+import { Text } from "@/src/components/text/Text";
+import type { ExportFormat, ExportSource } from "./export-actions";
+import { ExportRow } from "./ExportRow";
+import { createPdf } from "./printer";
+import type { ExportAction } from "./run-export";
+
+/** The row of a song's or a service's menu that offers every way to share it. */
+export function ShareRow({
+  closeMenu,
+  ...source
+}: ExportSource & { closeMenu: () => void }): ReactNode {
+  const { t, i18n } = useLingui();
+  const [isOpen, setIsOpen] = useState(false);
+  const isService = "setlist" in source;
+  const createAction =
+    (format: ExportFormat): ExportAction =>
+    ({ exportCharts }) =>
+      exportCharts(i18n, source, format);
+
+  return (
+    <>
+      <ListRow
+        icon="share-variant-outline"
+        title={t`Share or print`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t`Share or print`} onClose={() => setIsOpen(false)}>
+          <Text color="textMuted">
+            {isService
+              ? t`The running order, then each song in this service’s key.`
+              : describeKeys(i18n, source.arrangement)}
+          </Text>
+          <View>
+            {isService && (
+              <ExportRow
+                icon="account-group-outline"
+                title={t`Set file`}
+                subtitle={t`For band members who have this app`}
+                action={({ exportSetFile }) => exportSetFile(source)}
+                onExported={closeMenu}
+              />
+            )}
+            <ExportRow
+              icon="file-pdf-box"
+              title={t`PDF`}
+              subtitle={
+                createPdf
+                  ? t`Looks the same on every phone`
+                  : t`Choose “Save as PDF” in the print window`
+              }
+              action={createAction("pdf")}
+              onExported={closeMenu}
+            />
+            <ExportRow
+              icon="text-box-outline"
+              title={t`Plain text`}
+              subtitle={t`Chords above the lyrics`}
+              action={createAction("text")}
+              onExported={closeMenu}
+            />
+            {(!isService || source.items.some(({ song }) => song)) && (
+              <ExportRow
+                icon="file-music-outline"
+                title={t`ChordPro`}
+                subtitle={t`For other chord chart apps`}
+                action={createAction("chordpro")}
+                onExported={closeMenu}
+              />
+            )}
+            <ExportRow
+              icon="printer-outline"
+              title={t`Print`}
+              action={createAction("print")}
+              onExported={closeMenu}
+            />
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { shareSetFile } from "./run-export";
