@@ -4,6 +4,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Touchable } from "@/src/components/controls/Touchable";
+import { BottomBar } from "@/src/components/layout/BottomBar";
 import { Icon } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
@@ -20,9 +21,10 @@ export function TabBar({
   const styles = useStyles();
   const barStyle = isRail
     ? [styles.rail, { marginTop: insets.top, marginLeft: insets.left }]
-    : [styles.bar, { paddingBottom: insets.bottom }];
+    : [styles.bar, { marginBottom: insets.bottom }];
+  const Container = isRail ? View : BottomBar;
   return (
-    <View role="tablist" style={barStyle}>
+    <Container role="tablist" style={barStyle}>
       {TABS.filter(({ routeName }) => state.routeNames.includes(routeName)).map(
         ({ routeName, label, icon }) => {
           const isActive = state.routes[state.index]?.name === routeName;
@@ -46,7 +48,7 @@ export function TabBar({
           );
         },
       )}
-    </View>
+    </Container>
   );
 }
 
