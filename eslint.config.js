@@ -63,6 +63,7 @@ module.exports = defineConfig([
     "android",
     "assets/generated",
     "test-results",
+    "**/public/recognition",
   ]),
   expoConfig,
   {

@@ -33,6 +33,10 @@ interface SongFormProps {
   readonly onSaved: () => void;
   /** Lets the screen be left without a question, for example after a deletion. */
   readonly allowsLeaving?: boolean;
+  /** Content above the fields. */
+  readonly renderHeader?: (form: UseFormReturn<SongFormValues, unknown, SongFields>) => ReactNode;
+  /** Content above the preview, which is beside the fields on a wide screen. */
+  readonly aside?: ReactNode;
   /** Content below the fields. */
   readonly children?: ReactNode;
 }
@@ -65,6 +69,8 @@ export function SongForm({
   onSave,
   onSaved,
   allowsLeaving,
+  renderHeader,
+  aside,
   children,
 }: SongFormProps): ReactNode {
   const { t } = useLingui();
@@ -97,16 +103,19 @@ export function SongForm({
       <View style={styles.columns}>
         <View style={styles.column}>
           <ScrollContent>
+            {renderHeader?.(form)}
             <FormTextField control={control} name="title" label={t`Title`} autoCapitalize="words" />
             <SongBodyField control={control} />
             <SongMetadataFields control={control} />
             {children}
+            {!isWide && aside}
             {!isWide && <SongPreview control={control} />}
           </ScrollContent>
         </View>
         {isWide && (
           <View style={styles.column}>
             <ScrollContent>
+              {aside}
               <SongPreview control={control} />
             </ScrollContent>
           </View>
