@@ -81,17 +81,20 @@ function listAffectedTables(foreignKeys: readonly ForeignKey[], table: string): 
   ];
 }
 
-/** Deletes the row `id` of `table`. Returns a function that restores it with its dependent rows. */
+/** Deletes rows of `table` by `id`. Returns a function that restores them and their dependents. */
 export async function deleteWithUndo(
   database: Database,
   table: string,
-  id: string,
+  id: string | readonly string[],
 ): Promise<() => Promise<void>> {
   const foreignKeys = await database.query<ForeignKey>(CASCADING_KEYS_SQL);
   const tables = listAffectedTables(foreignKeys, table);
   const deletedRows = await database.write(tables, async (transaction) => {
-    const rows = await collectRows(transaction, foreignKeys, table, "id", id);
-    await transaction.run(`DELETE FROM "${table}" WHERE id = ?`, [id]);
+    const rows: DeletedRow[] = [];
+    for (const rowId of [id].flat()) {
+      rows.push(...(await collectRows(transaction, foreignKeys, table, "id", rowId)));
+      await transaction.run(`DELETE FROM "${table}" WHERE id = ?`, [rowId]);
+    }
     return rows;
   });
   return () =>

@@ -7,7 +7,7 @@ import { showToast } from "./toast";
 
 interface DeleteRequest {
   readonly table: string;
-  readonly id: string;
+  readonly id: string | readonly string[];
   /** The toast's text after the deletion. */
   readonly message: string;
   readonly onDeleted: () => void;
