@@ -1,0 +1,58 @@
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { bundledContent } from "@/lib/content/bundled-content";
+import { getHymnalStatus } from "@/lib/hymnal/hymnal-commands";
+import { useDatabaseQuery } from "@/lib/storage/use-database";
+import { ListRow } from "@/src/components/layout/ListRow";
+import type { SlotProps } from "@/src/components/slots/FeatureSlot";
+import { RemoveHymnalRow } from "./RemoveHymnalRow";
+import { useAddHymnal } from "./use-add-hymnal";
+
+/** Offers to add the hymns that the library lacks, and to remove the unedited ones. */
+export function HymnalMenuRows({ closeMenu }: SlotProps["libraryMenu"]): ReactNode {
+  const { t } = useLingui();
+  const addition = useAddHymnal();
+  const statusQuery = useDatabaseQuery({
+    queryKey: ["hymnal-status"],
+    tables: ["songs", "setItems"],
+    load: (database) => getHymnalStatus(database, bundledContent),
+    // A cached status could list a hymn as removable after it was edited.
+    gcTime: 0,
+  });
+
+  if (statusQuery.isPending)
+    return (
+      <ListRow
+        icon="book-music-outline"
+        title={t`Public-domain hymnal`}
+        subtitle={t`Checking your library…`}
+      />
+    );
+  if (statusQuery.isError)
+    return (
+      <ListRow
+        icon="alert-circle-outline"
+        title={t`The hymnal could not be opened`}
+        subtitle={t`Tap to try again`}
+        onPress={() => void statusQuery.refetch()}
+      />
+    );
+
+  const status = statusQuery.data;
+  const { missingCount } = status;
+  return (
+    <>
+      {missingCount > 0 && (
+        <ListRow
+          icon="book-music-outline"
+          title={addition.isPending ? t`Adding hymns…` : t`Add public-domain hymnal`}
+          subtitle={t`${plural(missingCount, { one: "# English hymn with chords", other: "# English hymns with chords" })}`}
+          disabled={addition.isPending}
+          onPress={() => addition.mutate(undefined, { onSuccess: closeMenu })}
+        />
+      )}
+      {status.removableIds.length > 0 && <RemoveHymnalRow status={status} onRemoved={closeMenu} />}
+    </>
+  );
+}
