@@ -7,5 +7,21 @@ export const BIBLE = `
     color TEXT,
     text TEXT,
     createdAt TEXT NOT NULL
+  );
+  CREATE INDEX annotationsByRef ON annotations (ref);
+
+  CREATE TABLE downloadedBibles (
+    id TEXT PRIMARY KEY NOT NULL,
+    translation TEXT NOT NULL,
+    books TEXT NOT NULL,
+    searchIndex BLOB NOT NULL
+  );
+
+  CREATE TABLE downloadedChapters (
+    translationId TEXT NOT NULL REFERENCES downloadedBibles (id) ON DELETE CASCADE,
+    book TEXT NOT NULL,
+    chapter INTEGER NOT NULL,
+    verses TEXT NOT NULL,
+    PRIMARY KEY (translationId, book, chapter)
   )
 `;

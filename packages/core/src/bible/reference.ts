@@ -94,6 +94,11 @@ export function decodeVerseId(verseId: number): VerseLocation {
   };
 }
 
+export function createVerseReference(verseId: number): Reference {
+  const { book, chapter, verse } = decodeVerseId(verseId);
+  return createReference(book, chapter, verse);
+}
+
 /** Returns inclusive bounds on the verse ids of `reference`. A whole chapter ends at verse 999. */
 export function getVerseIdRange(reference: Reference): [number, number] {
   const { book, chapter, verse, endChapter, endVerse } = reference;

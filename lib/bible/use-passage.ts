@@ -1,0 +1,21 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { Passage } from "@worship/core/bible/passage";
+import { useSettings } from "../settings/use-settings";
+import { useDatabaseQuery } from "../storage/use-database";
+import { DOWNLOAD_TABLES } from "./download-repository";
+import { loadPassage } from "./local-bibles";
+import { useBibleSettings } from "./use-bible-settings";
+
+/** The result of loadPassage, which follows the user's default translation. */
+export function usePassage(
+  referenceCode: string,
+  translationId?: string,
+): UseQueryResult<Passage | null> {
+  const defaultTranslationId = useBibleSettings((settings) => settings.defaultTranslationId);
+  const uiLang = useSettings((settings) => settings.uiLang);
+  return useDatabaseQuery({
+    queryKey: ["passage", referenceCode, translationId, defaultTranslationId, uiLang],
+    tables: DOWNLOAD_TABLES,
+    load: (database) => loadPassage(database, referenceCode, translationId),
+  });
+}

@@ -1,0 +1,140 @@
+import type { TermExpansion } from "./expand-term";
+import { MAX_WORD_POSITION, type TermRange, type VerseIndex } from "./verse-index";
+
+export interface RankedVerses {
+  /** Verse ids (BBCCCVVV), best first. */
+  readonly verseIds: readonly number[];
+  /** How many leading `verseIds` hold the query as an exact phrase. */
+  readonly phraseCount: number;
+  /** True when no verse has every word, and `verseIds` have most of them. */
+  readonly isApproximate: boolean;
+}
+
+/** For each query term in order, the indexed terms that match it. */
+type QueryRanges = readonly (readonly TermRange[])[];
+
+const MIN_APPROXIMATE_TERM_COUNT = 3;
+const MIN_APPROXIMATE_TERM_FRACTION = 0.6;
+const MAX_APPROXIMATE_RESULTS = 50;
+
+/** Returns per verse how many leading query terms it contains. */
+function countMatchedTerms(index: VerseIndex, query: QueryRanges): Uint8Array {
+  const { postingOffsets, postingVerses } = index;
+  const counts = new Uint8Array(index.verseIds.length);
+  query.forEach((ranges, queryPosition) => {
+    for (const [startIndex, endIndex] of ranges) {
+      const endOffset = postingOffsets[endIndex]!;
+      for (let offset = postingOffsets[startIndex]!; offset < endOffset; offset++) {
+        const verseIndex = postingVerses[offset]!;
+        if (counts[verseIndex] === queryPosition) counts[verseIndex] = queryPosition + 1;
+      }
+    }
+  });
+  return counts;
+}
+
+/**
+ * Flags the verses that hold the query terms consecutively. Each occurrence counts towards the
+ * word at which its phrase would start, so a start that every term counts is a match.
+ */
+function flagPhraseVerses(
+  index: VerseIndex,
+  query: QueryRanges,
+  termCounts: Uint8Array,
+): Uint8Array {
+  if (query.length === 1) return termCounts;
+  const { postingOffsets, postingVerses, postingPositions, verseWordOffsets } = index;
+  const flags = new Uint8Array(termCounts.length);
+  const countsByStart = new Uint8Array(postingVerses.length);
+  query.forEach((ranges, queryPosition) => {
+    for (const [startIndex, endIndex] of ranges) {
+      const endOffset = postingOffsets[endIndex]!;
+      for (let offset = postingOffsets[startIndex]!; offset < endOffset; offset++) {
+        const verseIndex = postingVerses[offset]!;
+        if (termCounts[verseIndex] !== query.length) continue;
+        const position = postingPositions[offset]!;
+        if (position < queryPosition || position === MAX_WORD_POSITION) continue;
+        const phraseStart = verseWordOffsets[verseIndex]! + position - queryPosition;
+        if (++countsByStart[phraseStart]! === query.length) flags[verseIndex] = 1;
+      }
+    }
+  });
+  return flags;
+}
+
+/** Ranks by the rarity of the words that a verse has, for a quotation remembered from another translation. */
+function rankApproximateMatches(index: VerseIndex, query: QueryRanges): number[] {
+  const { verseIds, postingOffsets, postingVerses } = index;
+  const scores = new Float32Array(verseIds.length);
+  const termCounts = new Uint8Array(verseIds.length);
+  const lastMatchedTerm = new Uint8Array(verseIds.length);
+  const minTermCount = Math.ceil(query.length * MIN_APPROXIMATE_TERM_FRACTION);
+  const candidates: number[] = [];
+  query.forEach((ranges, queryPosition) => {
+    const postingLists = ranges.map(([start, end]) =>
+      postingVerses.subarray(postingOffsets[start], postingOffsets[end]),
+    );
+    const rarity = Math.log(
+      1 + verseIds.length / postingLists.reduce((sum, { length }) => sum + length, 0),
+    );
+    for (const postings of postingLists) {
+      for (let offset = 0; offset < postings.length; offset++) {
+        const verseIndex = postings[offset]!;
+        if (lastMatchedTerm[verseIndex] === queryPosition + 1) continue;
+        lastMatchedTerm[verseIndex] = queryPosition + 1;
+        scores[verseIndex]! += rarity;
+        if (++termCounts[verseIndex]! === minTermCount) candidates.push(verseIndex);
+      }
+    }
+  });
+  return candidates
+    .sort((left, right) => scores[right]! - scores[left]! || left - right)
+    .slice(0, MAX_APPROXIMATE_RESULTS)
+    .map((verseIndex) => verseIds[verseIndex]!);
+}
+
+/**
+ * Ranks the verses that have every term in four tiers: the exact phrase, the inflected phrase,
+ * the exact words, and inflected words. A tier lists `familiarVerseIds` first, then Bible order.
+ */
+export function rankVerses(
+  index: VerseIndex,
+  expansions: readonly TermExpansion[],
+  familiarVerseIds: ReadonlySet<number>,
+): RankedVerses {
+  const termCount = expansions.length;
+  const exactQuery = expansions.map(({ best }) => best);
+  const inflectedQuery = expansions.map(({ all }) => all);
+  const exactCounts = countMatchedTerms(index, exactQuery);
+  const inflectedCounts = countMatchedTerms(index, inflectedQuery);
+  const exactPhrases = flagPhraseVerses(index, exactQuery, exactCounts);
+  const inflectedPhrases = flagPhraseVerses(index, inflectedQuery, inflectedCounts);
+
+  function getTierIndex(verseIndex: number): number {
+    if (exactPhrases[verseIndex]) return 0;
+    if (inflectedPhrases[verseIndex]) return 1;
+    return exactCounts[verseIndex] === termCount ? 2 : 3;
+  }
+
+  const tiers = Array.from({ length: 4 }, () => ({
+    familiar: [] as number[],
+    others: [] as number[],
+  }));
+  for (let verseIndex = 0; verseIndex < inflectedCounts.length; verseIndex++) {
+    if (inflectedCounts[verseIndex] !== termCount) continue;
+    const verseId = index.verseIds[verseIndex]!;
+    const { familiar, others } = tiers[getTierIndex(verseIndex)]!;
+    (familiarVerseIds.has(verseId) ? familiar : others).push(verseId);
+  }
+  const [phraseVerseIds = [], ...lowerTiers] = tiers.map(({ familiar, others }) =>
+    familiar.concat(others),
+  );
+  const verseIds = phraseVerseIds.concat(...lowerTiers);
+  if (verseIds.length > 0 || termCount < MIN_APPROXIMATE_TERM_COUNT)
+    return { verseIds, phraseCount: phraseVerseIds.length, isApproximate: false };
+  return {
+    verseIds: rankApproximateMatches(index, inflectedQuery),
+    phraseCount: 0,
+    isApproximate: true,
+  };
+}
