@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { getDirectiveValue } from "@worship/core/chart/chart-content";
 import { parseChart } from "@worship/core/chart/parse-chart";
+import { isMachineTranslated } from "@worship/core/translation/lyric-translation";
 import { memo, type ReactNode } from "react";
 import { Text } from "@/src/components/text/Text";
 
@@ -12,6 +13,7 @@ export const SongCredits = memo(function SongCredits({ body }: { body: string })
   const capoFret = Number(getDirectiveValue(chart, "capo"));
   const ccliNumber = getDirectiveValue(chart, "ccli");
   const lines = [
+    isMachineTranslated(chart) && t`The second language is machine-made.`,
     order && t`Order: ${order}`,
     capoFret > 0 && t`The original chart uses capo ${capoFret}.`,
     getDirectiveValue(chart, "copyright"),

@@ -1,0 +1,59 @@
+import {
+  AMAZING_GRACE,
+  DHANYABAD,
+  getButton,
+  getVisibleText,
+  importCharts,
+  openSong,
+} from "./support/app";
+import { expect, test } from "./support/test";
+
+test.beforeEach(async ({ page }) => {
+  // Headless Chromium has no language packs, so this stands in for its Translator API.
+  await page.addInitScript(() => {
+    window.Translator = {
+      availability: async ({ targetLanguage }) =>
+        ({ es: "available", fr: "downloadable" })[targetLanguage] ?? "unavailable",
+      create: async () => ({ translate: async (text) => `es: ${text}`, destroy: () => undefined }),
+    };
+  });
+  await importCharts(page, [AMAZING_GRACE, DHANYABAD]);
+});
+
+async function openTranslation(page, title) {
+  await openSong(page, title);
+  await getButton(page, "More actions").click();
+  await getButton(page, "Translate lyrics").click();
+}
+
+test("each language shows its availability", async ({ page }) => {
+  await openTranslation(page, "Amazing Grace");
+  await expect(getButton(page, /^(Nepali|French|Spanish)/)).toContainText([
+    "No translator",
+    "one-time download",
+    "Ready",
+  ]);
+});
+
+test("a machine translation is kept under the original and marked", async ({ page }) => {
+  await openTranslation(page, "Amazing Grace");
+  await getButton(page, /^Spanish/).click();
+  await getButton(page, "Save").click();
+  await expect(page.getByTestId("chart")).toContainText("es: That saved a wretch like me");
+  await expect(getVisibleText(page, "The second language is machine-made.")).toBeVisible();
+});
+
+test("a language without a translator can be typed in", async ({ page }) => {
+  await openTranslation(page, "Amazing Grace");
+  await getButton(page, /^Nepali/).click();
+  await page.getByLabel("That saved a wretch like me").fill("मजस्तो पापीलाई बचायो");
+  await getButton(page, "Save").click();
+  await expect(page.getByTestId("chart")).toContainText("मजस्तो पापीलाई बचायो");
+});
+
+test("Devanagari lyrics can be romanised", async ({ page }) => {
+  await openTranslation(page, "धन्यवाद येशू");
+  await getButton(page, /^Romanised/).click();
+  await getButton(page, "Save").click();
+  await expect(page.getByTestId("chart")).toContainText("dhanyawaad yeshu, tapaainko mahimaa hos");
+});
