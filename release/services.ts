@@ -3,6 +3,7 @@ import type { FirebaseSettings } from "@/lib/cloud/firebase-settings";
 import { deviceSockets } from "@/lib/network/device-sockets";
 import type { Services } from "@/lib/services/services";
 import { openSqliteConnection } from "@/lib/storage/sqlite-connection";
+import { releaseMediaStores } from "./media/chosen-directory";
 
 function readFirebaseSettings(): FirebaseSettings | null {
   const apiKey = process.env.EXPO_PUBLIC_FIREBASE_API_KEY;
@@ -15,6 +16,6 @@ export const releaseServices: Services = {
   openConnection: openSqliteConnection,
   sockets: deviceSockets,
   bibleEndpoints: PUBLIC_BIBLE_ENDPOINTS,
-  mediaStores: [],
+  mediaStores: releaseMediaStores,
   firebase: readFirebaseSettings(),
 };

@@ -11,6 +11,11 @@ export interface MediaStore {
 
 /** A MediaStore that an entry hands in and that Settings can make the active one. */
 export interface MediaStoreProvider {
-  readonly id: string;
+  /** Where the files go: a directory that the user picks, or the app's own storage. */
+  readonly id: "chosen-directory" | "local";
   readonly store: MediaStore;
+  /** Returns whether `store` can be used now without asking the user. */
+  hasAccess(): Promise<boolean>;
+  /** Asks the user for access. Resolves with false when they decline. */
+  requestAccess(): Promise<boolean>;
 }

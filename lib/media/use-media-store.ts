@@ -1,9 +1,20 @@
+import * as v from "valibot";
 import { useServices } from "../services/services";
-import { useSettings } from "../settings/use-settings";
-import type { MediaStore } from "./media-store";
+import { createSettingsStore } from "../settings/create-settings-store";
+import type { MediaStore, MediaStoreProvider } from "./media-store";
 
-/** Returns the active MediaStore, or null when the user has chosen none. */
+/** `providerId` is the id of the active MediaStoreProvider, or null for none. */
+export const useMediaSettings = createSettingsStore(
+  "media",
+  v.object({ providerId: v.fallback(v.nullable(v.string()), null) }),
+);
+
+export function useMediaStoreProvider(): MediaStoreProvider | null {
+  const providerId = useMediaSettings((settings) => settings.providerId);
+  return useServices().mediaStores.find(({ id }) => id === providerId) ?? null;
+}
+
+/** Returns the active MediaStore, or null for none. Its calls reject while access has lapsed. */
 export function useMediaStore(): MediaStore | null {
-  const mediaStoreId = useSettings((settings) => settings.mediaStoreId);
-  return useServices().mediaStores.find(({ id }) => id === mediaStoreId)?.store ?? null;
+  return useMediaStoreProvider()?.store ?? null;
 }

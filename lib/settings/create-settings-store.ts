@@ -14,12 +14,10 @@ const storage: StateStorage = {
 
 /** A settings store with its value type erased, for code that handles all of them. */
 export interface RegisteredSettings {
-  readonly name: string;
   /** Resolves when the stored values have been read, or could not be. */
   readonly hydration: Promise<void>;
-  readonly getValues: () => object;
-  /** Replaces all values. Missing or invalid ones take their defaults. */
-  readonly replaceValues: (values: unknown) => void;
+  /** Reads the stored values again, after something else has written them. */
+  readonly rehydrate: () => Promise<void> | void;
 }
 
 const registeredSettings = new Map<string, RegisteredSettings>();
@@ -49,11 +47,6 @@ export function createSettingsStore<Values extends object>(
       onRehydrateStorage: () => () => markHydrated(),
     }),
   );
-  registeredSettings.set(name, {
-    name,
-    hydration,
-    getValues: store.getState,
-    replaceValues: (values) => store.setState(parseValues(values), true),
-  });
+  registeredSettings.set(name, { hydration, rehydrate: store.persist.rehydrate });
   return store;
 }

@@ -20,7 +20,5 @@ export const useSettings = createSettingsStore(
       100,
     ),
     haptics: v.fallback(v.boolean(), true),
-    /** The id of the active MediaStoreProvider, or null for none. */
-    mediaStoreId: v.fallback(v.nullable(v.string()), null),
   }),
 );

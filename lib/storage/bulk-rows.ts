@@ -8,23 +8,48 @@ export interface TableDefinition<Row> {
   readonly columns: readonly (keyof Row & string)[];
 }
 
-/**
- * Inserts `rows`, updating those whose primary key exists. Rows cross the native bridge as JSON,
- * many per statement. Arrays and objects are stored as JSON text, and booleans as 0 or 1.
- */
-export async function upsertRows<Row>(
+/** Rows cross the native bridge as JSON, many per statement. */
+async function insertRows<Row>(
   transaction: Transaction,
-  table: TableDefinition<Row>,
+  table: Omit<TableDefinition<Row>, "primaryKey">,
   rows: readonly Row[],
+  conflictClause: string,
 ): Promise<void> {
   const sql = `
     INSERT INTO ${table.name} (${table.columns.map((column) => `"${column}"`).join()})
     SELECT ${table.columns.map((column) => `value ->> '${column}'`).join()} FROM json_each(?) WHERE true
-    ON CONFLICT (${table.primaryKey.map((column) => `"${column}"`).join()})
-    DO UPDATE SET ${table.columns.map((column) => `"${column}" = excluded."${column}"`).join()}`;
+    ${conflictClause}`;
   for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
     await transaction.run(sql, [JSON.stringify(rows.slice(offset, offset + ROWS_PER_STATEMENT))]);
   }
+}
+
+/**
+ * Inserts `rows`, updating those whose primary key exists. Arrays and objects are stored as JSON
+ * text, and booleans as 0 or 1.
+ */
+export function upsertRows<Row>(
+  transaction: Transaction,
+  table: TableDefinition<Row>,
+  rows: readonly Row[],
+): Promise<void> {
+  const keyColumns = table.primaryKey.map((column) => `"${column}"`).join();
+  const assignments = table.columns.map((column) => `"${column}" = excluded."${column}"`).join();
+  return insertRows(
+    transaction,
+    table,
+    rows,
+    `ON CONFLICT (${keyColumns}) DO UPDATE SET ${assignments}`,
+  );
+}
+
+/** Inserts those of `rows` that conflict with no existing row. */
+export function insertMissingRows<Row>(
+  transaction: Transaction,
+  table: Omit<TableDefinition<Row>, "primaryKey">,
+  rows: readonly Row[],
+): Promise<void> {
+  return insertRows(transaction, table, rows, "ON CONFLICT DO NOTHING");
 }
 
 /**

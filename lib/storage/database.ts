@@ -19,7 +19,7 @@ export interface Transaction extends SqlReader {
 
 export type ChangeListener = (changedTables: readonly string[]) => void;
 
-export interface Database extends SqlReader {
+export interface Database extends SqlReader, Pick<SqlConnection, "saveSnapshot"> {
   /**
    * Runs `work` in one transaction, then tells subscribers that `changedTables` changed. Inside
    * `work`, use only its `transaction`: a call on the Database would wait for `work` and deadlock.
@@ -69,6 +69,7 @@ export function createDatabase(connection: SqlConnection): Database {
 
   return {
     query: (sql, parameters) => enqueueTask(() => transaction.query(sql, parameters)),
+    saveSnapshot: () => enqueueTask(() => connection.saveSnapshot()),
     write: async (changedTables, work) => {
       const result = await enqueueTask(() => runInTransaction(connection, () => work(transaction)));
       listeners.forEach((listener) => listener(changedTables));

@@ -17,6 +17,7 @@ async function applyMigration(
     throw new DatabaseOpenError(
       "migration-failed",
       `Migration to user_version ${version} failed: ${String(cause)}`,
+      createDatabase(connection),
     );
   }
 }
@@ -32,6 +33,7 @@ export async function migrateDatabase(
     throw new DatabaseOpenError(
       "newer-version",
       `user_version ${storedVersion} is above the supported ${migrations.length}`,
+      createDatabase(connection),
     );
   }
   for (let index = storedVersion; index < migrations.length; index++) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { ChoiceProps } from "../controls/choice";
-import { ListRow } from "../layout/ListRow";
+import { RadioRow } from "../layout/RadioRow";
 import { Sheet } from "./Sheet";
 
 /** A sheet of radio rows that closes when one is chosen. */
@@ -16,11 +16,9 @@ export function ChoiceSheet<Value>({
     <Sheet title={label} onClose={onClose}>
       <View role="radiogroup" aria-label={label}>
         {options.map((option) => (
-          <ListRow
+          <RadioRow
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
-            icon={option.value === value ? "radiobox-marked" : "radiobox-blank"}
+            isChecked={option.value === value}
             title={option.label}
             onPress={() => {
               onChange(option.value);

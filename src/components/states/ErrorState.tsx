@@ -7,9 +7,11 @@ interface ErrorStateProps {
   readonly title?: string;
   readonly message?: string;
   readonly onRetry: () => unknown;
+  /** Further buttons. */
+  readonly children?: ReactNode;
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactNode {
+export function ErrorState({ title, message, onRetry, children }: ErrorStateProps): ReactNode {
   const { t } = useLingui();
   return (
     <EmptyState
@@ -18,6 +20,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactN
       message={message ?? t`Nothing you saved has been changed. Try again, or restart the app.`}
     >
       <Button icon="refresh" label={t`Try again`} onPress={() => onRetry()} />
+      {children}
     </EmptyState>
   );
 }

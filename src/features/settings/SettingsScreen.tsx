@@ -59,6 +59,8 @@ export function SettingsScreen(): ReactNode {
         <FeatureSlot name="settings" props={{}} />
         <Card>
           <LinkRow icon="help-circle-outline" title={t`Help`} href="/help" />
+          <LinkRow icon="shield-check-outline" title={t`Privacy`} href="/settings/privacy" />
+          <LinkRow icon="heart-outline" title={t`Credits`} href="/settings/credits" />
         </Card>
       </ScrollContent>
     </Screen>

@@ -1,7 +1,28 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { DatabaseOpenError } from "@/lib/storage/database-open-error";
+import { DatabaseOpenError, type DatabaseOpenErrorCode } from "@/lib/storage/database-open-error";
 import { ErrorState } from "@/src/components/states/ErrorState";
+import { ExportDataButton } from "@/src/features/backup";
+
+const ERROR_TEXTS: Record<
+  DatabaseOpenErrorCode,
+  { title: MessageDescriptor; message: MessageDescriptor }
+> = {
+  "open-in-another-tab": {
+    title: msg`Already open in another tab`,
+    message: msg`Your library can be open in one tab at a time. Close the other tab, then try again.`,
+  },
+  "newer-version": {
+    title: msg`Update the app`,
+    message: msg`Your library was saved by a newer version. It is untouched, and will open after you update.`,
+  },
+  "migration-failed": {
+    title: msg`Your library could not be updated`,
+    message: msg`Everything you saved is still here. Free some space on this device, then try again.`,
+  },
+};
 
 export function DatabaseErrorState({
   error,
@@ -11,32 +32,12 @@ export function DatabaseErrorState({
   onRetry: () => unknown;
 }): ReactNode {
   const { t } = useLingui();
-  switch (error instanceof DatabaseOpenError ? error.code : null) {
-    case "open-in-another-tab":
-      return (
-        <ErrorState
-          title={t`Already open in another tab`}
-          message={t`Your library can be open in one tab at a time. Close the other tab, then try again.`}
-          onRetry={onRetry}
-        />
-      );
-    case "newer-version":
-      return (
-        <ErrorState
-          title={t`Update the app`}
-          message={t`Your library was saved by a newer version. It is untouched, and will open after you update.`}
-          onRetry={onRetry}
-        />
-      );
-    case "migration-failed":
-      return (
-        <ErrorState
-          title={t`Your library could not be updated`}
-          message={t`Everything you saved is still here. Free some space on this device, then try again.`}
-          onRetry={onRetry}
-        />
-      );
-    default:
-      return <ErrorState title={t`Your library could not be opened`} onRetry={onRetry} />;
-  }
+  if (!(error instanceof DatabaseOpenError))
+    return <ErrorState title={t`Your library could not be opened`} onRetry={onRetry} />;
+  const { title, message } = ERROR_TEXTS[error.code];
+  return (
+    <ErrorState title={t(title)} message={t(message)} onRetry={onRetry}>
+      {error.storedDatabase && <ExportDataButton database={error.storedDatabase} />}
+    </ErrorState>
+  );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { type Services, useServices } from "@/lib/services/services";
 import type { Database } from "@/lib/storage/database";
 import { migrateDatabase } from "@/lib/storage/migrate-database";
+import { requestPersistentStorage } from "@/lib/storage/platform-storage";
 import { DatabaseContext, invalidateTables } from "@/lib/storage/use-database";
 import { Screen } from "@/src/components/layout/Screen";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
@@ -12,6 +13,7 @@ import { DatabaseErrorState } from "./DatabaseErrorState";
 
 async function openDatabase(services: Services): Promise<Database> {
   const database = await migrateDatabase(await services.openConnection());
+  requestPersistentStorage();
   database.subscribe((changedTables) => void invalidateTables(changedTables));
   return database;
 }

@@ -1,0 +1,24 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { BackupContent } from "@worship/core/backup/backup-content";
+import { listRegisteredSettings, SETTINGS_KEY_PREFIX } from "../settings/create-settings-store";
+
+/** Stores that describe this device, not the user's choices. */
+const DEVICE_STORE_NAMES = new Set(["backup", "media"]);
+
+export async function readBackupSettings(): Promise<BackupContent["settings"]> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+    key.startsWith(SETTINGS_KEY_PREFIX),
+  );
+  const entries = (await AsyncStorage.multiGet(keys)).map(
+    ([key, value]) => [key.slice(SETTINGS_KEY_PREFIX.length), value ?? ""] as const,
+  );
+  return Object.fromEntries(entries.filter(([name]) => !DEVICE_STORE_NAMES.has(name)));
+}
+
+export async function restoreBackupSettings(settings: BackupContent["settings"]): Promise<void> {
+  for (const [name, value] of Object.entries(settings)) {
+    if (!DEVICE_STORE_NAMES.has(name))
+      await AsyncStorage.setItem(SETTINGS_KEY_PREFIX + name, value);
+  }
+  await Promise.all(listRegisteredSettings().map(({ rehydrate }) => rehydrate()));
+}

@@ -1,0 +1,2 @@
+export { ExportDataButton } from "./ExportDataButton";
+export { openRestore } from "./use-restore-file";
