@@ -1,0 +1,3 @@
+export { readImage } from "./read-image";
+export { readPdf } from "./read-pdf";
+export { recognitionEngine } from "./recognition-engine";

@@ -1,0 +1,74 @@
+import { parseSectionHeading } from "../../chart/section-labels";
+import { getRowChords } from "./chord-placement";
+import { createRow, splitRow, type TextRow } from "./text-rows";
+
+export interface PageHeader {
+  readonly title: TextRow;
+  /** The header's other phrases, such as credits, key and tempo. */
+  readonly details: readonly string[];
+  /** How many of the page's rows the header takes. */
+  readonly rowCount: number;
+}
+
+const MAX_HEADER_ROW_COUNT = 6;
+const MIN_PHRASE_GAP_EMS = 2;
+const MIN_HEADER_GAP_EMS = 2;
+
+/** Recognised text has no exact font size, so a nearly as large phrase further up wins. */
+const RECOGNIZED_SIZE_TOLERANCE = 0.8;
+
+function isSongContent(row: TextRow, isRecognized: boolean): boolean {
+  return (
+    /\[[A-G]/.test(row.text) ||
+    parseSectionHeading(splitRow(row, MIN_PHRASE_GAP_EMS)[0]!.text.split(":")[0]!) !== null ||
+    getRowChords(row, isRecognized) !== null
+  );
+}
+
+/** Moves a number that is set apart after the title to its front, where hymn numbers are read. */
+function moveNumberToFront(title: TextRow): TextRow {
+  const lastPhrase = splitRow(title, 0.5).slice(1).pop();
+  return lastPhrase && /^[\d०-९]{1,4}$/.test(lastPhrase.text)
+    ? createRow([...lastPhrase.words, ...title.words.slice(0, -1)])
+    : title;
+}
+
+/** Finds the title, which is the largest phrase above the song, and the rows around it. */
+export function findHeader(
+  rows: readonly TextRow[],
+  bodyFontSize: number,
+  isRecognized: boolean,
+): PageHeader | null {
+  const topRows = rows.slice(0, MAX_HEADER_ROW_COUNT + 1);
+  const contentIndex = topRows.findIndex((row) => isSongContent(row, isRecognized));
+  const phrases = topRows
+    .slice(0, contentIndex < 0 ? MAX_HEADER_ROW_COUNT : contentIndex)
+    .flatMap((row, rowIndex) =>
+      splitRow(row, MIN_PHRASE_GAP_EMS).map((phrase) => ({ ...phrase, rowIndex })),
+    );
+  const candidates = phrases.filter(({ text }) => /\p{L}[\p{L}\p{M}]/u.test(text));
+  const minTitleSize =
+    Math.max(...candidates.map(({ fontSize }) => fontSize)) *
+    (isRecognized ? RECOGNIZED_SIZE_TOLERANCE : 0.98);
+  const title = candidates.find(({ fontSize }) => fontSize >= minTitleSize);
+  if (!title) return null;
+
+  const gapIndex = topRows.findIndex(
+    (row, index) =>
+      index > title.rowIndex &&
+      row.baseline - topRows[index - 1]!.baseline >
+        MIN_HEADER_GAP_EMS * Math.max(bodyFontSize, 0.7 * topRows[index - 1]!.fontSize),
+  );
+  const endIndex =
+    contentIndex >= 0 && contentIndex - gapIndex <= 1
+      ? contentIndex
+      : [gapIndex, contentIndex].find((index) => index >= 0);
+  const rowCount = endIndex ?? title.rowIndex + 1;
+  const details = phrases
+    .filter((phrase) => phrase !== title && phrase.rowIndex < rowCount)
+    .sort(
+      (first, second) =>
+        Number(first.rowIndex < title.rowIndex) - Number(second.rowIndex < title.rowIndex),
+    );
+  return { title: moveNumberToFront(title), details: details.map(({ text }) => text), rowCount };
+}
