@@ -2,11 +2,11 @@ import "@expo/metro-runtime";
 import "@/lib/i18n/plural-rules-polyfill";
 import { registerRootComponent } from "expo";
 import type { Services } from "@/lib/services/services";
-import { followUiLanguage } from "./catalogs";
+import { followUiLanguage } from "./catalogs/follow-ui-language";
 import { Root } from "./Root";
 
 /** Starts the app with the `services` that an entry point hands in. */
 export function start(services: Services): void {
-  followUiLanguage();
+  void followUiLanguage();
   registerRootComponent(() => <Root services={services} />);
 }

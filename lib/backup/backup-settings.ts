@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { BackupContent } from "@worship/core/backup/backup-content";
-import { listRegisteredSettings, SETTINGS_KEY_PREFIX } from "../settings/create-settings-store";
+import { reloadSettings, SETTINGS_KEY_PREFIX } from "../settings/create-settings-store";
 
 /** Stores that describe this device, not the user's choices. */
 const DEVICE_STORE_NAMES = new Set(["backup", "media"]);
@@ -20,5 +20,5 @@ export async function restoreBackupSettings(settings: BackupContent["settings"])
     if (!DEVICE_STORE_NAMES.has(name))
       await AsyncStorage.setItem(SETTINGS_KEY_PREFIX + name, value);
   }
-  await Promise.all(listRegisteredSettings().map(({ rehydrate }) => rehydrate()));
+  await reloadSettings();
 }

@@ -13,17 +13,22 @@ const storage: StateStorage = {
 };
 
 /** A settings store with its value type erased, for code that handles all of them. */
-export interface RegisteredSettings {
+interface RegisteredSettings {
   /** Resolves when the stored values have been read, or could not be. */
   readonly hydration: Promise<void>;
-  /** Reads the stored values again, after something else has written them. */
   readonly rehydrate: () => Promise<void> | void;
 }
 
 const registeredSettings = new Map<string, RegisteredSettings>();
 
-export function listRegisteredSettings(): RegisteredSettings[] {
-  return [...registeredSettings.values()];
+/** Resolves when every store created so far has read its stored values. */
+export async function waitForSettings(): Promise<void> {
+  await Promise.all([...registeredSettings.values()].map(({ hydration }) => hydration));
+}
+
+/** Makes every store read its stored values again, after a restore has written them. */
+export async function reloadSettings(): Promise<void> {
+  await Promise.all([...registeredSettings.values()].map(({ rehydrate }) => rehydrate()));
 }
 
 /**

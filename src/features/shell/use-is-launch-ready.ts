@@ -1,7 +1,7 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
-import { listRegisteredSettings } from "@/lib/settings/create-settings-store";
+import { waitForSettings } from "@/lib/settings/create-settings-store";
 import { FONT_ASSETS } from "@/src/components/text/font-assets";
 import { ICON_FONT_ASSETS } from "@/src/components/text/Icon";
 
@@ -14,9 +14,7 @@ export function useIsLaunchReady(): boolean {
   const isReady = (areFontsLoaded || fontError !== null) && areSettingsLoaded;
 
   useEffect(() => {
-    void Promise.all(listRegisteredSettings().map(({ hydration }) => hydration)).then(() =>
-      setAreSettingsLoaded(true),
-    );
+    void waitForSettings().then(() => setAreSettingsLoaded(true));
   }, []);
   useEffect(() => {
     if (isReady) SplashScreen.hide();

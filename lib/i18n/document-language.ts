@@ -1,0 +1,2 @@
+/** Only a browser has a document. */
+export function setDocumentLanguage(_languageCode: string): void {}

@@ -1,0 +1,1 @@
+export const catalogModules = require.context("../../src", true, /\/locales\/hi\.po$/);
