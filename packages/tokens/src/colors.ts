@@ -80,7 +80,34 @@ const nightColors: ThemeColors = {
   snackbar: "#322F35",
 };
 
-export const THEMES = { light: lightColors as ThemeColors, dark: darkColors, night: nightColors };
+/** The tuner's whole screen while a note is locked. */
+const inTuneColors: ThemeColors = {
+  ...darkColors,
+  page: "#137333",
+  card: "#0C5424",
+  panel: "#0C5424",
+  inset: "#0C5424",
+  tonal: "#0C5424",
+  chip: "#0C5424",
+  divider: "#3E9159",
+  outline: "#B5E0C0",
+  textStrong: "#FFFFFF",
+  text: "#FFFFFF",
+  textMuted: "#DDF3E2",
+  primary: "#FFFFFF",
+  onPrimary: "#0C5424",
+  accent: "#FFFFFF",
+  error: "#FFE8E6",
+  success: "#FFFFFF",
+  wordsOfJesus: "#FFFFFF",
+};
+
+export const THEMES = {
+  light: lightColors as ThemeColors,
+  dark: darkColors,
+  night: nightColors,
+  inTune: inTuneColors,
+};
 export type ThemeName = keyof typeof THEMES;
 
 /** Verse highlights keep the same fills and text colour in every theme. */
