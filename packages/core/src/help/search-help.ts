@@ -5,9 +5,9 @@ import type { HelpTopic } from "./help-topic";
 const FIELD_WEIGHTS = { title: 4, keywords: 3, body: 1 };
 
 /** Returns a function that finds the topics matching a query in any language, best first. */
-export function createHelpSearch(
-  topics: readonly HelpTopic[],
-): (query: string) => readonly HelpTopic[] {
+export function createHelpSearch<Topic extends Pick<HelpTopic, "title" | "body" | "keywords">>(
+  topics: readonly Topic[],
+): (query: string) => readonly Topic[] {
   const index = createTermIndex();
   topics.forEach(({ title, keywords, body }, topicIndex) => {
     addTerms(
