@@ -1,4 +1,5 @@
 import type { BookCode } from "../bible/books";
+import { createPromiseCache } from "../bible/promise-cache";
 import {
   createReference,
   decodeReference,
@@ -8,7 +9,6 @@ import {
 } from "../bible/reference";
 import type { ContentReader } from "../content/content-reader";
 import type { UiLanguage } from "../text/ui-language";
-import { cacheJsonReads, type OptionalJsonReader } from "./cache-json-reads";
 import {
   type BookGuide,
   type BookGuideFile,
@@ -61,6 +61,10 @@ export interface StudyLibrary {
   findKeyTerm(term: string, language: UiLanguage): Promise<KeyTerm | null>;
 }
 
+/** Resolves to null when the build lacks `path`. */
+type OptionalJsonReader = <Value>(path: string) => Promise<Value | null>;
+
+const CACHED_FILE_COUNT = 12;
 const TOPIC_SOURCES: readonly TopicSource[] = ["openBible", "nave"];
 const KEY_TERM_LANGUAGES: readonly UiLanguage[] = ["en", "hi"];
 
@@ -104,7 +108,9 @@ function selectDistinctPassages(codes: string[], origin: Reference, limit: numbe
 }
 
 export function createStudyLibrary(content: ContentReader): StudyLibrary {
-  const readJson = cacheJsonReads(content);
+  const readJson = createPromiseCache(CACHED_FILE_COUNT, async (path: string) =>
+    content.hasFile(path) ? content.readJson(path) : null,
+  ) as OptionalJsonReader;
   return {
     async getNotes(source, reference, preferredLanguage) {
       const { items, language } = await readLocalizedItems<PassageText>(
