@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import { arrangeChart } from "@worship/core/chart/arrange-chart";
@@ -6,8 +6,11 @@ import { CHART_VIEWS, type ChartViewMode } from "@worship/core/chart/chord-rende
 import { parseChart } from "@worship/core/chart/parse-chart";
 import { printChartLine } from "@worship/core/chart/print-chart";
 import { getSectionName } from "@worship/core/chart/section-labels";
-import { importSongFile, type SongDraft } from "@worship/core/import/import-songs";
+import { importBatch } from "@worship/core/import/import-batch";
+import type { FileSource } from "@worship/core/import/import-result";
+import type { SongDraft } from "@worship/core/import/song-draft";
 import { formatKey, MAX_TRANSPOSE_SEMITONES } from "@worship/core/music/key";
+import { nodeReaders } from "@/dev/import/node-readers";
 import type { InspectCommand } from "../inspect-command";
 
 interface DisplayOptions {
@@ -18,16 +21,27 @@ interface DisplayOptions {
 interface FileReport {
   readonly file: string;
   readonly error?: string;
+  /** The titles of a collection's records that have no lyrics. */
+  readonly emptySongs?: string[];
   readonly songs: object[];
 }
 
-function describeDraft({ fields, warnings }: SongDraft, options: DisplayOptions): object {
+const COMPANION_PATTERN = /\.(?:db|mb)$/i;
+
+function describeDraft(draft: SongDraft, options: DisplayOptions): object {
+  const { fields, formatName, warnings, guessedFields, changes, preetiFields } = draft;
   const { body, ...metadata } = fields;
-  const { keys, sections } = arrangeChart(parseChart(body), { songKey: fields.key, ...options });
+  const chart = parseChart(body);
+  const { keys, sections } = arrangeChart(chart, { songKey: fields.key, ...options });
   return {
     ...metadata,
     key: keys && !keys.isEstimated ? formatKey(keys.sounding) : "",
+    directives: chart.directives,
+    formatName,
     warnings,
+    guessedFields,
+    changes,
+    preetiFields,
     sections: sections
       .map((section) => ({
         label: getSectionName(section),
@@ -37,13 +51,41 @@ function describeDraft({ fields, warnings }: SongDraft, options: DisplayOptions)
   };
 }
 
+/** Returns `file`, then the database files beside it, one of which may be its companion. */
+async function listSources(file: string): Promise<FileSource[]> {
+  const directory = path.dirname(file);
+  const siblingNames = COMPANION_PATTERN.test(file) ? await readdir(directory).catch(() => []) : [];
+  const names = new Set([
+    path.basename(file),
+    ...siblingNames.filter((name) => COMPANION_PATTERN.test(name)),
+  ]);
+  return [...names].map((name) => ({
+    name,
+    readBytes: async () => new Uint8Array(await readFile(path.join(directory, name))),
+  }));
+}
+
 async function inspectFile(file: string, options: DisplayOptions): Promise<FileReport> {
-  try {
-    const drafts = importSongFile(path.basename(file), await readFile(file));
-    return { file, songs: drafts.map((draft) => describeDraft(draft, options)) };
-  } catch (error) {
-    return { file, error: String(error), songs: [] };
+  const songs: object[] = [];
+  const errors: string[] = [];
+  const emptySongs: string[] = [];
+  for await (const result of importBatch(await listSources(file), { readers: nodeReaders })) {
+    if (result.sourceIndex > 0) break;
+    if (result.type === "draft") songs.push(describeDraft(result.draft, options));
+    if (result.type !== "failure") continue;
+    if (result.code === "empty-song") emptySongs.push(result.detail);
+    else
+      errors.push(
+        [result.name, result.code, result.detail, result.message].filter(Boolean).join(": "),
+      );
   }
+  if (songs.length === 0 && emptySongs.length > 0) errors.push("empty-song: no lyrics or chords");
+  return {
+    file,
+    ...(errors.length > 0 && { error: errors.join("\n") }),
+    ...(emptySongs.length > 0 && { emptySongs }),
+    songs,
+  };
 }
 
 function parseDisplayOptions(values: { transpose?: string; view?: string }): DisplayOptions {

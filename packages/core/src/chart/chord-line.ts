@@ -7,8 +7,8 @@ export interface PositionedChord {
   readonly column: number;
 }
 
-/** A parenthesised remark such as "(last time)", or a run of non-space characters. */
-const TOKEN_PATTERN = /\([A-Za-z\d][a-z]{1,12} [\w .]{1,30}\)|\S+/g;
+/** A parenthesised remark such as "(last time)", a bar line, or a run of other characters. */
+const TOKEN_PATTERN = /\([A-Za-z\d][a-z]{1,12} [\w .]{1,30}\)|\|+|[^\s|]+/g;
 const REMARK_PATTERN = /^\([\w .]+\)$/;
 const NO_CHORD_PATTERN = /^\(?N\.?C\.?\)?$/;
 

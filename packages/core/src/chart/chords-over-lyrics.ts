@@ -8,7 +8,7 @@ const TABLATURE_PATTERN = /^\s*[A-Ga-g][#b]? ?[|:][-\d|hpbrsx/\\~^()*. ]{6,}$/;
 const BRACKET_CHORD_PATTERN = /\[[A-H][^[\]]{0,16}\]/;
 
 /** Expands tabs and replaces non-breaking spaces, so that a string index is a column. */
-function normalizeColumns(line: string): string {
+export function normalizeColumns(line: string): string {
   const [firstCell = "", ...cells] = line.replace(/[\u00A0\u2000-\u200A\u202F]/g, " ").split("\t");
   return cells
     .reduce(

@@ -45,3 +45,22 @@ export class ImportError extends Error {
     this.detail = detail;
   }
 }
+
+/** Returns `error` itself when it is an ImportError, and otherwise wraps it with `code`. */
+export function wrapError(error: unknown, code: ImportErrorCode, detail: string = ""): ImportError {
+  return error instanceof ImportError ? error : new ImportError(code, String(error), detail);
+}
+
+/** Maps `records` lazily. A record that throws yields an ImportError, and the rest are still read. */
+export function* mapRecords<Input, Output>(
+  records: Iterable<Input>,
+  readRecord: (record: Input) => Output,
+): Generator<Output | ImportError> {
+  for (const record of records) {
+    try {
+      yield readRecord(record);
+    } catch (error) {
+      yield wrapError(error, "damaged-file");
+    }
+  }
+}

@@ -1,3 +1,4 @@
+import { SONG_LIMITS } from "../songs/song";
 import { ImportError } from "./import-errors";
 
 export const MAX_IMPORT_FILE_COUNT = 100;
@@ -19,4 +20,14 @@ export function assertFileSize(byteCount: number): void {
       `byteCount ${byteCount} exceeds ${MAX_IMPORT_FILE_MEGABYTES} MB`,
     );
   }
+}
+
+/** Throws an ImportError when `length` exceeds SONG_LIMITS.bodyLength. */
+export function assertSongLength(length: number, title: string = ""): void {
+  if (length > SONG_LIMITS.bodyLength)
+    throw new ImportError(
+      "song-too-long",
+      `length ${length} exceeds ${SONG_LIMITS.bodyLength}`,
+      title,
+    );
 }

@@ -6,6 +6,8 @@ import { getPitchClass, SEMITONES_PER_OCTAVE, wrapPitchClass } from "./note";
 /** Relative frequency of major and minor triads by semitones above a major key's tonic. */
 const MAJOR_TRIAD_WEIGHTS = [30, 0.05, 1, 0.3, 0.7, 25, 0.05, 20, 0.4, 0.4, 1.5, 0.1];
 const MINOR_TRIAD_WEIGHTS = [0.1, 0.05, 6, 0.05, 3, 0.4, 0.05, 0.3, 0.05, 14, 0.05, 0.2];
+/** A dominant seventh stands on the fifth, or leads to another chord of the key. */
+const SEVENTH_WEIGHTS = [5, 0.2, 5, 0.2, 4, 1, 0.2, 30, 0.2, 2, 0.5, 0.5];
 
 /** Log-likelihood added when the chart starts or ends on the tonic. */
 const BOUNDARY_TONIC_BONUS = 1.5;
@@ -14,6 +16,7 @@ interface Triad {
   readonly root: string;
   readonly pitchClass: number;
   readonly isMinor: boolean;
+  readonly weights: readonly number[];
 }
 
 function isTonicTriad(triad: Triad | undefined, pitchClass: number, isMinor: boolean): boolean {
@@ -32,10 +35,8 @@ function countBoundaryTonics(
 
 function scoreMajorKey(triads: readonly Triad[], tonic: number): number {
   let score = BOUNDARY_TONIC_BONUS * countBoundaryTonics(triads, tonic, false);
-  for (const triad of triads) {
-    const weights = triad.isMinor ? MINOR_TRIAD_WEIGHTS : MAJOR_TRIAD_WEIGHTS;
-    score += Math.log(weights[wrapPitchClass(triad.pitchClass - tonic)]!);
-  }
+  for (const { weights, pitchClass } of triads)
+    score += Math.log(weights[wrapPitchClass(pitchClass - tonic)]!);
   return score;
 }
 
@@ -52,7 +53,10 @@ export function detectKey(chords: readonly Chord[]): MusicalKey | null {
   const triads = chords.flatMap(({ root, suffix }): Triad[] => {
     const quality = getTriadQuality(suffix);
     if (quality !== "major" && quality !== "minor") return [];
-    return [{ root, pitchClass: getPitchClass(root), isMinor: quality === "minor" }];
+    const isMinor = quality === "minor";
+    const majorWeights = suffix.startsWith("7") ? SEVENTH_WEIGHTS : MAJOR_TRIAD_WEIGHTS;
+    const weights = isMinor ? MINOR_TRIAD_WEIGHTS : majorWeights;
+    return [{ root, pitchClass: getPitchClass(root), isMinor, weights }];
   });
   if (triads.length === 0) return chords[0] ? { tonic: chords[0].root, isMinor: false } : null;
 

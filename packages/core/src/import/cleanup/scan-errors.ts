@@ -18,7 +18,7 @@ const SUFFIX_REPAIRS: readonly (readonly [RegExp, string])[] = [
   [/sus[Ad]$|susd4|sus4d/, "sus4"],
   [/sus[Zz]/, "sus2"],
   [/a(?:cl|d)(?:cl|d)[gq9S]/, "add9"],
-  [/d[l1]m/, "dim"],
+  [/d[l1]?m/, "dim"],
   [/[T?]$/, "7"],
   [/[Zz]$/, "2"],
 ];

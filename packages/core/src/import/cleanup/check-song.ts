@@ -1,0 +1,63 @@
+import type { Chart } from "../../chart/chart";
+import { parseChart } from "../../chart/parse-chart";
+import type { Chord } from "../../music/chord";
+import { getTriadQuality } from "../../music/chord-notes";
+import { convertToMode, type MusicalKey } from "../../music/key";
+import { getPitchClass, wrapPitchClass } from "../../music/note";
+import type { DraftWarning } from "../song-draft";
+
+/** Semitones above a major key's tonic at which its major and minor triads stand. */
+const MAJOR_TRIAD_DEGREES = [0, 5, 7];
+const MINOR_TRIAD_DEGREES = [2, 4, 9];
+/** How much more of a chart another key must explain before the stated key is doubted. */
+const MIN_KEY_FIT_GAP = 0.25;
+
+const MAX_LYRIC_LINE_COUNT = 300;
+const PROSE_LINE_LENGTH = 68;
+const MIN_LETTER_RATIO = 0.75;
+/** A replacement character, a private-use glyph, or UTF-8 that was read as Windows-1252. */
+const GARBLED_TEXT_PATTERN = /[\uFFFD\uE000-\uF8FF]|à¤|â€|Ã[¡-¿]|\?{3} \?{3}/;
+
+/** Returns the share of `chords` that are triads of `key`. */
+function measureKeyFit(chords: readonly Chord[], key: MusicalKey): number {
+  const tonic = getPitchClass(convertToMode(key, false).tonic);
+  const fittingChords = chords.filter(({ root, suffix }) => {
+    const degrees = getTriadQuality(suffix) === "minor" ? MINOR_TRIAD_DEGREES : MAJOR_TRIAD_DEGREES;
+    return degrees.includes(wrapPitchClass(getPitchClass(root) - tonic));
+  });
+  return fittingChords.length / chords.length;
+}
+
+export function isKeyMismatch(
+  chords: readonly Chord[],
+  statedKey: MusicalKey,
+  detectedKey: MusicalKey,
+): boolean {
+  return measureKeyFit(chords, detectedKey) - measureKeyFit(chords, statedKey) > MIN_KEY_FIT_GAP;
+}
+
+/** Returns whether unlabelled `lyricLines` without chords read like prose, a table or program text. */
+export function isUnlikelySong(lyricLines: readonly string[]): boolean {
+  const text = lyricLines.join("").replaceAll(" ", "");
+  const letterCount = text.replace(/[!-@[-`{-~]/g, "").length;
+  const unusualLines = lyricLines.filter(
+    (line) => line.length > PROSE_LINE_LENGTH || /[=_{}<>\\]|\w[,;]\w.*\w[,;]\w/.test(line),
+  );
+  return (
+    lyricLines.length > MAX_LYRIC_LINE_COUNT ||
+    letterCount < MIN_LETTER_RATIO * text.length ||
+    unusualLines.length * 2 > lyricLines.length
+  );
+}
+
+/** Returns the syntax and encoding warnings of `body`, which was printed from `chart`. */
+export function listBodyWarnings(chart: Chart, body: string): DraftWarning[] {
+  const warnings: DraftWarning[] = chart.warnings.length > 0 ? [...parseChart(body).warnings] : [];
+  const garbledIndex = body.search(GARBLED_TEXT_PATTERN);
+  if (garbledIndex >= 0)
+    warnings.push({
+      code: "garbled-text",
+      lineNumber: body.slice(0, garbledIndex).split("\n").length,
+    });
+  return warnings;
+}

@@ -1,0 +1,134 @@
+import { parseChordLine } from "../../chart/chord-line";
+import { parseSectionHeading } from "../../chart/section-labels";
+import { splitSearchTerms } from "../../search/fold-text";
+import { splitHymnNumber } from "../cleanup/hymn-number";
+import type { SongMetadata } from "../song-format";
+import { getFieldText, isPageFurniture } from "./page-furniture";
+import { isNameList, isTitleCase, parseFieldLine, parseSettings } from "./sheet-fields";
+import { hasChords, isSongContent } from "./sheet-lines";
+
+export interface TitleOptions {
+  readonly fileStem: string;
+  /** Whether the text comes from a page layout, which sets the header apart from the song. */
+  readonly isPrinted?: boolean;
+}
+
+export interface SheetTitle {
+  /** The title, and any artist, key or hymn number written with it. */
+  readonly metadata: SongMetadata & { readonly title: string };
+  readonly startIndex: number;
+  readonly lineCount: number;
+  /** The index after the block of credits and notes that the title opens, or 0 without such a block. */
+  readonly headerEndIndex: number;
+  /** Whether more than its position marks it as a title, so that it may start another song. */
+  readonly isDistinct: boolean;
+}
+
+const MAX_TITLE_LENGTH = 90;
+const MAX_HEADER_LINE_COUNT = 12;
+
+/** Returns the folded words of `text` between spaces, so that `includes` matches whole words. */
+export function getPhrase(text: string): string {
+  return ` ${splitSearchTerms(text.replace(/\[[^[\]]*\]/g, "")).join(" ")} `;
+}
+
+/** Splits "Title (G)", "Title - Key of G" and "Title [G, 72 bpm, 4/4]". */
+export function splitTitleSettings(text: string): SongMetadata & { title: string } {
+  const [, title, suffix] =
+    /^([^[]+?) ?\(([^()]+)\)$/.exec(text) ??
+    /^([^[]+?) \[([^[\]]+)\]$/.exec(text) ??
+    /^([^[]+?) (?:[-–] |(?=key ?[-:]))(.+)$/i.exec(text) ??
+    [];
+  if (!title || !suffix || (text.endsWith("]") && !isTitleCase(title))) return { title: text };
+  const settings = parseSettings(suffix) ?? parseSettings(`Key ${suffix}`);
+  return settings ? { ...settings, title } : { title: text };
+}
+
+/** Splits "Title by Artist", unless the lyrics sing those words, as in "Saved by Grace". */
+function splitArtist(text: string, lyricLines: readonly string[]): SongMetadata {
+  const [, title, artist] = /^(.+?)(?: (?:[Cc]hords|[Ll]yrics|[Tt]ab))? by (.+)$/.exec(text) ?? [];
+  if (!title || !artist) return { title: text.replace(/ (?:chords|lyrics)$/i, "") };
+  const isSung = getPhrase(lyricLines.join(" ")).includes(getPhrase(artist));
+  return isSung || !isTitleCase(artist) ? {} : { title, artist };
+}
+
+function isCapitals(text: string): boolean {
+  return /[A-Z]{2}/.test(text) && !/[a-z]/.test(text);
+}
+
+/** Returns the end of the paragraph at `startIndex` when it has no chords and the song below has. */
+function findHeaderEnd(lines: readonly string[], startIndex: number): number {
+  const endIndex = lines.indexOf("", startIndex);
+  const isHeader =
+    endIndex > 0 &&
+    endIndex - startIndex <= MAX_HEADER_LINE_COUNT &&
+    !lines.slice(startIndex + 1, endIndex).some(isSongContent) &&
+    lines.slice(endIndex).some(hasChords);
+  return isHeader ? endIndex : 0;
+}
+
+/** Finds the title among the first `lines` of a page. Returns null when the page opens with the song. */
+export function findSheetTitle(
+  lines: readonly string[],
+  { fileStem, isPrinted }: TitleOptions,
+): SheetTitle | null {
+  const startIndex = lines.findIndex((line) => {
+    const text = getFieldText(line);
+    return (
+      line && !/^(?:#|\{.*\}$|\d+$)/.test(text) && !parseFieldLine(text) && !isPageFurniture(text)
+    );
+  });
+  if (startIndex < 0) return null;
+  const [text = "", nextText = "", thirdText = ""] = lines
+    .slice(startIndex, startIndex + 3)
+    .map(getFieldText);
+  const laterLines = lines.slice(startIndex + 1);
+  const { title, ...settings } = splitTitleSettings(text);
+  if (!title || title.length > MAX_TITLE_LENGTH || !laterLines.some(Boolean)) return null;
+  if (
+    parseChordLine(text) ||
+    isSongContent(title) ||
+    (/^(?:को[.:ः]|[1१][.)])/.test(title) && nextText)
+  )
+    return null;
+
+  const endsHeader = (line: string): boolean =>
+    line === "" ||
+    line.startsWith("#") ||
+    isPageFurniture(line) ||
+    Boolean(parseFieldLine(line) ?? parseSectionHeading(line) ?? parseChordLine(line));
+  const hasArtistLine =
+    !endsHeader(nextText) &&
+    !isSongContent(nextText) &&
+    isNameList(nextText) &&
+    (endsHeader(thirdText) || isSongContent(thirdText)) &&
+    laterLines.slice(1).some(Boolean);
+  const hasHymnNumber = /^\D/.test(splitHymnNumber(title, true)?.hymnNumber ?? "");
+  const standsOutFromLyrics =
+    hasHymnNumber ||
+    (isCapitals(title) && !isCapitals(nextText)) ||
+    (isTitleCase(title) &&
+      !/[,;]$/.test(title) &&
+      (isSongContent(nextText) ||
+        (!isTitleCase(nextText) && getPhrase(nextText).startsWith(getPhrase(title))) ||
+        (!isTitleCase(nextText) && getPhrase(title) === getPhrase(fileStem))));
+  const mayOpenHeader =
+    !/[,;]$/.test(title) && (isPrinted || (isTitleCase(title) && !isCapitals(nextText)));
+  const headerEndIndex = mayOpenHeader ? findHeaderEnd(lines, startIndex) : 0;
+  if (!endsHeader(nextText) && !hasArtistLine && !standsOutFromLyrics && !headerEndIndex)
+    return null;
+
+  const credit = hasArtistLine ? { artist: nextText } : splitArtist(title, laterLines);
+  return {
+    metadata: { title, ...settings, ...credit },
+    startIndex,
+    headerEndIndex,
+    lineCount: hasArtistLine ? 2 : 1,
+    isDistinct:
+      !/^[([]|[,;:.]$|^repeat\b/i.test(title) &&
+      (hasHymnNumber ||
+        isTitleCase(title) ||
+        parseFieldLine(nextText)?.key !== undefined ||
+        getPhrase(laterLines.slice(0, 8).join(" ")).includes(getPhrase(title))),
+  };
+}
