@@ -119,3 +119,14 @@ export const HIGHLIGHT_COLORS = {
   green: { fill: "#D9F5E2", ring: "#92CAA4" },
   purple: { fill: "#EADCFF", ring: "#B4A0E8" },
 } as const;
+
+export const DAILY_VERSE_GRADIENT = ["#6B5540", "#5C4F3A", "#3D3428"] as const;
+
+export const CANDLE_COLORS = {
+  backdrop: ["#0D0B09", "#1A1209", "#33210D"],
+  glow: "#F0A63C",
+  flame: "#F2A93B",
+  flameCore: "#FFF3D1",
+  wax: "#E8D5B0",
+  wick: "#2C2416",
+} as const;
