@@ -76,7 +76,8 @@ export function repairChordRow(tokens: readonly string[]): string[] | null {
 /** Repairs digits and bars that stand for letters in a Latin word: "L0rd", "wi11", "|". */
 function repairWord(word: string): string {
   if (/^\|$|^[|l1]['’](?:m|ll|ve|d)$/.test(word)) return `I${word.slice(1)}`;
-  if (/\d(?:st|nd|rd|th|x)|^x\d|[2-46-9/@]|^(?:verse|chorus|bridge|capo)/i.test(word)) return word;
+  if (/^\W?\d+(?:st|nd|rd|th|x)|^x\d|[2-46-9/@]|^(?:verse|chorus|bridge|capo)/i.test(word))
+    return word;
   return word
     .replace(/(?<=[A-Za-z])0+(?=[a-z])|^0(?=[a-z]+$)/g, (zeros) => "o".repeat(zeros.length))
     .replace(/(?<=[A-Za-z])[1|]+(?=[a-z])|(?<=[a-z])[1|l][1|]/g, (bars) => "l".repeat(bars.length))

@@ -42,7 +42,8 @@ function readOrder(presentation: XmlElement, groups: readonly XmlElement[]): str
 }
 
 function readSong(text: string): SourceSong {
-  const presentation = findElement(parseXml(text), "rvpresentationdocument")!;
+  const presentation = findElement(parseXml(text), "rvpresentationdocument");
+  if (!presentation) throw new Error("XML has no <RVPresentationDocument> element");
   const { attributes } = presentation;
   const groups = findElements(presentation, "rvslidegrouping");
   return {

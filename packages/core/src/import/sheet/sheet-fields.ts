@@ -43,7 +43,7 @@ const SETTING_SEPARATOR_PATTERN = new RegExp(
 export function isTitleCase(text: string): boolean {
   const words = text.match(/[A-Za-zÀ-ž][A-Za-zÀ-ž'’]*/g) ?? [];
   const mainWords = words.filter(
-    (word) => !/^(?:a|an|and|at|by|for|in|is|of|on|the|to|with|van|von|de)$/.test(word),
+    (word) => !/^(?:a|an|and|at|by|for|in|is|of|on|the|to|with|van|von|de|et|al|feat)$/.test(word),
   );
   const capitalisedCount = mainWords.filter((word) => word[0] !== word[0]!.toLowerCase()).length;
   return capitalisedCount > 0 && capitalisedCount >= 0.75 * mainWords.length;

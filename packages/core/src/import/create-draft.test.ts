@@ -1,0 +1,110 @@
+import { expect, test } from "vitest";
+import { getDraftLabels, getDraftLines, importDraft } from "@/dev/import/run-import";
+import { CHORDED_VERSE, VERSE } from "@/dev/import/text-fixtures";
+
+const NEPALI_STANZA = "येशू मेरो मित्र हुन्\nम उहाँलाई भज्छु";
+const CHORUS = "Praise the Lord\nPraise His name";
+
+test("marks only the values that the file does not state", async () => {
+  const { guessedFields } = await importDraft(`{title: Song}\n{tempo: 72}\n${CHORDED_VERSE}`);
+  expect(guessedFields).toEqual(["key", "language"]);
+});
+
+test("warns when the chords are not in the stated key", async () => {
+  const { warnings } = await importDraft("{key: Eb}\n[G]Praise [C]God [D]from [G]whom");
+  expect(warnings).toEqual([{ code: "key-mismatch", lineNumber: 0 }]);
+});
+
+test("a sounding key above a capo gives way to the key of the written chords", async () => {
+  const draft = await importDraft("{key: Bb}\n{capo: 3}\n[G]Praise [C]God [D]from [G]whom");
+  expect(draft).toMatchObject({ fields: { key: "G" }, warnings: [] });
+});
+
+test.each([
+  ["Bhajan 397(Yeshu Mitra)", "Yeshu Mitra", "Bhajan 397"],
+  ["C064 - yogye", "yogye", "Chorus 64"],
+  ["yeshu (Blessed) - B281", "yeshu (Blessed)", "Bhajan 281"],
+  ["भजन नं. १२ धन्यवाद", "धन्यवाद", "Bhajan 12"],
+  ["Bal Chorus 7: Sano", "Sano", "Bal Chorus 7"],
+  ["12. Stuti", "Stuti", "12"],
+  ["10000 Reasons", "10000 Reasons", null],
+  ["Psalm 23", "Psalm 23", null],
+])("splits the title %j", async (text, title, hymnNumber) => {
+  expect((await importDraft(`{title: ${text}}\n${NEPALI_STANZA}`)).fields).toMatchObject({
+    title,
+    hymnNumber,
+  });
+});
+
+test("a file named by its number is titled by its first line", async () => {
+  expect((await importDraft(NEPALI_STANZA, "B503.txt")).fields).toMatchObject({
+    title: "येशू मेरो मित्र हुन्",
+    hymnNumber: "Bhajan 503",
+  });
+});
+
+test.each([
+  [NEPALI_STANZA, "ne"],
+  ["yeshu mero mitra, timro naam sadhai", "ne"],
+  ["यीशु तू मेरा है", "hi"],
+  ["Lobe den Herren, mein Gott, und ich will dir singen", "de"],
+  [VERSE, "en"],
+])("guesses the language of %j", async (text, expected) => {
+  expect((await importDraft(text)).fields.language).toBe(expected);
+});
+
+test("Nepali marks become labels and leave the lyrics", async () => {
+  const draft = await importDraft("१. [G]येशू मेरो\nमित्र हुन्\nको. धन्यवाद (२)\n२. उहाँको नाम");
+  expect([getDraftLabels(draft), getDraftLines(draft)]).toEqual([
+    ["Verse 1", "Chorus", "Verse 2"],
+    ["[G]येशू मेरो", "मित्र हुन्", "धन्यवाद (२)", "उहाँको नाम"],
+  ]);
+});
+
+test("the sung order follows a verse that a chorus mark renames", async () => {
+  const draft = await importDraft(
+    "{x_order: V1 V2 V3 V2}\nVerse 1\n१. एक\nVerse 2\nकोः दुई\nVerse 3\n२. तीन",
+  );
+  expect(draft.fields.body).toContain("{x_order: Verse 1, Chorus, Verse 2, Chorus}");
+});
+
+test("the one unnumbered stanza of a hymn is its chorus", async () => {
+  expect(getDraftLabels(await importDraft(`1. ${VERSE}\n\n${CHORUS}\n\n2. ${VERSE}`))).toEqual([
+    "Verse 1",
+    "Chorus",
+    "Verse 2",
+  ]);
+});
+
+test("a repeated stanza is the chorus", async () => {
+  const draft = await importDraft([VERSE, CHORUS, NEPALI_STANZA, CHORUS].join("\n\n"));
+  expect(getDraftLabels(draft)).toEqual(["Verse 1", "Chorus", "Verse 2", "Chorus"]);
+});
+
+test.each(["[G}", "{G]", "[[G]", "[G]]"])("repairs and records the bracket %j", async (before) => {
+  const draft = await importDraft(`{title: Song}\nA${before}mazing [C]grace`);
+  expect(draft.changes).toEqual([{ reason: "bracket", before, after: "[G]" }]);
+});
+
+test("warns of text that was decoded wrongly before it was saved", async () => {
+  expect((await importDraft("[G]Itâ€™s grace")).warnings).toEqual([
+    { code: "garbled-text", lineNumber: 1 },
+  ]);
+});
+
+test("offers a Preeti song in Unicode with its chords and labels", async () => {
+  const { preetiFields } = await importDraft(
+    "wGojfb k|e'\n\n!= [G]o]z\" d]/f] [C]ldq\nsf]= :t'lt dlxdf xfdL\n#= k|fy{gf u/f}+",
+  );
+  expect([
+    preetiFields.title,
+    preetiFields.language,
+    getDraftLabels({ fields: preetiFields }),
+    getDraftLines({ fields: preetiFields }),
+  ]).toEqual([
+    "धन्यवाद प्रभु",
+    "ne",
+    ["Verse 1", "Chorus", "Verse 3"],
+    ["[G]येशू मेरो [C]मित्र", "स्तुति महिमा हामी", "प्रार्थना गरौं"],
+  ]);
+});
