@@ -1,0 +1,80 @@
+import type { TcpServerHandlers } from "../network/sockets";
+import { createMessageReader, encodeMessage } from "./framing";
+import { createHostState, type HostEvent, reduceHost } from "./host-machine";
+import {
+  type HostMessage,
+  MAX_MEMBER_MESSAGE_BYTES,
+  type Member,
+  type RoomTopics,
+} from "./messages";
+import { createOutbox, type Outbox } from "./outbox";
+
+export interface RoomHost extends TcpServerHandlers {
+  publish(topics: RoomTopics): void;
+  /** Tells the members that the room has ended, and disconnects them. */
+  close(): void;
+}
+
+export type MembersListener = (members: readonly Member[], dialedHost: string | null) => void;
+
+const TICK_INTERVAL_MS = 1000;
+
+/** Runs the host's state machine over the connections that any transport passes to `onConnection`. */
+export function createRoomHost(code: string, onMembersChange?: MembersListener): RoomHost {
+  const outboxes = new Map<number, Outbox>();
+  const encodedMessages = new WeakMap<HostMessage, Uint8Array>();
+  let state = createHostState(code);
+  let nextPeerId = 0;
+
+  function sendMessage(outbox: Outbox, message: HostMessage): void {
+    const bytes = encodedMessages.get(message) ?? encodeMessage(message);
+    encodedMessages.set(message, bytes);
+    outbox.enqueue(message.type === "update" ? message.topic : message.type, bytes);
+  }
+
+  function dispatchEvent(event: HostEvent): void {
+    const previousMembers = state.updates.members;
+    const transition = reduceHost(state, event, performance.now());
+    state = transition.state;
+    for (const effect of transition.effects) {
+      const outbox = outboxes.get(effect.peerId);
+      if (effect.type === "close") {
+        outboxes.delete(effect.peerId);
+        outbox?.close();
+      } else if (outbox) {
+        sendMessage(outbox, effect.message);
+      }
+    }
+    const { members } = state.updates;
+    if (members && members !== previousMembers) onMembersChange?.(members.value, state.dialedHost);
+  }
+
+  const tickTimer = setInterval(() => dispatchEvent({ type: "tick" }), TICK_INTERVAL_MS);
+
+  return {
+    onConnection: (connection) => {
+      const peerId = nextPeerId++;
+      const disconnectPeer = (): void => dispatchEvent({ type: "disconnected", peerId });
+      outboxes.set(peerId, createOutbox(connection));
+      dispatchEvent({ type: "connected", peerId, address: connection.remoteHost });
+      return {
+        onData: createMessageReader({
+          maxBytes: MAX_MEMBER_MESSAGE_BYTES,
+          onMessage: (message) => dispatchEvent({ type: "received", peerId, message }),
+          onOversize: disconnectPeer,
+        }),
+        onClose: disconnectPeer,
+      };
+    },
+    publish: (topics) => dispatchEvent({ type: "published", topics }),
+    close: () => {
+      clearInterval(tickTimer);
+      for (const outbox of outboxes.values()) {
+        sendMessage(outbox, { type: "ended" });
+        outbox.close();
+      }
+      outboxes.clear();
+      state = createHostState(code);
+    },
+  };
+}

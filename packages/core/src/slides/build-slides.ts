@@ -1,0 +1,96 @@
+import type { Chart, ChartSection } from "../chart/chart";
+import { getDirectiveValue, getLyricText } from "../chart/chart-content";
+import { parseChart } from "../chart/parse-chart";
+import { getSungOrder, hasPlayableLines, resolveRepeats } from "../chart/section-order";
+import type { SongFields } from "../songs/song";
+import type { Slide } from "./audience-frame";
+import { type LinePair, paginateLines } from "./paginate-lines";
+
+export interface PositionedSlide {
+  /** The position from which the slide shows. */
+  readonly scrollPos: number;
+  readonly slide: Slide;
+}
+
+export interface CreditedText extends LinePair {
+  readonly credit: string;
+}
+
+type SlideSong = Pick<SongFields, "title" | "artist" | "hymnNumber" | "body">;
+
+/** Bar lines and repeat counts, which remain of an instrumental line once its chords are removed. */
+const NOTATION_PATTERN = /^[\s\d|:/.,%*()x×–-]*$/i;
+
+function createSectionSlides(
+  pages: readonly LinePair[][],
+  sectionIndex: number,
+  credit: string,
+): PositionedSlide[] {
+  return pages.map((page, pageIndex) => ({
+    scrollPos: sectionIndex + pageIndex / pages.length,
+    slide: {
+      type: "slide",
+      lines: page.map(({ primary }) => primary).filter(Boolean),
+      secondaryLines: page.map(({ secondary }) => secondary).filter(Boolean),
+      credit,
+    },
+  }));
+}
+
+function extractLinePairs(section: ChartSection): LinePair[] {
+  const pairs: LinePair[] = [];
+  for (const line of section.lines) {
+    if (line.type === "lyric") {
+      const primary = getLyricText(line.segments);
+      if (!NOTATION_PATTERN.test(primary)) pairs.push({ primary, secondary: "" });
+    } else if (line.type === "translation") {
+      const { primary = "", secondary = "" } = pairs.pop() ?? {};
+      pairs.push({ primary, secondary: `${secondary} ${line.text}`.trim() });
+    }
+  }
+  return pairs;
+}
+
+function formatSongCredit(song: SlideSong, chart: Chart): string {
+  const ccliNumber = getDirectiveValue(chart, "ccli");
+  return [
+    song.hymnNumber,
+    song.title,
+    song.artist,
+    getDirectiveValue(chart, "copyright"),
+    ccliNumber && `CCLI ${ccliNumber}`,
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+/** Returns a song's slides in sung order. An instrumental section gets one slide without words. */
+export function buildSongSlides(song: SlideSong): PositionedSlide[] {
+  const chart = parseChart(song.body);
+  const credit = formatSongCredit(song, chart);
+  const sourceIndexes = resolveRepeats(chart.sections);
+  return getSungOrder(chart).flatMap((chartIndex, sungIndex) => {
+    const section = chart.sections[sourceIndexes[chartIndex]!]!;
+    if (!hasPlayableLines(section)) return [];
+    const pages = paginateLines(extractLinePairs(section));
+    return createSectionSlides(pages.length > 0 ? pages : [[]], sungIndex, credit);
+  });
+}
+
+/** Each verse starts a slide, and a long one continues on further slides. */
+export function buildVerseSlides(verses: readonly CreditedText[]): PositionedSlide[] {
+  return verses.flatMap((verse, index) =>
+    createSectionSlides(paginateLines([verse]), index, verse.credit),
+  );
+}
+
+export function buildTextSlides(text: string, credit: string): Slide[] {
+  const pairs = text.split("\n").map((line) => ({ primary: line.trim(), secondary: "" }));
+  return createSectionSlides(paginateLines(pairs), 0, credit).map(({ slide }) => slide);
+}
+
+/** Returns the index of the slide that shows at `scrollPos`, or -1 when `slides` is empty. */
+export function findSlideIndex(slides: readonly PositionedSlide[], scrollPos: number): number {
+  const nextIndex = slides.findIndex((slide) => slide.scrollPos > scrollPos);
+  return nextIndex === -1 ? slides.length - 1 : Math.max(0, nextIndex - 1);
+}
