@@ -10,8 +10,11 @@ import {
 import { createOutbox, type Outbox } from "./outbox";
 
 export interface RoomHost extends TcpServerHandlers {
+  readonly code: string;
   publish(topics: RoomTopics): void;
-  /** Tells the members that the room has ended, and disconnects them. */
+  /** Tells the members to stop following. */
+  announceEnd(): void;
+  /** Disconnects the members. Without `announceEnd` they keep redialling. */
   close(): void;
 }
 
@@ -52,6 +55,7 @@ export function createRoomHost(code: string, onMembersChange?: MembersListener):
   const tickTimer = setInterval(() => dispatchEvent({ type: "tick" }), TICK_INTERVAL_MS);
 
   return {
+    code,
     onConnection: (connection) => {
       const peerId = nextPeerId++;
       const disconnectPeer = (): void => dispatchEvent({ type: "disconnected", peerId });
@@ -67,12 +71,10 @@ export function createRoomHost(code: string, onMembersChange?: MembersListener):
       };
     },
     publish: (topics) => dispatchEvent({ type: "published", topics }),
+    announceEnd: () => outboxes.forEach((outbox) => sendMessage(outbox, { type: "ended" })),
     close: () => {
       clearInterval(tickTimer);
-      for (const outbox of outboxes.values()) {
-        sendMessage(outbox, { type: "ended" });
-        outbox.close();
-      }
+      outboxes.forEach((outbox) => outbox.close());
       outboxes.clear();
       state = createHostState(code);
     },

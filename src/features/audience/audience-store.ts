@@ -1,0 +1,87 @@
+import { type AudienceFrame, BLACK_FRAME } from "@worship/core/slides/audience-frame";
+import { buildTextSlides } from "@worship/core/slides/build-slides";
+import * as v from "valibot";
+import { create } from "zustand";
+import { createSettingsStore } from "@/lib/settings/create-settings-store";
+
+/** Device state, stored so that the output resumes after a restart. */
+export const useAudienceOutput = createSettingsStore(
+  "audience-output",
+  v.object({
+    isOn: v.fallback(v.boolean(), false),
+    isBlack: v.fallback(v.boolean(), false),
+    isServingBrowsers: v.fallback(v.boolean(), false),
+  }),
+);
+
+interface AudienceContent {
+  /** The performance's own slide. Null until it has loaded, which leaves the outputs as they are. */
+  readonly programFrame: AudienceFrame | null;
+  /** A cue's text or video, shown instead of `programFrame`. */
+  readonly cueFrames: readonly AudienceFrame[];
+  readonly cueFrameIndex: number;
+}
+
+export const useAudienceContent = create<AudienceContent>(() => ({
+  programFrame: null,
+  cueFrames: [],
+  cueFrameIndex: 0,
+}));
+
+interface OutputStatus {
+  readonly hasExternalDisplay: boolean;
+  readonly serverPort: number | null;
+  readonly serverError: "denied" | "failed" | null;
+}
+
+export const useOutputStatus = create<OutputStatus>(() => ({
+  hasExternalDisplay: false,
+  serverPort: null,
+  serverError: null,
+}));
+
+/** Returns what every output shows, or null while that is unknown. */
+export function useAudienceFrame(): AudienceFrame | null {
+  const isVisible = useAudienceOutput(({ isOn, isBlack }) => isOn && !isBlack);
+  const frame = useAudienceContent(
+    ({ cueFrames, cueFrameIndex, programFrame }) => cueFrames[cueFrameIndex] ?? programFrame,
+  );
+  return isVisible ? frame : BLACK_FRAME;
+}
+
+export function setProgramFrame(programFrame: AudienceFrame): void {
+  useAudienceContent.setState({ programFrame });
+}
+
+export function clearCueFrames(): void {
+  useAudienceContent.setState({ cueFrames: [], cueFrameIndex: 0 });
+}
+
+function showCueFrames(cueFrames: readonly AudienceFrame[]): void {
+  useAudienceContent.setState({ cueFrames, cueFrameIndex: 0 });
+  useAudienceOutput.setState({ isOn: true, isBlack: false });
+}
+
+/** Turns the output on and shows the performance's own slide. */
+export function showAudienceLyrics(): void {
+  showCueFrames([]);
+}
+
+/** Shows `text` until the next item. Long text becomes several slides. */
+export function showAudienceText(text: string, credit: string = ""): void {
+  showCueFrames(buildTextSlides(text, credit));
+}
+
+/** Plays on this device's external display or second window. Other devices show black. */
+export function playAudienceVideo(uri: string): void {
+  showCueFrames([{ type: "video", uri }]);
+}
+
+export function setAudienceBlack(isBlack: boolean): void {
+  useAudienceOutput.setState({ isBlack });
+}
+
+export function stopAudienceOutput(): void {
+  clearCueFrames();
+  useAudienceOutput.setState({ isOn: false, isBlack: false });
+}
