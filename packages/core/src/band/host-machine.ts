@@ -14,6 +14,7 @@ import {
 } from "./messages";
 
 interface Peer {
+  /** Increases with each connection. */
   readonly id: number;
   readonly address: string;
   readonly lastContactMs: number;
@@ -142,7 +143,7 @@ function admitPeer(
   if (code !== state.code)
     return rejectPeer(recordWrongGuess(state, peer.address, nowMs), peer.id, "wrong-code");
 
-  const removed = removePeers(state, ({ identity }) => identity?.deviceId === deviceId);
+  const removed = removePeers(state, ({ id, identity }) => id < peer.id && identity?.deviceId === deviceId);
   const member = { ...peer, lastContactMs: nowMs, identity: { code, deviceId, name, role } };
   const peers = removed.state.peers.map((other) => (other === peer ? member : other));
   const published = publishMembers(removed.state, peers);

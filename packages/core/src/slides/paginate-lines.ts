@@ -11,8 +11,8 @@ export const MAX_ROW_LENGTH = 35;
 export const MAX_ROW_COUNT = 6;
 
 const CLAUSE_END_PATTERN = /[,;:.!?।॥][”’"')]*$/;
-/** A split moves up to this many characters to fall at the end of a clause. */
-const CLAUSE_PREFERENCE = 24;
+/** A split moves by up to this fraction of a part to fall at the end of a clause. */
+const MAX_SHIFT_FRACTION = 0.4;
 
 function splitWords(text: string): string[] {
   const words: string[] = [];
@@ -49,6 +49,7 @@ function splitEvenly(text: string, partCount: number): string[] {
   const words = splitWords(text);
   let totalLength = 0;
   const endOffsets = words.map((word) => (totalLength += word.length + 1));
+  const maxShift = (totalLength / partCount) * MAX_SHIFT_FRACTION;
   let startIndex = 0;
   return Array.from({ length: partCount }, (_, partIndex) => {
     if (partIndex === partCount - 1) return words.slice(startIndex).join(" ");
@@ -56,9 +57,9 @@ function splitEvenly(text: string, partCount: number): string[] {
     let best = { endIndex: startIndex, cost: Infinity };
     for (let index = startIndex; index < words.length; index++) {
       const distance = endOffsets[index]! - targetOffset;
-      if (distance > MAX_ROW_LENGTH) break;
+      if (distance > maxShift + MAX_ROW_LENGTH) break;
       const cost =
-        Math.abs(distance) - (CLAUSE_END_PATTERN.test(words[index]!) ? CLAUSE_PREFERENCE : 0);
+        Math.abs(distance) - (CLAUSE_END_PATTERN.test(words[index]!) ? maxShift : 0);
       if (cost < best.cost) best = { endIndex: index + 1, cost };
     }
     const part = words.slice(startIndex, best.endIndex).join(" ");
