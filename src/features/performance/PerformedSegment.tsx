@@ -1,13 +1,17 @@
-import type { SetItem } from "@worship/core/sets/setlist";
+import type { LiveItem } from "@worship/core/performance/live-set";
 import { formatDuration } from "@worship/core/text/duration";
 import { SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Text } from "@/src/components/text/Text";
+import { ConnectionBadge } from "@/src/features/band";
+import { usePedals } from "./use-pedals";
 
-export function PerformedSegment({ item }: { item: SetItem }): ReactNode {
+export function PerformedSegment({ item }: { item: LiveItem }): ReactNode {
+  usePedals();
   return (
     <ScrollView contentContainerStyle={styles.content}>
+      <ConnectionBadge />
       <Text role="heading" variant="hero" color="textStrong" style={styles.centered}>
         {item.label}
       </Text>
@@ -24,6 +28,6 @@ export function PerformedSegment({ item }: { item: SetItem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: "center", gap: SPACING.md, padding: SPACING.xl },
+  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.md, padding: SPACING.xl },
   centered: { textAlign: "center" },
 });

@@ -1,78 +1,94 @@
 import { useLingui } from "@lingui/react/macro";
+import { parseChart } from "@worship/core/chart/parse-chart";
+import { getSungOrder, hasPlayableLines } from "@worship/core/chart/section-order";
+import type { LiveItem } from "@worship/core/performance/live-set";
+import { removeChords } from "@worship/core/performance/remove-chords";
 import type { Song } from "@worship/core/songs/song";
 import { SPACING } from "@worship/tokens";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
 import { useSettings } from "@/lib/settings/use-settings";
-import { DEFAULT_SONG_PREFERENCES } from "@/lib/songs/song-preferences";
-import { useSongPreferences } from "@/lib/songs/use-song-preferences";
+import { ChartSectionView } from "@/src/components/chart/ChartSectionView";
 import { ChartView } from "@/src/components/chart/ChartView";
 import { describeKeys } from "@/src/components/chart/describe-keys";
-import { useArrangement } from "@/src/components/chart/use-arrangement";
-import { Text } from "@/src/components/text/Text";
-import { AutoScrollControls } from "./AutoScrollControls";
-import { useAutoScroll } from "./use-auto-scroll";
-
-interface PerformedSongProps {
-  readonly song: Song;
-  /** The set item. Without one, the song is shown as transposed in the library. */
-  readonly item?: { readonly keyOverride: string | null; readonly notes: string };
-}
+import { translateSectionName } from "@/src/components/chart/translate-section-name";
+import { IconButton } from "@/src/components/controls/IconButton";
+import { useIsWide } from "@/src/components/layout/use-is-wide";
+import { ItemHeading } from "./ItemHeading";
+import { ItemToolbar } from "./ItemToolbar";
+import { MetronomeControls } from "./MetronomeControls";
+import { ScrollSpeedControls } from "./ScrollSpeedControls";
+import { SectionButtons } from "./SectionButtons";
+import { SectionScroller } from "./SectionScroller";
+import { useSession } from "./session-store";
+import { useLiveSong } from "./use-live-song";
+import { usePerformanceSettings } from "./use-performance-settings";
 
 const PIXELS_PER_SECOND_PER_SPEED = 2.5;
 
-export function PerformedSong({ song, item }: PerformedSongProps): ReactNode {
-  const { i18n } = useLingui();
-  const view = useSettings((settings) => settings.chartView);
+export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): ReactNode {
+  const { t, i18n } = useLingui();
   const scale = useSettings((settings) => settings.chartTextPercent / 100);
-  const { preferences: storedPreferences, updatePreferences } = useSongPreferences(song.id);
-  const preferences = storedPreferences ?? DEFAULT_SONG_PREFERENCES;
-  const keySettings = item
-    ? { keyOverride: item.keyOverride, capoFret: preferences.capoFret }
-    : preferences;
-  const arrangement = useArrangement(song.body, { ...keySettings, songKey: song.key, view });
+  const { isLyricsOnly, usesTwoColumns } = usePerformanceSettings();
+  const isWide = useIsWide();
+  const { isReady, arrangement, preferences, updatePreferences } = useLiveSong(item);
   const [isScrolling, setIsScrolling] = useState(false);
-  const [isDragging, setIsDragging] = useState(false);
-  const scrollRef = useAutoScroll(
-    isScrolling && !isDragging ? preferences.scrollSpeed * PIXELS_PER_SECOND_PER_SPEED * scale : 0,
+  const [showsMetronome, setShowsMetronome] = useState(false);
+  const sections = useMemo(() => {
+    const sungSections = getSungOrder(parseChart(song.body)).map((index) => arrangement.sections[index]!);
+    return isLyricsOnly ? sungSections.map(removeChords) : sungSections;
+  }, [song.body, arrangement, isLyricsOnly]);
+  // A member's own auto-scroll would leave the leader's position again at once.
+  useEffect(
+    () =>
+      useSession.subscribe(({ isFollowing }, previous) => {
+        if (isFollowing && !previous.isFollowing) setIsScrolling(false);
+      }),
+    [],
   );
+
+  const sectionViews =
+    sections.length > 0
+      ? sections.map((section, index) => <ChartSectionView key={index} section={section} view={arrangement.view} scale={scale} />)
+      : [<ChartView key="empty" arrangement={arrangement} scale={scale} />];
+  const labels = sections.map((section, index) =>
+    hasPlayableLines(section) ? translateSectionName(i18n, section) || i18n.number(index + 1) : "",
+  );
+  const toggleScroll = (): void => setIsScrolling(!isScrolling);
 
   return (
     <>
-      <Animated.ScrollView
-        ref={scrollRef}
-        testID="performance-scroll"
-        tabIndex={0}
-        onScrollBeginDrag={() => setIsDragging(true)}
-        onScrollEndDrag={() => setIsDragging(false)}
-        contentContainerStyle={styles.content}
-      >
-        <View>
-          <Text role="heading" variant="sheetTitle" color="textStrong">
-            {song.title}
-          </Text>
-          <Text variant="bodyStrong" color="accent">
-            {describeKeys(i18n, arrangement)}
-          </Text>
-          {item?.notes ? (
-            <Text variant="quote" color="textMuted">
-              {item.notes}
-            </Text>
-          ) : null}
-        </View>
-        {storedPreferences && <ChartView arrangement={arrangement} scale={scale} />}
-      </Animated.ScrollView>
-      <AutoScrollControls
-        isScrolling={isScrolling}
-        speed={preferences.scrollSpeed}
-        onToggle={() => setIsScrolling(!isScrolling)}
-        onChangeSpeed={(scrollSpeed) => updatePreferences({ scrollSpeed })}
+      <ItemHeading title={song.title} details={describeKeys(i18n, arrangement)} notes={item.notes} />
+      <SectionScroller
+        sections={isReady ? sectionViews : []}
+        columnCount={isWide && usesTwoColumns && sections.length > 1 ? 2 : 1}
+        pixelsPerSecond={isScrolling ? preferences.scrollSpeed * PIXELS_PER_SECOND_PER_SPEED * scale : 0}
+        onToggleScroll={toggleScroll}
       />
+      <ItemToolbar>
+        {showsMetronome && <MetronomeControls song={song} />}
+        {isScrolling && (
+          <ScrollSpeedControls speed={preferences.scrollSpeed} onChangeSpeed={(scrollSpeed) => updatePreferences({ scrollSpeed })} />
+        )}
+        <View style={styles.tools}>
+          <SectionButtons labels={labels} />
+          <IconButton
+            variant={showsMetronome ? "tonal" : "plain"}
+            icon="metronome"
+            label={t`Metronome`}
+            aria-expanded={showsMetronome}
+            onPress={() => setShowsMetronome(!showsMetronome)}
+          />
+          <IconButton
+            variant="tonal"
+            icon={isScrolling ? "pause" : "chevron-double-down"}
+            label={isScrolling ? t`Pause auto-scroll` : t`Start auto-scroll`}
+            onPress={toggleScroll}
+          />
+        </View>
+      </ItemToolbar>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxxl },
-});
+const styles = StyleSheet.create({ tools: { flexDirection: "row", paddingRight: SPACING.md, paddingTop: SPACING.xs } });

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ServicePerformanceScreen } from "@/src/features/performance/ServicePerformanceScreen";
+import { ServicePerformanceScreen } from "@/src/features/performance/PerformanceScreen";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { SongPerformanceScreen } from "@/src/features/performance/SongPerformanceScreen";
+import { SongPerformanceScreen } from "@/src/features/performance/PerformanceScreen";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
 

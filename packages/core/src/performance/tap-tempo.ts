@@ -19,3 +19,10 @@ export function getTappedTempo(tapTimesMs: readonly number[]): number | null {
   if (beatCount < 1) return null;
   return clampTempo((60_000 * beatCount) / (tapTimesMs[beatCount]! - tapTimesMs[0]!));
 }
+
+/** Returns the clicks in a bar. A compound time such as 6/8 is counted in dotted quarters. */
+export function getBeatsPerBar(timeSig: string | null): number {
+  const [, numerator = "4", denominator] = /^([1-9]\d?)\/(\d+)$/.exec(timeSig ?? "") ?? [];
+  const noteCount = Number(numerator);
+  return denominator === "8" && noteCount > 3 && noteCount % 3 === 0 ? noteCount / 3 : noteCount;
+}

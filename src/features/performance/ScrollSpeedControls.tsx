@@ -7,29 +7,19 @@ import { MAX_SCROLL_SPEED } from "@/lib/songs/song-preferences";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { useColors } from "@/src/components/theme/use-theme";
 
-interface AutoScrollControlsProps {
-  readonly isScrolling: boolean;
+interface ScrollSpeedControlsProps {
   readonly speed: number;
-  readonly onToggle: () => void;
   readonly onChangeSpeed: (speed: number) => void;
 }
 
-export function AutoScrollControls({
-  isScrolling,
+export function ScrollSpeedControls({
   speed,
-  onToggle,
   onChangeSpeed,
-}: AutoScrollControlsProps): ReactNode {
+}: ScrollSpeedControlsProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   return (
     <View style={styles.controls}>
-      <IconButton
-        variant="tonal"
-        icon={isScrolling ? "pause" : "chevron-double-down"}
-        label={isScrolling ? t`Pause auto-scroll` : t`Start auto-scroll`}
-        onPress={onToggle}
-      />
       <IconButton
         icon="tortoise"
         label={t`Scroll slower`}

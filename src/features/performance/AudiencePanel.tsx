@@ -1,0 +1,33 @@
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { DOWNLOAD_TABLES } from "@/lib/bible/download-repository";
+import { listLocalTranslations } from "@/lib/bible/local-bibles";
+import { useDatabaseQuery } from "@/lib/storage/use-database";
+import { ChoiceChips } from "@/src/components/controls/ChoiceChips";
+import { Section } from "@/src/components/layout/Section";
+import { AudienceControls } from "@/src/features/audience";
+import { useHostAddress } from "@/src/features/band";
+import { PanelContent } from "./ToolPanel";
+import { usePerformanceSettings } from "./use-performance-settings";
+
+export function AudiencePanel(): ReactNode {
+  const { t } = useLingui();
+  const selectedId = usePerformanceSettings((settings) => settings.secondTranslationId);
+  const { data: translations = [] } = useDatabaseQuery({ queryKey: ["second-translations"], tables: DOWNLOAD_TABLES, load: listLocalTranslations });
+  return (
+    <PanelContent>
+      <AudienceControls localHost={useHostAddress()} />
+      <Section title={t`Second Bible translation`}>
+        <ChoiceChips
+          label={t`Second Bible translation`}
+          options={[
+            { value: null, label: t`None` },
+            ...translations.map(({ id, abbreviation, languageName }) => ({ value: id, label: `${languageName} ${abbreviation}` })),
+          ]}
+          value={selectedId}
+          onChange={(secondTranslationId) => usePerformanceSettings.setState({ secondTranslationId })}
+        />
+      </Section>
+    </PanelContent>
+  );
+}

@@ -1,0 +1,105 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
+import { SPACING } from "@worship/tokens";
+import { type ComponentType, type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { IconButton } from "@/src/components/controls/IconButton";
+import { navigateBack } from "@/src/components/layout/navigate-back";
+import type { IconName } from "@/src/components/text/Icon";
+import { OperatorBar, useAudienceOutput } from "@/src/features/audience";
+import { AudiencePanel } from "./AudiencePanel";
+import { BandPanel } from "./BandPanel";
+import { ItemNavigation } from "./ItemNavigation";
+import { ControlsHiddenContext } from "./ItemToolbar";
+import { JumpPanel } from "./JumpPanel";
+import { MissingItemState } from "./MissingItemState";
+import { OptionsPanel } from "./OptionsPanel";
+import { PerformedSegment } from "./PerformedSegment";
+import { PerformedSong } from "./PerformedSong";
+import { PerformedVerse } from "./PerformedVerse";
+import { ProgressSummary } from "./ProgressSummary";
+import { stepSlide } from "./session-commands";
+import { useSession } from "./session-store";
+import { ToolPanel } from "./ToolPanel";
+import { type LiveItemResult, useLiveItem } from "./use-live-item";
+
+interface Tool {
+  readonly icon: IconName;
+  readonly title: MessageDescriptor;
+  readonly Panel: ComponentType<{ live: LiveItemResult; onClose: () => void }>;
+  readonly isLeaderOnly?: boolean;
+}
+
+const TOOLS: readonly Tool[] = [
+  { icon: "magnify", title: msg`Jump to`, Panel: JumpPanel },
+  { icon: "projector-screen-outline", title: msg`Audience display`, Panel: AudiencePanel, isLeaderOnly: true },
+  { icon: "account-group-outline", title: msg`Band sync`, Panel: BandPanel },
+  { icon: "tune-variant", title: msg`Key and view`, Panel: OptionsPanel },
+];
+
+function PerformedItem({ live }: { live: LiveItemResult }): ReactNode {
+  const { item } = live;
+  if (!item) return <MissingItemState live={live} />;
+  if (item.song) return <PerformedSong item={item} song={item.song} />;
+  return item.verseRef ? <PerformedVerse item={item} /> : <PerformedSegment item={item} />;
+}
+
+/** Performance as the leader and the band see it. */
+export function MusicianView(): ReactNode {
+  const { t } = useLingui();
+  const live = useLiveItem();
+  const role = useSession((session) => session.role);
+  const isProjecting = useAudienceOutput((output) => output.isOn);
+  const [openTool, setOpenTool] = useState<Tool | null>(null);
+  const { width, height } = useWindowDimensions();
+  const isPanelBeside = width > height;
+  const areControlsHidden = openTool !== null && !isPanelBeside;
+  const tools = TOOLS.filter(({ isLeaderOnly }) => (isLeaderOnly ? role === "leader" : role !== null));
+  const closePanel = (): void => setOpenTool(null);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.bar}>
+        <IconButton icon="arrow-left" label={t`Back`} onPress={navigateBack} />
+        <View style={styles.fill}>
+          <ProgressSummary live={live} />
+        </View>
+        {tools.map((tool) => (
+          <IconButton
+            key={tool.icon}
+            variant={tool === openTool ? "tonal" : "plain"}
+            icon={tool.icon}
+            label={t(tool.title)}
+            aria-expanded={tool === openTool}
+            onPress={() => setOpenTool(tool === openTool ? null : tool)}
+          />
+        ))}
+      </View>
+      <View style={[styles.fill, isPanelBeside && styles.row]}>
+        <View style={styles.item}>
+          <ControlsHiddenContext value={areControlsHidden}>
+            <View style={styles.fill}>
+              <PerformedItem key={live.item?.id} live={live} />
+            </View>
+          </ControlsHiddenContext>
+          {isProjecting && !areControlsHidden && <OperatorBar onStepSlide={stepSlide} />}
+          {!areControlsHidden && <ItemNavigation live={live} />}
+        </View>
+        {openTool && (
+          <ToolPanel title={t(openTool.title)} isBeside={isPanelBeside} onClose={closePanel}>
+            <openTool.Panel live={live} onClose={closePanel} />
+          </ToolPanel>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: "row" },
+  item: { flex: 1, overflow: "hidden" },
+  bar: { flexDirection: "row", alignItems: "center", padding: SPACING.xs },
+});

@@ -1,0 +1,52 @@
+import { useLingui } from "@lingui/react/macro";
+import type { LiveItem } from "@worship/core/performance/live-set";
+import { MAX_WIDTHS, SPACING } from "@worship/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSettings } from "@/lib/settings/use-settings";
+import { Notice } from "@/src/components/states/Notice";
+import { QueryView } from "@/src/components/states/QueryView";
+import { Text } from "@/src/components/text/Text";
+import { ItemHeading } from "./ItemHeading";
+import { ItemToolbar } from "./ItemToolbar";
+import { SectionButtons } from "./SectionButtons";
+import { SectionScroller } from "./SectionScroller";
+import { useLivePassage } from "./use-live-passage";
+
+/** A verse is read from a music stand, further away than in the Bible tab. */
+const VERSE_SCALE = 1.25;
+
+export function PerformedVerse({ item }: { item: LiveItem }): ReactNode {
+  const { t, i18n } = useLingui();
+  const scale = useSettings((settings) => (settings.chartTextPercent / 100) * VERSE_SCALE);
+  const passageQuery = useLivePassage(item);
+  const { verses = [], translationNames = [] } = passageQuery.data ?? {};
+  const labels = verses.map(({ verseNumber }) => i18n.number(verseNumber));
+  const verseViews = verses.map(({ primary, secondary }, index) => (
+    <View key={index} style={styles.verse}>
+      <Text variant="eyebrow" color="textMuted">
+        {labels[index]}
+      </Text>
+      <Text variant="verse" scale={scale}>
+        {primary}
+      </Text>
+      {secondary ? (
+        <Text variant="verse" color="accent" scale={scale}>
+          {secondary}
+        </Text>
+      ) : null}
+    </View>
+  ));
+  const statusView = (
+    <QueryView query={passageQuery}>{() => <Notice message={t`No Bible on this device has this passage.`} />}</QueryView>
+  );
+  return (
+    <>
+      <ItemHeading title={item.label} details={[...translationNames, ...item.servingPeople].join(" · ")} notes={item.notes} />
+      <SectionScroller sections={verses.length > 0 ? verseViews : [statusView]} />
+      <ItemToolbar>{verses.length > 1 && <SectionButtons labels={labels} />}</ItemToolbar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ verse: { maxWidth: MAX_WIDTHS.content * VERSE_SCALE, gap: SPACING.xs } });

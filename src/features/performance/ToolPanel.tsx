@@ -1,0 +1,56 @@
+import { useLingui } from "@lingui/react/macro";
+import { MAX_WIDTHS, RADII, SPACING } from "@worship/tokens";
+import { type ReactNode, useEffect } from "react";
+import { BackHandler, Platform, ScrollView, View } from "react-native";
+import { IconButton } from "@/src/components/controls/IconButton";
+import { Text } from "@/src/components/text/Text";
+import { createThemedStyles } from "@/src/components/theme/use-theme";
+
+interface ToolPanelProps {
+  readonly title: string;
+  readonly isBeside: boolean;
+  readonly onClose: () => void;
+  readonly children: ReactNode;
+}
+
+/** Opens beside or below the chart instead of over it, so that the music and the pedals go on. */
+export function ToolPanel({ title, isBeside, onClose, children }: ToolPanelProps): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+  return (
+    <View role="region" aria-label={title} style={[styles.panel, isBeside ? styles.beside : styles.below]}>
+      <View style={styles.header}>
+        <Text role="heading" aria-level={2} variant="title" color="textStrong" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={t`Close`} onPress={onClose} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function PanelContent({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().content}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { overflow: "hidden", backgroundColor: colors.card },
+  beside: { width: "50%", maxWidth: MAX_WIDTHS.dialog, margin: SPACING.sm, borderRadius: RADII.card },
+  below: { flex: 1.7, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  header: { flexDirection: "row", alignItems: "center", paddingLeft: SPACING.xl, paddingRight: SPACING.md, paddingTop: SPACING.xs },
+  title: { flex: 1 },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+}));

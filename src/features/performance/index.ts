@@ -1,0 +1,3 @@
+export { goToItem, goToNextItem, goToPreviousItem, showPassage, startPerformance } from "./session-commands";
+export { showItemSlide } from "./show-item-slide";
+export { type RunningItem, type RunningPerformance, useRunningPerformance } from "./use-running-performance";

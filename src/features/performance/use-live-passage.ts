@@ -1,0 +1,31 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { type LiveItem, parseUnplannedId } from "@worship/core/performance/live-set";
+import { type LivePassage, pairPassages } from "@worship/core/performance/pair-passages";
+import { loadPassage } from "@/lib/bible/local-bibles";
+import { usePassage } from "@/lib/bible/use-passage";
+import type { SqlReader } from "@/lib/storage/database";
+import { useMemo } from "react";
+import { usePerformanceSettings } from "./use-performance-settings";
+
+type LivePassageResult = Pick<UseQueryResult<LivePassage | null>, "data" | "error"> & { readonly refetch: () => unknown };
+
+export async function loadLivePassage(reader: SqlReader, verseRef: string): Promise<LivePassage | null> {
+  const { secondTranslationId } = usePerformanceSettings.getState();
+  const passage = await loadPassage(reader, verseRef);
+  const secondPassage = secondTranslationId ? await loadPassage(reader, verseRef, secondTranslationId) : null;
+  return passage && pairPassages(passage, secondPassage);
+}
+
+/** Reads a verse item from the Bibles on this device, so that no licensed text is shown or sent. */
+export function useLivePassage(item: LiveItem | null): LivePassageResult {
+  const verseRef = item?.verseRef ?? "";
+  const target = parseUnplannedId(item?.id ?? "");
+  const secondTranslationId = usePerformanceSettings((settings) => settings.secondTranslationId);
+  const { data: passage, error, refetch } = usePassage(verseRef, target?.type === "verse" ? target.translationId : undefined);
+  const { data: secondPassage = null, isPending } = usePassage(secondTranslationId ? verseRef : "", secondTranslationId ?? undefined);
+  const data = useMemo(
+    () => (isPending ? undefined : passage && pairPassages(passage, secondPassage)),
+    [passage, secondPassage, isPending],
+  );
+  return { data, error, refetch };
+}
