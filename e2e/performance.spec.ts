@@ -1,22 +1,44 @@
-import { AMAZING_GRACE, createService, DHANYABAD, getButton, importCharts } from "./support/app";
-import { expect, test } from "./support/test";
+import { getButton, getVisibleByTestId } from "./support/app";
+import { expect, expectItem, getScrollTop, startService, test, toggleSwitch } from "./support/live";
 
-test.beforeEach(async ({ page }) => {
-  await importCharts(page, [AMAZING_GRACE + "\n[G]Praise God".repeat(40), DHANYABAD]);
-  await createService(page, "Morning", ["Amazing Grace", "धन्यवाद"]);
-  await getButton(page, "Perform").click();
-});
-
-test("next and previous step through the service", async ({ page }) => {
-  await getButton(page, "Next item").click();
-  await expect(page.getByRole("heading", { name: "धन्यवाद येशू" })).toBeVisible();
-  await getButton(page, "Previous item").click();
-  await expect(page.getByRole("heading", { name: "Amazing Grace" })).toBeVisible();
-});
+test.beforeEach(({ page }) => startService(page));
 
 test("auto-scroll moves the chart", async ({ page }) => {
   await getButton(page, "Start auto-scroll").click();
-  await expect
-    .poll(() => page.getByTestId("performance-scroll").evaluate((element) => element.scrollTop))
-    .toBeGreaterThan(15);
+  await expect.poll(() => getScrollTop(page)).toBeGreaterThan(15);
+});
+
+test("a mapped pedal scrolls to the end of the chart, then moves to the next item", async ({ page }) => {
+  await page.goto("/settings/pedals");
+  await getButton(page, /^Scroll down, then next item/).click();
+  await page.keyboard.press("x");
+  await page.goto("/perform");
+  await expect(getVisibleByTestId(page, "chord").first()).toBeInViewport();
+  await page.keyboard.press("x");
+  await expect(page.getByTestId("performance-section").last()).toBeInViewport({ ratio: 1 });
+  await page.keyboard.press("x");
+  await expectItem(page, "धन्यवाद येशू");
+});
+
+test("lyrics only removes the chords, with no dialog over the chart", async ({ page }) => {
+  await toggleSwitch(page, "Key and view", "Lyrics only");
+  await expect(getVisibleByTestId(page, "chord")).toHaveCount(0);
+  await expect(page.getByText("How sweet the sound").first()).toBeInViewport();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("after an unplanned verse the service continues from the same item", async ({ page }) => {
+  await getButton(page, "Jump to").click();
+  await page.getByLabel("Find a song or verse").fill("jn 3:16");
+  await getButton(page, /John 3:16/).click();
+  await expect(page.getByText("For God so loved the world")).toBeVisible();
+  await getButton(page, "Previous item").click();
+  await expectItem(page, "Amazing Grace");
+});
+
+test("a relaunched app resumes at the same section", async ({ page }) => {
+  await getButton(page, "Verse 4").click();
+  await page.waitForFunction(() => localStorage["settings/performance-session"].includes('"scrollPos":3'));
+  await page.goto("/");
+  await expect(page.getByRole("heading", { name: "Verse 4" })).toBeInViewport();
 });

@@ -25,11 +25,10 @@ export function AudienceOutputs(): ReactNode {
   useEffect(() => {
     if (frame) secondWindow?.sendFrame(frame);
   }, [frame]);
-  if (!isOn) return null;
   return (
     <Suspense>
       <ExternalScreen onConnectionChange={setHasExternalDisplay}>
-        <AudienceView frame={frame} />
+        {isOn && <AudienceView frame={frame} />}
       </ExternalScreen>
     </Suspense>
   );

@@ -2,6 +2,7 @@ import { type AudienceFrame, BLACK_FRAME } from "@worship/core/slides/audience-f
 import { buildTextSlides } from "@worship/core/slides/build-slides";
 import * as v from "valibot";
 import { create } from "zustand";
+import { secondWindow } from "@/lib/display/second-window";
 import { createSettingsStore } from "@/lib/settings/create-settings-store";
 
 /** Device state, stored so that the output resumes after a restart. */
@@ -47,6 +48,12 @@ export function useAudienceFrame(): AudienceFrame | null {
     ({ cueFrames, cueFrameIndex, programFrame }) => cueFrames[cueFrameIndex] ?? programFrame,
   );
   return isVisible ? frame : BLACK_FRAME;
+}
+
+/** Returns whether this device has an external display, a second window or a page for browsers. */
+export function hasOwnOutput(): boolean {
+  const { hasExternalDisplay } = useOutputStatus.getState();
+  return hasExternalDisplay || secondWindow?.isOpen() || useAudienceOutput.getState().isServingBrowsers;
 }
 
 export function setProgramFrame(programFrame: AudienceFrame): void {

@@ -1,5 +1,6 @@
 export {
   clearCueFrames,
+  hasOwnOutput,
   playAudienceVideo,
   setAudienceBlack,
   setProgramFrame,

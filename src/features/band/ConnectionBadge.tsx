@@ -45,10 +45,11 @@ export function ConnectionBadge(): ReactNode {
   const memberCount = hostStatus.members.length;
   if (statuses.includes("ready"))
     return <Badge isHealthy label={memberCount > 0 ? t`${memberCount} joined` : t`Hosting`} />;
+  const problemLabel = hosting.transports.includes("remote") ? t`Needs connection` : t`Not connected`;
   return (
     <Badge
       isHealthy={false}
-      label={statuses.includes("starting") ? t`Connecting` : t`Needs connection`}
+      label={statuses.includes("starting") ? t`Connecting` : problemLabel}
     />
   );
 }

@@ -3,6 +3,7 @@ export {
   publishToBand,
   setTransportHosted,
   useBandSession,
+  useHostStatus,
   useJoinedRoom,
 } from "./band-store";
 export { ConnectionBadge } from "./ConnectionBadge";

@@ -4,8 +4,9 @@ import type { ReactNode } from "react";
 import { usePassage } from "@/lib/bible/use-passage";
 import { ListRow } from "@/src/components/layout/ListRow";
 import type { SlotProps } from "@/src/components/slots/FeatureSlot";
-import { openAudienceWindow, showAudienceLyrics, useAudienceOutput } from "@/src/features/audience";
+import { openAudienceWindow, showAudienceLyrics } from "@/src/features/audience";
 import { setTransportHosted, useBandSession, useTransports } from "@/src/features/band";
+import { hasAudienceDisplay } from "./has-audience-display";
 import { showPassage } from "./session-commands";
 
 export function PassageActions({ reference, translationId, closeMenu }: SlotProps["passageMenu"]): ReactNode {
@@ -25,7 +26,7 @@ export function PassageActions({ reference, translationId, closeMenu }: SlotProp
   }
 
   function projectPassage(): void {
-    if (!useAudienceOutput.getState().isOn) openAudienceWindow();
+    if (!hasAudienceDisplay()) openAudienceWindow();
     performPassage();
     showAudienceLyrics();
   }

@@ -1,0 +1,49 @@
+import { getButton } from "./support/app";
+import { expect, startService, test, toggleSwitch } from "./support/live";
+
+const FIRST_SLIDE = "Stanza 1 <b>begins</b> How sweet the sound That saved a wretch like me";
+
+test.beforeEach(async ({ page }) => {
+  await startService(page);
+  await toggleSwitch(page, "Audience display", "Show the words");
+});
+
+async function openAudienceWindow(page) {
+  const popup = page.waitForEvent("popup");
+  await getButton(page, /Open the audience window/).click();
+  await getButton(page, "Close").click();
+  await (await popup).setViewportSize({ width: 1280, height: 720 });
+  return popup;
+}
+
+test("the second window shows only the words and their credit, until one tap blacks it", async ({ page }) => {
+  const view = (await openAudienceWindow(page)).getByTestId("audience-view");
+  await expect(view).toHaveText(`${FIRST_SLIDE} Amazing Grace · John Newton`, { useInnerText: true });
+  await getButton(page, "Black screen").click();
+  await expect(view).toHaveText("");
+});
+
+test("Esther 8:9 splits into slides that fit at the size of a short lyric", async ({ page }) => {
+  const words = (await openAudienceWindow(page)).getByTestId("slide-words").locator("div");
+  const lyricFontSize = await words.evaluate((element) => getComputedStyle(element).fontSize);
+  await getButton(page, "Jump to").click();
+  await page.getByLabel("Find a song or verse").fill("Esther 8:9");
+  await getButton(page, /Esther 8:9/).click();
+  for (const phrase of ["scribes were called", "Mordecai", "in their language."]) {
+    await expect(words).toContainText(phrase);
+    await expect(words).toBeInViewport({ ratio: 1 });
+    await expect(words).toHaveCSS("font-size", lyricFontSize);
+    await getButton(page, "Next slide").click();
+  }
+});
+
+test("a plain browser shows markup as text, and follows the slides", async ({ page, openDevice }) => {
+  await page.getByRole("switch", { name: "Any browser on this Wi-Fi" }).click();
+  const [pageUrl] = (await page.getByText(/^Open http/).innerText()).match(/http\S+/);
+  await getButton(page, "Close").click();
+  const television = await openDevice();
+  await television.goto(pageUrl);
+  await expect(television.locator("#lines")).toHaveText(FIRST_SLIDE);
+  await page.keyboard.press("PageDown");
+  await expect(television.locator("#lines")).toContainText("Stanza 2");
+});
