@@ -16,9 +16,13 @@ async function openAudienceWindow(page) {
   return popup;
 }
 
-test("the second window shows only the words and their credit, until one tap blacks it", async ({ page }) => {
+test("the second window shows only the words and their credit, until one tap blacks it", async ({
+  page,
+}) => {
   const view = (await openAudienceWindow(page)).getByTestId("audience-view");
-  await expect(view).toHaveText(`${FIRST_SLIDE} Amazing Grace · John Newton`, { useInnerText: true });
+  await expect(view).toHaveText(`${FIRST_SLIDE} Amazing Grace · John Newton`, {
+    useInnerText: true,
+  });
   await getButton(page, "Black screen").click();
   await expect(view).toHaveText("");
 });
@@ -37,7 +41,10 @@ test("Esther 8:9 splits into slides that fit at the size of a short lyric", asyn
   }
 });
 
-test("a plain browser shows markup as text, and follows the slides", async ({ page, openDevice }) => {
+test("a plain browser shows markup as text, and follows the slides", async ({
+  page,
+  openDevice,
+}) => {
   await page.getByRole("switch", { name: "Any browser on this Wi-Fi" }).click();
   const [pageUrl] = (await page.getByText(/^Open http/).innerText()).match(/http\S+/);
   await getButton(page, "Close").click();

@@ -1,5 +1,14 @@
 import { getButton, getVisibleByTestId, presetSettings } from "./support/app";
-import { expect, expectBadge, expectItem, hostLocalRoom, startService, submitInvitation, test, toggleSwitch } from "./support/live";
+import {
+  expect,
+  expectBadge,
+  expectItem,
+  hostLocalRoom,
+  startService,
+  submitInvitation,
+  test,
+  toggleSwitch,
+} from "./support/live";
 
 // Only one host at a time can hold the discovery port on loopback.
 test.describe.configure({ mode: "default" });
@@ -18,7 +27,9 @@ async function joinRoom() {
   await expectItem(member, "Amazing Grace");
 }
 
-test("acceptance check 7: a member with an empty library follows the host's next item", async ({ page }) => {
+test("acceptance check 7: a member with an empty library follows the host's next item", async ({
+  page,
+}) => {
   await joinRoom();
   await getButton(page, "Next item").click();
   await expectItem(member, "धन्यवाद येशू");
@@ -62,7 +73,9 @@ test("a wrong code is reported beside its field", async () => {
   await expect(member.getByText("No room has this code")).toBeVisible();
 });
 
-test("without the internet, a remote room needs connection and the local one is still found", async ({ page }) => {
+test("without the internet, a remote room needs connection and the local one is still found", async ({
+  page,
+}) => {
   await page.route("**/accounts:signUp*", (route) => route.abort());
   await toggleSwitch(page, "Band sync", "Host over the internet");
   await expect(page.getByText("Needs connection")).toBeVisible();

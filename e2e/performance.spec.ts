@@ -8,12 +8,15 @@ test("auto-scroll moves the chart", async ({ page }) => {
   await expect.poll(() => getScrollTop(page)).toBeGreaterThan(15);
 });
 
-test("a mapped pedal scrolls to the end of the chart, then moves to the next item", async ({ page }) => {
+test("a mapped pedal scrolls to the end of the chart, then moves to the next item", async ({
+  page,
+}) => {
   await page.goto("/settings/pedals");
   await getButton(page, /^Scroll down, then next item/).click();
   await page.keyboard.press("x");
   await page.goto("/perform");
   await expect(getVisibleByTestId(page, "chord").first()).toBeInViewport();
+  await page.keyboard.press("x");
   await page.keyboard.press("x");
   await expect(page.getByTestId("performance-section").last()).toBeInViewport({ ratio: 1 });
   await page.keyboard.press("x");
@@ -38,7 +41,9 @@ test("after an unplanned verse the service continues from the same item", async 
 
 test("a relaunched app resumes at the same section", async ({ page }) => {
   await getButton(page, "Verse 4").click();
-  await page.waitForFunction(() => localStorage["settings/performance-session"].includes('"scrollPos":3'));
+  await page.waitForFunction(() =>
+    localStorage["settings/performance-session"].includes('"scrollPos":3'),
+  );
   await page.goto("/");
   await expect(page.getByRole("heading", { name: "Verse 4" })).toBeInViewport();
 });

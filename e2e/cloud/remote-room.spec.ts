@@ -1,6 +1,14 @@
 import { readFile } from "node:fs/promises";
 import { chooseImportFiles, createTextFile, getButton } from "../support/app";
-import { expect, expectBadge, expectItem, startService, submitInvitation, test, toggleSwitch } from "../support/live";
+import {
+  expect,
+  expectBadge,
+  expectItem,
+  startService,
+  submitInvitation,
+  test,
+  toggleSwitch,
+} from "../support/live";
 
 let member;
 

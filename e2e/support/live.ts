@@ -54,7 +54,11 @@ export function getScrollTop(page: Page): Promise<number> {
 }
 
 /** Opens `panelName`, and leaves it open with the switch `switchName` toggled. */
-export async function toggleSwitch(page: Page, panelName: string, switchName: string): Promise<void> {
+export async function toggleSwitch(
+  page: Page,
+  panelName: string,
+  switchName: string,
+): Promise<void> {
   await getButton(page, panelName).click();
   await page.getByRole("switch", { name: switchName }).click();
 }
@@ -67,7 +71,11 @@ export async function hostLocalRoom(page: Page): Promise<{ code: string; address
   return { code, address };
 }
 
-export async function submitInvitation(page: Page, invitation: Record<string, string>, { isDisplay = false } = {}): Promise<void> {
+export async function submitInvitation(
+  page: Page,
+  invitation: Record<string, string>,
+  { isDisplay = false } = {},
+): Promise<void> {
   await page.goto(`/band/join?${new URLSearchParams(invitation)}`);
   await page.getByLabel("Your name").fill("Guitar");
   if (isDisplay) await page.getByRole("switch", { name: "Use as the audience display" }).click();

@@ -52,7 +52,11 @@ const bleManager = {
 };
 
 vi.doMock("react-native", () => ({ Platform: platform, DeviceEventEmitter: { addListener } }));
-vi.doMock("react-native-multi-ble-peripheral", () => ({ default: Peripheral, Permission: {}, Property: {} }));
+vi.doMock("react-native-multi-ble-peripheral", () => ({
+  default: Peripheral,
+  Permission: {},
+  Property: {},
+}));
 vi.doMock("react-native-ble-manager", () => ({ default: bleManager, BleScanMode: {} }));
 vi.doMock("expo-crypto", () => ({ getRandomValues: (values) => values.fill(0x1234) }));
 vi.doMock("./start-bluetooth", () => ({ startBluetooth: async () => {} }));

@@ -1,6 +1,23 @@
 import { readFileSync } from "node:fs";
-import { assertFails, assertSucceeds, initializeTestEnvironment } from "@firebase/rules-unit-testing";
-import { collection, deleteDoc, doc, getDoc, getDocs, query, serverTimestamp, setDoc, setLogLevel, Timestamp, updateDoc, where } from "firebase/firestore";
+import {
+  assertFails,
+  assertSucceeds,
+  initializeTestEnvironment,
+} from "@firebase/rules-unit-testing";
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  setLogLevel,
+  Timestamp,
+  updateDoc,
+  where,
+} from "firebase/firestore";
 import { afterAll, beforeEach, test } from "vitest";
 import { EMULATOR_SETTINGS } from "@/dev/firebase-emulators";
 
@@ -17,7 +34,14 @@ const member = environment.authenticatedContext("member").firestore();
 const signedOut = environment.unauthenticatedContext().firestore();
 
 function createRoom(overrides = {}) {
-  return { hostDevice: "host", currentItemId: "item-1", scrollPos: 1.5, transposeSemis: -2, updatedAt: serverTimestamp(), ...overrides };
+  return {
+    hostDevice: "host",
+    currentItemId: "item-1",
+    scrollPos: 1.5,
+    transposeSemis: -2,
+    updatedAt: serverTimestamp(),
+    ...overrides,
+  };
 }
 
 beforeEach(async () => {
@@ -28,7 +52,10 @@ afterAll(() => environment.cleanup());
 
 test.each([
   ["the host can create a room", () => setDoc(doc(host, NEW_ROOM_PATH), createRoom())],
-  ["the host can update its room", () => setDoc(doc(host, ROOM_PATH), createRoom({ scrollPos: 0 }))],
+  [
+    "the host can update its room",
+    () => setDoc(doc(host, ROOM_PATH), createRoom({ scrollPos: 0 })),
+  ],
   ["the host can delete its room", () => deleteDoc(doc(host, ROOM_PATH))],
   ["a signed-in user can get a room by its code", () => getDoc(doc(member, ROOM_PATH))],
   ["a signed-in user can see that a code is free", () => getDoc(doc(member, NEW_ROOM_PATH))],
@@ -36,15 +63,33 @@ test.each([
 
 test.each([
   ["a signed-out user cannot get a room", () => getDoc(doc(signedOut, ROOM_PATH))],
-  ["a signed-out user cannot create a room", () => setDoc(doc(signedOut, NEW_ROOM_PATH), createRoom())],
+  [
+    "a signed-out user cannot create a room",
+    () => setDoc(doc(signedOut, NEW_ROOM_PATH), createRoom()),
+  ],
   ["a member cannot list rooms", () => getDocs(collection(member, "rooms"))],
-  ["a host cannot list its own rooms", () => getDocs(query(collection(host, "rooms"), where("hostDevice", "==", "host")))],
-  ["a member cannot create a room for another uid", () => setDoc(doc(member, NEW_ROOM_PATH), createRoom())],
+  [
+    "a host cannot list its own rooms",
+    () => getDocs(query(collection(host, "rooms"), where("hostDevice", "==", "host"))),
+  ],
+  [
+    "a member cannot create a room for another uid",
+    () => setDoc(doc(member, NEW_ROOM_PATH), createRoom()),
+  ],
   ["a member cannot update a room", () => setDoc(doc(member, ROOM_PATH), createRoom())],
-  ["a member cannot take a room over", () => setDoc(doc(member, ROOM_PATH), createRoom({ hostDevice: "member" }))],
+  [
+    "a member cannot take a room over",
+    () => setDoc(doc(member, ROOM_PATH), createRoom({ hostDevice: "member" })),
+  ],
   ["a member cannot delete a room", () => deleteDoc(doc(member, ROOM_PATH))],
-  ["the host cannot hand its room over", () => setDoc(doc(host, ROOM_PATH), createRoom({ hostDevice: "member" }))],
-  ["the host cannot keep the old updatedAt", () => updateDoc(doc(host, ROOM_PATH), { scrollPos: 2 })],
+  [
+    "the host cannot hand its room over",
+    () => setDoc(doc(host, ROOM_PATH), createRoom({ hostDevice: "member" })),
+  ],
+  [
+    "the host cannot keep the old updatedAt",
+    () => updateDoc(doc(host, ROOM_PATH), { scrollPos: 2 }),
+  ],
 ])("%s", (_, request) => assertFails(request()));
 
 test.each([
@@ -71,7 +116,14 @@ test.each(Object.keys(createRoom()))("a room without %s is refused", async (fiel
   await assertFails(setDoc(doc(host, ROOM_PATH), room));
 });
 
-test.each(["rooms/ABCDE", "rooms/ABCDEFG", "rooms/ABCDE0", "rooms/abcdef", `${ROOM_PATH}/members/host`, "roles/host", "entitlements/host"])(
-  "a signed-in client cannot write %s",
-  (path) => assertFails(setDoc(doc(host, path), createRoom())),
+test.each([
+  "rooms/ABCDE",
+  "rooms/ABCDEFG",
+  "rooms/ABCDE0",
+  "rooms/abcdef",
+  `${ROOM_PATH}/members/host`,
+  "roles/host",
+  "entitlements/host",
+])("a signed-in client cannot write %s", (path) =>
+  assertFails(setDoc(doc(host, path), createRoom())),
 );

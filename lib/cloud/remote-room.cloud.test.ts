@@ -11,7 +11,9 @@ const POLL_OPTIONS = { timeout: 20_000 };
 const hostClient = await createEmulatorClient();
 const memberClient = await createEmulatorClient();
 
-afterAll(() => Promise.all([hostClient, memberClient].map(({ firestore }) => deleteApp(firestore.app))));
+afterAll(() =>
+  Promise.all([hostClient, memberClient].map(({ firestore }) => deleteApp(firestore.app))),
+);
 
 const createCode = () => createRoomCode(randomBytes);
 
@@ -28,14 +30,22 @@ function joinRemoteRoom(code) {
 test("a room has exactly the five fields", async () => {
   const { code } = await claimRoom();
   const snapshot = await getDoc(doc(memberClient.firestore, "rooms", code));
-  expect(Object.keys(snapshot.data()).sort()).toEqual(["currentItemId", "hostDevice", "scrollPos", "transposeSemis", "updatedAt"]);
+  expect(Object.keys(snapshot.data()).sort()).toEqual([
+    "currentItemId",
+    "hostDevice",
+    "scrollPos",
+    "transposeSemis",
+    "updatedAt",
+  ]);
 });
 
 test("a member follows the host's last write", async () => {
   const room = await claimRoom();
   const member = joinRemoteRoom(room.code);
   await Promise.all([1, 2, 3].map((index) => room.writePosition(createPosition(index, 0.5))));
-  await expect.poll(() => member.snapshot.topics.position, POLL_OPTIONS).toEqual(createPosition(3, 0.5));
+  await expect
+    .poll(() => member.snapshot.topics.position, POLL_OPTIONS)
+    .toEqual(createPosition(3, 0.5));
 });
 
 test("a code that another host holds is replaced", async () => {

@@ -18,7 +18,8 @@ let renderer;
 let onConnectionChange;
 
 const setScreens = (screens) => act(() => useScreens.setState(screens, true));
-const showSlide = (text) => act(() => renderer.update(createElement(ExternalScreen, { onConnectionChange }, text)));
+const showSlide = (text) =>
+  act(() => renderer.update(createElement(ExternalScreen, { onConnectionChange }, text)));
 
 beforeEach(async () => {
   onConnectionChange = vi.fn();

@@ -53,7 +53,9 @@ export function useAudienceFrame(): AudienceFrame | null {
 /** Returns whether this device has an external display, a second window or a page for browsers. */
 export function hasOwnOutput(): boolean {
   const { hasExternalDisplay } = useOutputStatus.getState();
-  return hasExternalDisplay || secondWindow?.isOpen() || useAudienceOutput.getState().isServingBrowsers;
+  return (
+    hasExternalDisplay || secondWindow?.isOpen() || useAudienceOutput.getState().isServingBrowsers
+  );
 }
 
 export function setProgramFrame(programFrame: AudienceFrame): void {

@@ -39,18 +39,19 @@ export function ConnectionBadge(): ReactNode {
   const hostStatus = useHostStatus();
   const memberStatus = useJoinedRoom((room) => room.status);
   if (membership)
-    return <Badge label={t(STATUS_LABELS[memberStatus])} isHealthy={memberStatus === "connected"} />;
+    return (
+      <Badge label={t(STATUS_LABELS[memberStatus])} isHealthy={memberStatus === "connected"} />
+    );
   if (!hosting) return null;
   const statuses = hosting.transports.map((transport) => hostStatus[transport] ?? "starting");
   const memberCount = hostStatus.members.length;
   if (statuses.includes("ready"))
     return <Badge isHealthy label={memberCount > 0 ? t`${memberCount} joined` : t`Hosting`} />;
-  const problemLabel = hosting.transports.includes("remote") ? t`Needs connection` : t`Not connected`;
+  const problemLabel = hosting.transports.includes("remote")
+    ? t`Needs connection`
+    : t`Not connected`;
   return (
-    <Badge
-      isHealthy={false}
-      label={statuses.includes("starting") ? t`Connecting` : problemLabel}
-    />
+    <Badge isHealthy={false} label={statuses.includes("starting") ? t`Connecting` : problemLabel} />
   );
 }
 

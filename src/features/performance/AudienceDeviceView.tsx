@@ -24,7 +24,12 @@ export function AudienceDeviceView(): ReactNode {
     <>
       <View style={styles.picture}>
         <AudienceView frame={frame} />
-        <Pressable role="button" aria-label={t`Show the controls`} onPress={() => setShowsControls(!showsControls)} style={StyleSheet.absoluteFill} />
+        <Pressable
+          role="button"
+          aria-label={t`Show the controls`}
+          onPress={() => setShowsControls(!showsControls)}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
       {showsControls && (
         <View style={styles.controls}>
@@ -32,7 +37,9 @@ export function AudienceDeviceView(): ReactNode {
             <ConnectionBadge />
           </View>
           <Text variant="supporting" color="textMuted">
-            {isRemote ? t`Words appear for sets that are on this device.` : t`Words appear when the leader turns on “Show the words”.`}
+            {isRemote
+              ? t`Words appear for sets that are on this device.`
+              : t`Words appear when the leader turns on “Show the words”.`}
           </Text>
           <EndPerformanceRow />
         </View>

@@ -13,7 +13,11 @@ import { usePerformanceSettings } from "./use-performance-settings";
 export function AudiencePanel(): ReactNode {
   const { t } = useLingui();
   const selectedId = usePerformanceSettings((settings) => settings.secondTranslationId);
-  const { data: translations = [] } = useDatabaseQuery({ queryKey: ["second-translations"], tables: DOWNLOAD_TABLES, load: listLocalTranslations });
+  const { data: translations = [] } = useDatabaseQuery({
+    queryKey: ["second-translations"],
+    tables: DOWNLOAD_TABLES,
+    load: listLocalTranslations,
+  });
   return (
     <PanelContent>
       <AudienceControls localHost={useHostAddress()} />
@@ -22,10 +26,15 @@ export function AudiencePanel(): ReactNode {
           label={t`Second Bible translation`}
           options={[
             { value: null, label: t`None` },
-            ...translations.map(({ id, abbreviation, languageName }) => ({ value: id, label: `${languageName} ${abbreviation}` })),
+            ...translations.map(({ id, abbreviation, languageName }) => ({
+              value: id,
+              label: `${languageName} ${abbreviation}`,
+            })),
           ]}
           value={selectedId}
-          onChange={(secondTranslationId) => usePerformanceSettings.setState({ secondTranslationId })}
+          onChange={(secondTranslationId) =>
+            usePerformanceSettings.setState({ secondTranslationId })
+          }
         />
       </Section>
     </PanelContent>

@@ -18,12 +18,19 @@ function KeepCopyRow({ set }: { set: LiveSet }): ReactNode {
   const { t } = useLingui();
   const database = useDatabase();
   const { mutate, isSuccess, variables } = useMutation({
-    mutationFn: (hostSet: LiveSet) => keepSetCopy(database, hostSet, useGuestPreferences.getState().bySongId),
+    mutationFn: (hostSet: LiveSet) =>
+      keepSetCopy(database, hostSet, useGuestPreferences.getState().bySongId),
     onError: reportWriteFailure,
   });
-  if (isSuccess && variables === set) return <ListRow icon="check-circle-outline" title={t`Saved in your Setlists`} />;
+  if (isSuccess && variables === set)
+    return <ListRow icon="check-circle-outline" title={t`Saved in your Setlists`} />;
   return (
-    <ListRow icon="content-save-outline" title={t`Keep a copy of this set`} subtitle={t`Your own songs are never replaced.`} onPress={() => mutate(set)} />
+    <ListRow
+      icon="content-save-outline"
+      title={t`Keep a copy of this set`}
+      subtitle={t`Your own songs are never replaced.`}
+      onPress={() => mutate(set)}
+    />
   );
 }
 

@@ -16,7 +16,13 @@ export function ItemHeading({ title, details, notes }: ItemHeadingProps): ReactN
   return (
     <View style={styles.heading}>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="sheetTitle" color="textStrong" numberOfLines={2} style={styles.title}>
+        <Text
+          role="heading"
+          variant="sheetTitle"
+          color="textStrong"
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </Text>
         <ConnectionBadge />
@@ -36,7 +42,12 @@ export function ItemHeading({ title, details, notes }: ItemHeadingProps): ReactN
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  heading: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  heading: {
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   title: { flex: 1 },
   notes: { maxHeight: 60 },

@@ -10,7 +10,11 @@ import { useSession } from "./session-store";
 import type { LiveItemResult } from "./use-live-item";
 import { useRunningPerformance } from "./use-running-performance";
 
-export function ItemNavigation({ live: { set, previous, next } }: { live: LiveItemResult }): ReactNode {
+export function ItemNavigation({
+  live: { set, previous, next },
+}: {
+  live: LiveItemResult;
+}): ReactNode {
   const { t } = useLingui();
   const isFollower = useSession((session) => session.role === "follower");
   const isLookingAhead = useSession((session) => !session.isFollowing) && isFollower;
@@ -19,21 +23,49 @@ export function ItemNavigation({ live: { set, previous, next } }: { live: LiveIt
   const nextLabel = [next?.label, nextKey].filter(Boolean).join(" · ");
   return (
     <View style={styles.navigation}>
-      <IconButton variant="tonal" icon="skip-previous" label={t`Previous item`} disabled={!previous} onPress={goToPreviousItem} />
+      <IconButton
+        variant="tonal"
+        icon="skip-previous"
+        label={t`Previous item`}
+        disabled={!previous}
+        onPress={goToPreviousItem}
+      />
       {isLookingAhead ? (
-        <Button variant="filled" label={t`Follow the leader`} onPress={followLeader} style={styles.center} />
+        <Button
+          variant="filled"
+          label={t`Follow the leader`}
+          onPress={followLeader}
+          style={styles.center}
+        />
       ) : (
-        <Text variant="supporting" color="textMuted" numberOfLines={2} style={[styles.center, styles.nextLabel]}>
+        <Text
+          variant="supporting"
+          color="textMuted"
+          numberOfLines={2}
+          style={[styles.center, styles.nextLabel]}
+        >
           {next ? t`Next: ${nextLabel}` : t`End of the service`}
         </Text>
       )}
-      <IconButton variant={isFollower ? "tonal" : "filled"} icon="skip-next" label={t`Next item`} disabled={!next} onPress={goToNextItem} />
+      <IconButton
+        variant={isFollower ? "tonal" : "filled"}
+        icon="skip-next"
+        label={t`Next item`}
+        disabled={!next}
+        onPress={goToNextItem}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  navigation: { flexDirection: "row", alignItems: "center", gap: SPACING.md, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  navigation: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
   center: { flex: 1 },
   nextLabel: { textAlign: "center" },
 });

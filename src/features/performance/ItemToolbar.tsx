@@ -8,7 +8,9 @@ export const ControlsHiddenContext = createContext(false);
 /** An item's controls. They stay mounted while hidden, so that the metronome keeps playing. */
 export function ItemToolbar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  return <View style={use(ControlsHiddenContext) ? styles.hidden : styles.toolbar}>{children}</View>;
+  return (
+    <View style={use(ControlsHiddenContext) ? styles.hidden : styles.toolbar}>{children}</View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -25,7 +25,13 @@ const ITEM_ICONS: Record<LiveItem["type"], IconName> = {
 };
 
 /** Jumps to any item of the set, or to a song or verse that was not planned. */
-export function JumpPanel({ live, onClose }: { live: LiveItemResult; onClose: () => void }): ReactNode {
+export function JumpPanel({
+  live,
+  onClose,
+}: {
+  live: LiveItemResult;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useLingui();
   const [query, setQuery] = useState("");
   const search = useSongSearch(query);
@@ -47,19 +53,38 @@ export function JumpPanel({ live, onClose }: { live: LiveItemResult; onClose: ()
   return (
     <>
       <View style={styles.inset}>
-        <SearchField label={t`Find a song or verse`} placeholder={t`Number, title or John 3:16`} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={t`Find a song or verse`}
+          placeholder={t`Number, title or John 3:16`}
+          value={query}
+          onChangeText={setQuery}
+        />
         {passage && (
           <ListRow
             icon={ITEM_ICONS.verse}
             title={formatCitation(passage)}
-            onPress={() => jumpToItem(formatUnplannedId({ type: "verse", translationId: passage.translation.id, verseRef }))}
+            onPress={() =>
+              jumpToItem(
+                formatUnplannedId({
+                  type: "verse",
+                  translationId: passage.translation.id,
+                  verseRef,
+                }),
+              )
+            }
           />
         )}
       </View>
       {query.trim() === "" && items.length > 0 ? (
         <PanelContent>
           {items.map(({ id, type, label }) => (
-            <ListRow key={id} icon={ITEM_ICONS[type]} title={label} trailing={id === live.item?.id && <Icon name="check" />} onPress={() => jumpToItem(id)} />
+            <ListRow
+              key={id}
+              icon={ITEM_ICONS[type]}
+              title={label}
+              trailing={id === live.item?.id && <Icon name="check" />}
+              onPress={() => jumpToItem(id)}
+            />
           ))}
         </PanelContent>
       ) : (
@@ -69,7 +94,10 @@ export function JumpPanel({ live, onClose }: { live: LiveItemResult; onClose: ()
               songs.length > 0 || reference ? (
                 <SongList songs={songs} scrollResetKey={query} onPressSong={jumpToSong} />
               ) : (
-                <Text color="textMuted" style={styles.inset}>{t`No song or verse matches. Try fewer words.`}</Text>
+                <Text
+                  color="textMuted"
+                  style={styles.inset}
+                >{t`No song or verse matches. Try fewer words.`}</Text>
               )
             }
           </QueryView>

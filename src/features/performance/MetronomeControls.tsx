@@ -1,5 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
-import { addTap, clampTempo, getBeatsPerBar, getTappedTempo } from "@worship/core/performance/tap-tempo";
+import {
+  addTap,
+  clampTempo,
+  getBeatsPerBar,
+  getTappedTempo,
+} from "@worship/core/performance/tap-tempo";
 import { SONG_LIMITS, type SongFields } from "@worship/core/songs/song";
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useRef, useState } from "react";
@@ -17,10 +22,13 @@ export function MetronomeControls({ song }: { song: SongFields }): ReactNode {
   const [tempo, setTempo] = useState(clampTempo(song.tempo ?? DEFAULT_TEMPO));
   const [isPlaying, setIsPlaying] = useState(false);
   const tapTimesRef = useRef<number[]>([]);
-  useMetronome(isPlaying ? { beatsPerMinute: tempo, beatsPerBar: getBeatsPerBar(song.timeSig) } : null, () => {
-    setIsPlaying(false);
-    showToast(t`The click could not be played.`);
-  });
+  useMetronome(
+    isPlaying ? { beatsPerMinute: tempo, beatsPerBar: getBeatsPerBar(song.timeSig) } : null,
+    () => {
+      setIsPlaying(false);
+      showToast(t`The click could not be played.`);
+    },
+  );
 
   function recordTap(): void {
     tapTimesRef.current = addTap(tapTimesRef.current, performance.now());
@@ -50,5 +58,12 @@ export function MetronomeControls({ song }: { song: SongFields }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center", gap: SPACING.sm, paddingTop: SPACING.xs },
+  controls: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.sm,
+    paddingTop: SPACING.xs,
+  },
 });

@@ -30,7 +30,11 @@ function FollowerState(): ReactNode {
           <Button label={t`Open the set file`} onPress={() => router.push("/import")} />
         </EmptyState>
       ) : (
-        <EmptyState icon="account-music-outline" title={t`Waiting for the leader`} message={t`The chart appears here by itself.`} />
+        <EmptyState
+          icon="account-music-outline"
+          title={t`Waiting for the leader`}
+          message={t`The chart appears here by itself.`}
+        />
       )}
     </ScrollView>
   );
@@ -47,7 +51,13 @@ export function MissingItemState({ live }: { live: LiveItemResult }): ReactNode 
   let title = t`Nothing to perform`;
   if (setlistId && !live.set) title = t`This service is not on this device`;
   else if (position.currentItemId) title = t`This song is not in your library`;
-  return <EmptyState icon="playlist-remove" title={title} message={t`Go back, and choose a song or a service that has items.`} />;
+  return (
+    <EmptyState
+      icon="playlist-remove"
+      title={title}
+      message={t`Go back, and choose a song or a service that has items.`}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

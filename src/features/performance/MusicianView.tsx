@@ -34,7 +34,12 @@ interface Tool {
 
 const TOOLS: readonly Tool[] = [
   { icon: "magnify", title: msg`Jump to`, Panel: JumpPanel },
-  { icon: "projector-screen-outline", title: msg`Audience display`, Panel: AudiencePanel, isLeaderOnly: true },
+  {
+    icon: "projector-screen-outline",
+    title: msg`Audience display`,
+    Panel: AudiencePanel,
+    isLeaderOnly: true,
+  },
   { icon: "account-group-outline", title: msg`Band sync`, Panel: BandPanel },
   { icon: "tune-variant", title: msg`Key and view`, Panel: OptionsPanel },
 ];
@@ -56,7 +61,9 @@ export function MusicianView(): ReactNode {
   const { width, height } = useWindowDimensions();
   const isPanelBeside = width > height;
   const areControlsHidden = openTool !== null && !isPanelBeside;
-  const tools = TOOLS.filter(({ isLeaderOnly }) => (isLeaderOnly ? role === "leader" : role !== null));
+  const tools = TOOLS.filter(({ isLeaderOnly }) =>
+    isLeaderOnly ? role === "leader" : role !== null,
+  );
   const closePanel = (): void => setOpenTool(null);
 
   return (

@@ -26,11 +26,28 @@ function SongOptions({ item, isLeader }: { item: LiveItem; isLeader: boolean }):
   return (
     <>
       <ChartViewToggle />
-      {isLeader && <ListRow title={t`Transpose`} trailing={<TransposeStepper value={transposeSemis} onChange={setTransposeSemis} />} />}
-      <CapoControls arrangement={arrangement} capoFret={preferences.capoFret} onChange={(capoFret) => updatePreferences({ capoFret })} />
-      <SwitchRow title={t`Lyrics only`} value={settings.isLyricsOnly} onChange={(isLyricsOnly) => usePerformanceSettings.setState({ isLyricsOnly })} />
+      {isLeader && (
+        <ListRow
+          title={t`Transpose`}
+          trailing={<TransposeStepper value={transposeSemis} onChange={setTransposeSemis} />}
+        />
+      )}
+      <CapoControls
+        arrangement={arrangement}
+        capoFret={preferences.capoFret}
+        onChange={(capoFret) => updatePreferences({ capoFret })}
+      />
+      <SwitchRow
+        title={t`Lyrics only`}
+        value={settings.isLyricsOnly}
+        onChange={(isLyricsOnly) => usePerformanceSettings.setState({ isLyricsOnly })}
+      />
       {isWide && (
-        <SwitchRow title={t`Two columns`} value={settings.usesTwoColumns} onChange={(usesTwoColumns) => usePerformanceSettings.setState({ usesTwoColumns })} />
+        <SwitchRow
+          title={t`Two columns`}
+          value={settings.usesTwoColumns}
+          onChange={(usesTwoColumns) => usePerformanceSettings.setState({ usesTwoColumns })}
+        />
       )}
     </>
   );
@@ -51,7 +68,12 @@ export function OptionsPanel({ live }: { live: LiveItemResult }): ReactNode {
       {live.item?.song && <SongOptions item={live.item} isLeader={isLeader} />}
       <ChartTextSizeRow />
       {isLeader && live.index >= 0 && (
-        <ListRow icon="timer-refresh-outline" title={t`Reset the clock`} subtitle={t`Count this item as starting now, on time`} onPress={() => resetClock(live)} />
+        <ListRow
+          icon="timer-refresh-outline"
+          title={t`Reset the clock`}
+          subtitle={t`Count this item as starting now, on time`}
+          onPress={() => resetClock(live)}
+        />
       )}
       <EndPerformanceRow />
     </PanelContent>

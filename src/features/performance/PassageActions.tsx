@@ -9,7 +9,11 @@ import { setTransportHosted, useBandSession, useTransports } from "@/src/feature
 import { hasAudienceDisplay } from "./has-audience-display";
 import { showPassage } from "./session-commands";
 
-export function PassageActions({ reference, translationId, closeMenu }: SlotProps["passageMenu"]): ReactNode {
+export function PassageActions({
+  reference,
+  translationId,
+  closeMenu,
+}: SlotProps["passageMenu"]): ReactNode {
   const { t } = useLingui();
   const [preferredTransport] = useTransports();
   const { hosting, membership } = useBandSession();
@@ -17,7 +21,10 @@ export function PassageActions({ reference, translationId, closeMenu }: SlotProp
   // Only the leader steers the room.
   if (membership) return null;
   const abbreviation = translation?.abbreviation;
-  const subtitle = translation && translation.id !== translationId ? t`In the ${abbreviation}, which is on this device` : undefined;
+  const subtitle =
+    translation && translation.id !== translationId
+      ? t`In the ${abbreviation}, which is on this device`
+      : undefined;
 
   function performPassage(): void {
     closeMenu();
@@ -38,8 +45,18 @@ export function PassageActions({ reference, translationId, closeMenu }: SlotProp
 
   return (
     <>
-      <ListRow icon="projector-screen-outline" title={t`Project`} subtitle={subtitle} onPress={projectPassage} />
-      <ListRow icon="account-group-outline" title={t`Send to the band`} subtitle={subtitle} onPress={sendPassage} />
+      <ListRow
+        icon="projector-screen-outline"
+        title={t`Project`}
+        subtitle={subtitle}
+        onPress={projectPassage}
+      />
+      <ListRow
+        icon="account-group-outline"
+        title={t`Send to the band`}
+        subtitle={subtitle}
+        onPress={sendPassage}
+      />
     </>
   );
 }

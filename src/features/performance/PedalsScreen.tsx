@@ -1,7 +1,12 @@
 import type { MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { DEFAULT_PEDAL_BINDINGS, listBoundKeys, PEDAL_ACTIONS, type PedalAction } from "@worship/core/performance/pedal-keys";
+import {
+  DEFAULT_PEDAL_BINDINGS,
+  listBoundKeys,
+  PEDAL_ACTIONS,
+  type PedalAction,
+} from "@worship/core/performance/pedal-keys";
 import { type ReactNode, useState } from "react";
 import { useKeyPresses } from "@/lib/device/use-key-presses";
 import { Button } from "@/src/components/controls/Button";
@@ -42,19 +47,32 @@ export function PedalsScreen(): ReactNode {
         <Card>
           {PEDAL_ACTIONS.map((action) => {
             const isPending = action === pendingAction;
-            const keyNames = listBoundKeys(bindings, action).map((keyCode) => keyCode.replace(/^(Key|Digit)/, ""));
+            const keyNames = listBoundKeys(bindings, action).map((keyCode) =>
+              keyCode.replace(/^(Key|Digit)/, ""),
+            );
             return (
               <ListRow
                 key={action}
                 title={t(ACTION_NAMES[action])}
-                subtitle={isPending ? t`Press the pedal or key now` : keyNames.join(", ") || t`None`}
-                trailing={<Icon name={isPending ? "record-circle-outline" : "plus"} color={isPending ? "error" : "primary"} />}
+                subtitle={
+                  isPending ? t`Press the pedal or key now` : keyNames.join(", ") || t`None`
+                }
+                trailing={
+                  <Icon
+                    name={isPending ? "record-circle-outline" : "plus"}
+                    color={isPending ? "error" : "primary"}
+                  />
+                }
                 onPress={() => setPendingAction(isPending ? null : action)}
               />
             );
           })}
         </Card>
-        <Button variant="outlined" label={t`Restore the standard keys`} onPress={() => usePerformanceSettings.setState({ pedalBindings: DEFAULT_PEDAL_BINDINGS })} />
+        <Button
+          variant="outlined"
+          label={t`Restore the standard keys`}
+          onPress={() => usePerformanceSettings.setState({ pedalBindings: DEFAULT_PEDAL_BINDINGS })}
+        />
       </ScrollContent>
     </Screen>
   );

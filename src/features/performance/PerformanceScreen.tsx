@@ -15,7 +15,9 @@ export function PerformanceScreen({ onOpen }: { onOpen?: () => void }): ReactNod
     markScreenOpen();
     return markScreenClosed;
   }, []);
-  return <NightScreen>{useIsAudienceDevice() ? <AudienceDeviceView /> : <MusicianView />}</NightScreen>;
+  return (
+    <NightScreen>{useIsAudienceDevice() ? <AudienceDeviceView /> : <MusicianView />}</NightScreen>
+  );
 }
 
 export function ServicePerformanceScreen({ setlistId }: { setlistId: string }): ReactNode {
@@ -31,5 +33,7 @@ export function SongPerformanceScreen({ songId }: { songId: string }): ReactNode
         <Skeleton />
       </NightScreen>
     );
-  return <PerformanceScreen key={songId} onOpen={() => startSong(songId, preferences.transposeSemis)} />;
+  return (
+    <PerformanceScreen key={songId} onOpen={() => startSong(songId, preferences.transposeSemis)} />
+  );
 }

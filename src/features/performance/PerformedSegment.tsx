@@ -28,6 +28,12 @@ export function PerformedSegment({ item }: { item: LiveItem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.md, padding: SPACING.xl },
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.md,
+    padding: SPACING.xl,
+  },
   centered: { textAlign: "center" },
 });

@@ -35,7 +35,9 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
   const [isScrolling, setIsScrolling] = useState(false);
   const [showsMetronome, setShowsMetronome] = useState(false);
   const sections = useMemo(() => {
-    const sungSections = getSungOrder(parseChart(song.body)).map((index) => arrangement.sections[index]!);
+    const sungSections = getSungOrder(parseChart(song.body)).map(
+      (index) => arrangement.sections[index]!,
+    );
     return isLyricsOnly ? sungSections.map(removeChords) : sungSections;
   }, [song.body, arrangement, isLyricsOnly]);
   // A member's own auto-scroll would leave the leader's position again at once.
@@ -49,7 +51,9 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
 
   const sectionViews =
     sections.length > 0
-      ? sections.map((section, index) => <ChartSectionView key={index} section={section} view={arrangement.view} scale={scale} />)
+      ? sections.map((section, index) => (
+          <ChartSectionView key={index} section={section} view={arrangement.view} scale={scale} />
+        ))
       : [<ChartView key="empty" arrangement={arrangement} scale={scale} />];
   const labels = sections.map((section, index) =>
     hasPlayableLines(section) ? translateSectionName(i18n, section) || i18n.number(index + 1) : "",
@@ -58,17 +62,26 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
 
   return (
     <>
-      <ItemHeading title={song.title} details={describeKeys(i18n, arrangement)} notes={item.notes} />
+      <ItemHeading
+        title={song.title}
+        details={describeKeys(i18n, arrangement)}
+        notes={item.notes}
+      />
       <SectionScroller
         sections={isReady ? sectionViews : []}
         columnCount={isWide && usesTwoColumns && sections.length > 1 ? 2 : 1}
-        pixelsPerSecond={isScrolling ? preferences.scrollSpeed * PIXELS_PER_SECOND_PER_SPEED * scale : 0}
+        pixelsPerSecond={
+          isScrolling ? preferences.scrollSpeed * PIXELS_PER_SECOND_PER_SPEED * scale : 0
+        }
         onToggleScroll={toggleScroll}
       />
       <ItemToolbar>
         {showsMetronome && <MetronomeControls song={song} />}
         {isScrolling && (
-          <ScrollSpeedControls speed={preferences.scrollSpeed} onChangeSpeed={(scrollSpeed) => updatePreferences({ scrollSpeed })} />
+          <ScrollSpeedControls
+            speed={preferences.scrollSpeed}
+            onChangeSpeed={(scrollSpeed) => updatePreferences({ scrollSpeed })}
+          />
         )}
         <View style={styles.tools}>
           <SectionButtons labels={labels} />
@@ -91,4 +104,6 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
   );
 }
 
-const styles = StyleSheet.create({ tools: { flexDirection: "row", paddingRight: SPACING.md, paddingTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  tools: { flexDirection: "row", paddingRight: SPACING.md, paddingTop: SPACING.xs },
+});

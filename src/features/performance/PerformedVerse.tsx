@@ -38,15 +38,23 @@ export function PerformedVerse({ item }: { item: LiveItem }): ReactNode {
     </View>
   ));
   const statusView = (
-    <QueryView query={passageQuery}>{() => <Notice message={t`No Bible on this device has this passage.`} />}</QueryView>
+    <QueryView query={passageQuery}>
+      {() => <Notice message={t`No Bible on this device has this passage.`} />}
+    </QueryView>
   );
   return (
     <>
-      <ItemHeading title={item.label} details={[...translationNames, ...item.servingPeople].join(" · ")} notes={item.notes} />
+      <ItemHeading
+        title={item.label}
+        details={[...translationNames, ...item.servingPeople].join(" · ")}
+        notes={item.notes}
+      />
       <SectionScroller sections={verses.length > 0 ? verseViews : [statusView]} />
       <ItemToolbar>{verses.length > 1 && <SectionButtons labels={labels} />}</ItemToolbar>
     </>
   );
 }
 
-const styles = StyleSheet.create({ verse: { maxWidth: MAX_WIDTHS.content * VERSE_SCALE, gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  verse: { maxWidth: MAX_WIDTHS.content * VERSE_SCALE, gap: SPACING.xs },
+});

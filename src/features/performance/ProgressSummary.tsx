@@ -19,7 +19,10 @@ function ScheduleStatus({ items }: { items: readonly LiveItem[] }): ReactNode {
   }, []);
   const delaySec = useSession(({ lastPlannedItemId, startedAtMs, itemStartedAtMs }) =>
     getScheduleDelaySec(items, {
-      itemIndex: Math.max(0, items.findIndex(({ id }) => id === lastPlannedItemId)),
+      itemIndex: Math.max(
+        0,
+        items.findIndex(({ id }) => id === lastPlannedItemId),
+      ),
       itemStartSec: (itemStartedAtMs - startedAtMs) / 1000,
       elapsedSec: (nowMs - startedAtMs) / 1000,
     }),
@@ -28,13 +31,21 @@ function ScheduleStatus({ items }: { items: readonly LiveItem[] }): ReactNode {
   const isBehind = minuteCount > 0 && delaySec > 0;
   const difference = isBehind ? t`${minuteCount} min behind` : t`${minuteCount} min ahead`;
   return (
-    <Text variant="label" color={isBehind ? "error" : "textMuted"} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text
+      variant="label"
+      color={isBehind ? "error" : "textMuted"}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
       {minuteCount === 0 ? t`On time` : difference}
     </Text>
   );
 }
 
-export function ProgressSummary({ live: { set, item, index } }: { live: LiveItemResult }): ReactNode {
+export function ProgressSummary({
+  live: { set, item, index },
+}: {
+  live: LiveItemResult;
+}): ReactNode {
   const { t } = useLingui();
   const isLeader = useSession((session) => session.role === "leader");
   if (!set || !item) return null;

@@ -12,10 +12,7 @@ interface ScrollSpeedControlsProps {
   readonly onChangeSpeed: (speed: number) => void;
 }
 
-export function ScrollSpeedControls({
-  speed,
-  onChangeSpeed,
-}: ScrollSpeedControlsProps): ReactNode {
+export function ScrollSpeedControls({ speed, onChangeSpeed }: ScrollSpeedControlsProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   return (

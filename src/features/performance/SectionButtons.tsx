@@ -12,10 +12,16 @@ export function SectionButtons({ labels }: { labels: readonly string[] }): React
   const offsetsRef = useRef<number[]>([]);
   useEffect(() => {
     const offset = offsetsRef.current[currentIndex];
-    if (offset !== undefined) scrollRef.current?.scrollTo({ x: Math.max(0, offset - SPACING.xxxl) });
+    if (offset !== undefined)
+      scrollRef.current?.scrollTo({ x: Math.max(0, offset - SPACING.xxxl) });
   }, [currentIndex]);
   return (
-    <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.buttons}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.buttons}
+    >
       {labels.map((label, index) =>
         label ? (
           <View
@@ -24,7 +30,11 @@ export function SectionButtons({ labels }: { labels: readonly string[] }): React
               offsetsRef.current[index] = nativeEvent.layout.x;
             }}
           >
-            <Chip label={label} isSelected={index === currentIndex} onPress={() => setScrollPos(index)} />
+            <Chip
+              label={label}
+              isSelected={index === currentIndex}
+              onPress={() => setScrollPos(index)}
+            />
           </View>
         ) : null,
       )}

@@ -25,7 +25,12 @@ interface SectionScrollerProps {
 const END_SPACE_FRACTION = 0.75;
 
 /** Scrolls to the session's position, and moves that position when the user or auto-scroll scrolls. */
-export function SectionScroller({ sections, columnCount = 1, pixelsPerSecond = 0, onToggleScroll }: SectionScrollerProps): ReactNode {
+export function SectionScroller({
+  sections,
+  columnCount = 1,
+  pixelsPerSecond = 0,
+  onToggleScroll,
+}: SectionScrollerProps): ReactNode {
   const [heightsByIndex, setHeightsByIndex] = useState<Record<number, number>>({});
   const [viewportHeight, setViewportHeight] = useState(0);
   const [isDragging, setIsDragging] = useState(false);
@@ -39,7 +44,10 @@ export function SectionScroller({ sections, columnCount = 1, pixelsPerSecond = 0
   const sectionCount = sections.length;
   const isAutoScrolling = pixelsPerSecond > 0;
   const geometry = useMemo((): ScrollGeometry => {
-    const sectionHeights = Array.from({ length: sectionCount }, (_, index) => heightsByIndex[index] ?? 0);
+    const sectionHeights = Array.from(
+      { length: sectionCount },
+      (_, index) => heightsByIndex[index] ?? 0,
+    );
     return { sectionHeights, columnCount, viewportHeight };
   }, [heightsByIndex, sectionCount, columnCount, viewportHeight]);
 
@@ -108,7 +116,10 @@ export function SectionScroller({ sections, columnCount = 1, pixelsPerSecond = 0
       }}
       onScrollEndDrag={() => setIsDragging(false)}
       style={styles.viewport}
-      contentContainerStyle={[styles.content, { paddingBottom: viewportHeight * END_SPACE_FRACTION }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: viewportHeight * END_SPACE_FRACTION },
+      ]}
     >
       {sections.map((section, index) => (
         <View

@@ -31,12 +31,21 @@ export function SessionCard(): ReactNode {
           ) : null}
           <View style={styles.row}>
             <Button icon="play" label={t`Resume`} onPress={() => router.push("/perform")} />
-            <Button variant="text" label={role === "follower" ? t`Leave the band` : t`End the performance`} onPress={endPerformance} />
+            <Button
+              variant="text"
+              label={role === "follower" ? t`Leave the band` : t`End the performance`}
+              onPress={endPerformance}
+            />
           </View>
         </Card>
       )}
       {role !== "follower" && (
-        <Button variant="outlined" icon="account-group-outline" label={t`Join a band`} onPress={() => router.push("/band/join")} />
+        <Button
+          variant="outlined"
+          icon="account-group-outline"
+          label={t`Join a band`}
+          onPress={() => router.push("/band/join")}
+        />
       )}
     </View>
   );
@@ -45,5 +54,10 @@ export function SessionCard(): ReactNode {
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   card: { gap: SPACING.xs },
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
 });

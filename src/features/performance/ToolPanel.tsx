@@ -26,7 +26,11 @@ export function ToolPanel({ title, isBeside, onClose, children }: ToolPanelProps
     return () => subscription.remove();
   }, [onClose]);
   return (
-    <View role="region" aria-label={title} style={[styles.panel, isBeside ? styles.beside : styles.below]}>
+    <View
+      role="region"
+      aria-label={title}
+      style={[styles.panel, isBeside ? styles.beside : styles.below]}
+    >
       <View style={styles.header}>
         <Text role="heading" aria-level={2} variant="title" color="textStrong" style={styles.title}>
           {title}
@@ -48,9 +52,20 @@ export function PanelContent({ children }: { children: ReactNode }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { overflow: "hidden", backgroundColor: colors.card },
-  beside: { width: "50%", maxWidth: MAX_WIDTHS.dialog, margin: SPACING.sm, borderRadius: RADII.card },
+  beside: {
+    width: "50%",
+    maxWidth: MAX_WIDTHS.dialog,
+    margin: SPACING.sm,
+    borderRadius: RADII.card,
+  },
   below: { flex: 1.7, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
-  header: { flexDirection: "row", alignItems: "center", paddingLeft: SPACING.xl, paddingRight: SPACING.md, paddingTop: SPACING.xs },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.md,
+    paddingTop: SPACING.xs,
+  },
   title: { flex: 1 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
 }));

@@ -8,7 +8,12 @@ import {
 import { BLACK_FRAME } from "@worship/core/slides/audience-frame";
 import { findSlideIndex, type PositionedSlide } from "@worship/core/slides/build-slides";
 import { create } from "zustand";
-import { clearCueFrames, setProgramFrame, stopAudienceOutput, useAudienceOutput } from "@/src/features/audience";
+import {
+  clearCueFrames,
+  setProgramFrame,
+  stopAudienceOutput,
+  useAudienceOutput,
+} from "@/src/features/audience";
 import { leaveBand, useBandSession, useJoinedRoom } from "@/src/features/band";
 import { type Session, useSession } from "./session-store";
 
@@ -124,7 +129,8 @@ export function goToPreviousItem(): void {
 export function stepSlide(direction: 1 | -1): void {
   const { slides } = useLoadedContent.getState();
   if (!slides) return;
-  const slide = slides[findSlideIndex(slides, useSession.getState().position.scrollPos) + direction];
+  const slide =
+    slides[findSlideIndex(slides, useSession.getState().position.scrollPos) + direction];
   if (slide) setScrollPos(slide.scrollPos);
   else stepItem(direction);
 }

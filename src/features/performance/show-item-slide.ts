@@ -6,7 +6,11 @@ import { goToItem, setScrollPos, startPerformance } from "./session-commands";
 import { loadLivePassage } from "./use-live-passage";
 
 /** Moves the performance to a slide of `item` and projects it. Returns false if it has no such slide. */
-export async function showItemSlide(reader: SqlReader, item: PlannedItem, slideIndex: number): Promise<boolean> {
+export async function showItemSlide(
+  reader: SqlReader,
+  item: PlannedItem,
+  slideIndex: number,
+): Promise<boolean> {
   const passage = item.verseRef ? await loadLivePassage(reader, item.verseRef) : null;
   const slides = item.song ? buildSongSlides(item.song) : buildVerseSlides(passage?.verses ?? []);
   const slide = slides[slideIndex];

@@ -1,5 +1,10 @@
 import { BLACK_FRAME } from "@worship/core/slides/audience-frame";
-import { buildSongSlides, buildVerseSlides, findSlideIndex, type PositionedSlide } from "@worship/core/slides/build-slides";
+import {
+  buildSongSlides,
+  buildVerseSlides,
+  findSlideIndex,
+  type PositionedSlide,
+} from "@worship/core/slides/build-slides";
 import { useEffect, useMemo } from "react";
 import { setProgramFrame, showAudienceLyrics } from "@/src/features/audience";
 import { useBandSession, useJoinedRoom } from "@/src/features/band";
@@ -30,7 +35,8 @@ export function useAudienceFeed(live: LiveItemResult): void {
   const slides = useSlides(live);
   const hostFrame = useJoinedRoom((room) => room.topics.frame);
   const ownFrame = useSession(
-    ({ position }) => slides && (slides[findSlideIndex(slides, position.scrollPos)]?.slide ?? BLACK_FRAME),
+    ({ position }) =>
+      slides && (slides[findSlideIndex(slides, position.scrollPos)]?.slide ?? BLACK_FRAME),
   );
   const frame = hostFrame ?? ownFrame;
   const isAudienceDevice = useIsAudienceDevice();

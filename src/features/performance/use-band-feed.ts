@@ -34,7 +34,9 @@ function useRemoteSetlist(): void {
     queryKey: ["setlist-of-item", itemId],
     tables: ["setItems"],
     load: (database) =>
-      database.query<{ setlistId: string }>("SELECT setlistId FROM setItems WHERE id = ?", [itemId]),
+      database.query<{ setlistId: string }>("SELECT setlistId FROM setItems WHERE id = ?", [
+        itemId,
+      ]),
     enabled: itemId !== null,
   });
   const setlistId = rows?.[0]?.setlistId;

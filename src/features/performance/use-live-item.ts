@@ -29,14 +29,24 @@ export interface LiveItemResult extends ItemNeighbors {
   readonly retryLoad: (() => unknown) | null;
 }
 
-async function loadUnplannedItem(reader: SqlReader, id: string, language: string): Promise<LiveItem | null> {
+async function loadUnplannedItem(
+  reader: SqlReader,
+  id: string,
+  language: string,
+): Promise<LiveItem | null> {
   const target = parseUnplannedId(id);
   if (!target) return null;
   if (target.type === "verse") {
     const { verseRef } = target;
-    return createLiveItem({ id, type: "verse", label: formatReferenceCode(verseRef, language), verseRef });
+    return createLiveItem({
+      id,
+      type: "verse",
+      label: formatReferenceCode(verseRef, language),
+      verseRef,
+    });
   }
-  const song = (await getSong(reader, target.songId)) ?? (await getHymn(bundledContent, target.songId));
+  const song =
+    (await getSong(reader, target.songId)) ?? (await getHymn(bundledContent, target.songId));
   return song && createLiveItem({ id, type: "song", label: song.title, song });
 }
 

@@ -7,12 +7,19 @@ import type { SqlReader } from "@/lib/storage/database";
 import { useMemo } from "react";
 import { usePerformanceSettings } from "./use-performance-settings";
 
-type LivePassageResult = Pick<UseQueryResult<LivePassage | null>, "data" | "error"> & { readonly refetch: () => unknown };
+type LivePassageResult = Pick<UseQueryResult<LivePassage | null>, "data" | "error"> & {
+  readonly refetch: () => unknown;
+};
 
-export async function loadLivePassage(reader: SqlReader, verseRef: string): Promise<LivePassage | null> {
+export async function loadLivePassage(
+  reader: SqlReader,
+  verseRef: string,
+): Promise<LivePassage | null> {
   const { secondTranslationId } = usePerformanceSettings.getState();
   const passage = await loadPassage(reader, verseRef);
-  const secondPassage = secondTranslationId ? await loadPassage(reader, verseRef, secondTranslationId) : null;
+  const secondPassage = secondTranslationId
+    ? await loadPassage(reader, verseRef, secondTranslationId)
+    : null;
   return passage && pairPassages(passage, secondPassage);
 }
 
@@ -21,8 +28,15 @@ export function useLivePassage(item: LiveItem | null): LivePassageResult {
   const verseRef = item?.verseRef ?? "";
   const target = parseUnplannedId(item?.id ?? "");
   const secondTranslationId = usePerformanceSettings((settings) => settings.secondTranslationId);
-  const { data: passage, error, refetch } = usePassage(verseRef, target?.type === "verse" ? target.translationId : undefined);
-  const { data: secondPassage = null, isPending } = usePassage(secondTranslationId ? verseRef : "", secondTranslationId ?? undefined);
+  const {
+    data: passage,
+    error,
+    refetch,
+  } = usePassage(verseRef, target?.type === "verse" ? target.translationId : undefined);
+  const { data: secondPassage = null, isPending } = usePassage(
+    secondTranslationId ? verseRef : "",
+    secondTranslationId ?? undefined,
+  );
   const data = useMemo(
     () => (isPending ? undefined : passage && pairPassages(passage, secondPassage)),
     [passage, secondPassage, isPending],

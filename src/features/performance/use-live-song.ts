@@ -35,13 +35,16 @@ export function useLiveSong(item: LiveItem | null): LiveSong {
   const songId = item?.song?.id ?? "";
   const view = useSettings((settings) => settings.chartView);
   const transposeSemis = useSession(({ position, transposeByItemId }) =>
-    position.currentItemId === item?.id ? position.transposeSemis : transposeByItemId[item?.id ?? ""],
+    position.currentItemId === item?.id
+      ? position.transposeSemis
+      : transposeByItemId[item?.id ?? ""],
   );
   const librarySongQuery = useSong(songId);
   const library = useSongPreferences(songId);
   const guestPreferences = useGuestPreferences(({ bySongId }) => bySongId[songId]);
   const isInLibrary = Boolean(librarySongQuery.data);
-  const preferences = (isInLibrary ? library.preferences : guestPreferences) ?? DEFAULT_SONG_PREFERENCES;
+  const preferences =
+    (isInLibrary ? library.preferences : guestPreferences) ?? DEFAULT_SONG_PREFERENCES;
   const arrangement = useArrangement(item?.song?.body ?? "", {
     ...preferences,
     songKey: item?.song?.key ?? "",

@@ -9,6 +9,9 @@ export const usePerformanceSettings = createSettingsStore(
     usesTwoColumns: v.fallback(v.boolean(), true),
     /** The translation shown beneath each verse, or null for one language. */
     secondTranslationId: v.fallback(v.nullable(v.string()), null),
-    pedalBindings: v.fallback(v.record(v.string(), v.picklist(PEDAL_ACTIONS)), DEFAULT_PEDAL_BINDINGS),
+    pedalBindings: v.fallback(
+      v.record(v.string(), v.picklist(PEDAL_ACTIONS)),
+      DEFAULT_PEDAL_BINDINGS,
+    ),
   }),
 );

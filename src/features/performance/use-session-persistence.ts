@@ -26,7 +26,8 @@ function startSavingSession(): () => void {
   };
   return useSession.subscribe(({ position }, { position: previous }) => {
     const isScroll =
-      position.currentItemId === previous.currentItemId && position.scrollPos !== previous.scrollPos;
+      position.currentItemId === previous.currentItemId &&
+      position.scrollPos !== previous.scrollPos;
     if (isScroll) saveTimeout ??= setTimeout(saveSession, SCROLL_SAVE_DELAY_MS);
     else saveSession();
   });

@@ -1,5 +1,11 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { answerProbes, createAnnouncement, createLocalDialer, DISCOVERY_DURATION_MS, probeForRooms } from "./discovery";
+import {
+  answerProbes,
+  createAnnouncement,
+  createLocalDialer,
+  DISCOVERY_DURATION_MS,
+  probeForRooms,
+} from "./discovery";
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -12,7 +18,8 @@ function createDevice(listeners, host, reportedHost) {
       listeners.set(`${host}:${port}`, onMessage);
       return {
         port,
-        send: (bytes, recipient) => listeners.get(`${recipient.host}:${recipient.port}`)?.(bytes, { host, port }),
+        send: (bytes, recipient) =>
+          listeners.get(`${recipient.host}:${recipient.port}`)?.(bytes, { host, port }),
         close: () => listeners.delete(`${host}:${port}`),
       };
     },
@@ -21,10 +28,14 @@ function createDevice(listeners, host, reportedHost) {
 
 test("a member finds a hotspot host that does not know its own address", async () => {
   const listeners = new Map();
-  await answerProbes(createDevice(listeners, "192.168.87.143", null), () => createAnnouncement("Saturday", "K7MQ2X", 5000));
+  await answerProbes(createDevice(listeners, "192.168.87.143", null), () =>
+    createAnnouncement("Saturday", "K7MQ2X", 5000),
+  );
   const rooms = probeForRooms(createDevice(listeners, "192.168.87.20", "192.168.87.20"));
   await vi.advanceTimersByTimeAsync(DISCOVERY_DURATION_MS);
-  expect(await rooms).toEqual([{ name: "Saturday", codePrefix: "K7", host: "192.168.87.143", port: 5000 }]);
+  expect(await rooms).toEqual([
+    { name: "Saturday", codePrefix: "K7", host: "192.168.87.143", port: 5000 },
+  ]);
 });
 
 test("the dialer finds the room by its code when the known address fails", async () => {

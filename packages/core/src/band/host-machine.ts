@@ -143,7 +143,10 @@ function admitPeer(
   if (code !== state.code)
     return rejectPeer(recordWrongGuess(state, peer.address, nowMs), peer.id, "wrong-code");
 
-  const removed = removePeers(state, ({ id, identity }) => id < peer.id && identity?.deviceId === deviceId);
+  const removed = removePeers(
+    state,
+    ({ id, identity }) => id < peer.id && identity?.deviceId === deviceId,
+  );
   const member = { ...peer, lastContactMs: nowMs, identity: { code, deviceId, name, role } };
   const peers = removed.state.peers.map((other) => (other === peer ? member : other));
   const published = publishMembers(removed.state, peers);

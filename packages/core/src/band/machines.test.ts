@@ -57,23 +57,31 @@ function createUpdate(revision, value = createPosition(revision)) {
 
 describe("the host", () => {
   test("sends a new musician the position before the set", () => {
-    const topics = createHost().join(1).map(({ topic }) => topic);
+    const topics = createHost()
+      .join(1)
+      .map(({ topic }) => topic);
     expect(topics).toEqual(["position", "members", "set"]);
   });
 
   test("sends a display only the frame", () => {
-    const topics = createHost().join(1, { role: "display" }).map(({ topic }) => topic);
+    const topics = createHost()
+      .join(1, { role: "display" })
+      .map(({ topic }) => topic);
     expect(topics).toEqual(["frame"]);
   });
 
   test("answers a wrong code with a rejection and nothing else", () => {
-    expect(createHost().join(1, { code: "AAAAAA" })).toEqual([{ type: "rejected", reason: "wrong-code" }]);
+    expect(createHost().join(1, { code: "AAAAAA" })).toEqual([
+      { type: "rejected", reason: "wrong-code" },
+    ]);
   });
 
   test("publishes nothing to a peer that has not sent the code", () => {
     const host = createHost();
     host.dispatch({ type: "connected", peerId: 1, address: "address-1" });
-    expect(host.dispatch({ type: "published", topics: { position: createPosition(1) } })).toEqual([]);
+    expect(host.dispatch({ type: "published", topics: { position: createPosition(1) } })).toEqual(
+      [],
+    );
   });
 
   test("does not check a code right after three wrong guesses", () => {
@@ -89,7 +97,9 @@ describe("the host", () => {
   });
 
   test("rejects another protocol version", () => {
-    expect(createHost().join(1, { version: 2 })).toEqual([{ type: "rejected", reason: "incompatible" }]);
+    expect(createHost().join(1, { version: 2 })).toEqual([
+      { type: "rejected", reason: "incompatible" },
+    ]);
   });
 
   test("ignores an update that a member sends", () => {
@@ -149,13 +159,15 @@ describe("a member", () => {
     expect(reduceMember(relinked, createUpdate(1), 2).topics.position).toEqual(createPosition(1));
   });
 
-  test.each([{ transposeSemis: 12 }, { scrollPos: -1 }, { scrollPos: "1" }, { currentItemId: "x".repeat(129) }])(
-    "drops a position with %o",
-    (fields) => {
-      const event = createUpdate(6, { ...createPosition(6), ...fields });
-      expect(reduceMember(connected, event, 1)).toBe(connected);
-    },
-  );
+  test.each([
+    { transposeSemis: 12 },
+    { scrollPos: -1 },
+    { scrollPos: "1" },
+    { currentItemId: "x".repeat(129) },
+  ])("drops a position with %o", (fields) => {
+    const event = createUpdate(6, { ...createPosition(6), ...fields });
+    expect(reduceMember(connected, event, 1)).toBe(connected);
+  });
 
   test.each([
     [9999, "connected"],
@@ -199,7 +211,10 @@ function createSimulation() {
     },
     sendHeartbeat(seed) {
       const { peerId, state } = members[seed % 3];
-      const message = createHeartbeat({ deviceId: `device-${seed % 3}`, revisions: state.revisions });
+      const message = createHeartbeat({
+        deviceId: `device-${seed % 3}`,
+        revisions: state.revisions,
+      });
       inFlight.push(() => dispatchToHost({ type: "received", peerId, message }));
     },
     deliver: (seed) => inFlight.splice(seed % inFlight.length, 1)[0]?.(),
@@ -209,7 +224,11 @@ function createSimulation() {
       const member = members[seed % 3];
       member.peerId = nextPeerId++;
       member.state = reduceMember(member.state, { type: "linkOpened" }, 0);
-      dispatchToHost({ type: "connected", peerId: member.peerId, address: `address-${member.peerId}` });
+      dispatchToHost({
+        type: "connected",
+        peerId: member.peerId,
+        address: `address-${member.peerId}`,
+      });
     },
     restartHost() {
       host = createHost();
@@ -223,17 +242,30 @@ function createSimulation() {
 
 test("one heartbeat brings every member to the host's state after any faults", () => {
   const stepName = fc.oneof(
-    { weight: 12, arbitrary: fc.constantFrom("publish", "sendHeartbeat", "deliver", "deliver", "repeat", "drop") },
+    {
+      weight: 12,
+      arbitrary: fc.constantFrom(
+        "publish",
+        "sendHeartbeat",
+        "deliver",
+        "deliver",
+        "repeat",
+        "drop",
+      ),
+    },
     { weight: 1, arbitrary: fc.constantFrom("replaceLink", "restartHost") },
   );
   fc.assert(
-    fc.property(fc.array(fc.tuple(stepName, fc.nat(1000)), { maxLength: 150, size: "max" }), (script) => {
-      const { steps, members, inFlight, getPosition } = createSimulation();
-      for (const [name, seed] of script) steps[name](seed);
-      [0, 1, 2].forEach(steps.sendHeartbeat);
-      while (inFlight.length > 0) steps.deliver(inFlight.length - 1);
-      for (const { state } of members)
-        expect(state.topics).toMatchObject({ position: getPosition(), set: SET });
-    }),
+    fc.property(
+      fc.array(fc.tuple(stepName, fc.nat(1000)), { maxLength: 150, size: "max" }),
+      (script) => {
+        const { steps, members, inFlight, getPosition } = createSimulation();
+        for (const [name, seed] of script) steps[name](seed);
+        [0, 1, 2].forEach(steps.sendHeartbeat);
+        while (inFlight.length > 0) steps.deliver(inFlight.length - 1);
+        for (const { state } of members)
+          expect(state.topics).toMatchObject({ position: getPosition(), set: SET });
+      },
+    ),
   );
 });

@@ -1,5 +1,10 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { createPosition, createSampleSet, joinTestMember, ROOM_CODE } from "@/dev/band/band-fixtures";
+import {
+  createPosition,
+  createSampleSet,
+  joinTestMember,
+  ROOM_CODE,
+} from "@/dev/band/band-fixtures";
 import { createRandom } from "@/dev/testing/seeded-random";
 import { createPacketServer, createPacketStream } from "./packet-stream";
 import { createRoomHost } from "./room-host";
@@ -38,7 +43,9 @@ function createRadio(lossRate, seed = 1) {
     },
     async dial(handlers) {
       const streamId = 300 + streams.length;
-      streams.push(createPacketStream(streamId, (packet) => transmitPacket(packet, [server]), handlers));
+      streams.push(
+        createPacketStream(streamId, (packet) => transmitPacket(packet, [server]), handlers),
+      );
       return streams.at(-1);
     },
   };
@@ -49,13 +56,16 @@ test.each([
   [0.1, 2],
   [0.3, 3],
   [0.3, 4],
-])("three members receive a whole set at a 20-byte MTU with loss rate %d (seed %i)", async (lossRate, seed) => {
-  const radio = createRadio(lossRate, seed);
-  radio.startHost({ set: SET, position: createPosition(0) });
-  const members = [0, 1, 2].map(() => joinTestMember(radio.dial));
-  await vi.advanceTimersByTimeAsync(300_000);
-  expect(members.map(({ snapshot }) => snapshot.topics.set)).toEqual([SET, SET, SET]);
-});
+])(
+  "three members receive a whole set at a 20-byte MTU with loss rate %d (seed %i)",
+  async (lossRate, seed) => {
+    const radio = createRadio(lossRate, seed);
+    radio.startHost({ set: SET, position: createPosition(0) });
+    const members = [0, 1, 2].map(() => joinTestMember(radio.dial));
+    await vi.advanceTimersByTimeAsync(300_000);
+    expect(members.map(({ snapshot }) => snapshot.topics.set)).toEqual([SET, SET, SET]);
+  },
+);
 
 test("an item change arrives within 1 s of simulated time", async () => {
   const radio = createRadio(0.1);
@@ -79,7 +89,10 @@ test("a member rejoins a host that was killed and restarted", async () => {
 
 test("a stream closes when no packet is acknowledged", async () => {
   const onClose = vi.fn();
-  const stream = createPacketStream(1, () => Promise.reject(new Error("Out of range")), { onData() {}, onClose });
+  const stream = createPacketStream(1, () => Promise.reject(new Error("Out of range")), {
+    onData() {},
+    onClose,
+  });
   void stream.write(new Uint8Array(100));
   await vi.advanceTimersByTimeAsync(11_000);
   expect(onClose).toHaveBeenCalledOnce();

@@ -8,7 +8,11 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 function createWriter(write = async () => {}) {
-  const options = { initialPosition: createPosition(0), writePosition: vi.fn(write), onConnectionChange: vi.fn() };
+  const options = {
+    initialPosition: createPosition(0),
+    writePosition: vi.fn(write),
+    onConnectionChange: vi.fn(),
+  };
   return { ...options, writer: createPositionWriter(options) };
 }
 

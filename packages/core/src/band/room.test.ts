@@ -1,5 +1,10 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { createPosition, createSampleSet, joinTestMember, ROOM_CODE } from "@/dev/band/band-fixtures";
+import {
+  createPosition,
+  createSampleSet,
+  joinTestMember,
+  ROOM_CODE,
+} from "@/dev/band/band-fixtures";
 import { encodeMessage } from "./framing";
 import { createRoomHost } from "./room-host";
 
@@ -72,7 +77,10 @@ test("a member catches up by itself when a cut link returns", async () => {
   await vi.advanceTimersByTimeAsync(60_000);
   link.isCut = false;
   await vi.advanceTimersByTimeAsync(1000);
-  expect(member.snapshot).toMatchObject({ status: "connected", topics: { position: createPosition(2) } });
+  expect(member.snapshot).toMatchObject({
+    status: "connected",
+    topics: { position: createPosition(2) },
+  });
 });
 
 test("a member follows a restarted host", async () => {

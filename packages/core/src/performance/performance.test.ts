@@ -14,7 +14,11 @@ test.each([
 
 test("an unplanned item sits after the last planned one", () => {
   const items = [{ id: "a" }, { id: "b" }, { id: "c" }];
-  expect(findNeighbors(items, "song/x", "b")).toEqual({ index: -1, previous: items[1], next: items[2] });
+  expect(findNeighbors(items, "song/x", "b")).toEqual({
+    index: -1,
+    previous: items[1],
+    next: items[2],
+  });
 });
 
 test.each([
@@ -57,5 +61,7 @@ test.each([
   ["uneven taps", [0, 480, 1020, 1500], 120],
   ["taps after a pause", [0, 300, 10_000, 11_000], 60],
 ])("the tempo of %s", (_, tapTimesMs, expected) => {
-  expect(getTappedTempo(tapTimesMs.reduce((taps, nowMs) => addTap(taps, nowMs), []))).toBe(expected);
+  expect(getTappedTempo(tapTimesMs.reduce((taps, nowMs) => addTap(taps, nowMs), []))).toBe(
+    expected,
+  );
 });

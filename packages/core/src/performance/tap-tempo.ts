@@ -6,7 +6,9 @@ const MAX_TAP_GAP_MS = 60_000 / SONG_LIMITS.minTempo;
 /** Returns the recent tap times with `nowMs` added. A long pause starts a new series. */
 export function addTap(tapTimesMs: readonly number[], nowMs: number): number[] {
   const lastTapMs = tapTimesMs[tapTimesMs.length - 1] ?? -Infinity;
-  return nowMs - lastTapMs > MAX_TAP_GAP_MS ? [nowMs] : [...tapTimesMs, nowMs].slice(-MAX_TAP_COUNT);
+  return nowMs - lastTapMs > MAX_TAP_GAP_MS
+    ? [nowMs]
+    : [...tapTimesMs, nowMs].slice(-MAX_TAP_COUNT);
 }
 
 export function clampTempo(tempo: number): number {

@@ -3,7 +3,10 @@ import { afterAll, expect, test } from "vitest";
 import { loopbackSockets } from "@/dev/sockets/loopback-sockets";
 import { createAudienceServer } from "./audience-server";
 
-const server = createAudienceServer({ colors: THEMES.night, readFont: async () => new Uint8Array(200_000) });
+const server = createAudienceServer({
+  colors: THEMES.night,
+  readFont: async () => new Uint8Array(200_000),
+});
 const listener = await loopbackSockets.listenTcp(0, server);
 const origin = `http://127.0.0.1:${listener.port}`;
 
@@ -15,7 +18,9 @@ afterAll(() => {
 test("line breaks in a lyric cannot start another event", async () => {
   const frame = { type: "slide", lines: ["one\n\ndata: two"], secondaryLines: [], credit: "" };
   server.showFrame(frame);
-  const reader = (await fetch(`${origin}/events`)).body.pipeThrough(new TextDecoderStream()).getReader();
+  const reader = (await fetch(`${origin}/events`)).body
+    .pipeThrough(new TextDecoderStream())
+    .getReader();
   const { value } = await reader.read();
   await reader.cancel();
   expect(value.match(/^data: .*/gm)).toEqual([`data: ${JSON.stringify(frame)}`]);

@@ -15,12 +15,14 @@ function listSlideLines(body) {
 }
 
 test("a slide has no chords, comments, labels or bar lines", () => {
-  const body = "{start_of_verse: Verse 1}\n{comment: Drums out}\n| [G] / / | [C] x2\nA[G]mazing [C]grace\n# remark\n{end_of_verse}";
+  const body =
+    "{start_of_verse: Verse 1}\n{comment: Drums out}\n| [G] / / | [C] x2\nA[G]mazing [C]grace\n# remark\n{end_of_verse}";
   expect(listSlideLines(body)).toEqual([["Amazing grace"]]);
 });
 
 test("slides follow the sung order", () => {
-  const body = "{x_order: V1 C V2 C}\n{sov: Verse 1}\nOne\n{eov}\n{sov: Verse 2}\nTwo\n{eov}\n{soc}\nSing\n{eoc}";
+  const body =
+    "{x_order: V1 C V2 C}\n{sov: Verse 1}\nOne\n{eov}\n{sov: Verse 2}\nTwo\n{eov}\n{soc}\nSing\n{eoc}";
   expect(listSlideLines(body).flat()).toEqual(["One", "Sing", "Two", "Sing"]);
 });
 
@@ -61,12 +63,20 @@ test("any text in two languages fits its slides and loses no character", () => {
   const joinWithoutSpaces = (lines) => lines.join("").replaceAll(" ", "");
   fc.assert(
     fc.property(text, text, (primary, secondary) => {
-      const slides = buildVerseSlides([{ primary, secondary, credit: "" }]).map(({ slide }) => slide);
+      const slides = buildVerseSlides([{ primary, secondary, credit: "" }]).map(
+        ({ slide }) => slide,
+      );
       for (const { lines, secondaryLines } of slides) {
-        const rowCount = [...lines, ...secondaryLines].reduce((total, line) => total + countRows(line), 0);
+        const rowCount = [...lines, ...secondaryLines].reduce(
+          (total, line) => total + countRows(line),
+          0,
+        );
         expect(rowCount).toBeLessThanOrEqual(MAX_ROW_COUNT);
       }
-      const allLines = [...slides.flatMap(({ lines }) => lines), ...slides.flatMap(({ secondaryLines }) => secondaryLines)];
+      const allLines = [
+        ...slides.flatMap(({ lines }) => lines),
+        ...slides.flatMap(({ secondaryLines }) => secondaryLines),
+      ];
       expect(joinWithoutSpaces(allLines)).toBe(joinWithoutSpaces([primary, secondary]));
     }),
   );

@@ -58,8 +58,7 @@ function splitEvenly(text: string, partCount: number): string[] {
     for (let index = startIndex; index < words.length; index++) {
       const distance = endOffsets[index]! - targetOffset;
       if (distance > maxShift + MAX_ROW_LENGTH) break;
-      const cost =
-        Math.abs(distance) - (CLAUSE_END_PATTERN.test(words[index]!) ? maxShift : 0);
+      const cost = Math.abs(distance) - (CLAUSE_END_PATTERN.test(words[index]!) ? maxShift : 0);
       if (cost < best.cost) best = { endIndex: index + 1, cost };
     }
     const part = words.slice(startIndex, best.endIndex).join(" ");
