@@ -1,0 +1,1 @@
+export { TodaysReadings } from "./TodaysReadings";
