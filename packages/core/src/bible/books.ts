@@ -48,3 +48,7 @@ export function getBookName(code: BookCode, language: string): string {
   const { names } = getBook(code);
   return language === "ne" || language === "hi" ? names[language] : names.en;
 }
+
+export function isSameChapter(left: ChapterLocation, right: ChapterLocation): boolean {
+  return left.book === right.book && left.chapter === right.chapter;
+}
