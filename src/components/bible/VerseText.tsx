@@ -24,12 +24,19 @@ interface VerseTextProps extends VerseTypography, Pick<TextProps, "style" | "num
   readonly color?: string;
 }
 
-const LABEL_SIZE_RATIO = 0.72;
+const POETRY_INDENT_SPACES = 5;
+const LABEL_SIZE_RATIOS = { latin: 0.75, devanagari: 0.92 };
+const MIN_LABEL_FONT_SIZE = 12;
 const MATCH_STYLE: TextStyle = {
   backgroundColor: HIGHLIGHT_COLORS.yellow.fill,
   color: HIGHLIGHT_TEXT_COLOR,
   textDecorationLine: "underline",
 };
+
+/** Indents each later line of poetry, to tell it from a line that wraps. */
+function indentPoetry(text: string): string {
+  return text.replace(/\n/g, `\n${"\u00A0".repeat(POETRY_INDENT_SPACES)}`);
+}
 
 /** Aligns text in the writing direction of its translation. */
 export function getDirectionStyle({ direction }: Pick<Translation, "direction">): TextStyle {
@@ -67,7 +74,10 @@ export function VerseText({
   };
   const labelStyle: TextStyle = {
     fontFamily: getFontFamily("sansMedium", hasDevanagari),
-    fontSize: fontSize * LABEL_SIZE_RATIO,
+    fontSize: Math.max(
+      MIN_LABEL_FONT_SIZE,
+      fontSize * LABEL_SIZE_RATIOS[hasDevanagari ? "devanagari" : "latin"],
+    ),
     color: color ?? colors.accent,
   };
   return (
@@ -78,7 +88,7 @@ export function VerseText({
     >
       {label ? <NativeText style={labelStyle}>{`${label}\u00A0\u00A0`}</NativeText> : null}
       {ranges.flatMap(([startIndex, endIndex], index) => [
-        text.slice(ranges[index - 1]?.[1] ?? 0, startIndex),
+        indentPoetry(text.slice(ranges[index - 1]?.[1] ?? 0, startIndex)),
         <NativeText
           key={startIndex}
           testID={rangeKind}
@@ -87,7 +97,7 @@ export function VerseText({
           {text.slice(startIndex, endIndex)}
         </NativeText>,
       ])}
-      {text.slice(ranges.at(-1)?.[1] ?? 0)}
+      {indentPoetry(text.slice(ranges.at(-1)?.[1] ?? 0))}
     </NativeText>
   );
 }

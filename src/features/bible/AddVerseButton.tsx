@@ -1,0 +1,37 @@
+import { useLingui } from "@lingui/react/macro";
+import type { Reference } from "@worship/core/bible/reference";
+import { createVerseItemFields } from "@worship/core/bible/verse-set-item";
+import { type ReactNode, useState } from "react";
+import type { ServicePlan } from "@/lib/sets/service-plan";
+import { appendSetItems } from "@/lib/sets/setlist-commands";
+import { useDatabase } from "@/lib/storage/use-database";
+import { reportWriteFailure } from "@/lib/storage/write-failures";
+import { VersePickerSheet } from "@/src/components/bible/VersePickerSheet";
+import { Button } from "@/src/components/controls/Button";
+
+export function AddVerseButton({ plan }: { plan: ServicePlan }): ReactNode {
+  const { t, i18n } = useLingui();
+  const database = useDatabase();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const addVerse = (reference: Reference): void =>
+    void appendSetItems(database, plan.setlist.id, [
+      createVerseItemFields(reference, i18n.locale),
+    ]).catch(reportWriteFailure);
+  return (
+    <>
+      <Button
+        variant="tonal"
+        icon="book-plus-outline"
+        label={t`Add verse`}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <VersePickerSheet
+          title={t`Add verse`}
+          onPick={addVerse}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
+import { useBibleLibrary } from "@/lib/bible/use-bible-library";
+import { Screen } from "@/src/components/layout/Screen";
+import { QueryView } from "@/src/components/states/QueryView";
+import { Reader, type ReaderRequest } from "./reader/Reader";
+
+function ReaderScreen({ isTab, request }: { isTab: boolean; request: ReaderRequest }): ReactNode {
+  return (
+    <Screen isTab={isTab}>
+      <QueryView query={useBibleLibrary()}>
+        {(library) => <Reader library={library} isTab={isTab} request={request} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** The Bible tab. A link's parameters are applied once and cleared, so a reload opens the last verse. */
+export function BibleScreen({ request }: { request: ReaderRequest }): ReactNode {
+  const requestKey = [request.ref, request.translation, request.autoplay, request.q].join("");
+  const [applied, setApplied] = useState({ request, requestKey, count: 0 });
+  if (requestKey !== applied.requestKey)
+    setApplied(
+      requestKey ? { request, requestKey, count: applied.count + 1 } : { ...applied, requestKey },
+    );
+  const navigation = useNavigation<{ setParams: (params: ReaderRequest) => void }>();
+  useEffect(() => {
+    if (requestKey)
+      navigation.setParams({
+        ref: undefined,
+        translation: undefined,
+        autoplay: undefined,
+        q: undefined,
+      });
+  }, [navigation, requestKey]);
+  return <ReaderScreen key={applied.count} isTab request={applied.request} />;
+}
+
+/** The reader above another screen. It leaves the tab's reading position alone. */
+export function PassageScreen({ request }: { request: ReaderRequest }): ReactNode {
+  return <ReaderScreen key={request.ref} isTab={false} request={request} />;
+}

@@ -1,0 +1,133 @@
+import { useLingui } from "@lingui/react/macro";
+import type { Annotation } from "@worship/core/bible/annotations";
+import type { Bible } from "@worship/core/bible/bible";
+import {
+  encodeReference,
+  formatReference,
+  type Reference,
+  type VerseLocation,
+} from "@worship/core/bible/reference";
+import { createVerseItemFields } from "@worship/core/bible/verse-set-item";
+import { SPACING } from "@worship/tokens";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { createAnnotation } from "@/lib/bible/annotation-repository";
+import { useReferenceLanguage } from "@/src/components/bible/use-reference-language";
+import { IconButton } from "@/src/components/controls/IconButton";
+import { ListRow } from "@/src/components/layout/ListRow";
+import { Sheet } from "@/src/components/overlays/Sheet";
+import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
+import { Text } from "@/src/components/text/Text";
+import { AddToSetlistSheet } from "@/src/features/setlists";
+import { FloatingBar } from "../reader/FloatingBar";
+import { HighlightSwatches } from "./HighlightSwatches";
+import { NoteSheet } from "./NoteSheet";
+import { usePassageActions } from "./use-passage-actions";
+
+interface SelectionActionsProps {
+  readonly bible: Bible;
+  readonly selection: Reference;
+  readonly isMenuOpen: boolean;
+  readonly onMenuOpenChange: (isOpen: boolean) => void;
+  readonly onReadAloud: (position: VerseLocation) => void;
+  readonly onClear: () => void;
+}
+
+/** The bar and the menu for the selected verses. */
+export function SelectionActions({
+  bible,
+  selection,
+  isMenuOpen,
+  onMenuOpenChange,
+  onReadAloud,
+  onClear,
+}: SelectionActionsProps): ReactNode {
+  const { t } = useLingui();
+  const language = useReferenceLanguage(bible.translation);
+  const [newNote, setNewNote] = useState<Annotation | null>(null);
+  const [isSetlistSheetOpen, setIsSetlistSheetOpen] = useState(false);
+  const finishAction = (): void => {
+    onMenuOpenChange(false);
+    onClear();
+  };
+  const actions = usePassageActions(bible, selection, finishAction);
+  const translationId = bible.translation.id;
+  const referenceCode = encodeReference(selection);
+  const passageName = formatReference(selection, language);
+  const bookmark = actions.isBookmarked
+    ? ({ icon: "bookmark-remove-outline", label: t`Remove bookmark` } as const)
+    : ({ icon: "bookmark-outline", label: t`Bookmark` } as const);
+
+  const openNoteSheet = (): void => {
+    onMenuOpenChange(false);
+    setNewNote(createAnnotation({ translationId, ref: referenceCode, kind: "note" }));
+  };
+  const openSetlistSheet = (): void => {
+    onMenuOpenChange(false);
+    setIsSetlistSheetOpen(true);
+  };
+  const readFromSelection = (): void => {
+    finishAction();
+    onReadAloud({ book: selection.book, chapter: selection.chapter, verse: selection.verse ?? 1 });
+  };
+
+  return (
+    <>
+      {!isMenuOpen && (
+        <FloatingBar style={styles.bar}>
+          <Text aria-live="polite" variant="button" color="accent" style={styles.passageName}>
+            {passageName}
+          </Text>
+          <HighlightSwatches actions={actions} />
+          <View style={styles.row}>
+            <IconButton icon="close" label={t`Deselect ${passageName}`} onPress={onClear} />
+            <IconButton {...bookmark} onPress={actions.toggleBookmark} />
+            <IconButton icon="note-plus-outline" label={t`Add note`} onPress={openNoteSheet} />
+            <IconButton icon="content-copy" label={t`Copy`} onPress={actions.copyText} />
+            <IconButton icon="playlist-plus" label={t`Add to setlist`} onPress={openSetlistSheet} />
+            <IconButton
+              variant="filled"
+              icon="dots-horizontal"
+              label={t`More for ${passageName}`}
+              onPress={() => onMenuOpenChange(true)}
+            />
+          </View>
+        </FloatingBar>
+      )}
+      {isMenuOpen && (
+        <Sheet title={passageName} onClose={() => onMenuOpenChange(false)}>
+          <View>
+            <HighlightSwatches actions={actions} />
+            <ListRow icon={bookmark.icon} title={bookmark.label} onPress={actions.toggleBookmark} />
+            <ListRow icon="note-plus-outline" title={t`Add note`} onPress={openNoteSheet} />
+            <ListRow icon="playlist-plus" title={t`Add to setlist`} onPress={openSetlistSheet} />
+            <FeatureSlot
+              name="passageMenu"
+              props={{ reference: referenceCode, translationId, closeMenu: finishAction }}
+            />
+            <ListRow icon="content-copy" title={t`Copy`} onPress={actions.copyText} />
+            <ListRow icon="share-variant-outline" title={t`Share`} onPress={actions.shareText} />
+            <ListRow
+              icon="play-outline"
+              title={t`Read aloud from here`}
+              onPress={readFromSelection}
+            />
+          </View>
+        </Sheet>
+      )}
+      {newNote && <NoteSheet note={newNote} onClose={finishAction} />}
+      {isSetlistSheetOpen && (
+        <AddToSetlistSheet
+          getItems={async () => [createVerseItemFields(selection, language)]}
+          onClose={finishAction}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { width: 320, flexDirection: "column", alignItems: "stretch", gap: 0 },
+  passageName: { paddingTop: SPACING.xs, textAlign: "center" },
+  row: { flexDirection: "row", justifyContent: "space-between" },
+});

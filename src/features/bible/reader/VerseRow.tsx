@@ -1,0 +1,169 @@
+import { useLingui } from "@lingui/react/macro";
+import type { AlignedRow } from "@worship/core/bible/align-chapter";
+import type { Annotation } from "@worship/core/bible/annotations";
+import { createReference, type Reference } from "@worship/core/bible/reference";
+import { HIGHLIGHT_TEXT_COLOR, RADII, SIZES, SPACING } from "@worship/tokens";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+import type { VerseTypography } from "@/src/components/bible/VerseText";
+import { Touchable } from "@/src/components/controls/Touchable";
+import { Icon } from "@/src/components/text/Icon";
+import { Text } from "@/src/components/text/Text";
+import { createThemedStyles, useColors } from "@/src/components/theme/use-theme";
+import { getHighlightStyle } from "../annotations/highlight-styles";
+import { SectionHeading } from "./SectionHeading";
+import type { ChapterContent } from "./use-chapter";
+import { VerseCell } from "./VerseCell";
+
+interface VerseRowProps {
+  readonly content: ChapterContent;
+  readonly row: AlignedRow;
+  readonly typography: VerseTypography;
+  readonly hasColumns: boolean;
+  readonly isSelected: boolean;
+  readonly isSpoken: boolean;
+  readonly isEmphasized: boolean;
+  readonly findAnnotations: (reference: Reference) => Annotation[];
+  readonly onPress: (verses: Reference) => void;
+  readonly onLongPress: (verses: Reference) => void;
+  readonly onEditNote: (note: Annotation) => void;
+}
+
+const LONG_PRESS_DELAY_MS = 350;
+
+export const VerseRow = memo(function VerseRow({
+  content,
+  row,
+  typography,
+  hasColumns,
+  isSelected,
+  isSpoken,
+  isEmphasized,
+  findAnnotations,
+  onPress,
+  onLongPress,
+  onEditNote,
+}: VerseRowProps): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const colors = useColors();
+  const { book, chapter, translations } = content;
+  const reference = createReference(book, chapter, row.verse, row.endVerse);
+  const annotations = findAnnotations(reference);
+  const highlight = getHighlightStyle(annotations.find(({ kind }) => kind === "highlight")?.color);
+  const isBookmarked = annotations.some(({ kind }) => kind === "bookmark");
+  // A note on a range is shown once, under the range's last verse.
+  const nextAnnotations = findAnnotations(createReference(book, chapter, row.endVerse + 1));
+  const notes = annotations.filter(
+    (note) =>
+      note.kind === "note" && (row === content.rows.at(-1) || !nextAnnotations.includes(note)),
+  );
+  const headingColumn = row.cells.findIndex(([verse]) => verse?.heading);
+  const { heading, parallels } = row.cells[headingColumn]?.[0] ?? {};
+  const textColor = isSelected ? colors.onSelection : highlight && HIGHLIGHT_TEXT_COLOR;
+  const backgroundColor = isSelected
+    ? colors.selection
+    : (highlight?.fill ?? (isSpoken ? colors.tonal : undefined));
+
+  return (
+    <View style={row.cells[0]?.[0]?.startsParagraph && styles.paragraph}>
+      {heading ? (
+        <SectionHeading
+          heading={heading}
+          parallels={parallels}
+          translation={translations[headingColumn]!}
+          scale={typography.scale}
+        />
+      ) : null}
+      <Touchable
+        testID={`verse-${row.verse}`}
+        role="checkbox"
+        aria-checked={isSelected}
+        aria-current={isSpoken}
+        accessibilityHint={[highlight && t(highlight.name), isBookmarked && t`Bookmark`]
+          .filter(Boolean)
+          .join(", ")}
+        delayLongPress={LONG_PRESS_DELAY_MS}
+        pressedScale={0.99}
+        onPress={() => onPress(reference)}
+        onLongPress={() => onLongPress(reference)}
+        style={[styles.verse, hasColumns && styles.columns, { backgroundColor }]}
+      >
+        {(isSpoken || isEmphasized) && (
+          <View style={[styles.marker, isSpoken && styles.spokenMarker]} />
+        )}
+        {row.cells.map((verses, index) => (
+          <View key={index} style={hasColumns ? styles.cell : index > 0 && styles.stackedCell}>
+            <VerseCell
+              verses={verses}
+              rowVerse={row.verse}
+              translation={translations[index]!}
+              typography={typography}
+              color={textColor}
+            />
+          </View>
+        ))}
+        {isBookmarked && (
+          <View testID="bookmark" style={styles.bookmark}>
+            <Icon name="bookmark" size={16} color={textColor ? "outline" : "accent"} />
+          </View>
+        )}
+      </Touchable>
+      {notes.map((note) => (
+        <Touchable
+          key={note.id}
+          accessibilityHint={t`Edit note`}
+          onPress={() => onEditNote(note)}
+          style={styles.note}
+        >
+          <Icon name="note-text-outline" size={18} color="accent" />
+          <Text variant="supporting" numberOfLines={4} style={styles.cell}>
+            {note.text}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  paragraph: { paddingTop: SPACING.sm },
+  verse: {
+    minHeight: 44,
+    justifyContent: "center",
+    marginVertical: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.row,
+  },
+  columns: { flexDirection: "row", gap: SPACING.lg, paddingVertical: SPACING.sm },
+  cell: { flex: 1 },
+  stackedCell: {
+    marginVertical: SPACING.xs,
+    paddingLeft: SPACING.md,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.divider,
+  },
+  marker: {
+    position: "absolute",
+    left: 0,
+    top: SPACING.sm,
+    bottom: SPACING.sm,
+    width: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.gold,
+  },
+  spokenMarker: { backgroundColor: colors.primary },
+  bookmark: { position: "absolute", top: 0, right: -2 },
+  note: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    marginHorizontal: SPACING.md,
+    marginVertical: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADII.row,
+    backgroundColor: colors.inset,
+  },
+}));
