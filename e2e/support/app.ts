@@ -57,11 +57,25 @@ export async function chooseImportFiles(page: Page, files: UploadedFile[]): Prom
   await (await fileChooser).setFiles(files);
 }
 
+/** Saves the clean drafts, then those that need a check, and keeps both of any duplicate. */
+export async function saveAllDrafts(page: Page): Promise<void> {
+  const nextButton = getButton(page, /^(Save |Decide on duplicates|Open the Library)/).first();
+  for (
+    let label = await nextButton.innerText();
+    label !== "Open the Library";
+    label = await nextButton.innerText()
+  ) {
+    await getButton(page, label).click();
+    if (label === "Decide on duplicates") await getButton(page, /^Keep both/).click();
+    await getButton(page, label).waitFor({ state: "hidden" });
+  }
+}
+
 /** Imports ChordPro texts through the Import screen and returns to the Library. */
 export async function importCharts(page: Page, charts: string[]): Promise<void> {
   await page.goto("/import");
   await chooseImportFiles(page, [createTextFile("songs.cho", charts.join("\n{new_song}\n"))]);
-  await getButton(page, /^Save /).click();
+  await saveAllDrafts(page);
   await getButton(page, "Open the Library").click();
   await expect(page.getByTestId("song-row").first()).toBeVisible();
 }

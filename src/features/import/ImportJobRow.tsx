@@ -1,50 +1,74 @@
 import type { MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import type { ImportErrorCode } from "@worship/core/import/import-error";
-import { MAX_IMPORT_FILE_MEGABYTES } from "@worship/core/import/import-limits";
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
+import type { JobCategory, ListedJob } from "@/lib/import/job-repository";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { KeyBadge } from "@/src/components/songs/KeyBadge";
-import type { IconName } from "@/src/components/text/Icon";
-import type { ImportJob } from "./use-import-jobs";
+import { Icon, type IconName } from "@/src/components/text/Icon";
+import { describeFailure } from "./describe-failure";
 
-const STATUSES: Record<ImportJob["status"], { icon: IconName; text: MessageDescriptor }> = {
-  queued: { icon: "clock-outline", text: msg`Waiting` },
-  parsing: { icon: "progress-clock", text: msg`Reading` },
-  review: { icon: "file-edit-outline", text: msg`Ready to review` },
-  saved: { icon: "check-circle-outline", text: msg`Saved` },
-  failed: { icon: "alert-circle-outline", text: msg`Failed` },
+export const CATEGORY_LABELS: Record<JobCategory, MessageDescriptor> = {
+  pending: msg`Waiting`,
+  service: msg`Added to Setlists`,
+  failed: msg`Failed`,
+  check: msg`Needs a check`,
+  duplicate: msg({ message: "Duplicate", context: "import status" }),
+  clean: msg`Ready to save`,
+  saved: msg`Saved`,
+  skipped: msg`Skipped`,
 };
 
-const ERROR_MESSAGES: Record<ImportErrorCode, MessageDescriptor> = {
-  "empty-file": msg`There are no lyrics or chords in this file.`,
-  "file-too-large": msg`This file is larger than ${MAX_IMPORT_FILE_MEGABYTES} MB.`,
-  "song-too-long": msg`This is too long for one song. Split it into several files.`,
-  "unsupported-format": msg`This is not a chord sheet. Save it as ChordPro or plain text.`,
-  "unreadable-file": msg`This file could not be read. Save it again as UTF-8 text.`,
+const CATEGORY_ICONS: Record<JobCategory, IconName> = {
+  pending: "clock-outline",
+  service: "playlist-music-outline",
+  failed: "alert-circle-outline",
+  check: "file-eye-outline",
+  duplicate: "content-duplicate",
+  clean: "file-music-outline",
+  saved: "check-circle-outline",
+  skipped: "minus-circle-outline",
 };
 
-function describeJob({ status, error, draft }: ImportJob): MessageDescriptor {
-  if (error) return ERROR_MESSAGES[error];
-  return draft && draft.warnings.length > 0
-    ? msg`Check the brackets in this chart`
-    : STATUSES[status].text;
+function describeStatus({
+  status,
+  category,
+  isIdentical,
+  isSkipped,
+  duplicateSongId,
+}: ListedJob): MessageDescriptor {
+  if (status === "parsing") return msg`Reading the file…`;
+  if (category === "duplicate" && isIdentical) return msg`Exact duplicate`;
+  return isSkipped && !duplicateSongId ? msg`Your version was kept` : CATEGORY_LABELS[category];
 }
 
-export function ImportJobRow({ job }: { job: ImportJob }): ReactNode {
-  const { t } = useLingui();
-  const openReview = (): void =>
-    router.push({ pathname: "/import/[jobId]", params: { jobId: job.id } });
+function getJobRoute({ id, status, setlistId, draftSongId, category }: ListedJob): Href | null {
+  if (status === "review") return { pathname: "/import/[jobId]", params: { jobId: id } };
+  if (setlistId) return { pathname: "/setlist/[id]", params: { id: setlistId } };
+  return category === "saved" && draftSongId
+    ? { pathname: "/song/[id]", params: { id: draftSongId } }
+    : null;
+}
+
+export function ImportJobRow({ job }: { job: ListedJob }): ReactNode {
+  const { t, i18n } = useLingui();
+  const route = getJobRoute(job);
+  const status = job.status === "failed" ? describeFailure(i18n, job) : t(describeStatus(job));
   return (
     <ListRow
-      icon={STATUSES[job.status].icon}
+      icon={CATEGORY_ICONS[job.category]}
       isDestructive={job.status === "failed"}
-      title={job.draft?.fields.title ?? job.fileName}
-      subtitle={t(describeJob(job))}
-      trailing={<KeyBadge keyName={job.draft?.fields.key ?? ""} />}
-      onPress={job.status === "review" ? openReview : undefined}
+      title={job.title ?? job.fileName}
+      subtitle={job.title ? `${status} · ${job.fileName}` : status}
+      trailing={
+        job.setlistId ? (
+          <Icon name="chevron-right" color="textMuted" />
+        ) : (
+          <KeyBadge keyName={job.key ?? ""} />
+        )
+      }
+      onPress={route ? () => router.push(route) : undefined}
     />
   );
 }

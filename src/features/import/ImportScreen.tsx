@@ -1,126 +1,127 @@
-import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { assertFileSize, MAX_IMPORT_FILE_COUNT } from "@worship/core/import/import-limits";
-import { importSongFile } from "@worship/core/import/import-songs";
+import { MAX_IMPORT_FILE_COUNT } from "@worship/core/import/import-limits";
 import { MAX_WIDTHS, SPACING } from "@worship/tokens";
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { type PickedFile, pickFiles } from "@/lib/device/pick-files";
-import { useDatabase } from "@/lib/storage/use-database";
-import { reportWriteFailure } from "@/lib/storage/write-failures";
-import { Button } from "@/src/components/controls/Button";
-import { FieldRow } from "@/src/components/forms/FieldRow";
+import { countJobs } from "@/lib/import/job-repository";
+import { useDatabaseQuery } from "@/lib/storage/use-database";
+import { IconButton } from "@/src/components/controls/IconButton";
 import { AppBar } from "@/src/components/layout/AppBar";
+import { BottomBar } from "@/src/components/layout/BottomBar";
 import { Screen } from "@/src/components/layout/Screen";
-import { VirtualList } from "@/src/components/layout/VirtualList";
+import { Dialog } from "@/src/components/overlays/Dialog";
 import { EmptyState } from "@/src/components/states/EmptyState";
-import { Notice } from "@/src/components/states/Notice";
-import { ProgressBar } from "@/src/components/states/ProgressBar";
-import { ImportJobRow } from "./ImportJobRow";
+import { QueryView } from "@/src/components/states/QueryView";
+import { Skeleton } from "@/src/components/states/Skeleton";
+import { ImportActionBar } from "./ImportActionBar";
+import { ImportJobList } from "./ImportJobList";
 import { PasteSheet } from "./PasteSheet";
-import { type ImportSource, runImport, saveImportJobs, useImportJobs } from "./use-import-jobs";
+import { PhotoSheet } from "./PhotoSheet";
+import { SourceButtons } from "./SourceButtons";
+import { useSelection } from "./start-import";
+import { useImportActions, useImportActivity } from "./use-import-actions";
 
-function createFileSource(file: PickedFile): ImportSource {
-  return {
-    fileName: file.name,
-    readDrafts: async () => {
-      assertFileSize(file.byteCount ?? 0);
-      return importSongFile(file.name, await file.readBytes());
-    },
-  };
+/** Imports whatever is selected, on this screen or through startImport. */
+function useSelectionImport(): void {
+  const { importSources } = useImportActions();
+  const selectedSources = useSelection(({ sources }) => sources);
+  useEffect(() => {
+    // The store is read again, since a second Import screen in the stack may have taken the sources.
+    const { sources } = useSelection.getState();
+    if (sources.length === 0) return;
+    useSelection.setState({ sources: [] });
+    importSources(sources);
+  }, [selectedSources, importSources]);
 }
 
 export function ImportScreen(): ReactNode {
   const { t } = useLingui();
-  const database = useDatabase();
-  const jobs = useImportJobs((state) => state.jobs);
-  const [isPasteSheetOpen, setIsPasteSheetOpen] = useState(false);
-  const [pickerError, setPickerError] = useState<string | null>(null);
-  const drafts = new Map(
-    jobs.flatMap(({ id, status, draft }) =>
-      status === "review" && draft ? [[id, draft.fields] as const] : [],
-    ),
-  );
-  const draftCount = drafts.size;
-  const pendingCount = jobs.filter(
-    ({ status }) => status === "queued" || status === "parsing",
-  ).length;
-
-  const importFiles = async (): Promise<void> => {
-    const files = await pickFiles({ multiple: true });
-    const fileCount = files.length;
-    if (fileCount > MAX_IMPORT_FILE_COUNT)
-      return setPickerError(
-        t`You chose ${fileCount} files. Import at most ${MAX_IMPORT_FILE_COUNT} at a time.`,
-      );
-    setPickerError(null);
-    if (fileCount > 0) await runImport(files.map(createFileSource));
+  const { clearJobs } = useImportActions();
+  const isBusy = useImportActivity(({ runCount, isSaving }) => runCount > 0 || isSaving);
+  const [overlay, setOverlay] = useState<"photo" | "paste" | "clear" | null>(null);
+  const countsQuery = useDatabaseQuery({
+    queryKey: ["import-counts"],
+    tables: ["importJobs", "songs"],
+    load: countJobs,
+  });
+  const counts = countsQuery.data;
+  const hasJobs = Object.values(counts ?? {}).some((count) => count > 0);
+  const hasDrafts = counts && counts.clean + counts.check + counts.duplicate > 0;
+  const closeOverlay = (): void => setOverlay(null);
+  const clearList = (): void => {
+    closeOverlay();
+    clearJobs(["review", "saved", "failed"]);
   };
+  const sourceButtons = <SourceButtons onOpenSheet={setOverlay} />;
+  useSelectionImport();
 
   return (
     <Screen>
-      <AppBar title={t`Import songs`} />
-      <View style={styles.column}>
-        <View style={styles.block}>
-          <FieldRow>
-            <Button
-              variant={jobs.length > 0 ? "tonal" : "filled"}
-              icon="folder-open-outline"
-              label={t`Choose files`}
-              onPress={() =>
-                void importFiles().catch(() =>
-                  setPickerError(t`The file picker could not be opened. Try again.`),
-                )
-              }
-            />
-            <Button
-              variant="tonal"
-              icon="content-paste"
-              label={t`Paste text`}
-              onPress={() => setIsPasteSheetOpen(true)}
-            />
-          </FieldRow>
-          {pickerError ? <Notice tone="error" message={pickerError} /> : null}
-          {pendingCount > 0 && (
-            <ProgressBar label={t`Reading`} fraction={1 - pendingCount / jobs.length} />
-          )}
-        </View>
-        {jobs.length === 0 ? (
-          <EmptyState
-            icon="file-music-outline"
-            title={t`Nothing to review yet`}
-            message={t`Choose up to ${MAX_IMPORT_FILE_COUNT} ChordPro files or chord sheets. You can check each song before it is saved.`}
+      <AppBar title={t`Import songs`}>
+        {hasJobs && (
+          <IconButton
+            icon="playlist-remove"
+            label={t`Clear the list`}
+            disabled={isBusy}
+            onPress={hasDrafts ? () => setOverlay("clear") : clearList}
           />
-        ) : (
-          <>
-            <VirtualList
-              data={jobs}
-              keyExtractor={({ id }) => id}
-              contentContainerStyle={styles.list}
-              renderItem={({ item }) => <ImportJobRow job={item} />}
-            />
-            <View style={styles.block}>
-              {draftCount > 0 ? (
-                <Button
-                  label={t`${plural(draftCount, { one: "Save # song", other: "Save # songs" })}`}
-                  disabled={pendingCount > 0}
-                  onPress={() => void saveImportJobs(database, drafts).catch(reportWriteFailure)}
-                />
-              ) : (
-                <Button label={t`Open the Library`} onPress={() => router.dismissTo("/")} />
-              )}
-            </View>
-          </>
         )}
+        <IconButton
+          icon="spellcheck"
+          label={t`Learned corrections`}
+          onPress={() => router.push("/import/corrections")}
+        />
+      </AppBar>
+      <View style={styles.column}>
+        <QueryView query={countsQuery}>
+          {(loadedCounts) =>
+            hasJobs ? (
+              <>
+                <View style={styles.list}>
+                  <ImportJobList counts={loadedCounts}>{sourceButtons}</ImportJobList>
+                </View>
+                <BottomBar style={[styles.block, styles.bar]}>
+                  <ImportActionBar counts={loadedCounts} />
+                </BottomBar>
+              </>
+            ) : (
+              <>
+                <View style={styles.block}>{sourceButtons}</View>
+                {isBusy ? (
+                  <Skeleton />
+                ) : (
+                  <EmptyState
+                    icon="file-music-outline"
+                    title={t`Nothing to review yet`}
+                    message={t`Choose up to ${MAX_IMPORT_FILE_COUNT} files from OnSong, OpenSong, SongSelect, ProPresenter, Word, PDF and many more. A ZIP of a whole library counts as one file.`}
+                  />
+                )}
+              </>
+            )
+          }
+        </QueryView>
       </View>
-      {isPasteSheetOpen && <PasteSheet onClose={() => setIsPasteSheetOpen(false)} />}
+      {overlay === "paste" && <PasteSheet onClose={closeOverlay} />}
+      {overlay === "photo" && <PhotoSheet onClose={closeOverlay} />}
+      {overlay === "clear" && (
+        <Dialog
+          isDestructive
+          icon="playlist-remove"
+          title={t`Discard the unsaved drafts?`}
+          message={t`Songs that you saved stay in your library, and your files are not changed.`}
+          confirmLabel={t`Discard`}
+          onConfirm={clearList}
+          onCancel={closeOverlay}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", maxWidth: MAX_WIDTHS.content, alignSelf: "center" },
-  block: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  list: { paddingHorizontal: SPACING.lg },
+  list: { flex: 1 },
+  block: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  bar: { paddingVertical: SPACING.md },
 });

@@ -1,11 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
-import { importSongText } from "@worship/core/import/import-songs";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { FormSheet } from "@/src/components/forms/FormSheet";
 import { FormTextField } from "@/src/components/forms/FormTextField";
-import { runImport } from "./use-import-jobs";
+import { selectSources } from "./start-import";
 
 export function PasteSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useLingui();
@@ -15,9 +14,7 @@ export function PasteSheet({ onClose }: { onClose: () => void }): ReactNode {
       title={t`Paste text`}
       form={form}
       submitLabel={t`Continue`}
-      onSubmit={({ text }) =>
-        runImport([{ fileName: t`Pasted text`, readDrafts: async () => importSongText(text) }])
-      }
+      onSubmit={async ({ text }) => selectSources([{ name: t`Pasted text`, text }])}
       onClose={onClose}
     >
       <FormTextField

@@ -1,0 +1,38 @@
+import { createDuplicateIndex, type DuplicateMatch } from "@worship/core/import/duplicates";
+import type { SongFields } from "@worship/core/songs/song";
+import { getSongs, listSongSummaries } from "../songs/song-repository";
+import type { SqlReader } from "../storage/database";
+import { getReviewJobs, listJobIds } from "./job-repository";
+import { splitIntoPages } from "./split-into-pages";
+
+type IdentifiedFields = SongFields & { readonly id: string };
+
+/** Returns the earlier song that `song`, read from the file `fileId`, repeats. */
+export type DuplicateFinder = (
+  song: IdentifiedFields,
+  fileId: string,
+) => DuplicateMatch<IdentifiedFields> | null;
+
+/**
+ * Returns a finder over the library, the drafts under review and the songs that it is asked about.
+ * Songs of one file are not compared, since their collection already holds them as separate songs.
+ */
+export async function loadDuplicateFinder(reader: SqlReader): Promise<DuplicateFinder> {
+  const index = createDuplicateIndex<IdentifiedFields>([]);
+  for (const songIds of splitIntoPages((await listSongSummaries(reader)).map(({ id }) => id))) {
+    (await getSongs(reader, songIds)).forEach(index.add);
+  }
+  for (const jobIds of splitIntoPages(await listJobIds(reader, ["clean", "check"]))) {
+    for (const { id, draft } of await getReviewJobs(reader, jobIds))
+      index.add({ ...draft.fields, id });
+  }
+
+  const currentFile = { id: "", songs: [] as IdentifiedFields[] };
+  return (song, fileId) => {
+    if (fileId !== currentFile.id) currentFile.songs.splice(0).forEach(index.add);
+    currentFile.id = fileId;
+    const match = index.find(song);
+    if (!match) currentFile.songs.push(song);
+    return match;
+  };
+}

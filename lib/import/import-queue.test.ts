@@ -1,0 +1,102 @@
+import { beforeEach, expect, test, vi } from "vitest";
+import { printSong } from "@worship/core/songs/song-chart";
+import { createMemoryDatabase } from "@/dev/testing/memory-database";
+import { createTestSong, generateSongs } from "@/dev/testing/sample-songs";
+import { getSong, listSongSummaries, saveSongs } from "../songs/song-repository";
+import { countJobs, getReviewJobs, listJobIds, listJobs } from "./job-repository";
+import { processQueue } from "./process-queue";
+import { queueSources } from "./queue-sources";
+import { correctDrafts, saveDrafts, saveReviewedDraft } from "./save-drafts";
+
+vi.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
+
+const { signal } = new AbortController();
+const readers = { recognizeImage: async () => ({ text: "Doxology\n\n[G]Praise God", isRecognized: true }) };
+let database;
+let storage;
+
+beforeEach(async () => {
+  database = await createMemoryDatabase();
+  storage = { database, mediaStore: null };
+});
+
+function createFile(name, text) {
+  return { name, byteCount: null, readBytes: async () => new TextEncoder().encode(text) };
+}
+
+function createSongFile(...songs) {
+  return createFile("songs.cho", songs.map(printSong).join("\n{new_song}\n"));
+}
+
+async function importFiles(...files) {
+  await queueSources(storage, files, signal);
+  await processQueue({ ...storage, readers, signal });
+}
+
+test("an interrupted import resumes without repeating or losing a song", async () => {
+  const songs = generateSongs(450);
+  await queueSources(storage, [createFile("empty.txt", ""), createSongFile(...songs)], signal);
+  const controller = new AbortController();
+  let writeCount = 0;
+  const unsubscribe = database.subscribe(() => ++writeCount === 2 && controller.abort());
+  await processQueue({ ...storage, readers, signal: controller.signal });
+  unsubscribe();
+  expect((await countJobs(database)).pending).toBeGreaterThan(0);
+
+  await importFiles();
+  const titles = (await listJobs(database, null, 1000)).map(({ title, fileName }) => title ?? fileName);
+  expect(titles).toEqual(["empty.txt", ...songs.map(({ title }) => title)]);
+});
+
+test("an oversized file fails without being read", async () => {
+  const readBytes = vi.fn();
+  await importFiles({ name: "huge.zip", byteCount: 2 ** 31, readBytes });
+  expect(await listJobs(database, null, 10)).toMatchObject([{ error: "file-too-large" }]);
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+test("a file's copy is deleted once it has been read", async () => {
+  await importFiles(createSongFile(createTestSong()));
+  expect(await database.query("SELECT id FROM importFiles")).toEqual([]);
+});
+
+test.each([
+  ["skip", 1, null],
+  ["replace", 1, 90],
+  ["keep-both", 2, null],
+])("the duplicate action %s leaves %i songs", async (action, expectedCount, expectedTempo) => {
+  await database.write([], (transaction) => saveSongs(transaction, [createTestSong()]));
+  await importFiles(createSongFile(createTestSong({ tempo: 90 })));
+  await saveDrafts(storage, "duplicate", action);
+  expect(await listSongSummaries(database)).toHaveLength(expectedCount);
+  expect((await getSong(database, "song-1")).tempo).toBe(expectedTempo);
+});
+
+test("a draft is no longer a duplicate once its original is discarded", async () => {
+  await importFiles(createSongFile(createTestSong()), createSongFile(createTestSong()));
+  const [originalId] = await listJobIds(database, ["clean"]);
+  await database.write([], ({ run }) => run("DELETE FROM importJobs WHERE id = ?", [originalId]));
+  expect(await listJobs(database, null, 10)).toMatchObject([{ category: "clean", duplicateSongId: originalId }]);
+});
+
+test("a correction reaches the drafts that are still under review", async () => {
+  const song = createTestSong({ artist: "John Newtn" });
+  await importFiles(createSongFile(song), createFile("b.cho", "{title: Zion}\n{artist: John Newtn}\n[C]Glorious things"));
+  const [jobId, otherJobId] = await listJobIds(database, ["clean"]);
+  const savedFields = { ...song, artist: "John Newton" };
+  await correctDrafts(database, await saveReviewedDraft(database, { jobId, shownFields: song, savedFields, action: "keep-both" }));
+  expect(await getReviewJobs(database, [otherJobId])).toMatchObject([{ draft: { fields: { artist: "John Newton" } } }]);
+});
+
+test("a photo stays in the MediaStore until its draft is saved", async () => {
+  const photos = new Map();
+  storage.mediaStore = {
+    put: async (name, bytes) => photos.set(name, bytes),
+    get: async (name) => photos.get(name),
+    remove: async (name) => photos.delete(name),
+  };
+  await importFiles({ name: "page.jpg", byteCount: 4, readBytes: async () => Uint8Array.of(0xff, 0xd8, 0xff, 0xe0) });
+  expect([...photos.keys()]).toEqual([expect.stringMatching(/^import-photo-.*\.jpg$/)]);
+  await saveDrafts(storage, "check", "keep-both");
+  expect(photos.size).toBe(0);
+});

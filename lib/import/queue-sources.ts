@@ -1,0 +1,122 @@
+import { isSetFile } from "@worship/core/export/set-file";
+import { ImportError } from "@worship/core/import/import-errors";
+import { assertFileSize, BYTES_PER_MEGABYTE } from "@worship/core/import/import-limits";
+import type { TextSource } from "@worship/core/import/import-result";
+import { randomUUID } from "expo-crypto";
+import type { PickedFile } from "../device/pick-files";
+import type { MediaStore } from "../media/media-store";
+import type { Database } from "../storage/database";
+import {
+  type FileContent,
+  IMPORT_PHOTO_PREFIX,
+  type ImportFile,
+  type ImportStorage,
+} from "./file-repository";
+import { type ImportJob, JOB_TABLES, saveJobs } from "./job-repository";
+
+export type SelectedSource = PickedFile | TextSource;
+
+interface QueueEntry {
+  readonly job: ImportJob;
+  readonly file: (ImportFile & FileContent) | null;
+}
+
+/** Extensions decide only storage and scheduling. The format is always detected from the content. */
+const PHOTO_EXTENSION_PATTERN = /\.(?:jpe?g|png|webp)$/i;
+const PDF_EXTENSION_PATTERN = /\.pdf$/i;
+
+const MAX_TRANSACTION_BYTES = 4 * BYTES_PER_MEGABYTE;
+
+/** A photo goes to the active MediaStore, or to the database when there is none or it refuses. */
+async function storePhoto(
+  mediaStore: MediaStore | null,
+  mediaName: string,
+  bytes: Uint8Array,
+): Promise<FileContent> {
+  const isStored = await mediaStore?.put(mediaName, bytes).then(
+    () => true,
+    () => false,
+  );
+  return isStored ? { mediaName, bytes: null } : { mediaName: null, bytes };
+}
+
+async function readSource(
+  source: SelectedSource,
+  id: string,
+  batchId: string,
+  mediaStore: MediaStore | null,
+): Promise<ImportFile & FileContent> {
+  const file = { id, groupId: id, name: source.name, mediaName: null };
+  if ("text" in source)
+    return { ...file, kind: "text", bytes: new TextEncoder().encode(source.text) };
+  assertFileSize(source.byteCount ?? 0);
+  const bytes = await source.readBytes();
+  assertFileSize(bytes.length);
+  if (isSetFile(bytes)) return { ...file, kind: "set", bytes };
+  const photoExtension = PHOTO_EXTENSION_PATTERN.exec(source.name)?.[0];
+  if (photoExtension)
+    return {
+      ...file,
+      kind: "photo",
+      ...(await storePhoto(mediaStore, IMPORT_PHOTO_PREFIX + id + photoExtension, bytes)),
+    };
+  // A file that may need recognition has its own group, so that it holds no other result back.
+  return {
+    ...file,
+    kind: "file",
+    bytes,
+    groupId: PDF_EXTENSION_PATTERN.test(source.name) ? id : batchId,
+  };
+}
+
+function saveEntries(database: Database, entries: readonly QueueEntry[]): Promise<void> {
+  return database.write(JOB_TABLES, async (transaction) => {
+    await saveJobs(
+      transaction,
+      entries.map(({ job }) => job),
+    );
+    for (const { id, groupId, name, kind, mediaName, bytes } of entries.flatMap(
+      ({ file }) => file ?? [],
+    )) {
+      await transaction.run(
+        "INSERT INTO importFiles (id, groupId, name, kind, mediaName, bytes) VALUES (?, ?, ?, ?, ?, ?)",
+        [id, groupId, name, kind, mediaName, bytes],
+      );
+    }
+  });
+}
+
+/** Stores a copy of each source with a queued job, so that the import survives a restart. */
+export async function queueSources(
+  { database, mediaStore }: ImportStorage,
+  sources: readonly SelectedSource[],
+  signal: AbortSignal,
+): Promise<void> {
+  const batchId = randomUUID();
+  const entries: QueueEntry[] = [];
+  let byteCount = 0;
+  for (const source of sources) {
+    if (signal.aborted) return;
+    const id = randomUUID();
+    const job = { id, fileId: id, fileName: source.name };
+    try {
+      const file = await readSource(source, id, batchId, mediaStore);
+      entries.push({ job: { ...job, status: "queued", resultCount: 0 }, file });
+      byteCount += file.bytes?.length ?? 0;
+    } catch (error) {
+      entries.push({
+        job: {
+          ...job,
+          status: "failed",
+          error: error instanceof ImportError ? error.code : "unreadable-file",
+        },
+        file: null,
+      });
+    }
+    if (byteCount > MAX_TRANSACTION_BYTES) {
+      await saveEntries(database, entries.splice(0));
+      byteCount = 0;
+    }
+  }
+  await saveEntries(database, entries);
+}
