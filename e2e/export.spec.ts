@@ -1,16 +1,28 @@
 import { readFile } from "node:fs/promises";
-import { AMAZING_GRACE, chooseImportFiles, createService, DHANYABAD, getButton, importCharts, openSong } from "./support/app";
+import {
+  AMAZING_GRACE,
+  chooseImportFiles,
+  createService,
+  DHANYABAD,
+  getButton,
+  importCharts,
+  openSong,
+} from "./support/app";
 import { expect, test } from "./support/test";
 
 async function downloadFile(page, buttonName) {
   const downloadEvent = page.waitForEvent("download");
   await getButton(page, buttonName).click();
   const download = await downloadEvent;
-  return { name: download.suggestedFilename(), mimeType: "application/octet-stream", buffer: await readFile(await download.path()) };
+  return {
+    name: download.suggestedFilename(),
+    mimeType: "application/octet-stream",
+    buffer: await readFile(await download.path()),
+  };
 }
 
 async function openShareSheet(page) {
-  await getButton(page, "More options").click();
+  await getButton(page, "More actions").click();
   await getButton(page, "Share or print").click();
 }
 
@@ -56,7 +68,11 @@ test("printed Devanagari is legible to text recognition", async ({ page }) => {
   expect(body).toContain("[A]महिमा");
 });
 
-test("a set file opens on another device under the same service id", async ({ page, browser, baseURL }) => {
+test("a set file opens on another device under the same service id", async ({
+  page,
+  browser,
+  baseURL,
+}) => {
   await importCharts(page, [AMAZING_GRACE]);
   await createService(page, "Saturday", ["Amazing Grace"]);
   await openShareSheet(page);

@@ -65,7 +65,9 @@ test("drafts survive a restart", async ({ page }) => {
 test("a duplicate can replace the library's song", async ({ page }) => {
   await importCharts(page, [AMAZING_GRACE]);
   await page.goto("/import");
-  await chooseImportFiles(page, [createTextFile("song.cho", AMAZING_GRACE.replace("[Em]", "[Em9]"))]);
+  await chooseImportFiles(page, [
+    createTextFile("song.cho", AMAZING_GRACE.replace("[Em]", "[Em9]")),
+  ]);
   await getButton(page, "Decide on duplicates").click();
   await getButton(page, /^Replace/).click();
   await getButton(page, "Replace").click();
@@ -75,7 +77,8 @@ test("a duplicate can replace the library's song", async ({ page }) => {
 });
 
 test("a correction applies to the next import until it is forgotten", async ({ page }) => {
-  const createFile = (title, lyric) => createTextFile("song.cho", `{title: ${title}}\n[G]Halelujah ${lyric}`);
+  const createFile = (title, lyric) =>
+    createTextFile("song.cho", `{title: ${title}}\n[G]Halelujah ${lyric}`);
   const body = page.getByLabel("Lyrics and chords");
   await page.goto("/import");
   await chooseImportFiles(page, [createFile("First", "to the King")]);
@@ -99,7 +102,13 @@ test("an SQLite song database is read in the app", async ({ page }) => {
     INSERT INTO songs VALUES (1, 'Doxology', '<song><lyrics><verse type="v" label="1">Praise God</verse></lyrics></song>', '')`);
   await connection.saveSnapshot();
   await page.goto("/import");
-  await chooseImportFiles(page, [{ name: "songs.sqlite", mimeType: "application/octet-stream", buffer: Buffer.from(connection.snapshots[0]) }]);
+  await chooseImportFiles(page, [
+    {
+      name: "songs.sqlite",
+      mimeType: "application/octet-stream",
+      buffer: Buffer.from(connection.snapshots[0]),
+    },
+  ]);
   await expect(getButton(page, /^Doxology/)).toBeVisible();
 });
 
@@ -109,7 +118,9 @@ test("a photo is read with the app's own files", async ({ page }) => {
   await getButton(page, "Scan a page").click();
   const fileChooser = page.waitForEvent("filechooser");
   await getButton(page, "Take a photo").click();
-  await (await fileChooser).setFiles({ name: "page.jpg", mimeType: "image/jpeg", buffer: jpegBytes });
+  await (
+    await fileChooser
+  ).setFiles({ name: "page.jpg", mimeType: "image/jpeg", buffer: jpegBytes });
   await getButton(page, "Read the page").click();
   await getButton(page, /Photo\.jpg/).click({ timeout: 40_000 });
   const body = await page.getByLabel("Lyrics and chords").inputValue();

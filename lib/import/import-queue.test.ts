@@ -11,7 +11,9 @@ import { correctDrafts, saveDrafts, saveReviewedDraft } from "./save-drafts";
 vi.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
 
 const { signal } = new AbortController();
-const readers = { recognizeImage: async () => ({ text: "Doxology\n\n[G]Praise God", isRecognized: true }) };
+const readers = {
+  recognizeImage: async () => ({ text: "Doxology\n\n[G]Praise God", isRecognized: true }),
+};
 let database;
 let storage;
 
@@ -44,7 +46,9 @@ test("an interrupted import resumes without repeating or losing a song", async (
   expect((await countJobs(database)).pending).toBeGreaterThan(0);
 
   await importFiles();
-  const titles = (await listJobs(database, null, 1000)).map(({ title, fileName }) => title ?? fileName);
+  const titles = (await listJobs(database, null, 1000)).map(
+    ({ title, fileName }) => title ?? fileName,
+  );
   expect(titles).toEqual(["empty.txt", ...songs.map(({ title }) => title)]);
 });
 
@@ -76,16 +80,31 @@ test("a draft is no longer a duplicate once its original is discarded", async ()
   await importFiles(createSongFile(createTestSong()), createSongFile(createTestSong()));
   const [originalId] = await listJobIds(database, ["clean"]);
   await database.write([], ({ run }) => run("DELETE FROM importJobs WHERE id = ?", [originalId]));
-  expect(await listJobs(database, null, 10)).toMatchObject([{ category: "clean", duplicateSongId: originalId }]);
+  expect(await listJobs(database, null, 10)).toMatchObject([
+    { category: "clean", duplicateSongId: originalId },
+  ]);
 });
 
 test("a correction reaches the drafts that are still under review", async () => {
   const song = createTestSong({ artist: "John Newtn" });
-  await importFiles(createSongFile(song), createFile("b.cho", "{title: Zion}\n{artist: John Newtn}\n[C]Glorious things"));
+  await importFiles(
+    createSongFile(song),
+    createFile("b.cho", "{title: Zion}\n{artist: John Newtn}\n[C]Glorious things"),
+  );
   const [jobId, otherJobId] = await listJobIds(database, ["clean"]);
   const savedFields = { ...song, artist: "John Newton" };
-  await correctDrafts(database, await saveReviewedDraft(database, { jobId, shownFields: song, savedFields, action: "keep-both" }));
-  expect(await getReviewJobs(database, [otherJobId])).toMatchObject([{ draft: { fields: { artist: "John Newton" } } }]);
+  await correctDrafts(
+    database,
+    await saveReviewedDraft(database, {
+      jobId,
+      shownFields: song,
+      savedFields,
+      action: "keep-both",
+    }),
+  );
+  expect(await getReviewJobs(database, [otherJobId])).toMatchObject([
+    { draft: { fields: { artist: "John Newton" } } },
+  ]);
 });
 
 test("a photo stays in the MediaStore until its draft is saved", async () => {
@@ -95,7 +114,11 @@ test("a photo stays in the MediaStore until its draft is saved", async () => {
     get: async (name) => photos.get(name),
     remove: async (name) => photos.delete(name),
   };
-  await importFiles({ name: "page.jpg", byteCount: 4, readBytes: async () => Uint8Array.of(0xff, 0xd8, 0xff, 0xe0) });
+  await importFiles({
+    name: "page.jpg",
+    byteCount: 4,
+    readBytes: async () => Uint8Array.of(0xff, 0xd8, 0xff, 0xe0),
+  });
   expect([...photos.keys()]).toEqual([expect.stringMatching(/^import-photo-.*\.jpg$/)]);
   await saveDrafts(storage, "check", "keep-both");
   expect(photos.size).toBe(0);

@@ -7,7 +7,9 @@ import { listSetItems, saveSetItems } from "../sets/set-item-repository";
 import { getSong, saveSongs } from "../songs/song-repository";
 import { mergeSetFile } from "./merge-set-file";
 
-const setFile = parseSetFile(readFileSync("packages/core/src/export/fixtures/version-1.worshipset", "utf8"));
+const setFile = parseSetFile(
+  readFileSync("packages/core/src/export/fixtures/version-1.worshipset", "utf8"),
+);
 const [song] = setFile.songs;
 const [songItem, verseItem] = setFile.items;
 const revisedFile = {
@@ -28,19 +30,29 @@ beforeEach(async () => {
 
 test("version 1 opens with every id and field", async () => {
   await openFile(setFile);
-  expect(await getServicePlan(database, "set-1")).toEqual({ setlist: setFile.setlist, items: [{ ...songItem, song }, { ...verseItem, song: null }] });
+  expect(await getServicePlan(database, "set-1")).toEqual({
+    setlist: setFile.setlist,
+    items: [
+      { ...songItem, song },
+      { ...verseItem, song: null },
+    ],
+  });
 });
 
 test("a newer file updates and removes unedited records", async () => {
   await openFile(setFile);
   await openFile(revisedFile);
-  expect((await getServicePlan(database, "set-1")).items).toMatchObject([{ keyOverride: "F", song: { tempo: 100 } }]);
+  expect((await getServicePlan(database, "set-1")).items).toMatchObject([
+    { keyOverride: "F", song: { tempo: 100 } },
+  ]);
 });
 
 test("an older file does not undo a newer one", async () => {
   await openFile(revisedFile);
   await openFile(setFile);
-  expect((await getServicePlan(database, "set-1")).items).toMatchObject([{ keyOverride: "F", song: { tempo: 100 } }]);
+  expect((await getServicePlan(database, "set-1")).items).toMatchObject([
+    { keyOverride: "F", song: { tempo: 100 } },
+  ]);
 });
 
 test("a song that the receiver edited is kept and reported", async () => {
@@ -52,7 +64,9 @@ test("a song that the receiver edited is kept and reported", async () => {
 
 test("an item that the receiver edited survives its removal by the sender", async () => {
   await openFile(setFile);
-  await database.write([], (transaction) => saveSetItems(transaction, [{ ...verseItem, notes: "Mine" }]));
+  await database.write([], (transaction) =>
+    saveSetItems(transaction, [{ ...verseItem, notes: "Mine" }]),
+  );
   await openFile(revisedFile);
   expect((await listSetItems(database, "set-1"))[1].notes).toBe("Mine");
 });
@@ -66,6 +80,10 @@ test("a song that did not come from a set file is never overwritten", async () =
 
 test("a file cannot take over the items of another setlist", async () => {
   await openFile(setFile);
-  await openFile({ ...revisedFile, setlist: { ...setFile.setlist, id: "set-2" }, items: [{ ...songItem, setlistId: "set-2" }] });
+  await openFile({
+    ...revisedFile,
+    setlist: { ...setFile.setlist, id: "set-2" },
+    items: [{ ...songItem, setlistId: "set-2" }],
+  });
   expect(await listSetItems(database, "set-1")).toHaveLength(2);
 });

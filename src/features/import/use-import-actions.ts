@@ -75,7 +75,7 @@ function createImportActions(storage: ImportStorage): ImportActions {
       useImportActivity.setState({ isSaving: true });
       loadCommands()
         .then(({ saveDrafts }) => saveDrafts(storage, category, action))
-.then(refreshJobs)
+        .then(refreshJobs)
         .catch(reportWriteFailure)
         .finally(() => useImportActivity.setState({ isSaving: false }));
     },
