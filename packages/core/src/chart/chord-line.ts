@@ -10,6 +10,9 @@ export interface PositionedChord {
 /** A parenthesised remark such as "(last time)", a bar line, or a run of other characters. */
 const TOKEN_PATTERN = /\([A-Za-z\d][a-z]{1,12} [\w .]{1,30}\)|\|+|[^\s|]+/g;
 const REMARK_PATTERN = /^\([\w .]+\)$/;
+/** One cue such as "hold", or one mistyped chord, may stand among this many chords. */
+const MIN_CHORDS_BESIDE_WORD = 3;
+const WORD_PATTERN = /^[\w#/.!]{1,12}$/;
 const NO_CHORD_PATTERN = /^\(?N\.?C\.?\)?$/;
 
 /** A lower-case root is valid inside brackets, but on a plain line "a" and "am" are words. */
@@ -20,10 +23,18 @@ function isChordToken(token: string): boolean {
 /** Returns the tokens of a line that holds only chords, marks and remarks. Returns null for lyrics. */
 export function parseChordLine(line: string): PositionedChord[] | null {
   const tokens: PositionedChord[] = [];
+  let hasWord = false;
   for (const match of line.matchAll(TOKEN_PATTERN)) {
     const [text] = match;
-    if (!isChordToken(text) && !REMARK_PATTERN.test(text)) return null;
+    if (!isChordToken(text) && !REMARK_PATTERN.test(text)) {
+      if (hasWord || tokens.length === 0 || !WORD_PATTERN.test(text)) return null;
+      hasWord = true;
+    }
     tokens.push({ text, column: match.index });
+  }
+  if (hasWord) {
+    const chordCount = tokens.filter(({ text }) => extractChords(text).length > 0).length;
+    return chordCount >= MIN_CHORDS_BESIDE_WORD ? tokens : null;
   }
   const hasChord = tokens.some(
     ({ text }) =>

@@ -7,7 +7,12 @@ import { formatKey, getKeyDistance, parseKey } from "../music/key";
 import type { SongFields } from "../songs/song";
 import { convertChartToSong } from "../songs/song-chart";
 import { splitLines } from "../text/lines";
-import { isKeyMismatch, isUnlikelySong, listBodyWarnings } from "./cleanup/check-song";
+import {
+  isKeyMismatch,
+  isSongCollection,
+  isUnlikelySong,
+  listTextWarnings,
+} from "./cleanup/check-song";
 import { guessLanguage } from "./cleanup/guess-language";
 import { splitHymnNumber } from "./cleanup/hymn-number";
 import { applySectionMarks, guessSectionLabels } from "./cleanup/label-sections";
@@ -93,10 +98,10 @@ function completeSong(sourceChart: Chart, fileStem: string): CompletedSong {
   if (!statedLanguage) guessedFields.push("language");
   if (guessedSections || hasGuessedChorus) guessedFields.push("sections");
 
-  const warnings = listBodyWarnings(chart, fields.body);
+  const warnings = listTextWarnings(chart, fields);
   const hasSongStructure = chords.length > 0 || sourceChart.sections.some(({ kind }) => kind);
   if (isMismatch) warnings.push({ code: "key-mismatch", lineNumber: 0 });
-  if (!hasSongStructure && isUnlikelySong(lyricLines))
+  if (isSongCollection(chart, lyricLines) || (!hasSongStructure && isUnlikelySong(lyricLines)))
     warnings.push({ code: "unlikely-song", lineNumber: 0 });
   return { fields, guessedFields, warnings };
 }

@@ -4,12 +4,15 @@ import { printSong } from "../songs/song-chart";
 import { parseTempo, parseTimeSignature } from "../songs/song-values";
 import { getDirectiveValue, getDirectiveValues } from "../chart/chart-content";
 import { assertSongLength } from "./import-limits";
+import { decodeBytes, readSignature } from "./parsers/bytes";
 import { OWN_FORMAT_NAME, type SongDraft } from "./song-draft";
+
+const EXPORT_SIGNATURE = "{title: ";
 
 /** Returns the song when `text` is exactly what printSong writes for it, and null otherwise. */
 export function readOwnExport(text: string): SongDraft | null {
   const headerLength = text.indexOf("\n\n");
-  if (!text.startsWith("{title: ") || headerLength < 0) return null;
+  if (!text.startsWith(EXPORT_SIGNATURE) || headerLength < 0) return null;
   const header = {
     directives: [...text.slice(0, headerLength).matchAll(/^\{(\w+): (.*)\}$/gm)].map(
       ([, name = "", value = ""]) => ({ name, value }),
@@ -39,4 +42,11 @@ export function readOwnExport(text: string): SongDraft | null {
     changes: [],
     preetiFields: null,
   };
+}
+
+/** The app writes UTF-8. An export that was saved again in another encoding is read as any text. */
+export function readOwnExportFile(bytes: Uint8Array): SongDraft | null {
+  if (readSignature(bytes, EXPORT_SIGNATURE.length) !== EXPORT_SIGNATURE) return null;
+  const text = decodeBytes(bytes, "utf-8");
+  return text.includes("\uFFFD") ? null : readOwnExport(text);
 }

@@ -2,8 +2,9 @@ import { decodeText } from "../text/decode-text";
 import { createDraft } from "./create-draft";
 import { BINARY_FORMATS, DATABASE_FORMATS, PACKAGE_FORMATS, TEXT_FORMATS } from "./format-table";
 import { ImportError, wrapError } from "./import-errors";
+import { assertTextSize } from "./import-limits";
 import type { ImportOutcome } from "./import-result";
-import { readOwnExport } from "./own-export";
+import { readOwnExport, readOwnExportFile } from "./own-export";
 import { readSignature } from "./parsers/bytes";
 import { isSqliteFile, readDatabase } from "./parsers/sqlite";
 import { openZip, type ZipArchive } from "./parsers/zip";
@@ -65,13 +66,14 @@ async function readWithFormats<Input>(
 
 export async function readText(rawText: string, context: FormatContext): Promise<FileContent> {
   const text = rawText.replace(/^\uFEFF+|[\0\x1A]$/g, "").replace(/\r\r?\n|\r/g, "\n");
-  const draft = readOwnExport(rawText) ?? readOwnExport(text);
+  const draft = readOwnExport(text);
   if (draft) return { outcomes: [{ type: "draft", draft }] };
   // The last text format matches any text.
   return (await readWithFormats(TEXT_FORMATS, text, context))!;
 }
 
 function decodeFile(bytes: Uint8Array): string {
+  assertTextSize(bytes.length);
   try {
     return decodeText(bytes);
   } catch (error) {
@@ -95,6 +97,8 @@ export async function readBytes(bytes: Uint8Array, context: FormatContext): Prom
     return content;
   }
   assertSupportedBytes(bytes);
+  const draft = readOwnExportFile(bytes);
+  if (draft) return { outcomes: [{ type: "draft", draft }] };
   return (
     (await readWithFormats(BINARY_FORMATS, bytes, context)) ?? readText(decodeFile(bytes), context)
   );

@@ -69,10 +69,12 @@ export function assertSupportedPackage(archive: ZipArchive): void {
   throwMatchingRefusal(PACKAGE_REFUSALS, lines.join("\n"));
 }
 
-/** Throws when `text`, which no structured format matched, is binary data, XML or JSON. */
+/** Throws when `text`, which no structured format matched, is binary data, CSV, XML or JSON. */
 export function assertPlainText(text: string): void {
   if (/[\u0000-\u0008\u000E-\u0019]/.test(text))
     throw new ImportError("unsupported-format", "text has control characters");
+  if (/^(?:"[^"\n]*"[,;]+){2}|^(?:[^\s,;"][^,;"\n]*[,;]+){2,12}"\S/.test(text.slice(0, 400)))
+    throw new ImportError("unsupported-format", "CSV has no Title and Lyrics columns", "CSV");
   const rootName = getRootName(text);
   if (
     /^\s*<\?xml/.test(text) ||

@@ -11,7 +11,7 @@ export interface DraftWarning {
     | "recognized-text"
     /** The text holds characters that could not be decoded. */
     | "garbled-text"
-    /** The text reads like prose, a table or a list, and not like one song. */
+    /** The text reads like prose, a table or several songs, and not like one song. */
     | "unlikely-song"
     /** Most chords lie outside the key that the file states. */
     | "key-mismatch";

@@ -1,9 +1,12 @@
 import type { Chart } from "../../chart/chart";
+import { getLyricLines } from "../../chart/chart-content";
 import { parseChart } from "../../chart/parse-chart";
 import type { Chord } from "../../music/chord";
 import { getTriadQuality } from "../../music/chord-notes";
 import { convertToMode, type MusicalKey } from "../../music/key";
 import { getPitchClass, wrapPitchClass } from "../../music/note";
+import { splitSearchTerms } from "../../search/fold-text";
+import type { SongFields } from "../../songs/song";
 import type { DraftWarning } from "../song-draft";
 
 /** Semitones above a major key's tonic at which its major and minor triads stand. */
@@ -16,7 +19,7 @@ const MAX_LYRIC_LINE_COUNT = 300;
 const PROSE_LINE_LENGTH = 68;
 const MIN_LETTER_RATIO = 0.75;
 /** A replacement character, a private-use glyph, or UTF-8 that was read as Windows-1252. */
-const GARBLED_TEXT_PATTERN = /[\uFFFD\uE000-\uF8FF]|à¤|â€|Ã[¡-¿]|\?{3} \?{3}/;
+const GARBLED_TEXT_PATTERN = /[\uFFFD\uE000-\uF8FF]|à¤|â€|[ÂÃ][\u00A0-¿]|\?{3} \?{3}/;
 
 /** Returns the share of `chords` that are triads of `key`. */
 function measureKeyFit(chords: readonly Chord[], key: MusicalKey): number {
@@ -36,6 +39,14 @@ export function isKeyMismatch(
   return measureKeyFit(chords, detectedKey) - measureKeyFit(chords, statedKey) > MIN_KEY_FIT_GAP;
 }
 
+/** Returns whether `chart` seems to hold several songs: it is very long, or has different first verses. */
+export function isSongCollection(chart: Chart, lyricLines: readonly string[]): boolean {
+  const openings = chart.sections
+    .filter(({ label }) => /^verse 1$/i.test(label))
+    .map((section) => splitSearchTerms(getLyricLines({ sections: [section] })[0] ?? "").join());
+  return lyricLines.length > MAX_LYRIC_LINE_COUNT || new Set(openings.filter(Boolean)).size > 1;
+}
+
 /** Returns whether unlabelled `lyricLines` without chords read like prose, a table or program text. */
 export function isUnlikelySong(lyricLines: readonly string[]): boolean {
   const text = lyricLines.join("").replaceAll(" ", "");
@@ -44,14 +55,12 @@ export function isUnlikelySong(lyricLines: readonly string[]): boolean {
     (line) => line.length > PROSE_LINE_LENGTH || /[=_{}<>\\]|\w[,;]\w.*\w[,;]\w/.test(line),
   );
   return (
-    lyricLines.length > MAX_LYRIC_LINE_COUNT ||
-    letterCount < MIN_LETTER_RATIO * text.length ||
-    unusualLines.length * 2 > lyricLines.length
+    letterCount < MIN_LETTER_RATIO * text.length || unusualLines.length * 2 > lyricLines.length
   );
 }
 
-/** Returns the syntax and encoding warnings of `body`, which was printed from `chart`. */
-export function listBodyWarnings(chart: Chart, body: string): DraftWarning[] {
+/** Returns the syntax and encoding warnings of the fields that were made from `chart`. */
+export function listTextWarnings(chart: Chart, { title, body }: SongFields): DraftWarning[] {
   const warnings: DraftWarning[] = chart.warnings.length > 0 ? [...parseChart(body).warnings] : [];
   const garbledIndex = body.search(GARBLED_TEXT_PATTERN);
   if (garbledIndex >= 0)
@@ -59,5 +68,6 @@ export function listBodyWarnings(chart: Chart, body: string): DraftWarning[] {
       code: "garbled-text",
       lineNumber: body.slice(0, garbledIndex).split("\n").length,
     });
+  else if (GARBLED_TEXT_PATTERN.test(title)) warnings.push({ code: "garbled-text", lineNumber: 0 });
   return warnings;
 }

@@ -22,6 +22,7 @@ const LANGUAGE_BY_WORD = new Map(
   ),
 );
 const MIN_MARKER_COUNT = 2;
+const MIN_MARKER_LETTER_RATIO = 0.01;
 
 /** Letters that suggest a language when its words do not. */
 // prettier-ignore
@@ -44,5 +45,7 @@ export function guessLanguage(lyrics: string): string {
     entry[1] > best[1] ? entry : best,
   );
   if (count > MIN_MARKER_COUNT) return language;
-  return MARKER_LETTERS.find(([, pattern]) => pattern.test(lyrics))?.[0] ?? language;
+  const isFrequent = (pattern: RegExp): boolean =>
+    lyrics.split(pattern).length - 1 > MIN_MARKER_LETTER_RATIO * lyrics.length;
+  return MARKER_LETTERS.find(([, pattern]) => isFrequent(pattern))?.[0] ?? language;
 }

@@ -9,7 +9,7 @@ export interface NumberedTitle {
 /** The series of the Nepali hymnbook, each of which starts at 1, and the English word. */
 const SERIES_PATTERNS: readonly (readonly [string, string])[] = [
   ["Bal Chorus", "baa?l[ -]?(?:chorus|sangati)|बाल ?(?:कोरस|सङ्गति|संगति)|bc"],
-  ["Bhajan", "bhajan|भजन|भ|b"],
+  ["Bhajan", "(?:[a-z]{4,10}iya |ख्री\\S{3,8} )?(?:bhajan|भजन)|भ|b"],
   ["Chorus", "chorus|कोरस|को|c"],
   ["Hymn", "hymn"],
 ];

@@ -2,6 +2,9 @@ import { assertPlainText } from "../refusals";
 import { readSheet } from "../sheet/read-sheet";
 import type { SongFormat } from "../song-format";
 
+/** A long rule between blank lines, as between the songs of a set. */
+const PAGE_RULE_PATTERN = /\n\n[-=_*]{20,} *\n\n/g;
+
 /**
  * Free text, with chords in brackets, in rows or absent. OnSong, Ultimate Guitar, Planning Center
  * and SongSelect text have no signature and are mixed freely, so one set of rules reads them all.
@@ -11,6 +14,6 @@ export const chordSheetFormat: SongFormat<string> = {
   matchesContent: () => true,
   readSongs: (text, { fileStem }) => {
     assertPlainText(text);
-    return readSheet(text, { fileStem });
+    return readSheet(text.replace(PAGE_RULE_PATTERN, "\n\f"), { fileStem });
   },
 };

@@ -151,3 +151,15 @@ test("stacked ABC lyrics become verses that share the chords", async () => {
   );
   expect(getDraftLines(draft)).toEqual(["[Em]Holy, [B7]holy", "[Em]Only [B7]Thou art"]);
 });
+
+test("ChordPro settings in a subtitle or a plain line become fields", async () => {
+  const draft = await importDraft("{t: Song}\n{st: Key of A}\nTempo: 72\n[A]Sing");
+  expect(draft.fields).toMatchObject({ artist: null, key: "A", tempo: 72, body: "[A]Sing" });
+});
+
+test("the chords of a ChordPro intro comment can be transposed", async () => {
+  expect(getDraftLines(await importDraft("{c: Intro: G C}\n\n[G]Sing"))).toEqual([
+    "[G] [C]",
+    "[G]Sing",
+  ]);
+});

@@ -1,7 +1,6 @@
 import { extractChords } from "../../music/chord-text";
 import { detectKey } from "../../music/detect-key";
 import { formatKey } from "../../music/key";
-import { decodeText } from "../../text/decode-text";
 import { convertNotesToSections, MAX_VERSE_COUNT, type ScoreNote } from "../parsers/score-lyrics";
 import {
   findElement,
@@ -12,7 +11,7 @@ import {
   parseXml,
   type XmlElement,
 } from "../parsers/xml";
-import { findZipEntry, readZipText, type ZipArchive, type ZipEntry } from "../parsers/zip";
+import { readZipText, type ZipArchive } from "../parsers/zip";
 import { joinValues, type SongFormat, type SourceSong } from "../song-format";
 
 /** Tonics in fifths, from the major key with seven flats to the minor key with seven sharps. */
@@ -125,14 +124,13 @@ export const musicXmlFormat: SongFormat<string> = {
   readSongs: (text) => [readScore(text)],
 };
 
-function findScoreEntry(archive: ZipArchive): ZipEntry | undefined {
+function findScorePath(archive: ZipArchive): string {
   const container = parseXml(readZipText(archive, "META-INF/container.xml"));
-  const path = findElement(container, "rootfile")?.attributes["full-path"] ?? "";
-  return path.endsWith("xml") ? findZipEntry(archive, path) : undefined;
+  return findElement(container, "rootfile")?.attributes["full-path"] ?? "";
 }
 
 export const compressedMusicXmlFormat: SongFormat<ZipArchive> = {
   name: "MusicXML (.mxl)",
-  matchesContent: (archive) => findScoreEntry(archive) !== undefined,
-  readSongs: (archive) => [readScore(decodeText(findScoreEntry(archive)!.readBytes()))],
+  matchesContent: (archive) => findScorePath(archive).endsWith("xml"),
+  readSongs: (archive) => [readScore(readZipText(archive, findScorePath(archive)))],
 };

@@ -85,6 +85,16 @@ function isTitleSlide(slide: Slide, nextSlide: Slide | undefined): boolean {
   );
 }
 
+/** A first line that every slide repeats is a heading, even in an ordinary text box. */
+function extractRunningHeading(slides: Slide[]): Slide[] {
+  const heading = slides[0]?.lines[0] ?? "";
+  const isRepeated =
+    slides.length > 1 &&
+    isTitleCase(heading) &&
+    slides.every(({ lines }) => lines.length > 1 && lines[0] === heading);
+  return isRepeated ? slides.map(({ lines }) => ({ heading, lines: lines.slice(1) })) : slides;
+}
+
 function splitSongs(slides: readonly Slide[]): Slide[][] {
   const songs: Slide[][] = [];
   slides.forEach((slide, index) => {
@@ -132,6 +142,8 @@ export const pptxFormat: SongFormat<ZipArchive> = {
     const slides = listSlidePaths(archive)
       .map((path) => readSlide(readZipText(archive, path)))
       .filter(({ lines }) => lines.length > 0);
-    return mapRecords(splitSongs(slides), (songSlides) => readSong(songSlides, fileStem));
+    return mapRecords(splitSongs(extractRunningHeading(slides)), (songSlides) =>
+      readSong(songSlides, fileStem),
+    );
   },
 };

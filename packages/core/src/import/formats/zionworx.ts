@@ -1,21 +1,24 @@
 import { findDelimiter, parseCsv } from "../parsers/csv";
 import { createTextSong, type SongFormat } from "../song-format";
 
+/** A spreadsheet may save the id as "1.0". */
+const ROW_ID_PATTERN = /^ ?\d[\d.E+]* ?$/i;
 const MIN_COLUMN_COUNT = 4;
 
 function isSongRow([rowId = "", , , lyrics = ""]: readonly string[]): boolean {
-  return /^\d+$/.test(rowId.trim()) && lyrics.includes("\n");
+  return ROW_ID_PATTERN.test(rowId) && lyrics.includes("\n");
 }
 
 /** CSV without a header: row id, title, second title, lyrics, writer, copyright, keywords. */
 export const zionWorxFormat: SongFormat<string> = {
   name: "ZionWorx",
   matchesContent: (text) =>
-    /^"? ?\d+ ?"?[,;\t|]/m.test(text.slice(0, 500)) && findDelimiter(text, isSongRow) !== undefined,
+    /^"? ?\d[\d.E+]* ?"?[,;\t|]/im.test(text.slice(0, 500)) &&
+    findDelimiter(text, isSongRow) !== undefined,
   *readSongs(text) {
     const { rows, isTruncated } = parseCsv(text, findDelimiter(text, isSongRow)!);
     const firstSongIndex = rows.findIndex(
-      (cells) => cells.length >= MIN_COLUMN_COUNT && /^ ?\d+ ?$/.test(cells[0]!),
+      (cells) => cells.length >= MIN_COLUMN_COUNT && ROW_ID_PATTERN.test(cells[0]!),
     );
     for (const [, title, , lyrics = "", artist, copyright, tag] of rows.slice(firstSongIndex))
       yield createTextSong({ title, artist, copyright, tag }, lyrics);

@@ -33,6 +33,9 @@ const CONTROL_TEXTS = new Map(Object.entries({
   sdslidemarker: "\n",
 }));
 
+/** The app has no decoders for East Asian code pages. */
+const SINGLE_BYTE_ENCODING_PATTERN = /^windows-(?:874|125[0-8])$/;
+
 /** Windows code pages by `\fcharset` number. */
 // prettier-ignore
 const CHARSET_CODE_PAGES = new Map([
@@ -66,7 +69,11 @@ function skipFallback(state: RtfState, text: string): string {
 function readHexByte(state: RtfState, hexDigits: string): string {
   if (state.skipCount > 0 || state.group.isHidden) return skipFallback(state, "?");
   const encoding = state.encodingByFont.get(state.group.fontNumber) ?? state.defaultEncoding;
-  return decodeBytes(Uint8Array.of(parseInt(hexDigits, 16)), encoding);
+  const byte = parseInt(hexDigits, 16);
+  if (byte < 0x80) return String.fromCharCode(byte);
+  return SINGLE_BYTE_ENCODING_PATTERN.test(encoding)
+    ? decodeBytes(Uint8Array.of(byte), encoding)
+    : "\uFFFD";
 }
 
 export function isRtf(text: string): boolean {

@@ -1,7 +1,7 @@
 import { crc32 } from "@exodus/bytes/crc.js";
 import { Inflate } from "fflate";
 import { ImportError } from "../import-errors";
-import { assertFileSize, MAX_ARCHIVE_ENTRY_COUNT } from "../import-limits";
+import { assertFileSize, assertTextSize, MAX_ARCHIVE_ENTRY_COUNT } from "../import-limits";
 import { ByteReader, decodeBytes } from "./bytes";
 
 // fflate's own ZIP readers expose neither the encryption flag nor the checksum, and cannot go on
@@ -129,5 +129,6 @@ export function findZipEntry(archive: ZipArchive, path: string): ZipEntry | unde
 /** Returns the UTF-8 text of the entry at `path`, or an empty string when there is none. */
 export function readZipText(archive: ZipArchive, path: string): string {
   const entry = findZipEntry(archive, path);
+  assertTextSize(entry?.byteCount ?? 0);
   return entry ? decodeBytes(entry.readBytes(), "utf-8") : "";
 }

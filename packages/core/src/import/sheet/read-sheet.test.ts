@@ -20,6 +20,9 @@ test.each([
   ["Key of Em · 84 BPM · Bhajan 397", { key: "Em", tempo: 84, hymnNumber: "Bhajan 397" }],
   ["Scale: D   Beat: 6/8", { key: "D", timeSig: "6/8" }],
   ["Capo on 2nd fret", { body: `{capo: 2}\n\n${VERSE}` }],
+  ["Capo II", { body: `{capo: 2}\n\n${VERSE}` }],
+  ["Key:", { body: VERSE }],
+  ["John Newton (1725-1807)", { artist: "John Newton (1725-1807)" }],
   ["Words by John Newton, Music by William Walker", { artist: "John Newton, William Walker" }],
 ])("reads the header line %j", async (line, expected) => {
   expect((await importDraft(`Amazing Grace\n${line}\n\n${VERSE}`)).fields).toMatchObject({
@@ -61,12 +64,16 @@ test("double-spaced chord rows meet their lyrics", async () => {
   ]);
 });
 
-test.each(["~Verse 1:", "**Verse 1**", "V1", "[Verse 1] - softly"])(
-  "reads %j as a label",
-  async (heading) => {
-    expect(getDraftLabels(await importDraft(`${heading}\n${CHORDED_VERSE}`))).toEqual(["Verse 1"]);
-  },
-);
+test.each([
+  "~Verse 1:",
+  "**Verse 1**",
+  "V1",
+  "[Verse 1] - softly",
+  "Verse 1: (softly)",
+  "[Verse 1: Choir]",
+])("reads %j as a label", async (heading) => {
+  expect(getDraftLabels(await importDraft(`${heading}\n${CHORDED_VERSE}`))).toEqual(["Verse 1"]);
+});
 
 test("a key line inside the song is a key change", async () => {
   const draft = await importDraft("Key: G\n\n[G]Praise God\nKey: A\n[A]Praise Him");
@@ -107,4 +114,35 @@ test("repairs and records scan errors in recognised text", async () => {
 test("leaves the same text alone when it was not recognised", async () => {
   const [draft] = await importPages("[Ern]Praise the [G]L0rd");
   expect(draft.fields.body).toBe("[Ern]Praise the [G]L0rd");
+});
+
+test("a first lyric line without chords is not the title", async () => {
+  expect(getDraftLines(await importDraft(`${FIRST_LINE}\nG\n${SECOND_LINE}`))[0]).toBe(FIRST_LINE);
+});
+
+test("a cue among chords does not make the row a lyric", async () => {
+  expect(getDraftLines(await importDraft("G   C   D   hold\nOne two six ten"))).toEqual([
+    "[G]One [C]two [D]six [hold]ten",
+  ]);
+});
+
+test("a list of fingerings is not part of the song", async () => {
+  const draft = await importDraft(`Song\n\nChords used:\nG 320003\nC x32010\n\n${CHORDED_VERSE}`);
+  expect(getDraftLines(draft)).toEqual([CHORDED_LINE, SECOND_LINE]);
+});
+
+test("bare verse numbers leave the lyrics", async () => {
+  expect(getDraftLines(await importDraft(`Song\n\n1  ${FIRST_LINE}\n\n2  ${SECOND_LINE}`))).toEqual(
+    [FIRST_LINE, SECOND_LINE],
+  );
+});
+
+test("a rule divides the songs of one text file", async () => {
+  const songs = ["First Song", "Second Song"].map((title) => `${title}\n\nVerse 1\n${VERSE}`);
+  expect(await importDrafts({ set: songs.join(`\n\n${"=".repeat(32)}\n\n`) })).toHaveLength(2);
+});
+
+test("songs that nothing divides get a warning", async () => {
+  const { warnings } = await importDraft(`Verse 1\n${CHORDED_VERSE}\n\nVerse 1\n[G]Silent night`);
+  expect(warnings).toEqual([{ code: "unlikely-song", lineNumber: 0 }]);
 });

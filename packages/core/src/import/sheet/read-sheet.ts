@@ -39,7 +39,7 @@ const RUNNING_ORDER_PATTERN = /order of (?:service|worship)|running order|set ?l
 const SERVICE_ITEM_PATTERN =
   /^\W*(?:\d+\W+)?(?:song \d|(?:opening|closing) (?:song|hymn|prayer)|sermon|announcements|notices|benediction)\b/i;
 /** OnSong users invent header names, and old sheets start with mail headers. */
-const CUSTOM_FIELD_PATTERN = /^\/?[A-Za-z][\w -]{1,24}: ?\S/;
+const CUSTOM_FIELD_PATTERN = /^\/?[A-Za-z][\w -]{1,24}:/;
 const NOTE_FIELD_PATTERN =
   /^(?:from|to|date|subject|tuning|difficulty|strumming|notes?|book|tempo|original ?key|youtube|video|link|url) ?:/i;
 const MIN_SONG_LINE_COUNT = 4;
@@ -87,17 +87,21 @@ function removeRunningOrder(lines: string[], findings: SheetFindings): string[] 
   return lines.slice(headerLines.lastIndexOf(titleLine));
 }
 
-/** Takes fields, credits and furniture out of one page. A different key inside the song is a key change. */
-function removeFields(lines: readonly string[], findings: SheetFindings): string[] {
+/** Takes fields, credits and furniture out of one page. Settings inside the song stay there. */
+export function removeFields(lines: readonly string[], findings: SheetFindings): string[] {
   const pageLines = removeCcliFooter(lines, findings);
   const lastIndex = pageLines.map(Boolean).lastIndexOf(true);
-  const contentIndex = findContentIndex(pageLines);
+  const chordFlags = pageLines.map(hasChords);
+  const firstChordIndex = chordFlags.indexOf(true);
+  const lastChordIndex = chordFlags.lastIndexOf(true);
   return pageLines.flatMap((line, index) => {
     const text = getFieldText(line);
-    if (!text || text.startsWith("# ")) return [line];
+    if (!text || /^(?:#\D|\{)/.test(text)) return [line];
     const fields = parseFieldLine(text);
-    const isInsideSong = contentIndex >= 0 && index > contentIndex && index < lastIndex;
-    if (fields?.key && findings.metadata.key && isInsideSong) return [`{key: ${fields.key}}`];
+    const isInsideSong = index > firstChordIndex && index < lastChordIndex;
+    if (fields?.key && isInsideSong) return [`{key: ${fields.key}}`];
+    if (isInsideSong && (fields?.capo || fields?.tempo || fields?.time))
+      return [printComment(text)];
     const isPageNumber = index === lastIndex && /^[\d०-९]{1,3}$/.test(text);
     if (fields) recordFields(findings, fields);
     else if (isPageNumber || isPageFurniture(text)) recordFurniture(findings, text);

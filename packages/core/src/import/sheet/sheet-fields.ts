@@ -31,6 +31,8 @@ const CREDIT_PATTERN = new RegExp(
   "i",
 );
 const LATER_ROLE_PATTERN = new RegExp(`[,;.]? ${CREDIT_ROLE}(?: by:?|:) `, "gi");
+const AUTHOR_WITH_DATES_PATTERN = /^[^()]{5,60} \((?:\d{4} ?[-–] ?\d{4}|[bd]\. ?\d{4})\)$/;
+const ROMAN_FRETS = ["I", "II", "III", "IV", "V", "VI", "VII"];
 const SETTING_NAME =
   "key|scale|tonart|स्केल|tempo|bpm|time(?: signature)?|beat|meter|ताल|capo|duration";
 const SETTING_PATTERN = new RegExp(`^(${SETTING_NAME})?(?: of| on)? ?[-–:=]? ?(.*)$`, "i");
@@ -61,6 +63,12 @@ export function isNameList(text: string): boolean {
 
 /** Returns the names in a credit such as "Words and Music by A. Smith", or null for other text. */
 export function parseCredit(text: string): string | null {
+  if (
+    AUTHOR_WITH_DATES_PATTERN.test(text) &&
+    isNameList(text.split("(")[0]!) &&
+    !CREDIT_PATTERN.test(text)
+  )
+    return text;
   const names = CREDIT_PATTERN.exec(text)?.[1];
   if (!names || !(text.includes(":") || isNameList(names))) return null;
   return names.replace(LATER_ROLE_PATTERN, ", ");
@@ -70,11 +78,13 @@ export function parseCredit(text: string): string | null {
 function parseNamedSetting(text: string): SongMetadata | null {
   const [, writtenName = "", value = ""] = SETTING_PATTERN.exec(convertDigitsToAscii(text)) ?? [];
   const name = writtenName.toLowerCase();
+  if (name && text.endsWith(":")) return value ? null : {};
   if (/key|scale|tonart|स्केल/.test(name)) {
     const key = value.replace(/[[\]]| \(.*\)$/g, "");
     return parseKey(key) && { key };
   }
   if (name === "capo") {
+    if (ROMAN_FRETS.includes(value)) return { capo: String(ROMAN_FRETS.indexOf(value) + 1) };
     const capo = /^(?:fret )?(\d{1,2})(?:st|nd|rd|th)?(?: fret)?(?: \(.*\))?$/i.exec(value)?.[1];
     return capo || /^no(?:ne| capo)?$/i.test(value) ? { capo } : null;
   }

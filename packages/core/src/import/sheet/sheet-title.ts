@@ -24,6 +24,9 @@ export interface SheetTitle {
   readonly isDistinct: boolean;
 }
 
+const FIRST_STANZA_PATTERN = /^(?:को[.:ः]|[1१][.)])/;
+/** A line in sentence case of five words or more. */
+const SENTENCE_PATTERN = /^\S+(?: [a-z]\S*){4}/;
 const MAX_TITLE_LENGTH = 90;
 const MAX_HEADER_LINE_COUNT = 12;
 
@@ -44,12 +47,23 @@ export function splitTitleSettings(text: string): SongMetadata & { title: string
   return settings ? { ...settings, title } : { title: text };
 }
 
-/** Splits "Title by Artist", unless the lyrics sing those words, as in "Saved by Grace". */
+/** Splits "Title by Artist" or "Title - Artist", unless the lyrics sing those words, as in "Saved by Grace". */
 function splitArtist(text: string, lyricLines: readonly string[]): SongMetadata {
-  const [, title, artist] = /^(.+?)(?: (?:[Cc]hords|[Ll]yrics|[Tt]ab))? by (.+)$/.exec(text) ?? [];
-  if (!title || !artist) return { title: text.replace(/ (?:chords|lyrics)$/i, "") };
-  const isSung = getPhrase(lyricLines.join(" ")).includes(getPhrase(artist));
-  return isSung || !isTitleCase(artist) ? {} : { title, artist };
+  const [, title, separator, artist] =
+    /^(.+?)(?: (?:[Cc]hords|[Ll]yrics|[Tt]ab))? (by|[-–]) (.+)$/.exec(text) ?? [];
+  const isSung = (words: string): boolean =>
+    getPhrase(lyricLines.join(" ")).includes(getPhrase(words));
+  // A dash also joins a title to its subtitle, so it needs more evidence than "by".
+  const isCredit =
+    title &&
+    artist &&
+    !isSung(artist) &&
+    (separator === "by"
+      ? isTitleCase(artist)
+      : isNameList(artist) && !/\d/.test(artist) && isSung(title) && /[a-z]/i.test(title));
+  return isCredit
+    ? { title, artist }
+    : { title: text.replace(/ (?:chords|lyrics)$|^["“](.*)["”]$/i, "$1") };
 }
 
 function isCapitals(text: string): boolean {
@@ -84,48 +98,52 @@ export function findSheetTitle(
     .map(getFieldText);
   const laterLines = lines.slice(startIndex + 1);
   const { title, ...settings } = splitTitleSettings(text);
-  if (!title || title.length > MAX_TITLE_LENGTH || !laterLines.some(Boolean)) return null;
+  if (!title || title.length > MAX_TITLE_LENGTH || /[,;]$/.test(title) || !laterLines.some(Boolean))
+    return null;
   if (
     parseChordLine(text) ||
     isSongContent(title) ||
-    (/^(?:को[.:ः]|[1१][.)])/.test(title) && nextText)
+    (FIRST_STANZA_PATTERN.test(title) && nextText)
   )
     return null;
 
   const endsHeader = (line: string): boolean =>
     line === "" ||
-    line.startsWith("#") ||
+    /^[#{]/.test(line) ||
+    FIRST_STANZA_PATTERN.test(line) ||
     isPageFurniture(line) ||
-    Boolean(parseFieldLine(line) ?? parseSectionHeading(line) ?? parseChordLine(line));
+    Boolean(parseFieldLine(line) ?? parseSectionHeading(line)) ||
+    (parseChordLine(line) !== null && !SENTENCE_PATTERN.test(title));
   const hasArtistLine =
     !endsHeader(nextText) &&
     !isSongContent(nextText) &&
     isNameList(nextText) &&
     (endsHeader(thirdText) || isSongContent(thirdText)) &&
-    laterLines.slice(1).some(Boolean);
+    // In a song typed wholly in capitals, the second line of a couplet also looks like a name.
+    laterLines.slice(1).some((line) => isSongContent(line) || (line && !isTitleCase(line)));
   const hasHymnNumber = /^\D/.test(splitHymnNumber(title, true)?.hymnNumber ?? "");
   const standsOutFromLyrics =
     hasHymnNumber ||
     (isCapitals(title) && !isCapitals(nextText)) ||
     (isTitleCase(title) &&
-      !/[,;]$/.test(title) &&
       (isSongContent(nextText) ||
         (!isTitleCase(nextText) && getPhrase(nextText).startsWith(getPhrase(title))) ||
         (!isTitleCase(nextText) && getPhrase(title) === getPhrase(fileStem))));
-  const mayOpenHeader =
-    !/[,;]$/.test(title) && (isPrinted || (isTitleCase(title) && !isCapitals(nextText)));
+  const mayOpenHeader = isPrinted || (isTitleCase(title) && !isCapitals(nextText));
   const headerEndIndex = mayOpenHeader ? findHeaderEnd(lines, startIndex) : 0;
   if (!endsHeader(nextText) && !hasArtistLine && !standsOutFromLyrics && !headerEndIndex)
     return null;
 
-  const credit = hasArtistLine ? { artist: nextText } : splitArtist(title, laterLines);
+  const credit = hasArtistLine
+    ? { artist: nextText.replace(/^\((.*)\)$/, "$1") }
+    : splitArtist(title, laterLines);
   return {
     metadata: { title, ...settings, ...credit },
     startIndex,
     headerEndIndex,
     lineCount: hasArtistLine ? 2 : 1,
     isDistinct:
-      !/^[([]|[,;:.]$|^repeat\b/i.test(title) &&
+      !/^[([]|[:.]$|^repeat\b/i.test(title) &&
       (hasHymnNumber ||
         isTitleCase(title) ||
         parseFieldLine(nextText)?.key !== undefined ||
