@@ -123,7 +123,7 @@ describe("downloading", () => {
 });
 
 describe("the ESV", () => {
-  const createBible = (key = DEV_ESV_KEYS.accepted) => createEsvBible(baseUrl, async () => key);
+  const createBible = (key = DEV_ESV_KEYS.accepted) => createEsvBible(baseUrl, key);
 
   it("splits a chapter into verses", async () => {
     expect((await createBible().readChapter(JOHN_3))[15]).toMatchObject({

@@ -1,10 +1,8 @@
 import type { Bible, Translation } from "@worship/core/bible/bible";
 import { createEsvBible } from "@worship/core/bible/online/esv-api";
-import { ESV_TRANSLATION } from "@worship/core/bible/online/esv-translation";
 import { createOnlineBible } from "@worship/core/bible/online/free-use-api";
 import { useMemo } from "react";
 import { useServices } from "../services/services";
-import { readSecret } from "../settings/secret-storage";
 import { useSecret } from "../settings/use-secret";
 import { useSettings } from "../settings/use-settings";
 import { useDatabase, useDatabaseQuery } from "../storage/use-database";
@@ -26,17 +24,19 @@ interface BibleLibraryQuery {
   readonly refetch: () => unknown;
 }
 
-const remoteBiblesById = new Map<string, Bible>();
+const onlineBiblesById = new Map<string, Bible>();
+let esvSession: { readonly key: string; readonly bible: Bible } | null = null;
 
-function getRemoteBible(endpoints: BibleEndpoints, translation: Translation): Bible {
-  if (!remoteBiblesById.has(translation.id)) {
-    const bible =
-      translation.storage === "keyed"
-        ? createEsvBible(endpoints.esvApi, () => readSecret("esvKey"))
-        : createOnlineBible(endpoints.freeUseApi, translation);
-    remoteBiblesById.set(translation.id, bible);
-  }
-  return remoteBiblesById.get(translation.id)!;
+function getOnlineBible({ freeUseApi }: BibleEndpoints, translation: Translation): Bible {
+  if (!onlineBiblesById.has(translation.id))
+    onlineBiblesById.set(translation.id, createOnlineBible(freeUseApi, translation));
+  return onlineBiblesById.get(translation.id)!;
+}
+
+/** One instance serves every screen, so that the ESV's limits hold for the whole app. */
+function getEsvBible({ esvApi }: BibleEndpoints, key: string): Bible {
+  if (esvSession?.key !== key) esvSession = { key, bible: createEsvBible(esvApi, key) };
+  return esvSession.bible;
 }
 
 export function findBible(
@@ -50,7 +50,7 @@ export function findBible(
 export function useBibleLibrary(): BibleLibraryQuery {
   const database = useDatabase();
   const { bibleEndpoints } = useServices();
-  const hasEsvKey = useSecret("esvKey") !== null;
+  const esvKey = useSecret("esvKey");
   const uiLang = useSettings((settings) => settings.uiLang);
   const defaultId = useBibleSettings((settings) => settings.defaultTranslationId);
   const onlineTranslations = useBibleSettings((settings) => settings.onlineTranslations);
@@ -67,13 +67,12 @@ export function useBibleLibrary(): BibleLibraryQuery {
 
   const data = useMemo(() => {
     if (!localTranslations) return undefined;
-    const remoteTranslations = [
-      ...onlineTranslations,
-      ...(hasEsvKey ? [ESV_TRANSLATION] : []),
-    ].filter((remote) => !localTranslations.some(({ id }) => id === remote.id));
     const bibles = [
       ...localTranslations.map((translation) => getLocalBible(database, translation)),
-      ...remoteTranslations.map((translation) => getRemoteBible(bibleEndpoints, translation)),
+      ...onlineTranslations
+        .filter((online) => !localTranslations.some(({ id }) => id === online.id))
+        .map((translation) => getOnlineBible(bibleEndpoints, translation)),
+      ...(esvKey ? [getEsvBible(bibleEndpoints, esvKey)] : []),
     ];
     const isPinned = ({ translation }: Bible): boolean => pinnedIds.includes(translation.id);
     return {
@@ -86,7 +85,7 @@ export function useBibleLibrary(): BibleLibraryQuery {
   }, [
     localTranslations,
     onlineTranslations,
-    hasEsvKey,
+    esvKey,
     pinnedIds,
     defaultId,
     uiLang,

@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { findAdjacentChapter, listAllBooks } from "@worship/core/bible/bible";
-import type { ChapterLocation } from "@worship/core/bible/books";
+import { type ChapterLocation, isSameChapter } from "@worship/core/bible/books";
 import { parseReference } from "@worship/core/bible/parse-reference";
 import {
   createReference,
@@ -107,8 +107,12 @@ export function Reader({ library, isTab, request }: ReaderProps): ReactNode {
   }, [request.autoplay]);
 
   const toggleVerses = useCallback(
-    (verses: Reference) => setSelection((current) => toggleSelection(current, verses)),
-    [],
+    (verses: Reference) => {
+      // A swipe with a mouse ends in a click on the chapter that it has just left.
+      if (isSameChapter(verses, getTopVerse()))
+        setSelection((current) => toggleSelection(current, verses));
+    },
+    [getTopVerse],
   );
   const openVerseMenu = useCallback((verses: Reference) => {
     playHaptic("longPress");

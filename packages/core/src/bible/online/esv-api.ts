@@ -1,8 +1,7 @@
 import * as v from "valibot";
-import { type Bible, listAllBooks, type Verse } from "../bible";
+import { type Bible, listAllBooks, type Translation, type Verse } from "../bible";
 import { type ChapterLocation, getBook } from "../books";
 import { encodeVerseId } from "../reference";
-import { ESV_TRANSLATION } from "./esv-translation";
 import { fetchJson, parseResponse } from "./fetch-json";
 import { BibleServiceError } from "./service-error";
 import { trimLines } from "./trim-lines";
@@ -10,6 +9,19 @@ import { trimLines } from "./trim-lines";
 interface CachedChapter extends ChapterLocation {
   readonly verses: Promise<Verse[]>;
 }
+
+const ESV_TRANSLATION: Translation = {
+  id: "ESV",
+  name: "English Standard Version",
+  abbreviation: "ESV",
+  lang: "en",
+  languageName: "English",
+  direction: "ltr",
+  storage: "keyed",
+  notice:
+    "Scripture quotations are from the ESV® Bible (The Holy Bible, English Standard Version®), © 2001 by Crossway, a publishing ministry of Good News Publishers. Used by permission. All rights reserved.",
+  licenceUrl: "https://www.esv.org",
+};
 
 /** Crossway's terms limit requests, and storage to this many verses or half a book. */
 const MAX_STORED_VERSES = 500;
@@ -59,7 +71,7 @@ function parsePassageText(passageText: string): Verse[] {
 }
 
 /** Reads the ESV chapter by chapter. Text is cached only in memory. */
-export function createEsvBible(baseUrl: string, readKey: () => Promise<string | null>): Bible {
+export function createEsvBible(baseUrl: string, key: string): Bible {
   const requestTimes: number[] = [];
   let cache: CachedChapter[] = [];
 
@@ -75,8 +87,6 @@ export function createEsvBible(baseUrl: string, readKey: () => Promise<string | 
   }
 
   async function fetchChapter(location: ChapterLocation): Promise<Verse[]> {
-    const key = await readKey();
-    if (!key) throw new BibleServiceError("refused-key", "No ESV key is stored");
     recordRequest();
     const range = [1, countVerses(location)]
       .map((verse) => String(encodeVerseId({ ...location, verse })).padStart(8, "0"))
