@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/src/components/controls/Button";
 import { IconButton } from "@/src/components/controls/IconButton";
-import { useIsWide } from "@/src/components/layout/use-is-wide";
 import { Icon } from "@/src/components/text/Icon";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
 import {
@@ -16,15 +15,16 @@ import {
 } from "./audience-store";
 import { AudienceView } from "./AudienceView";
 
+interface OperatorBarProps {
+  /** Puts a full-width preview above the buttons instead of between them. */
+  readonly isLarge: boolean;
+  readonly onStepSlide: (direction: 1 | -1) => void;
+}
+
 /** The operator's preview of the audience display, with its slide and black buttons. */
-export function OperatorBar({
-  onStepSlide,
-}: {
-  onStepSlide: (direction: 1 | -1) => void;
-}): ReactNode {
+export function OperatorBar({ isLarge, onStepSlide }: OperatorBarProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const isWide = useIsWide();
   const frame = useAudienceFrame();
   const isBlack = useAudienceOutput((output) => output.isBlack);
   const { cueFrames, cueFrameIndex } = useAudienceContent();
@@ -36,13 +36,11 @@ export function OperatorBar({
     else showAudienceLyrics();
   }
 
-  return (
-    <View style={styles.bar}>
-      <IconButton icon="chevron-left" label={t`Previous slide`} onPress={() => stepSlide(-1)} />
+  const preview = (
       <View
         role="group"
         aria-label={t`What the audience sees`}
-        style={[styles.preview, isWide && styles.widePreview]}
+        style={[styles.preview, isLarge && styles.largePreview]}
       >
         {frame?.type === "video" ? (
           <View style={styles.videoMark}>
@@ -52,6 +50,13 @@ export function OperatorBar({
           <AudienceView frame={frame} />
         )}
       </View>
+  );
+
+  return (
+    <View style={[styles.bar, isLarge && styles.largeBar]}>
+      {isLarge && preview}
+      <IconButton icon="chevron-left" label={t`Previous slide`} onPress={() => stepSlide(-1)} />
+      {!isLarge && preview}
       <IconButton icon="chevron-right" label={t`Next slide`} onPress={() => stepSlide(1)} />
       <IconButton
         variant={isBlack ? "filled" : "tonal"}
@@ -83,6 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  widePreview: { width: 240 },
+  largeBar: { columnGap: SPACING.xl, rowGap: SPACING.sm, padding: SPACING.md },
+  largePreview: { width: "100%" },
   videoMark: { flex: 1, alignItems: "center", justifyContent: "center" },
 }));

@@ -1,7 +1,7 @@
 import type { MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { SPACING } from "@worship/tokens";
+import { BREAKPOINTS, MAX_WIDTHS, SPACING } from "@worship/tokens";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -59,46 +59,58 @@ export function MusicianView(): ReactNode {
   const isProjecting = useAudienceOutput((output) => output.isOn);
   const [openTool, setOpenTool] = useState<Tool | null>(null);
   const { width, height } = useWindowDimensions();
-  const isPanelBeside = width > height;
-  const areControlsHidden = openTool !== null && !isPanelBeside;
+  const isShort = height < BREAKPOINTS.tablet;
+  const hasSidebar = width > height && (isShort || isProjecting || openTool !== null);
+  const showsControls = openTool === null || (hasSidebar && !isShort);
   const tools = TOOLS.filter(({ isLeaderOnly }) =>
     isLeaderOnly ? role === "leader" : role !== null,
   );
   const closePanel = (): void => setOpenTool(null);
 
+  const topBar = (
+    <View style={styles.bar}>
+      <IconButton icon="arrow-left" label={t`Back`} onPress={navigateBack} />
+      <View style={styles.fill}>
+        <ProgressSummary live={live} />
+      </View>
+      {tools.map((tool) => (
+        <IconButton
+          key={tool.icon}
+          variant={tool === openTool ? "tonal" : "plain"}
+          icon={tool.icon}
+          label={t(tool.title)}
+          aria-expanded={tool === openTool}
+          onPress={() => setOpenTool(tool === openTool ? null : tool)}
+        />
+      ))}
+    </View>
+  );
+  // A phone on its side gives its whole height to the chart.
+  const isBarInSidebar = hasSidebar && isShort;
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View style={styles.bar}>
-        <IconButton icon="arrow-left" label={t`Back`} onPress={navigateBack} />
-        <View style={styles.fill}>
-          <ProgressSummary live={live} />
-        </View>
-        {tools.map((tool) => (
-          <IconButton
-            key={tool.icon}
-            variant={tool === openTool ? "tonal" : "plain"}
-            icon={tool.icon}
-            label={t(tool.title)}
-            aria-expanded={tool === openTool}
-            onPress={() => setOpenTool(tool === openTool ? null : tool)}
-          />
-        ))}
-      </View>
-      <View style={[styles.fill, isPanelBeside && styles.row]}>
+      {!isBarInSidebar && topBar}
+      <View style={[styles.fill, hasSidebar && styles.row]}>
         <View style={styles.item}>
-          <ControlsHiddenContext value={areControlsHidden}>
-            <View style={styles.fill}>
-              <PerformedItem key={live.item?.id} live={live} />
-            </View>
+          <ControlsHiddenContext value={openTool !== null && !hasSidebar}>
+            <PerformedItem key={live.item?.id} live={live} />
           </ControlsHiddenContext>
-          {isProjecting && !areControlsHidden && <OperatorBar onStepSlide={stepSlide} />}
-          {!areControlsHidden && <ItemNavigation live={live} />}
         </View>
-        {openTool && (
-          <ToolPanel title={t(openTool.title)} isBeside={isPanelBeside} onClose={closePanel}>
-            <openTool.Panel live={live} onClose={closePanel} />
-          </ToolPanel>
-        )}
+        <View style={hasSidebar ? [styles.sidebar, !isShort && styles.wideSidebar] : openTool && styles.drawer}>
+          {isBarInSidebar && topBar}
+          {openTool && (
+            <ToolPanel title={t(openTool.title)} isBeside={hasSidebar} onClose={closePanel}>
+              <openTool.Panel live={live} onClose={closePanel} />
+            </ToolPanel>
+          )}
+          {showsControls && (
+            <View style={styles.controls}>
+              {isProjecting && <OperatorBar isLarge={hasSidebar && !isShort && !openTool} onStepSlide={stepSlide} />}
+              <ItemNavigation live={live} />
+            </View>
+          )}
+        </View>
       </View>
     </KeyboardAvoidingView>
   );
@@ -107,6 +119,10 @@ export function MusicianView(): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: "row" },
-  item: { flex: 1, overflow: "hidden" },
   bar: { flexDirection: "row", alignItems: "center", padding: SPACING.xs },
+  item: { flex: 1, overflow: "hidden" },
+  drawer: { flex: 1.7 },
+  sidebar: { width: 336 },
+  wideSidebar: { width: MAX_WIDTHS.dialog },
+  controls: { marginTop: "auto" },
 });

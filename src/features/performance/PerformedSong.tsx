@@ -1,7 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import { parseChart } from "@worship/core/chart/parse-chart";
-import { getSungOrder, hasPlayableLines } from "@worship/core/chart/section-order";
+import { hasPlayableLines } from "@worship/core/chart/section-order";
 import type { LiveItem } from "@worship/core/performance/live-set";
+import { getPerformanceOrder } from "@worship/core/performance/performance-order";
 import { removeChords } from "@worship/core/performance/remove-chords";
 import type { Song } from "@worship/core/songs/song";
 import { SPACING } from "@worship/tokens";
@@ -35,7 +36,7 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
   const [isScrolling, setIsScrolling] = useState(false);
   const [showsMetronome, setShowsMetronome] = useState(false);
   const sections = useMemo(() => {
-    const sungSections = getSungOrder(parseChart(song.body)).map(
+    const sungSections = getPerformanceOrder(parseChart(song.body)).map(
       (index) => arrangement.sections[index]!,
     );
     return isLyricsOnly ? sungSections.map(removeChords) : sungSections;

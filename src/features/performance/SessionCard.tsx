@@ -30,7 +30,7 @@ export function SessionCard(): ReactNode {
             </Text>
           ) : null}
           <View style={styles.row}>
-            <Button icon="play" label={t`Resume`} onPress={() => router.push("/perform")} />
+            <Button variant="tonal" icon="play" label={t`Resume`} onPress={() => router.push("/perform")} />
             <Button
               variant="text"
               label={role === "follower" ? t`Leave the band` : t`End the performance`}
@@ -53,7 +53,7 @@ export function SessionCard(): ReactNode {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  card: { gap: SPACING.xs },
+  card: { gap: SPACING.sm },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { MAX_WIDTHS, RADII, SPACING } from "@worship/tokens";
+import { RADII, SPACING } from "@worship/tokens";
 import { type ReactNode, useEffect } from "react";
 import { BackHandler, Platform, ScrollView, View } from "react-native";
 import { IconButton } from "@/src/components/controls/IconButton";
@@ -51,19 +51,14 @@ export function PanelContent({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { overflow: "hidden", backgroundColor: colors.card },
-  beside: {
-    width: "50%",
-    maxWidth: MAX_WIDTHS.dialog,
-    margin: SPACING.sm,
-    borderRadius: RADII.card,
-  },
-  below: { flex: 1.7, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  panel: { flex: 1, overflow: "hidden", backgroundColor: colors.card },
+  beside: { margin: SPACING.sm, borderRadius: RADII.card },
+  below: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   header: {
     flexDirection: "row",
     alignItems: "center",
-    paddingLeft: SPACING.xl,
-    paddingRight: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
     paddingTop: SPACING.xs,
   },
   title: { flex: 1 },

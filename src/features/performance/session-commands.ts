@@ -70,11 +70,15 @@ export function startPerformance(setlistId: string): void {
   if (!isRunning || !(isRecent || isSessionShared())) beginSession("leader", setlistId);
 }
 
-export function endPerformance(): void {
-  leaveBand();
+export function clearSession(): void {
   stopAudienceOutput();
   setProgramFrame(BLACK_FRAME);
   beginSession(null, null);
+}
+
+export function endPerformance(): void {
+  leaveBand();
+  clearSession();
 }
 
 export function goToItem(currentItemId: string): void {

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { useAudienceFrame } from "@/src/features/audience";
 import { publishToBand, useBandSession, useJoinedRoom } from "@/src/features/band";
-import { followLeader } from "./session-commands";
+import { clearSession, followLeader } from "./session-commands";
 import { useSession } from "./session-store";
 import type { LiveItemResult } from "./use-live-item";
 
@@ -48,6 +48,13 @@ function useRemoteSetlist(): void {
 /** Moves the session with the leader, unless the member is looking ahead. */
 export function useFollowerFeed(): void {
   useRemoteSetlist();
+  useEffect(
+    () =>
+      useBandSession.subscribe(({ membership }, previous) => {
+        if (membership !== previous.membership && useSession.getState().role === "follower") clearSession();
+      }),
+    [],
+  );
   useEffect(
     () =>
       useJoinedRoom.subscribe(({ status }) => {

@@ -2,6 +2,7 @@ import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useLayoutEffect } from "react";
 import * as v from "valibot";
 import { createSettingsStore } from "@/lib/settings/create-settings-store";
+import { useBandSession } from "@/src/features/band";
 import { endPerformance } from "./session-commands";
 import { sessionSchema, useSession } from "./session-store";
 
@@ -41,6 +42,8 @@ export function useSessionPersistence(): void {
     const { session, savedAtMs } = useSavedSession.getState();
     if (session?.role && Date.now() - savedAtMs < MAX_RESUME_AGE_MS) useSession.setState(session);
     else endPerformance();
+    // A join that never completed must not take over a leader's session later.
+    if (session?.role === "leader") useBandSession.setState({ membership: null });
     return startSavingSession();
   }, []);
 

@@ -1,9 +1,12 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { parseChart } from "../chart/parse-chart";
 import { findNeighbors, formatUnplannedId, parseUnplannedId } from "./live-set";
+import { pairPassages } from "./pair-passages";
+import { getPerformanceOrder } from "./performance-order";
 import { getScheduleDelaySec } from "./schedule";
 import { convertOffsetToPosition, convertPositionToOffset, getPageOffset } from "./scroll-geometry";
-import { addTap, getTappedTempo } from "./tap-tempo";
+import { addTap, getBeatsPerBar, getTappedTempo } from "./tap-tempo";
 
 test.each([
   { type: "song", songId: "48594d4e-414c-8000-8000-000000000012" },
@@ -64,4 +67,32 @@ test.each([
   expect(getTappedTempo(tapTimesMs.reduce((taps, nowMs) => addTap(taps, nowMs), []))).toBe(
     expected,
   );
+});
+
+test.each([
+  [null, 4],
+  ["3/4", 3],
+  ["6/8", 2],
+  ["7/8", 7],
+])("a bar of %j has %i clicks", (timeSig, expected) => {
+  expect(getBeatsPerBar(timeSig)).toBe(expected);
+});
+
+test("a sung order skips an unlisted verse but keeps an unlisted intro", () => {
+  const chart = parseChart(
+    "{x_order: V2 V2}\n[G] [C]\n{sov: Verse 1}\nOne\n{eov}\n{sov: Verse 2}\nTwo\n{eov}",
+  );
+  expect(getPerformanceOrder(chart)).toEqual([0, 2, 2]);
+});
+
+test("verses that one translation joins are paired with each verse of the other", () => {
+  const createPassage = (id, ranges) => ({
+    translation: { id, abbreviation: id, name: id, lang: "en" },
+    verses: ranges.map(([verse, endVerse]) => ({ book: "JHN", chapter: 3, verse, endVerse, text: `${id}${verse}` })),
+  });
+  const { verses } = pairPassages(createPassage("A", [[1, 2], [3, 3]]), createPassage("B", [[1, 1], [2, 2], [3, 3]]));
+  expect(verses).toMatchObject([
+    { primary: "A1", secondary: "B1 B2", credit: expect.stringMatching(/^John 3:1.2 \(A\) · John 3:1.2 \(B\)$/) },
+    { primary: "A3", secondary: "B3" },
+  ]);
 });

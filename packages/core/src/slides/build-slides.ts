@@ -1,7 +1,8 @@
 import type { Chart, ChartSection } from "../chart/chart";
 import { getDirectiveValue, getLyricText } from "../chart/chart-content";
 import { parseChart } from "../chart/parse-chart";
-import { getSungOrder, hasPlayableLines, resolveRepeats } from "../chart/section-order";
+import { hasPlayableLines, resolveRepeats } from "../chart/section-order";
+import { getPerformanceOrder, isSungText } from "../performance/performance-order";
 import type { SongFields } from "../songs/song";
 import type { Slide } from "./audience-frame";
 import { type LinePair, paginateLines } from "./paginate-lines";
@@ -17,9 +18,6 @@ export interface CreditedText extends LinePair {
 }
 
 type SlideSong = Pick<SongFields, "title" | "artist" | "hymnNumber" | "body">;
-
-/** Bar lines and repeat counts, which remain of an instrumental line once its chords are removed. */
-const NOTATION_PATTERN = /^[\s\d|:/.,%*()x×–-]*$/i;
 
 function createSectionSlides(
   pages: readonly LinePair[][],
@@ -42,7 +40,7 @@ function extractLinePairs(section: ChartSection): LinePair[] {
   for (const line of section.lines) {
     if (line.type === "lyric") {
       const primary = getLyricText(line.segments);
-      if (!NOTATION_PATTERN.test(primary)) pairs.push({ primary, secondary: "" });
+      if (isSungText(primary)) pairs.push({ primary, secondary: "" });
     } else if (line.type === "translation") {
       const { primary = "", secondary = "" } = pairs.pop() ?? {};
       pairs.push({ primary, secondary: `${secondary} ${line.text}`.trim() });
@@ -69,7 +67,7 @@ export function buildSongSlides(song: SlideSong): PositionedSlide[] {
   const chart = parseChart(song.body);
   const credit = formatSongCredit(song, chart);
   const sourceIndexes = resolveRepeats(chart.sections);
-  return getSungOrder(chart).flatMap((chartIndex, sungIndex) => {
+  return getPerformanceOrder(chart).flatMap((chartIndex, sungIndex) => {
     const section = chart.sections[sourceIndexes[chartIndex]!]!;
     if (!hasPlayableLines(section)) return [];
     const pages = paginateLines(extractLinePairs(section));

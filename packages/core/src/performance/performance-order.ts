@@ -1,0 +1,32 @@
+import type { Chart, ChartSection } from "../chart/chart";
+import { getLyricText } from "../chart/chart-content";
+import { getSungOrder, resolveRepeats } from "../chart/section-order";
+
+/** Bar lines and repeat counts, which remain of an instrumental line once its chords are removed. */
+const NOTATION_PATTERN = /^[\s\d|:/.,%*()x×–-]*$/i;
+
+export function isSungText(lyricText: string): boolean {
+  return !NOTATION_PATTERN.test(lyricText);
+}
+
+function hasSungText({ lines }: ChartSection): boolean {
+  return lines.some((line) => line.type === "lyric" && isSungText(getLyricText(line.segments)));
+}
+
+/**
+ * Returns the section indexes that scrollPos counts: the sung order, plus the intros, interludes
+ * and instructions that it omits, each after the section that precedes it in the chart.
+ */
+export function getPerformanceOrder(chart: Chart): number[] {
+  const order = getSungOrder(chart);
+  const sungIndexes = new Set(order);
+  let precedingIndex = -1;
+  for (const [index, sourceIndex] of resolveRepeats(chart.sections).entries()) {
+    if (!sungIndexes.has(index)) {
+      if (hasSungText(chart.sections[sourceIndex]!)) continue;
+      order.splice(order.indexOf(precedingIndex) + 1, 0, index);
+    }
+    precedingIndex = index;
+  }
+  return order;
+}
