@@ -37,19 +37,19 @@ export function OperatorBar({ isLarge, onStepSlide }: OperatorBarProps): ReactNo
   }
 
   const preview = (
-      <View
-        role="group"
-        aria-label={t`What the audience sees`}
-        style={[styles.preview, isLarge && styles.largePreview]}
-      >
-        {frame?.type === "video" ? (
-          <View style={styles.videoMark}>
-            <Icon name="movie-open-play-outline" />
-          </View>
-        ) : (
-          <AudienceView frame={frame} />
-        )}
-      </View>
+    <View
+      role="group"
+      aria-label={t`What the audience sees`}
+      style={[styles.preview, isLarge && styles.largePreview]}
+    >
+      {frame?.type === "video" ? (
+        <View style={styles.videoMark}>
+          <Icon name="movie-open-play-outline" />
+        </View>
+      ) : (
+        <AudienceView frame={frame} />
+      )}
+    </View>
   );
 
   return (

@@ -97,7 +97,13 @@ export function MusicianView(): ReactNode {
             <PerformedItem key={live.item?.id} live={live} />
           </ControlsHiddenContext>
         </View>
-        <View style={hasSidebar ? [styles.sidebar, !isShort && styles.wideSidebar] : openTool && styles.drawer}>
+        <View
+          style={
+            hasSidebar
+              ? [styles.sidebar, !isShort && styles.wideSidebar]
+              : openTool && styles.drawer
+          }
+        >
           {isBarInSidebar && topBar}
           {openTool && (
             <ToolPanel title={t(openTool.title)} isBeside={hasSidebar} onClose={closePanel}>
@@ -106,7 +112,12 @@ export function MusicianView(): ReactNode {
           )}
           {showsControls && (
             <View style={styles.controls}>
-              {isProjecting && <OperatorBar isLarge={hasSidebar && !isShort && !openTool} onStepSlide={stepSlide} />}
+              {isProjecting && (
+                <OperatorBar
+                  isLarge={hasSidebar && !isShort && !openTool}
+                  onStepSlide={stepSlide}
+                />
+              )}
               <ItemNavigation live={live} />
             </View>
           )}

@@ -30,7 +30,12 @@ export function SessionCard(): ReactNode {
             </Text>
           ) : null}
           <View style={styles.row}>
-            <Button variant="tonal" icon="play" label={t`Resume`} onPress={() => router.push("/perform")} />
+            <Button
+              variant="tonal"
+              icon="play"
+              label={t`Resume`}
+              onPress={() => router.push("/perform")}
+            />
             <Button
               variant="text"
               label={role === "follower" ? t`Leave the band` : t`End the performance`}

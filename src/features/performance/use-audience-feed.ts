@@ -33,7 +33,9 @@ export function useIsAudienceDevice(): boolean {
 /** Gives the audience outputs the slide at the session's position, or the one that the host sent. */
 export function useAudienceFeed(live: LiveItemResult): void {
   const slides = useSlides(live);
-  const hostFrame = useJoinedRoom(({ status, topics }) => (status === "ended" ? BLACK_FRAME : topics.frame));
+  const hostFrame = useJoinedRoom(({ status, topics }) =>
+    status === "ended" ? BLACK_FRAME : topics.frame,
+  );
   const ownFrame = useSession(
     ({ position }) =>
       slides && (slides[findSlideIndex(slides, position.scrollPos)]?.slide ?? BLACK_FRAME),

@@ -51,7 +51,8 @@ export function useFollowerFeed(): void {
   useEffect(
     () =>
       useBandSession.subscribe(({ membership }, previous) => {
-        if (membership !== previous.membership && useSession.getState().role === "follower") clearSession();
+        if (membership !== previous.membership && useSession.getState().role === "follower")
+          clearSession();
       }),
     [],
   );

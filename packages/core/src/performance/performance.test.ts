@@ -88,11 +88,31 @@ test("a sung order skips an unlisted verse but keeps an unlisted intro", () => {
 test("verses that one translation joins are paired with each verse of the other", () => {
   const createPassage = (id, ranges) => ({
     translation: { id, abbreviation: id, name: id, lang: "en" },
-    verses: ranges.map(([verse, endVerse]) => ({ book: "JHN", chapter: 3, verse, endVerse, text: `${id}${verse}` })),
+    verses: ranges.map(([verse, endVerse]) => ({
+      book: "JHN",
+      chapter: 3,
+      verse,
+      endVerse,
+      text: `${id}${verse}`,
+    })),
   });
-  const { verses } = pairPassages(createPassage("A", [[1, 2], [3, 3]]), createPassage("B", [[1, 1], [2, 2], [3, 3]]));
+  const { verses } = pairPassages(
+    createPassage("A", [
+      [1, 2],
+      [3, 3],
+    ]),
+    createPassage("B", [
+      [1, 1],
+      [2, 2],
+      [3, 3],
+    ]),
+  );
   expect(verses).toMatchObject([
-    { primary: "A1", secondary: "B1 B2", credit: expect.stringMatching(/^John 3:1.2 \(A\) · John 3:1.2 \(B\)$/) },
+    {
+      primary: "A1",
+      secondary: "B1 B2",
+      credit: expect.stringMatching(/^John 3:1.2 \(A\) · John 3:1.2 \(B\)$/),
+    },
     { primary: "A3", secondary: "B3" },
   ]);
 });
