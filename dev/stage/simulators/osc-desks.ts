@@ -32,7 +32,7 @@ function encodeMeterBlob(desk: DeskModel, address: string): Uint8Array {
   return prefixCount(amplitudes.length, encodeNumbers("Float32", "LE", amplitudes));
 }
 
-export function encodeX32Meters(desk: DeskModel, address: string): Uint8Array {
+function encodeX32Meters(desk: DeskModel, address: string): Uint8Array {
   return encodeOsc(address, "b", [encodeMeterBlob(desk, address)]);
 }
 

@@ -34,6 +34,8 @@ export interface SimulatedDesk extends Pick<DeskModel, "writes" | "recalledScene
   readonly getValue: (key: ParameterKey) => ParameterValue | undefined;
   /** Acts as a hand on the desk's own surface. */
   readonly changeValue: (key: ParameterKey, value: ParameterValue) => void;
+  /** Sends one frame beyond the usual 20 a second. */
+  readonly sendMeterFrame: () => void;
   readonly setHowl: (frequencyHz: number | null) => void;
   readonly setReachable: (isReachable: boolean) => void;
   readonly close: () => void;
@@ -71,10 +73,9 @@ export async function startSimulatedDesk(brand: MixerBrand, port = 0): Promise<S
     meterSocket.send(bytes, { host: LOOPBACK_HOST, port: clientPort });
   const servers = await startServers({ desk, sendDatagram }, port);
   const listHandlers = (): ClientHandler[] => servers.flatMap((server) => server.listHandlers());
-  const meterTimer = setInterval(
-    () => listHandlers().forEach((handler) => handler.sendPeriodicData?.()),
-    METER_INTERVAL_MS,
-  );
+  const sendMeterFrame = (): void =>
+    listHandlers().forEach((handler) => handler.sendPeriodicData?.());
+  const meterTimer = setInterval(sendMeterFrame, METER_INTERVAL_MS);
 
   return {
     port: servers[0]!.port,
@@ -90,6 +91,7 @@ export async function startSimulatedDesk(brand: MixerBrand, port = 0): Promise<S
       desk.wires.set(parameter.address, wire);
       listHandlers().forEach((handler) => handler.pushValue(parameter, wire));
     },
+    sendMeterFrame,
     setHowl: (frequencyHz) => {
       desk.howlHz = frequencyHz;
     },

@@ -37,4 +37,3 @@ export interface Cue {
 }
 
 export const MAX_CUE_ACTION_COUNT = 50;
-export const MAX_ACTION_DURATION_SEC = 600;

@@ -4,7 +4,8 @@ import type { NumericParameterName } from "./model";
 import type { Parameter } from "./parameter-map";
 import { createLinearScale, createLogScale, findNearestIndex, type Scale } from "./scales";
 
-export type ParameterUnit = "level" | "db" | "pan" | "hz" | "ms" | "ratio" | "plain";
+export type ParameterUnit =
+  "level" | "db" | "attenuation" | "pan" | "hz" | "ms" | "ratio" | "plain";
 
 interface ControlFacts {
   readonly unit: ParameterUnit;
@@ -22,7 +23,7 @@ export const CONTROL_FACTS: Record<NumericParameterName, ControlFacts> = {
   eqGain: { unit: "db", step: 0.5 },
   eqQ: { unit: "plain" },
   gateThreshold: { unit: "db", step: 0.5 },
-  gateRange: { unit: "db", step: 1 },
+  gateRange: { unit: "attenuation", step: 1 },
   gateAttack: { unit: "ms", step: 1 },
   gateHold: { unit: "ms" },
   gateRelease: { unit: "ms" },

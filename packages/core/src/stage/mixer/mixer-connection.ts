@@ -5,8 +5,7 @@ import type { MeterChannel, MixerDriver, MixerEvent, Packet } from "./driver";
 const HEARTBEAT_INTERVAL_MS = 1000;
 /** Subscriptions last 10 s on most desks and 5 s on a Wing. */
 const HEARTBEATS_PER_RENEWAL = 3;
-
-export const SILENCE_TIMEOUT_MS = 3500;
+const SILENCE_TIMEOUT_MS = 3500;
 
 interface MixerConnectionOptions {
   readonly sockets: Sockets;

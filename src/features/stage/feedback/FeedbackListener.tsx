@@ -1,0 +1,75 @@
+import { useLingui } from "@lingui/react/macro";
+import {
+  createFeedbackMonitor,
+  type FeedbackMonitor,
+} from "@worship/core/stage/feedback/feedback-monitor";
+import type { MixerSession } from "@worship/core/stage/mixer/mixer-session";
+import { router, useIsFocused } from "expo-router";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { create } from "zustand";
+import { type MicrophoneState, useMicrophone } from "@/lib/audio/use-microphone";
+import { playHaptic } from "@/lib/device/haptics";
+import { showToast } from "@/src/components/overlays/toast";
+import { useActiveMixer } from "../mixer/active-mixer";
+import { VALUE_FORMATTERS } from "../mixer/mixer-labels";
+import { useMixerState } from "../mixer/use-mixer";
+import { useFeedback, useLatestSpectrum } from "./feedback-store";
+
+/** Null unless the microphone is the source. */
+export const useFeedbackMicrophone = create<MicrophoneState | null>(() => null);
+
+function createMonitor(): FeedbackMonitor {
+  return createFeedbackMonitor({
+    onDisplayFrame: (spectrum) => useLatestSpectrum.setState(spectrum, true),
+    onNewHowl: (howl) => useFeedback.setState({ howl }),
+  });
+}
+
+function clearSource(): void {
+  useLatestSpectrum.setState(null, true);
+  useFeedbackMicrophone.setState(null, true);
+}
+
+/** Listens only while the Stage tab is in front, since the tuner needs the microphone too. */
+function MicrophoneSource(): null {
+  const [monitor] = useState(createMonitor);
+  const microphone = useMicrophone({ isEnabled: useIsFocused(), onSamples: monitor.pushSamples });
+  useEffect(() => useFeedbackMicrophone.setState(microphone, true), [microphone]);
+  useEffect(() => clearSource, []);
+  return null;
+}
+
+function DeskSource({ session }: { session: MixerSession }): ReactNode {
+  useEffect(() => {
+    const monitor = createMonitor();
+    return session.watchSpectrum((spectrum) => monitor.pushSpectrum(spectrum, Date.now()));
+  }, [session]);
+  useEffect(() => clearSource, []);
+  return useMixerState(session).status === "online" ? null : <MicrophoneSource />;
+}
+
+/** Feeds the detector while feedback alerts are on. It never writes to the desk. */
+export function FeedbackListener(): ReactNode {
+  const { t } = useLingui();
+  const { isEnabled, prefersMicrophone, howl } = useFeedback();
+  const session = useActiveMixer()?.session;
+  const isFocused = useIsFocused();
+  const announceHowl = useEffectEvent((frequency: string) => {
+    playHaptic("warning");
+    if (!isFocused)
+      showToast(t`Feedback at ${frequency}`, {
+        label: t`Stage`,
+        onPress: () => router.navigate("/stage"),
+      });
+  });
+  useEffect(() => {
+    if (howl) announceHowl(VALUE_FORMATTERS.hz(howl.frequencyHz));
+  }, [howl]);
+
+  if (!isEnabled) return null;
+  return session?.driver.hasSpectrum && !prefersMicrophone ? (
+    <DeskSource session={session} />
+  ) : (
+    <MicrophoneSource />
+  );
+}

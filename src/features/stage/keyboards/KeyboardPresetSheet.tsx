@@ -1,0 +1,107 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useLingui } from "@lingui/react/macro";
+import { createKeyboardPresetFormSchema } from "@worship/core/stage/device-forms";
+import type { KeyboardPreset } from "@worship/core/stage/devices";
+import {
+  KEYBOARD_MODEL_IDS,
+  KEYBOARD_MODELS,
+  type SoundFieldName,
+  type SoundNumbers,
+} from "@worship/core/stage/keyboard/keyboard-models";
+import { randomUUID } from "expo-crypto";
+import type { ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { DEVICE_TABLES, saveDevice } from "@/lib/stage/device-repository";
+import { useDatabase } from "@/lib/storage/use-database";
+import { FieldRow } from "@/src/components/forms/FieldRow";
+import { FormSheet } from "@/src/components/forms/FormSheet";
+import { FormTextField } from "@/src/components/forms/FormTextField";
+import { FormChoiceField } from "../controls/ChoiceField";
+import { DeleteButton } from "../controls/DeleteButton";
+import { useFormMessages } from "../use-form-messages";
+import { describeKeyboardModel, SOUND_FIELD_LABELS } from "./keyboard-labels";
+
+interface KeyboardPresetSheetProps {
+  /** Absent for a new preset. */
+  readonly preset?: KeyboardPreset;
+  /** A new preset starts with this one's keyboard and channel. */
+  readonly latestPreset?: KeyboardPreset;
+  readonly onClose: () => void;
+}
+
+function formatSoundFields(sound: SoundNumbers = {}): Record<SoundFieldName, string> {
+  const entries = Object.keys(SOUND_FIELD_LABELS).map((name) => [
+    name,
+    String(sound[name as SoundFieldName] ?? ""),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+export function KeyboardPresetSheet({
+  preset,
+  latestPreset,
+  onClose,
+}: KeyboardPresetSheetProps): ReactNode {
+  const { t, i18n } = useLingui();
+  const database = useDatabase();
+  const keyboard = preset ?? latestPreset;
+  const form = useForm({
+    resolver: valibotResolver(createKeyboardPresetFormSchema(useFormMessages())),
+    defaultValues: {
+      name: preset?.name ?? "",
+      model: keyboard?.model ?? "generic",
+      midiChannel: String(keyboard?.midiChannel ?? 1),
+      sound: formatSoundFields(preset?.sound),
+    },
+  });
+  const { control } = form;
+  const model = useWatch({ control, name: "model" });
+  return (
+    <FormSheet
+      title={preset ? t`Edit preset` : t`Add preset`}
+      form={form}
+      secondaryAction={
+        preset && (
+          <DeleteButton
+            table={DEVICE_TABLES.keyboardPresets.name}
+            record={preset}
+            onDeleted={onClose}
+          />
+        )
+      }
+      onSubmit={(fields) =>
+        saveDevice(database, "keyboardPresets", { id: preset?.id ?? randomUUID(), ...fields })
+      }
+      onClose={onClose}
+    >
+      <FormTextField control={control} name="name" label={t`Name`} />
+      <FormChoiceField
+        control={control}
+        name="model"
+        label={t`Make and model`}
+        options={KEYBOARD_MODEL_IDS.map((value) => ({
+          value,
+          label: describeKeyboardModel(i18n, value),
+        }))}
+      />
+      <FieldRow>
+        {KEYBOARD_MODELS[model].fields.map(({ name, min, max }) => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={`sound.${name}`}
+            label={t(SOUND_FIELD_LABELS[name])}
+            hint={t`From ${min} to ${max}`}
+            inputMode="numeric"
+          />
+        ))}
+        <FormTextField
+          control={control}
+          name="midiChannel"
+          label={t`MIDI channel`}
+          inputMode="numeric"
+        />
+      </FieldRow>
+    </FormSheet>
+  );
+}
