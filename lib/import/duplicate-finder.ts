@@ -2,7 +2,7 @@ import { createDuplicateIndex, type DuplicateMatch } from "@worship/core/import/
 import type { SongFields } from "@worship/core/songs/song";
 import { getSongs, listSongSummaries } from "../songs/song-repository";
 import type { SqlReader } from "../storage/database";
-import { getReviewJobs, listJobIds } from "./job-repository";
+import { getProposedFields, getReviewJobs, listJobIds } from "./job-repository";
 import { splitIntoPages } from "./split-into-pages";
 
 type IdentifiedFields = SongFields & { readonly id: string };
@@ -24,7 +24,7 @@ export async function loadDuplicateFinder(reader: SqlReader): Promise<DuplicateF
   }
   for (const jobIds of splitIntoPages(await listJobIds(reader, ["clean", "check"]))) {
     for (const { id, draft } of await getReviewJobs(reader, jobIds))
-      index.add({ ...draft.fields, id });
+      index.add({ ...getProposedFields(draft), id });
   }
 
   const currentFile = { id: "", songs: [] as IdentifiedFields[] };

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test, vi } from "vitest";
 import { printSong } from "@worship/core/songs/song-chart";
 import { createMemoryDatabase } from "@/dev/testing/memory-database";
-import { createTestSong, generateSongs } from "@/dev/testing/sample-songs";
+import { createTestSong } from "@/dev/testing/sample-songs";
 import { getSong, listSongSummaries, saveSongs } from "../songs/song-repository";
 import { countJobs, getReviewJobs, listJobIds, listJobs } from "./job-repository";
 import { processQueue } from "./process-queue";
@@ -36,7 +36,9 @@ async function importFiles(...files) {
 }
 
 test("an interrupted import resumes without repeating or losing a song", async () => {
-  const songs = generateSongs(450);
+  const songs = Array.from({ length: 450 }, (_, index) =>
+    createTestSong({ title: `Song ${index}` }),
+  );
   await queueSources(storage, [createFile("empty.txt", ""), createSongFile(...songs)], signal);
   const controller = new AbortController();
   let writeCount = 0;
@@ -122,4 +124,12 @@ test("a photo stays in the MediaStore until its draft is saved", async () => {
   expect([...photos.keys()]).toEqual([expect.stringMatching(/^import-photo-.*\.jpg$/)]);
   await saveDrafts(storage, "check", "keep-both");
   expect(photos.size).toBe(0);
+});
+
+test("an unchecked Preeti draft is saved in Unicode", async () => {
+  await importFiles(
+    createFile("a.txt", 'o]z" d]/f] /fhf\n\nwGojfb o]z" tkfO{+sf] dlxdf\nd]/f] hLjg tkfO{+sf] xf]'),
+  );
+  await saveDrafts(storage, "check", "keep-both");
+  expect(await listSongSummaries(database)).toMatchObject([{ title: "येशू मेरो राजा" }]);
 });

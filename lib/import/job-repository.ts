@@ -1,6 +1,7 @@
 import type { SetFileErrorCode } from "@worship/core/export/set-file";
 import type { ImportErrorCode } from "@worship/core/import/import-errors";
 import type { SongDraft } from "@worship/core/import/song-draft";
+import type { SongFields } from "@worship/core/songs/song";
 import { type TableDefinition, upsertRows } from "../storage/bulk-rows";
 import type { SqlReader, Transaction } from "../storage/database";
 
@@ -23,6 +24,7 @@ export interface ImportJob {
   readonly title?: string | null;
   readonly key?: string | null;
   readonly needsCheck?: Flag;
+  readonly isPreeti?: Flag;
   /** A library song, or a job under review, whose song will take the job's id. */
   readonly duplicateSongId?: string | null;
   readonly isIdentical?: Flag;
@@ -62,7 +64,7 @@ const JOBS_TABLE: TableDefinition<ImportJob> = {
   // prettier-ignore
   columns: [
     "id", "fileId", "fileName", "status", "error", "errorDetail", "draftSongId", "setlistId", "title",
-    "key", "needsCheck", "duplicateSongId", "isIdentical", "isSkipped", "resultCount",
+    "key", "needsCheck", "isPreeti", "duplicateSongId", "isIdentical", "isSkipped", "resultCount",
   ],
 };
 
@@ -83,6 +85,11 @@ const SELECT_JOBS = `
       OR EXISTS (SELECT 1 FROM importDrafts WHERE jobId = job.duplicateSongId) THEN 'duplicate'
     ELSE iif(needsCheck, 'check', 'clean')
   END AS category FROM importJobs AS job`;
+
+/** Returns the fields that saving `draft` stores. Unconverted Preeti text would be unreadable. */
+export function getProposedFields(draft: SongDraft): SongFields {
+  return draft.preetiFields ?? draft.fields;
+}
 
 /** Inserts or replaces `jobs`, with the draft of each that has one. */
 export async function saveJobs(

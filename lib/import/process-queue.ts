@@ -14,7 +14,7 @@ import {
   type ImportStorage,
   readStoredFile,
 } from "./file-repository";
-import { type ImportJob, JOB_TABLES, saveJobs } from "./job-repository";
+import { getProposedFields, type ImportJob, JOB_TABLES, saveJobs } from "./job-repository";
 import { mergeSetFile, SET_FILE_TABLES } from "./merge-set-file";
 import { PAGE_SIZE } from "./split-into-pages";
 
@@ -32,10 +32,11 @@ type NewJob = ImportJob & { readonly draft?: SongDraft };
 
 const FLUSH_INTERVAL_MS = 500;
 
+/** Files with a group of their own come last, since recognition makes them slow. */
 function listNextGroup(reader: SqlReader): Promise<PendingFile[]> {
   return reader.query(`
     SELECT id, groupId, name, kind, resultCount FROM importFiles LEFT JOIN importJobs USING (id)
-    WHERE groupId = (SELECT groupId FROM importFiles JOIN importJobs USING (id) ORDER BY importFiles.rowid)
+    WHERE groupId = (SELECT groupId FROM importFiles JOIN importJobs USING (id) ORDER BY groupId = id, importFiles.rowid)
     ORDER BY importFiles.rowid`);
 }
 
@@ -68,14 +69,16 @@ function createJobs(
   if (result.type === "failure")
     return [{ ...job, status: "failed", error: result.code, errorDetail: result.detail }];
   const { draft } = result;
-  const duplicate = findDuplicate({ ...draft.fields, id: job.id }, fileId);
+  const fields = getProposedFields(draft);
+  const duplicate = findDuplicate({ ...fields, id: job.id }, fileId);
   return [
     {
       ...job,
       status: "review",
       draft,
-      title: draft.fields.title,
-      key: draft.fields.key,
+      title: fields.title,
+      key: fields.key,
+      isPreeti: draft.preetiFields !== null,
       needsCheck: !isCleanDraft(draft),
       duplicateSongId: duplicate?.song.id,
       isIdentical: duplicate?.isIdentical,

@@ -17,7 +17,7 @@ import { getDocumentProxy } from "unpdf";
 import type { PDFDocumentProxy, PDFPageProxy } from "unpdf/pdfjs";
 
 /** A scanned page may carry a few real words, such as its scanner's name. */
-const MIN_TEXT_WORD_COUNT = 8;
+const MIN_TEXT_WORD_COUNT = 6;
 
 async function openPdf(bytes: Uint8Array): Promise<PDFDocumentProxy> {
   try {

@@ -12,6 +12,7 @@ import type { Database, Transaction } from "../storage/database";
 import { saveCorrections } from "./correction-repository";
 import { deleteUnusedFiles, type ImportStorage } from "./file-repository";
 import {
+  getProposedFields,
   getReviewJobs,
   type JobCategory,
   JOB_TABLES,
@@ -45,7 +46,8 @@ async function saveReviewJobs(
     (await getSongs(transaction, originalIds)).map((song) => [song.id, song]),
   );
   const songs: Song[] = [];
-  const savedJobs = jobs.map(({ draft: { fields }, ...job }) => {
+  const savedJobs = jobs.map(({ draft, ...job }) => {
+    const fields = getProposedFields(draft);
     const original = originals.get(job.duplicateSongId ?? "");
     const isSkipped = action === "skip" && job.category === "duplicate";
     const song = original
@@ -108,7 +110,10 @@ export async function saveReviewedDraft(
     const jobs = await getReviewJobs(transaction, [jobId]);
     await saveReviewJobs(
       transaction,
-      jobs.map((job) => ({ ...job, draft: { ...job.draft, fields: savedFields } })),
+      jobs.map((job) => ({
+        ...job,
+        draft: { ...job.draft, fields: savedFields, preetiFields: null },
+      })),
       action,
     );
     await saveCorrections(transaction, corrections);
@@ -132,7 +137,7 @@ export async function correctDrafts(
         return {
           ...job,
           draft,
-          title: draft.fields.title,
+          title: getProposedFields(draft).title,
           needsCheck: !isCleanDraft(draft),
           isIdentical: false,
         };

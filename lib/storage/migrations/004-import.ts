@@ -22,6 +22,7 @@ export const IMPORT = `
     title TEXT,
     key TEXT,
     needsCheck INTEGER,
+    isPreeti INTEGER,
     duplicateSongId TEXT,
     isIdentical INTEGER,
     isSkipped INTEGER,

@@ -8,7 +8,6 @@ import {
 import { getDirectiveValue } from "@worship/core/chart/chart-content";
 import { parseChart } from "@worship/core/chart/parse-chart";
 import type { PrintableLine, PrintablePage } from "@worship/core/export/printable-document";
-import { formatKey } from "@worship/core/music/key";
 import { getStartOffsetsSec, getTotalDurationSec } from "@worship/core/sets/set-timing";
 import type { Song } from "@worship/core/songs/song";
 import { formatDuration } from "@worship/core/text/duration";
@@ -81,9 +80,10 @@ export function createRunningOrderPage(i18n: I18n, { setlist, items }: ServicePl
   const { name, serviceDate, startTime, notes } = setlist;
   const startOffsetsSec = getStartOffsetsSec(items);
   const sections = items.map((item, index) => {
+    const arrangement = arrangeItem(item)?.arrangement;
     const details = joinDetails([
       startTime && formatClockTime(startTime, startOffsetsSec[index]),
-      formatKey(arrangeItem(item)?.arrangement.keys?.sounding ?? null),
+      arrangement?.keys && describeKeys(i18n, arrangement),
       item.servingPeople.join(", "),
     ]);
     return {

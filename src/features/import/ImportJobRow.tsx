@@ -35,10 +35,12 @@ function describeStatus({
   status,
   category,
   isIdentical,
+  isPreeti,
   isSkipped,
   duplicateSongId,
 }: ListedJob): MessageDescriptor {
   if (status === "parsing") return msg`Reading the file…`;
+  if (category === "check" && isPreeti) return msg`Converted from the Preeti font`;
   if (category === "duplicate" && isIdentical) return msg`Exact duplicate`;
   return isSkipped && !duplicateSongId ? msg`Your version was kept` : CATEGORY_LABELS[category];
 }

@@ -23,7 +23,7 @@ export function PreetiNotice({
   const { t } = useLingui();
   if (isConverted) {
     return (
-      <Notice tone="success" message={t`Converted from the Preeti font.`}>
+      <Notice tone="success" message={t`Converted from the Preeti font`}>
         <Button variant="outlined" label={t`Undo`} onPress={onToggle} />
       </Notice>
     );

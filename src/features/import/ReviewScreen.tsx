@@ -1,8 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
-import type { SongFields } from "@worship/core/songs/song";
 import { createSongFormValues } from "@worship/core/songs/song-form";
 import { type ReactNode, useEffect, useState } from "react";
-import { getReviewJobs, type ReviewJob } from "@/lib/import/job-repository";
+import { getProposedFields, getReviewJobs, type ReviewJob } from "@/lib/import/job-repository";
 import type { DuplicateAction } from "@/lib/import/save-drafts";
 import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { Button } from "@/src/components/controls/Button";
@@ -24,7 +23,7 @@ function ReviewForm({ job }: { job: ReviewJob }): ReactNode {
   const deleteRow = useUndoableDelete();
   const isWide = useIsWide();
   const { fields, preetiFields } = job.draft;
-  const [shownFields, setShownFields] = useState<SongFields>(fields);
+  const [shownFields, setShownFields] = useState(getProposedFields(job.draft));
   const [action, setAction] = useState<DuplicateAction>("keep-both");
   const [isDiscarded, setIsDiscarded] = useState(false);
   const source = <DraftSource job={job} />;
@@ -42,7 +41,7 @@ function ReviewForm({ job }: { job: ReviewJob }): ReactNode {
   return (
     <SongForm
       title={t`Review song`}
-      initialFields={fields}
+      initialFields={getProposedFields(job.draft)}
       allowsLeaving={isDiscarded}
       aside={isWide && source}
       renderHeader={(form) => (
@@ -61,7 +60,7 @@ function ReviewForm({ job }: { job: ReviewJob }): ReactNode {
               }}
             />
           )}
-          <DraftNotes draft={job.draft} />
+          {shownFields === fields && <DraftNotes draft={job.draft} />}
           {!isWide && source}
         </>
       )}

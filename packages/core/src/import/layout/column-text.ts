@@ -21,6 +21,7 @@ interface LineSpacing {
 /** String marks, finger numbers and fret numbers of a chord diagram. */
 const DIAGRAM_MARKS_PATTERN = /^(?:[xo×○0-4] ?){3,}$|^(?:\d+ ?fr\.? ?)+$/i;
 const MIN_DIAGRAM_HEIGHT_EMS = 3.5;
+const MIN_LABEL_GAP_EMS = 1.4;
 const MIN_STANZA_GAP_EMS = 0.45;
 
 function classifyRow(row: TextRow, isRecognized: boolean): ClassifiedRow {
@@ -33,8 +34,8 @@ function classifyRow(row: TextRow, isRecognized: boolean): ClassifiedRow {
 function classifyRows(rows: readonly TextRow[], isRecognized: boolean): ClassifiedRow[] {
   const classifiedRows: ClassifiedRow[] = [];
   for (const row of rows.filter(({ text }) => !DIAGRAM_MARKS_PATTERN.test(text))) {
-    const label = classifyRow(splitRow(row, 0.9)[0]!, isRecognized);
-    if (label.kind !== "heading" || label.words.length === row.words.length) {
+    const label = classifyRow(splitRow(row, MIN_LABEL_GAP_EMS)[0]!, isRecognized);
+    if (label.kind !== "heading" || parseSectionHeading(row.text)) {
       classifiedRows.push(classifyRow(row, isRecognized));
       continue;
     }

@@ -10,6 +10,8 @@ const MIN_COLUMN_LINE_LENGTH = 10;
 /** The share of all rows that a gutter must pass. The others are a header or a footer. */
 const MIN_GUTTER_ROW_RATIO = 0.6;
 const MIN_MARGIN_GAP_EMS = 7;
+/** Bounds the quadratic gutter search. A dense songbook page has about 600 phrases. */
+const MAX_PHRASE_COUNT = 2000;
 
 interface Gutter {
   readonly x: number;
@@ -51,6 +53,7 @@ function findGutter(rows: readonly TextRow[], fontSize: number): Gutter | undefi
   const columnLefts = rows
     .flatMap((row) => splitRow(row, MIN_GUTTER_EMS))
     .map(({ left }) => Math.floor(left));
+  if (columnLefts.length > MAX_PHRASE_COUNT) return undefined;
   const gutters = [...new Set(columnLefts)]
     .sort((first, second) => second - first)
     .map((columnLeft) => measureGutter(rows, columnLeft, MIN_GUTTER_EMS * fontSize))

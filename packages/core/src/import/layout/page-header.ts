@@ -25,6 +25,14 @@ function isSongContent(row: TextRow, isRecognized: boolean): boolean {
   );
 }
 
+/** A book's name, well above the title. Text with a digit or colon may be a number, key or tempo. */
+function isRunningHead(phrase: TextRow, title: TextRow): boolean {
+  return (
+    title.baseline - title.fontSize - phrase.baseline > phrase.fontSize &&
+    !/[\d०-९:]|\bkey\b/i.test(phrase.text)
+  );
+}
+
 /** Moves a number that is set apart after the title to its front, where hymn numbers are read. */
 function moveNumberToFront(title: TextRow): TextRow {
   const lastPhrase = splitRow(title, 0.5).slice(1).pop();
@@ -65,7 +73,9 @@ export function findHeader(
       : [gapIndex, contentIndex].find((index) => index >= 0);
   const rowCount = endIndex ?? title.rowIndex + 1;
   const details = phrases
-    .filter((phrase) => phrase !== title && phrase.rowIndex < rowCount)
+    .filter(
+      (phrase) => phrase !== title && phrase.rowIndex < rowCount && !isRunningHead(phrase, title),
+    )
     .sort(
       (first, second) =>
         Number(first.rowIndex < title.rowIndex) - Number(second.rowIndex < title.rowIndex),

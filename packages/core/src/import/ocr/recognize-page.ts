@@ -1,5 +1,6 @@
 import { containsDevanagari } from "../../text/devanagari";
-import type { PositionedWord } from "../layout/positioned-word";
+import { repairChord } from "../cleanup/scan-errors";
+import { type PositionedWord, splitIntoWords } from "../layout/positioned-word";
 import { getSum } from "../layout/statistics";
 import { yieldToEventLoop } from "../yield-to-event-loop";
 import { findComponents } from "./connected-components";
@@ -31,7 +32,7 @@ const MIN_PAGE_CONFIDENCE = 50;
 const LATIN_ASCENT = 0.72;
 const DEVANAGARI_ASCENT = 0.9;
 
-/** Returns the best language of each script for the page's longest lines, best first. */
+/** Returns the best language of each script for the page's longest lines, best first, or none if illegible. */
 async function selectLanguages(
   context: ReadingContext,
   fragments: readonly Fragment[],
@@ -46,6 +47,7 @@ async function selectLanguages(
   };
   const englishScore = await scoreLanguage("eng");
   const nepaliScore = englishScore >= HIGH_CONFIDENCE ? 0 : await scoreLanguage("nep");
+  if (Math.max(englishScore, nepaliScore) < MIN_FRAGMENT_CONFIDENCE) return [];
   if (englishScore >= nepaliScore) return ["eng", "nep"];
   return [(await scoreLanguage("hin")) > nepaliScore + HINDI_MARGIN ? "hin" : "nep", "eng"];
 }
@@ -55,6 +57,13 @@ function removePadding(text: string): string {
   return text.replace(/[-—–]*[>»›→]+|_+/g, "");
 }
 
+/** Restores the spaces in a run of bars and chords such as "|D|G". */
+function separateBarLines(text: string): string {
+  return text.split("|").every((part) => repairChord(part) !== null)
+    ? text.replace(/\|/g, " | ")
+    : text;
+}
+
 function positionWords(
   words: readonly RecognizedWord[],
   { baseline, ascent }: Fragment,
@@ -62,16 +71,19 @@ function positionWords(
   const fontSize =
     ascent /
     (words.some(({ text }) => containsDevanagari(text)) ? DEVANAGARI_ASCENT : LATIN_ASCENT);
-  return words
-    .map(({ text, left, right }) => ({
-      text: removePadding(text),
-      left,
-      right,
-      baseline,
-      fontSize,
-      endsWithSpace: true,
-    }))
-    .filter(({ text }) => text !== "");
+  return words.flatMap(({ text, left, right }) =>
+    splitIntoWords(
+      {
+        text: separateBarLines(removePadding(text)),
+        left,
+        right,
+        baseline,
+        fontSize,
+        endsWithSpace: true,
+      },
+      false,
+    ),
+  );
 }
 
 /** Returns the words of an RGBA `image`, or none when it holds no legible text or `signal` aborts. */
@@ -87,6 +99,7 @@ export async function recognizePage(
   const { skew, fragments } = segmentPage(components, { x: image.width / 2, y: image.height / 2 });
   const context = { ink, skew, recognizer };
   const languages = await selectLanguages(context, fragments);
+  if (languages.length === 0) return [];
 
   const pageWords: PositionedWord[] = [];
   let weightedConfidence = 0;

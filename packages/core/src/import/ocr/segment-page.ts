@@ -11,6 +11,7 @@ import {
   type Point,
   type Skew,
 } from "./page-geometry";
+import { splitTouchingRows } from "./split-touching-rows";
 import { type Fragment, groupIntoFragments } from "./text-fragments";
 
 export interface PageSegments {
@@ -21,7 +22,7 @@ export interface PageSegments {
 const MIN_GLYPH_AREA = 3;
 const MIN_TEXT_HEIGHT = 6;
 /** A dense two-column page has about 6,000 glyphs and 600 fragments. More is a picture of something else. */
-const MAX_GLYPH_COUNT = 20_000;
+const MAX_GLYPH_COUNT = 8000;
 const MAX_FRAGMENT_COUNT = 1500;
 const MAX_SKEW_SAMPLE_COUNT = 800;
 
@@ -99,6 +100,6 @@ export function segmentPage(components: readonly Component[], centre: Point): Pa
           stave.deviationY < 2 * textHeight,
       ),
   );
-  const fragments = groupIntoFragments(textGlyphs, textHeight);
+  const fragments = groupIntoFragments(splitTouchingRows(textGlyphs, skew, textHeight), textHeight);
   return { skew, fragments: fragments.length > MAX_FRAGMENT_COUNT ? [] : fragments };
 }
