@@ -32,10 +32,13 @@ interface SearchOutcome {
 
 /** The list lays out every item that it is given, so a common word's verses are added in pages. */
 const PAGE_SIZE = 100;
-const MIN_FALLBACK_QUERY_LENGTH = 3;
 
 function hasMatches({ passages, verseIds }: BibleSearchResult): boolean {
   return passages.length + verseIds.length > 0;
+}
+
+function hasFullMatch({ verseIds, isApproximate }: BibleSearchResult): boolean {
+  return verseIds.length > 0 && !isApproximate;
 }
 
 async function searchWithFallback(
@@ -44,9 +47,12 @@ async function searchWithFallback(
   query: string,
 ): Promise<SearchOutcome> {
   const result = await searchLocalBible(bible, query);
-  if (hasMatches(result) || !fallbackBible || query.trim().length < MIN_FALLBACK_QUERY_LENGTH)
-    return { bible, query, result };
-  return { bible: fallbackBible, query, result: await searchLocalBible(fallbackBible, query) };
+  if (!hasFullMatch(result) && fallbackBible) {
+    const fallbackResult = await searchLocalBible(fallbackBible, query);
+    if (hasFullMatch(fallbackResult))
+      return { bible: fallbackBible, query, result: fallbackResult };
+  }
+  return { bible, query, result };
 }
 
 function ResultList({

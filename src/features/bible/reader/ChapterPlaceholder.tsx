@@ -29,11 +29,7 @@ export function ChapterPlaceholder({ query, onOpenSheet }: ChapterPlaceholderPro
       <EmptyState
         icon={errorText ? "cloud-off-outline" : "book-off-outline"}
         title={errorText ? t(errorText.title) : t`Not in this translation`}
-        message={
-          errorText
-            ? t(errorText.message)
-            : t`It holds only part of the Bible. Choose another chapter or translation.`
-        }
+        message={errorText ? t(errorText.message) : t`Choose another chapter or translation.`}
       >
         {errorText ? (
           <Button

@@ -41,6 +41,7 @@ function TabLinks(): ReactNode {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      style={styles.linkScroller}
       contentContainerStyle={styles.links}
     >
       {links.map(({ icon, label, href }) => (
@@ -145,7 +146,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: SIZES.touchTarget / 2,
   },
   shrink: { flexShrink: 1 },
-  links: { flexGrow: 1, maxWidth: MAX_WIDTHS.content, paddingHorizontal: SPACING.sm },
+  linkScroller: { maxWidth: MAX_WIDTHS.sheet },
+  links: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   link: {
     flexGrow: 1,
     minHeight: SIZES.touchTarget,

@@ -1,6 +1,7 @@
 import { getTypoAllowance, isWithinEditDistance } from "../../search/edit-distance";
 import { createPhoneticKey } from "../../search/phonetic-key";
 import { containsDevanagari } from "../../text/devanagari";
+import { memoizeByText } from "../../text/memoize";
 import { findTermsWithPrefix, getTerm, type TermRange, type VerseIndex } from "./verse-index";
 
 /** The indexed terms that one query term stands for. */
@@ -15,6 +16,9 @@ export interface TermExpansion {
 const MIN_STEM_LENGTH = { latin: 4, devanagari: 3 };
 const MIN_PREFIX_LENGTH = 2;
 const DEVANAGARI_BLOCK = ["\u0900", "\u0980"] as const;
+
+/** Successive keystrokes visit the same prefixes. */
+const getPrefixKey = memoizeByText(createPhoneticKey);
 
 function findMisspelledTerms(index: VerseIndex, term: string): TermRange[] {
   const [startIndex, endIndex] = findTermsWithPrefix(index, term.charAt(0));
@@ -43,7 +47,7 @@ function findHomophones(index: VerseIndex, term: string): TermRange[] {
     const candidate = getTerm(index, termIndex);
     while (!candidate.startsWith(viablePrefix)) viablePrefix = viablePrefix.slice(0, -1);
     const prefix = candidate.slice(0, viablePrefix.length + 1);
-    const prefixKey = createPhoneticKey(prefix);
+    const prefixKey = getPrefixKey(prefix);
     // A final nasal leaves the key when a consonant follows it.
     if (!key.startsWith(prefixKey.replace(/(?!^)[nm]$/, ""))) {
       termIndex = findTermsWithPrefix(index, prefix)[1];

@@ -72,14 +72,18 @@ export function findNamedPassages(
   const terms = splitNameTerms(query);
   if (terms.length === 0) return [];
   const queryKey = createNameKey(query);
-  const isPhrase = terms.length > 1;
+  const isPhrase = new Set(terms).size > 1;
   // The last word of a phrase may be unfinished.
   const needles = terms.map((term, index) =>
     isPhrase && index === terms.length - 1 ? ` ${term}` : ` ${term} `,
   );
   const hasEveryTerm = ([, nameKey]: PassageNameRow): boolean =>
     needles.every((needle) => nameKey.includes(needle));
-  const partialRows = [...names.filter(hasEveryTerm), ...headings.filter(hasEveryTerm)];
+  // One word occurs in too many headings to identify a passage.
+  const headingRows = headings.filter(
+    isPhrase ? hasEveryTerm : ([, nameKey]) => nameKey === queryKey,
+  );
+  const partialRows = [...names.filter(hasEveryTerm), ...headingRows];
   const exactRows =
     partialRows.length === 0 && isPhrase
       ? names.filter(([, nameKey]) => isMisspellingOf(nameKey, terms))

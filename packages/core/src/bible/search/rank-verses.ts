@@ -13,9 +13,13 @@ export interface RankedVerses {
 /** For each query term in order, the indexed terms that match it. */
 type QueryRanges = readonly (readonly TermRange[])[];
 
+const TIER_COUNT = 4;
 const MIN_APPROXIMATE_TERM_COUNT = 3;
 const MIN_APPROXIMATE_TERM_FRACTION = 0.6;
 const MAX_APPROXIMATE_RESULTS = 50;
+
+/** One byte per word of a Bible, reused so that a keystroke does not allocate a megabyte. */
+let scratchCounts = new Uint8Array(0);
 
 /** Returns per verse how many leading query terms it contains. */
 function countMatchedTerms(index: VerseIndex, query: QueryRanges): Uint8Array {
@@ -42,10 +46,12 @@ function flagPhraseVerses(
   query: QueryRanges,
   termCounts: Uint8Array,
 ): Uint8Array {
-  if (query.length === 1) return termCounts;
+  if (query.length === 1) return countMatchedTerms(index, query);
   const { postingOffsets, postingVerses, postingPositions, verseWordOffsets } = index;
   const flags = new Uint8Array(termCounts.length);
-  const countsByStart = new Uint8Array(postingVerses.length);
+  if (scratchCounts.length < postingVerses.length)
+    scratchCounts = new Uint8Array(postingVerses.length);
+  const countsByStart = scratchCounts.fill(0);
   query.forEach((ranges, queryPosition) => {
     for (const [startIndex, endIndex] of ranges) {
       const endOffset = postingOffsets[endIndex]!;
@@ -93,48 +99,66 @@ function rankApproximateMatches(index: VerseIndex, query: QueryRanges): number[]
     .map((verseIndex) => verseIds[verseIndex]!);
 }
 
+function countIndexedTerms(ranges: readonly TermRange[]): number {
+  return ranges.reduce((sum, [startIndex, endIndex]) => sum + endIndex - startIndex, 0);
+}
+
 /**
  * Ranks the verses that have every term in four tiers: the exact phrase, the inflected phrase,
- * the exact words, and inflected words. A tier lists `familiarVerseIds` first, then Bible order.
+ * the exact words, and inflected words. A tier lists the verse indexes that are set in
+ * `familiarFlags` first, then the others in Bible order.
  */
 export function rankVerses(
   index: VerseIndex,
   expansions: readonly TermExpansion[],
-  familiarVerseIds: ReadonlySet<number>,
+  familiarFlags: Uint8Array,
 ): RankedVerses {
   const termCount = expansions.length;
-  const exactQuery = expansions.map(({ best }) => best);
   const inflectedQuery = expansions.map(({ all }) => all);
-  const exactCounts = countMatchedTerms(index, exactQuery);
-  const inflectedCounts = countMatchedTerms(index, inflectedQuery);
-  const exactPhrases = flagPhraseVerses(index, exactQuery, exactCounts);
-  const inflectedPhrases = flagPhraseVerses(index, inflectedQuery, inflectedCounts);
-
-  function getTierIndex(verseIndex: number): number {
-    if (exactPhrases[verseIndex]) return 0;
-    if (inflectedPhrases[verseIndex]) return 1;
-    return exactCounts[verseIndex] === termCount ? 2 : 3;
+  const termCounts = countMatchedTerms(index, inflectedQuery);
+  if (!termCounts.includes(termCount)) {
+    const isApproximate = termCount >= MIN_APPROXIMATE_TERM_COUNT;
+    return {
+      verseIds: isApproximate ? rankApproximateMatches(index, inflectedQuery) : [],
+      phraseCount: 0,
+      isApproximate,
+    };
   }
 
-  const tiers = Array.from({ length: 4 }, () => ({
-    familiar: [] as number[],
-    others: [] as number[],
-  }));
-  for (let verseIndex = 0; verseIndex < inflectedCounts.length; verseIndex++) {
-    if (inflectedCounts[verseIndex] !== termCount) continue;
-    const verseId = index.verseIds[verseIndex]!;
-    const { familiar, others } = tiers[getTierIndex(verseIndex)]!;
-    (familiarVerseIds.has(verseId) ? familiar : others).push(verseId);
-  }
-  const [phraseVerseIds = [], ...lowerTiers] = tiers.map(({ familiar, others }) =>
-    familiar.concat(others),
+  // Only a term with inflections can match inexactly, and the most frequent words have none.
+  const inflectable = expansions.filter(
+    ({ best, all }) => countIndexedTerms(all) > countIndexedTerms(best),
   );
-  const verseIds = phraseVerseIds.concat(...lowerTiers);
-  if (verseIds.length > 0 || termCount < MIN_APPROXIMATE_TERM_COUNT)
-    return { verseIds, phraseCount: phraseVerseIds.length, isApproximate: false };
+  const exactCounts = countMatchedTerms(
+    index,
+    inflectable.map(({ best }) => best),
+  );
+  const inflectedPhrases = flagPhraseVerses(index, inflectedQuery, termCounts);
+  const exactPhrases =
+    inflectable.length > 0 && inflectedPhrases.includes(1)
+      ? flagPhraseVerses(
+          index,
+          expansions.map(({ best }) => best),
+          termCounts,
+        )
+      : inflectedPhrases;
+
+  /** Two groups per tier: its familiar verses, then its others. */
+  const groups = Array.from({ length: 2 * TIER_COUNT }, (): number[] => []);
+  const { verseIds } = index;
+  for (let verseIndex = 0; verseIndex < termCounts.length; verseIndex++) {
+    if (termCounts[verseIndex] !== termCount) continue;
+    const isPhrase = inflectedPhrases[verseIndex] === 1;
+    const isExact = isPhrase
+      ? exactPhrases[verseIndex] === 1
+      : exactCounts[verseIndex] === inflectable.length;
+    const tierIndex = (isPhrase ? 0 : 2) + (isExact ? 0 : 1);
+    groups[2 * tierIndex + (familiarFlags[verseIndex] ? 0 : 1)]!.push(verseIds[verseIndex]!);
+  }
+  const [familiarPhrases = [], otherPhrases = [], ...lowerGroups] = groups;
   return {
-    verseIds: rankApproximateMatches(index, inflectedQuery),
-    phraseCount: 0,
-    isApproximate: true,
+    verseIds: familiarPhrases.concat(otherPhrases, ...lowerGroups),
+    phraseCount: familiarPhrases.length + otherPhrases.length,
+    isApproximate: false,
   };
 }

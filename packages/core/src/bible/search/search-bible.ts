@@ -86,16 +86,30 @@ function findBookByName(query: string, hasVerses: boolean): PassageMatch[] {
   return [{ reference: createReference(match.book, 1), title: null, isTraditionalName: false }];
 }
 
+function flagVerses({ verseIds }: VerseIndex, flaggedVerseIds: ReadonlySet<number>): Uint8Array {
+  return new Uint8Array(verseIds.length).map((_, verseIndex) =>
+    flaggedVerseIds.has(verseIds[verseIndex]!) ? 1 : 0,
+  );
+}
+
 /** The result caches the loaded indexes, so create it once. */
 export function createBibleSearch(content: ContentReader): BibleSearch {
-  const loadDirectory = createPromiseCache(1, async (path: string) => {
-    const directory = await content.readJson<PassageDirectory>(path);
-    return { directory, familiarVerseIds: new Set(directory.familiarVerseIds) };
-  });
+  const loadDirectory = createPromiseCache(1, (path: string) =>
+    content.readJson<PassageDirectory>(path),
+  );
   const loadIndex = createPromiseCache(CACHED_INDEX_COUNT, async (bible: Bible) => {
     if (!bible.readSearchIndex)
       throw new Error(`Translation "${bible.translation.id}" has no search index`);
-    return openVerseIndex(await bible.readSearchIndex());
+    const [bytes, directory] = await Promise.all([
+      bible.readSearchIndex(),
+      loadDirectory(PASSAGE_DIRECTORY_PATH),
+    ]);
+    const index = openVerseIndex(bytes);
+    return {
+      index,
+      directory,
+      familiarFlags: flagVerses(index, new Set(directory.familiarVerseIds)),
+    };
   });
 
   return async (bible, query) => {
@@ -104,12 +118,9 @@ export function createBibleSearch(content: ContentReader): BibleSearch {
     const terms = splitVerseTerms(query).slice(0, MAX_QUERY_TERMS);
     if (terms.length === 0) return EMPTY_RESULT;
 
-    const [index, { directory, familiarVerseIds }] = await Promise.all([
-      loadIndex(bible),
-      loadDirectory(PASSAGE_DIRECTORY_PATH),
-    ]);
+    const { index, directory, familiarFlags } = await loadIndex(bible);
     const expansions = terms.map((term) => expandTerm(index, term));
-    const ranked = rankVerses(index, expansions, familiarVerseIds);
+    const ranked = rankVerses(index, expansions, familiarFlags);
     const isQuoted = /^\s*["“].*["”]\s*$/.test(query);
     return {
       ...ranked,

@@ -80,12 +80,26 @@ export function getTerm({ termCodeUnits, termOffsets }: VerseIndex, termIndex: n
 /** A half-open range of term indexes. The postings of such a range are contiguous. */
 export type TermRange = readonly [startIndex: number, endIndex: number];
 
+function isTermBefore(
+  { termCodeUnits, termOffsets }: VerseIndex,
+  termIndex: number,
+  text: string,
+): boolean {
+  const startOffset = termOffsets[termIndex]!;
+  const length = termOffsets[termIndex + 1]! - startOffset;
+  for (let offset = 0; offset < length && offset < text.length; offset++) {
+    const difference = termCodeUnits[startOffset + offset]! - text.charCodeAt(offset);
+    if (difference !== 0) return difference < 0;
+  }
+  return length < text.length;
+}
+
 function findLowerBound(index: VerseIndex, term: string): number {
   let low = 0;
   let high = index.termOffsets.length - 1;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (getTerm(index, middle) < term) low = middle + 1;
+    if (isTermBefore(index, middle, term)) low = middle + 1;
     else high = middle;
   }
   return low;
