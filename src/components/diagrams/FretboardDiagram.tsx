@@ -5,11 +5,11 @@ import { View } from "react-native";
 import Svg, { Circle, Line, Path, Text as SvgText } from "react-native-svg";
 import { getFontFamily } from "../text/text-style";
 import { useColors } from "../theme/use-theme";
+import { useDiagramSettings } from "./use-diagram-settings";
 
 interface FretboardDiagramProps {
   readonly voicing: Voicing;
   readonly width?: number;
-  readonly isLeftHanded?: boolean;
 }
 
 /** Geometry in viewBox units. */
@@ -26,10 +26,10 @@ const BOARD = {
 export function FretboardDiagram({
   voicing,
   width = BOARD.size,
-  isLeftHanded = false,
 }: FretboardDiagramProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
+  const isLeftHanded = useDiagramSettings((settings) => settings.isLeftHanded);
   const firstFret =
     Math.max(...voicing) <= BOARD.fretCount ? 1 : Math.min(...voicing.filter((fret) => fret > 0));
   const lastStringIndex = voicing.length - 1;

@@ -18,19 +18,33 @@ function renderClick(frequencyHz: number, gain: number): Int16Array {
   });
 }
 
-/** Renders `beatCount` clicks, each at its exact sample, with an accent on each downbeat. */
-export function renderClicks({ beatsPerMinute, beatsPerBar }: Meter, beatCount: number): AudioClip {
-  const samplesPerBeat = (60 * SYNTHESIS_SAMPLE_RATE) / beatsPerMinute;
-  const samples = new Int16Array(Math.round(beatCount * samplesPerBeat));
-  const accentedClick = renderClick(1760, 0.9);
-  const plainClick = renderClick(1320, 0.6);
-  for (let beat = 0; beat < beatCount; beat++) {
-    samples.set(
-      beat % beatsPerBar === 0 ? accentedClick : plainClick,
-      Math.round(beat * samplesPerBeat),
-    );
+/** Rounds each beat from the start of the clip, so rounding errors do not accumulate. */
+export function getBeatSampleIndex({ beatsPerMinute }: Meter, beat: number): number {
+  return Math.round((beat * 60 * SYNTHESIS_SAMPLE_RATE) / beatsPerMinute);
+}
+
+export function createSilentBeats(meter: Meter, beatCount: number): AudioClip {
+  return {
+    samples: new Int16Array(getBeatSampleIndex(meter, beatCount)),
+    sampleRate: SYNTHESIS_SAMPLE_RATE,
+  };
+}
+
+/** Adds a click to every beat of the clip, in place. A downbeat peaks at `level` of full scale. */
+export function mixClicks({ samples }: AudioClip, meter: Meter, level: number): void {
+  const accentedClick = renderClick(1760, level);
+  const plainClick = renderClick(1320, 0.7 * level);
+  for (let beat = 0; getBeatSampleIndex(meter, beat) < samples.length; beat++) {
+    const click = beat % meter.beatsPerBar === 0 ? accentedClick : plainClick;
+    const offset = getBeatSampleIndex(meter, beat);
+    for (let index = 0; index < click.length; index++) samples[offset + index]! += click[index]!;
   }
-  return { samples, sampleRate: SYNTHESIS_SAMPLE_RATE };
+}
+
+export function renderClicks(meter: Meter, beatCount: number): AudioClip {
+  const clip = createSilentBeats(meter, beatCount);
+  mixClicks(clip, meter, 0.9);
+  return clip;
 }
 
 /** Renders whole bars to be looped by the audio clock, so no JavaScript timer affects the tempo. */

@@ -41,3 +41,7 @@ test("a SysEx message of any length survives a Bluetooth round trip", () => {
     }),
   );
 });
+
+test("drops an oversized SysEx message and reads the next message", () => {
+  expect(parseChunks([0xf0], new Uint8Array(5000), [0xf7], C4_ON)).toEqual([C4_ON]);
+});

@@ -4,6 +4,8 @@ export type MidiMessage = readonly number[];
 export const STATUS_BIT = 0x80;
 export const SYSEX_START = 0xf0;
 export const SYSEX_END = 0xf7;
+/** A longer SysEx message is dropped, so an unterminated one cannot grow without bound. */
+const MAX_SYSEX_BYTES = 4096;
 const FIRST_REAL_TIME_STATUS = 0xf8;
 
 function getMessageLength(status: number): number {
@@ -29,6 +31,7 @@ export function createMidiParser(
       return;
     }
     if (byte & STATUS_BIT) pending = [byte];
+    else if (pending.length >= MAX_SYSEX_BYTES) pending = [];
     else if (pending.length > 0) pending.push(byte);
 
     const status = pending[0];

@@ -1,3 +1,4 @@
+import { Interval } from "tonal";
 import { memoizeByText } from "../text/memoize";
 import type { Chord } from "./chord";
 import { transposeNote } from "./note";
@@ -66,4 +67,9 @@ export const getChordIntervals = memoizeByText((suffix): readonly string[] => {
 /** Returns the chord's note names from the root up, without its slash bass. */
 export function getChordNotes(chord: Chord): string[] {
   return getChordIntervals(chord.suffix).map((interval) => transposeNote(chord.root, interval));
+}
+
+/** Returns each chord tone's distance above the root. `getChordSemitones("m7")` is 0, 3, 7, 10. */
+export function getChordSemitones(suffix: string): number[] {
+  return getChordIntervals(suffix).map((interval) => Interval.semitones(interval));
 }
