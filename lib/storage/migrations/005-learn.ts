@@ -5,5 +5,12 @@ export const LEARN = `
     prompt TEXT NOT NULL,
     correct INTEGER NOT NULL,
     at TEXT NOT NULL
+  );
+  CREATE INDEX earTrainingResultsByExercise ON earTrainingResults (exercise, at);
+
+  CREATE TABLE flashcards (
+    id TEXT PRIMARY KEY NOT NULL,
+    subject TEXT NOT NULL,
+    schedule TEXT
   )
 `;

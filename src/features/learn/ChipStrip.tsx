@@ -1,0 +1,20 @@
+import { BREAKPOINTS } from "@worship/tokens";
+import type { ReactNode } from "react";
+import { ScrollView, useWindowDimensions } from "react-native";
+import type { ChoiceProps } from "@/src/components/controls/choice";
+import { ChoiceChips } from "@/src/components/controls/ChoiceChips";
+
+/** Choice chips that scroll in one row on a phone, and wrap on a wider screen. */
+export function ChipStrip<Value>(props: ChoiceProps<Value>): ReactNode {
+  const { width } = useWindowDimensions();
+  if (width >= BREAKPOINTS.tablet) return <ChoiceChips {...props} />;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <ChoiceChips {...props} />
+    </ScrollView>
+  );
+}

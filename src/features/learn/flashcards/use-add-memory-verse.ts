@@ -1,0 +1,23 @@
+import { useLingui } from "@lingui/react/macro";
+import { createFlashcard } from "@worship/core/learn/flashcards";
+import { addFlashcard } from "@/lib/learn/flashcard-repository";
+import { openLocalBible } from "@/lib/bible/local-bibles";
+import { useDatabase } from "@/lib/storage/use-database";
+import { reportWriteFailure } from "@/lib/storage/write-failures";
+import { showToast } from "@/src/components/overlays/toast";
+
+/** Returns a function that adds a verse card. The card keeps its translation, so its wording is stable. */
+export function useAddMemoryVerse(): (reference: string, translationId?: string) => void {
+  const { t } = useLingui();
+  const database = useDatabase();
+  return (reference, translationId) => {
+    openLocalBible(database, translationId)
+      .then(({ translation }) =>
+        addFlashcard(
+          database,
+          createFlashcard({ deck: "verses", reference, translationId: translation.id }),
+        ),
+      )
+      .then(() => showToast(t`Added to your memory verses in Learn`), reportWriteFailure);
+  };
+}

@@ -1,0 +1,38 @@
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { AppBar } from "@/src/components/layout/AppBar";
+import { ListDetail } from "@/src/components/layout/ListDetail";
+import { Screen } from "@/src/components/layout/Screen";
+import { useIsWide } from "@/src/components/layout/use-is-wide";
+import { QueryView } from "@/src/components/states/QueryView";
+import { TermDetail } from "./TermDetail";
+import { TermList } from "./TermList";
+import { useGlossary } from "./use-glossary";
+
+/** Shows the list, the term `termId`, or on a wide screen both. */
+export function GlossaryScreen({ termId }: { termId?: string }): ReactNode {
+  const { t } = useLingui();
+  const isWide = useIsWide();
+
+  function openTerm(term: string): void {
+    if (isWide) router.setParams({ term });
+    else router.push({ pathname: "/glossary", params: { term } });
+  }
+
+  return (
+    <Screen>
+      <AppBar title={t`Glossary`} />
+      <QueryView query={useGlossary()}>
+        {(terms) => {
+          const term = terms.find(({ id }) => id === termId) ?? (isWide ? terms[0] : undefined);
+          const detail = term && (
+            <TermDetail key={term.id} term={term} terms={terms} onOpenTerm={openTerm} />
+          );
+          const list = <TermList terms={terms} onOpenTerm={openTerm} />;
+          return isWide ? <ListDetail detail={detail}>{list}</ListDetail> : (detail ?? list);
+        }}
+      </QueryView>
+    </Screen>
+  );
+}

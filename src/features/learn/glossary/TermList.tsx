@@ -1,0 +1,91 @@
+import { useLingui } from "@lingui/react/macro";
+import { createHelpSearch } from "@worship/core/help/search-help";
+import {
+  GLOSSARY_CATEGORIES,
+  type GlossaryCategory,
+  type GlossaryTerm,
+} from "@worship/core/learn/glossary";
+import { foldText } from "@worship/core/search/fold-text";
+import { SPACING } from "@worship/tokens";
+import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSettings } from "@/lib/settings/use-settings";
+import { Touchable } from "@/src/components/controls/Touchable";
+import { SearchField } from "@/src/components/forms/SearchField";
+import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
+import { VirtualList } from "@/src/components/layout/VirtualList";
+import { EmptyState } from "@/src/components/states/EmptyState";
+import { Text } from "@/src/components/text/Text";
+import { ChipStrip } from "../ChipStrip";
+import { CATEGORY_NAMES } from "./category-names";
+
+interface TermListProps {
+  readonly terms: readonly GlossaryTerm[];
+  readonly onOpenTerm: (termId: string) => void;
+}
+
+export function TermList({ terms, onOpenTerm }: TermListProps): ReactNode {
+  const { t } = useLingui();
+  const language = useSettings((settings) => settings.uiLang);
+  const [query, setQuery] = useState("");
+  const [category, setCategory] = useState<GlossaryCategory | null>(null);
+  const deferredQuery = useDeferredValue(query);
+  const searchTerms = useMemo(() => {
+    const getSortKey = ({ title }: GlossaryTerm): string => foldText(title[language]);
+    return createHelpSearch(
+      [...terms].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1)),
+    );
+  }, [terms, language]);
+  const matches = useMemo(
+    () => searchTerms(deferredQuery).filter((term) => !category || term.category === category),
+    [searchTerms, deferredQuery, category],
+  );
+
+  return (
+    <>
+      <View style={styles.filters}>
+        <SearchField label={t`Search the glossary`} value={query} onChangeText={setQuery} />
+        <ChipStrip
+          label={t`Subject`}
+          options={[
+            { value: null, label: t`All` },
+            ...GLOSSARY_CATEGORIES.map((value) => ({ value, label: t(CATEGORY_NAMES[value]) })),
+          ]}
+          value={category}
+          onChange={setCategory}
+        />
+      </View>
+      <VirtualList
+        key={`${category} ${deferredQuery}`}
+        data={matches}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyState
+            icon="book-search-outline"
+            title={t`Nothing found`}
+            message={t`Try another word.`}
+          />
+        }
+        renderItem={({ item }) => (
+          <Touchable testID="glossary-row" style={styles.row} onPress={() => onOpenTerm(item.id)}>
+            <Text variant="title" color="textStrong">
+              {item.title[language]}
+            </Text>
+            <Text variant="supporting" color="textMuted" numberOfLines={2}>
+              {item.body[language]}
+            </Text>
+          </Touchable>
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+  list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});
