@@ -1,5 +1,6 @@
 import type { Cue } from "@worship/core/stage/cues/cue";
 import { type ActionResult, type DeviceAction, runCue } from "@worship/core/stage/cues/run-cue";
+import { AppState, Platform } from "react-native";
 import { create } from "zustand";
 import { playHaptic } from "@/lib/device/haptics";
 import { useStageSettings } from "../use-stage-settings";
@@ -44,6 +45,10 @@ export function fireCue(
     [cue.id]: { controller, results: cue.actions.map(() => ({ status: "pending" })) },
   });
   useStageSettings.setState({ cueCursor: { cueId: cue.id, hasFired: true } });
+  // A phone suspends timers in the background, and the rest of the cue would run whenever it returns.
+  const subscription = AppState.addEventListener("change", (state) => {
+    if (state === "background" && Platform.OS !== "web") controller.abort();
+  });
   void runCue(cue.actions, {
     signal: controller.signal,
     executeAction: (action) => executeAction(action, controller.signal),
@@ -56,5 +61,5 @@ export function fireCue(
       );
       useCueRuns.setState({ [cue.id]: { controller, results } });
     },
-  });
+  }).then(() => subscription.remove());
 }

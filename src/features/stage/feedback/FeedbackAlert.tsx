@@ -3,7 +3,7 @@ import { suggestCutDb } from "@worship/core/stage/feedback/feedback-cut";
 import type { Howl } from "@worship/core/stage/feedback/feedback-detector";
 import type { StripId } from "@worship/core/stage/mixer/model";
 import { MAX_WIDTHS, SHADOWS, SPACING } from "@worship/tokens";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/src/components/controls/Button";
 import { IconButton } from "@/src/components/controls/IconButton";
@@ -17,6 +17,9 @@ import { useStripOptions, VALUE_FORMATTERS } from "../mixer/mixer-labels";
 import { reportStageError } from "../stage-errors";
 import { useStageLock } from "../use-stage-lock";
 import { applyCut, getCutStrip, undoCut, useFeedback } from "./feedback-store";
+
+/** The alert may appear under a finger that is on its way to something else. */
+const ARMING_DELAY_MS = 500;
 
 function dismissAlert(): void {
   useFeedback.setState({ howl: null });
@@ -34,6 +37,11 @@ function CutButton({
   const { t } = useLingui();
   const isLocked = useStageLock();
   const [isCutting, setIsCutting] = useState(false);
+  const [isArmed, setIsArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsArmed(true), ARMING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const name = useStripOptions(mixer.session, [strip])[0]!.label;
   const frequency = VALUE_FORMATTERS.hz(howl.frequencyHz);
   const cutDb = suggestCutDb(howl);
@@ -50,7 +58,7 @@ function CutButton({
   return (
     <Button
       label={isLocked ? t`Unlock and cut ${cutDb} dB on ${name}` : t`Cut ${cutDb} dB on ${name}`}
-      disabled={isCutting}
+      disabled={!isArmed || isCutting}
       onPress={() => {
         setIsCutting(true);
         void cutHowl()

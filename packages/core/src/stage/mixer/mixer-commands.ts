@@ -25,10 +25,14 @@ async function waitUntil(
   }
 }
 
+function assertOnline(session: MixerSession): void {
+  if (session.getState().status !== "online") throw new StageError("offline");
+}
+
 /** Waits for a first connection only. A command given during an outage fails, and is never replayed. */
 export async function waitUntilOnline(session: MixerSession): Promise<void> {
   await waitUntil(() => session.getState().status !== "connecting", ONLINE_TIMEOUT_MS, "offline");
-  if (session.getState().status !== "online") throw new StageError("offline");
+  assertOnline(session);
 }
 
 /** Runs `work` once the desk has sent every value of `keys`, and keeps them current until it ends. */
@@ -41,7 +45,7 @@ export async function runWithValues<Result>(
     throw new StageError("unsupported");
   const unwatchFunctions = keys.map((key) => session.watchValue(key, () => undefined));
   const hasEveryValue = (): boolean => {
-    if (session.getState().status !== "online") throw new StageError("offline");
+    assertOnline(session);
     return keys.every((key) => session.getValue(key) !== undefined);
   };
   try {
@@ -83,7 +87,9 @@ export function fadeStrip(
       const writtenDb = session.getValue(key);
       await waitForDelay(FADE_STEP_MS, signal);
       const currentDb = session.getValue(key);
-      if (currentDb === undefined) throw new StageError("offline");
+      assertOnline(session);
+      // A scene recall clears the values.
+      if (currentDb === undefined) throw new StageError("cancelled");
       const drift =
         Number(FADER_TRAVEL.encode(currentDb)) - Number(FADER_TRAVEL.encode(writtenDb!));
       if (Math.abs(drift) > MAX_FADE_DRIFT) throw new StageError("cancelled");

@@ -30,7 +30,7 @@ export interface ParameterStore {
   readonly refreshWatchedValues: (scope: "all" | "unknown") => void;
   /** Stops resending the writes that the desk has not confirmed. */
   readonly cancelWrites: () => void;
-  /** Forgets every value, queued read and unconfirmed write. */
+  /** Forgets every queued read, unconfirmed write and value, except the strips' names. */
   readonly reset: () => void;
 }
 
@@ -165,7 +165,7 @@ export function createParameterStore(
       clearTimeout(readTimer);
       readTimer = undefined;
       readQueue.clear();
-      values.clear();
+      for (const key of [...values.keys()]) if (driver.parameters.byKey.get(key)?.name !== "name") values.delete(key);
       cancelWrites();
       for (const key of watchers.listKeys()) watchers.notify(key);
     },
