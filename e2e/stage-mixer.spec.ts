@@ -57,7 +57,10 @@ for (const brands of [BRANDS_WITH_EQ, OTHER_BRANDS]) {
   });
 }
 
-test("a locked drag, a tap and a vertical swipe leave the fader alone", async ({ page, simulators }) => {
+test("a locked drag, a tap and a vertical swipe leave the fader alone", async ({
+  page,
+  simulators,
+}) => {
   const { desk, fader } = await connectDesk(page, simulators, "yamaha-tf");
   await dragBy(fader, 75);
   await getButton(page, "Unlock").click();

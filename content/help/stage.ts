@@ -4,7 +4,11 @@ export const topics: HelpTopic[] = [
   {
     id: "stage-mixer",
     route: "/stage",
-    title: { en: "Connect and control a mixer", ne: "मिक्सर जोड्ने र चलाउने", hi: "मिक्सर जोड़ना और चलाना" },
+    title: {
+      en: "Connect and control a mixer",
+      ne: "मिक्सर जोड्ने र चलाउने",
+      hi: "मिक्सर जोड़ना और चलाना",
+    },
     body: {
       en: "Join the mixer's Wi-Fi. In Stage, open Mixer, tap Add mixer, and give its make and IP address. This needs the phone app; a browser cannot reach a mixer.\n\nThe controls open locked: tap Unlock. Drag a fader sideways; a tap never moves it. Tap Main mix to choose a monitor or FX mix. Tap a channel's name for pan, EQ, gate, compressor and sends. Scenes are in the ⋮ menu, and the app asks before it recalls one.\n\nIf the link drops, the mixer keeps playing. The app reconnects by itself and does not resend your changes.",
       ne: "मिक्सरको Wi-Fi मा जोडिनुहोस्। मञ्चमा “मिक्सर” खोलेर “मिक्सर थप्नुहोस्” थिच्नुहोस् र मोडल तथा IP ठेगाना दिनुहोस्। यसका लागि फोनको एप चाहिन्छ; ब्राउजरबाट मिक्सरमा जोडिन सकिँदैन।\n\nसुरुमा नियन्त्रण लक हुन्छ: “अनलक” थिच्नुहोस्। फेडरलाई दायाँबायाँ तान्नुहोस्; थिचेर मात्र सर्दैन। मनिटर वा FX मिक्स छान्न “मुख्य मिक्स” थिच्नुहोस्। प्यान, EQ, गेट, कम्प्रेसर र सेन्डका लागि च्यानलको नाममा थिच्नुहोस्। सिन ⋮ मेनुमा छन्, र लगाउनुअघि एपले सोध्छ।\n\nसम्पर्क टुटे पनि मिक्सर चलिरहन्छ। एप आफैँ फेरि जोडिन्छ र पुराना परिवर्तन दोहोर्‍याउँदैन।",
@@ -19,7 +23,11 @@ export const topics: HelpTopic[] = [
   {
     id: "stage-feedback",
     route: "/stage",
-    title: { en: "Find and cut feedback", ne: "फिडब्याक पत्ता लगाएर घटाउने", hi: "फ़ीडबैक पहचानना और घटाना" },
+    title: {
+      en: "Find and cut feedback",
+      ne: "फिडब्याक पत्ता लगाएर घटाउने",
+      hi: "फ़ीडबैक पहचानना और घटाना",
+    },
     body: {
       en: "In Stage, open Feedback and turn on Listen for feedback. The app uses the mixer's analyser, or else this device's microphone while Stage is open.\n\nWhen a speaker howls, an alert names the frequency. One tap makes a narrow EQ cut on the channel or mix under Make cuts on, and Undo takes it back. The app never changes the mixer by itself. A long flute or organ note can raise a false alert.",
       ne: "मञ्चमा “फिडब्याक” खोलेर “फिडब्याक सुन्नुहोस्” चालु गर्नुहोस्। एपले मिक्सरको एनालाइजर, नभए मञ्च खुला रहँदा यो उपकरणको माइक्रोफोन चलाउँछ।\n\nस्पिकर कराउँदा चेतावनीले फ्रिक्वेन्सी बताउँछ। एक थिचाइले “कट गर्ने ठाउँ” मा छानिएको च्यानल वा मिक्सको EQ मा साँघुरो कट गर्छ, र “फर्काउनुहोस्” ले त्यो हटाउँछ। एपले मिक्सर आफैँ कहिल्यै बदल्दैन। बाँसुरी वा अर्गनको लामो सुरले गलत चेतावनी आउन सक्छ।",
@@ -30,7 +38,11 @@ export const topics: HelpTopic[] = [
   {
     id: "stage-cameras",
     route: "/stage",
-    title: { en: "Move a camera and save its views", ne: "क्यामेरा घुमाउने र दृश्य राख्ने", hi: "कैमरा घुमाना और दृश्य सहेजना" },
+    title: {
+      en: "Move a camera and save its views",
+      ne: "क्यामेरा घुमाउने र दृश्य राख्ने",
+      hi: "कैमरा घुमाना और दृश्य सहेजना",
+    },
     body: {
       en: "In Stage, open Cameras and add a PTZ camera by its protocol and IP address. Tap Unlock, then hold an arrow or zoom button. The camera stops when you let go or leave the screen.\n\nTap Add preset to name one of the camera's preset numbers. Turn on Store the current view to save what it sees now at that number. Tap a preset to move there.",
       ne: "मञ्चमा “क्यामेरा” खोलेर प्रोटोकल र IP ठेगानासहित PTZ क्यामेरा थप्नुहोस्। “अनलक” थिचेर तीर वा जुम बटन थिचिराख्नुहोस्। छोड्दा वा स्क्रिनबाट निस्कँदा क्यामेरा रोकिन्छ।\n\nक्यामेराको प्रिसेट नम्बरलाई नाम दिन “प्रिसेट थप्नुहोस्” थिच्नुहोस्। अहिलेको दृश्य त्यो नम्बरमा राख्न “अहिलेको दृश्य राख्नुहोस्” चालु गर्नुहोस्। प्रिसेटमा थिच्दा क्यामेरा त्यतै जान्छ।",

@@ -15,7 +15,9 @@ let service;
 
 async function createService(labels) {
   const details = { name: "Service", serviceDate: null, startTime: null, notes: "" };
-  const fields = labels.map((label) => createSetItemFields({ type: "segment", label, durationSec: 60 }));
+  const fields = labels.map((label) =>
+    createSetItemFields({ type: "segment", label, durationSec: 60 }),
+  );
   const id = await createSetlist(database, details, fields);
   return { id, itemIds: (await listSetItems(database, id)).map((item) => item.id) };
 }
@@ -28,13 +30,23 @@ beforeEach(async () => {
   database = await createMemoryDatabase();
   service = await createService(["Welcome", "Sermon"]);
   const createCue = (name, itemIndex, actions) => ({
-    id: name, name, setlistId: service.id, setItemId: service.itemIds[itemIndex], position: 0, actions,
+    id: name,
+    name,
+    setlistId: service.id,
+    setItemId: service.itemIds[itemIndex],
+    position: 0,
+    actions,
   });
-  await saveCues(database, [createCue("Video", 0, [VIDEO_ACTION]), createCue("Pulpit", 1, [{ type: "black" }])]);
+  await saveCues(database, [
+    createCue("Video", 0, [VIDEO_ACTION]),
+    createCue("Pulpit", 1, [{ type: "black" }]),
+  ]);
 });
 
 it("orders cues by their items", async () => {
-  await database.write([], (transaction) => reorderSetItems(transaction, [...service.itemIds].reverse()));
+  await database.write([], (transaction) =>
+    reorderSetItems(transaction, [...service.itemIds].reverse()),
+  );
   expect(await listCueNames(service.id)).toEqual(["Pulpit", "Video"]);
 });
 

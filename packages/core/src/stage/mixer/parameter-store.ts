@@ -165,7 +165,8 @@ export function createParameterStore(
       clearTimeout(readTimer);
       readTimer = undefined;
       readQueue.clear();
-      for (const key of [...values.keys()]) if (driver.parameters.byKey.get(key)?.name !== "name") values.delete(key);
+      for (const key of [...values.keys()])
+        if (driver.parameters.byKey.get(key)?.name !== "name") values.delete(key);
       cancelWrites();
       for (const key of watchers.listKeys()) watchers.notify(key);
     },
