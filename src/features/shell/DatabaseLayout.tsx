@@ -1,41 +1,36 @@
-import { useQuery } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { create } from "zustand";
 import { type Services, useServices } from "@/lib/services/services";
 import type { Database } from "@/lib/storage/database";
-import { migrateDatabase } from "@/lib/storage/migrate-database";
-import { requestPersistentStorage } from "@/lib/storage/platform-storage";
+import { openDatabase } from "@/lib/storage/open-database";
+import { requestPersistentStorage, restartApp } from "@/lib/storage/platform-storage";
 import { DatabaseContext, invalidateTables } from "@/lib/storage/use-database";
 import { Screen } from "@/src/components/layout/Screen";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
-import { Skeleton } from "@/src/components/states/Skeleton";
 import { DatabaseErrorState } from "./DatabaseErrorState";
 
-async function openDatabase(services: Services): Promise<Database> {
-  const database = await migrateDatabase(await services.openConnection());
+const useOpenError = create<{ error: Error | null }>(() => ({ error: null }));
+
+/** Outlives the layout, because a second connection would bypass the transaction queue. */
+let appDatabase: Database | undefined;
+
+function getAppDatabase(services: Services): Database {
+  if (appDatabase) return appDatabase;
+  appDatabase = openDatabase(services.openConnection, (error) => useOpenError.setState({ error }));
+  appDatabase.subscribe((changedTables) => void invalidateTables(changedTables));
   requestPersistentStorage();
-  database.subscribe((changedTables) => void invalidateTables(changedTables));
-  return database;
+  return appDatabase;
 }
 
-/** Opens the database once, then renders the stack of every screen that uses it. */
+/** The stack of every screen that uses the database. */
 export function DatabaseLayout(): ReactNode {
-  const services = useServices();
-  const {
-    data: database,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ["database"],
-    queryFn: () => openDatabase(services),
-    gcTime: Infinity,
-    structuralSharing: false,
-  });
-
-  if (!database)
+  const database = getAppDatabase(useServices());
+  const { error } = useOpenError();
+  if (error)
     return (
       <Screen>
-        {error ? <DatabaseErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+        <DatabaseErrorState error={error} onRetry={restartApp} />
       </Screen>
     );
   return (
