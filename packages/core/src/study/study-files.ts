@@ -54,9 +54,8 @@ export const STUDY_PATHS = {
   /** `PassageText[]` in Bible order. */
   getNotesPath: (source: NoteSource, language: UiLanguage, book: BookCode): string =>
     `study/${source}-${language}/${book}.data`,
-  /** `string[]`, one per chapter. */
-  getSummariesPath: (language: UiLanguage, book: BookCode): string =>
-    `chapter-summaries/${language}/${book}.data`,
+  /** A `LocalizedText` for each chapter number. */
+  getSummariesPath: (book: BookCode): string => `chapter-summaries/${book}.data`,
   getCrossReferencesPath: (book: BookCode): string => `study/cross-references/${book}.data`,
   getBookGuidePath: (book: BookCode): string => `study/guides/${book}.data`,
   /** Topics are partitioned by the first character of their key. */

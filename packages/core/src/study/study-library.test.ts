@@ -88,6 +88,24 @@ describe("in every build", () => {
   });
 });
 
+describe.each([
+  ["this build", library],
+  ["a build without the pinned sources", libraryWithoutPinnedSources],
+])("chapter summaries in %s", (_, { getChapterSummary }) => {
+  it.each([
+    ["en", /^[A-Z].+[.?] [A-Z].+[.?]$/],
+    ["ne", /^[^a-z]+[।?] [^a-z]+[।?]$/],
+    ["hi", /^[^a-z]+[।?] [^a-z]+[।?]$/],
+  ])("give each of the 1,189 chapters its own sentences in %s", async (language, pattern) => {
+    const texts = [];
+    for (const { code, verseCounts } of BOOKS)
+      for (let chapter = 1; chapter <= verseCounts.length; chapter++)
+        texts.push((await getChapterSummary(code, chapter, language)).text);
+    expect(new Set(texts).size).toBe(1189);
+    expect(texts.filter((text) => !pattern.test(text))).toEqual([]);
+  });
+});
+
 describe("without the pinned sources", () => {
   it("follows Nave's redirect from anxiety to care", async () => {
     const topic = await libraryWithoutPinnedSources.findTopic("Anxiety");

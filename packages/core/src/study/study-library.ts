@@ -8,7 +8,7 @@ import {
   type Reference,
 } from "../bible/reference";
 import type { ContentReader } from "../content/content-reader";
-import type { UiLanguage } from "../text/ui-language";
+import type { LocalizedText, UiLanguage } from "../text/ui-language";
 import {
   type BookGuide,
   type BookGuideFile,
@@ -123,13 +123,9 @@ export function createStudyLibrary(content: ContentReader): StudyLibrary {
         .map((note) => ({ ...note, source, language }));
     },
 
-    async getChapterSummary(book, chapter, preferredLanguage) {
-      const { items, language } = await readLocalizedItems<string>(
-        readJson,
-        (fileLanguage) => STUDY_PATHS.getSummariesPath(fileLanguage, book),
-        preferredLanguage,
-      );
-      const text = items[chapter - 1];
+    async getChapterSummary(book, chapter, language) {
+      const path = STUDY_PATHS.getSummariesPath(book);
+      const text = (await readJson<Record<number, LocalizedText>>(path))?.[chapter]?.[language];
       return text ? { reference: `${book} ${chapter}`, text, source: "app", language } : null;
     },
 
