@@ -3,6 +3,7 @@ import { SEMITONES_PER_OCTAVE } from "../music/note";
 import { convertHzToMidi, STANDARD_A4_HZ } from "../music/pitch";
 import { createDecimator, type Decimator } from "./decimator";
 import { Spectrum } from "./spectrum";
+import { unboxFields } from "./unbox-fields";
 
 export interface RecognizedChord {
   readonly rootPitchClass: number;
@@ -81,6 +82,7 @@ export class ChordRecognizer {
     sampleRate: number,
     { suffixes = STRUMMED_SUFFIXES, a4Hz = STANDARD_A4_HZ }: RecognizerOptions = {},
   ) {
+    unboxFields(this, ["lastEnergy", "strumEnergy"]);
     this.a4Hz = a4Hz;
     this.decimator = createDecimator({
       sampleRate,

@@ -1,3 +1,5 @@
+import { unboxFields } from "./unbox-fields";
+
 export interface Decimator {
   readonly outputRate: number;
   /** The latest output samples, oldest first. It is complete only during `onHop`. */
@@ -60,32 +62,37 @@ export function createDecimator({
   const filterFirstSection = createLowPass(0.58 * PASSBAND_HZ, 0.785, intermediateRate);
   const filterSecondSection = createLowPass(PASSBAND_HZ, 3.56, intermediateRate);
   const history = new Float64Array(historyLength);
-  const state = {
-    sum: 0,
-    rampSum: 0,
-    carry: 0,
-    firstCount: 0,
-    secondCount: 0,
-    writeIndex: historyLength - hopLength,
-    lastInput: 0,
-    lastOutput: 0,
-    energy: 0,
-  };
+  const hopStartIndex = historyLength - hopLength;
+  const state = { sum: 0, rampSum: 0, carry: 0, firstCount: 0, lastInput: 0, lastOutput: 0 };
+  unboxFields(state, Object.keys(state));
+  let secondCount = 0;
+  let writeIndex = hopStartIndex;
+
+  /** Removes DC from the newest hop in place, and returns the energy of its first difference. */
+  function removeHopOffset(): number {
+    let { lastInput, lastOutput } = state;
+    let energy = 0;
+    for (let index = hopStartIndex; index < historyLength; index++) {
+      const input = history[index]!;
+      const difference = input - lastInput + SUBNORMAL_GUARD;
+      lastInput = input;
+      history[index] = lastOutput = difference + DC_BLOCKER_POLE * lastOutput;
+      energy += difference * difference;
+    }
+    state.lastInput = lastInput;
+    state.lastOutput = lastOutput;
+    return energy;
+  }
 
   function addIntermediateSample(sample: number): void {
     const filtered = filterSecondSection(filterFirstSection(sample + SUBNORMAL_GUARD));
-    if (++state.secondCount < secondFactor) return;
-    state.secondCount = 0;
-    const difference = filtered - state.lastInput + SUBNORMAL_GUARD;
-    state.lastInput = filtered;
-    state.lastOutput = difference + DC_BLOCKER_POLE * state.lastOutput;
-    state.energy += difference * difference;
-    history[state.writeIndex++] = state.lastOutput;
-    if (state.writeIndex < historyLength) return;
-    onHop(state.energy);
+    if (++secondCount < secondFactor) return;
+    secondCount = 0;
+    history[writeIndex++] = filtered;
+    if (writeIndex < historyLength) return;
+    onHop(removeHopOffset());
     history.copyWithin(0, hopLength);
-    state.writeIndex = historyLength - hopLength;
-    state.energy = 0;
+    writeIndex = hopStartIndex;
   }
 
   function addSamples(samples: Float32Array): void {

@@ -1,6 +1,7 @@
 import type { HarmonicSeries } from "./harmonic-series";
 import type { PeakList } from "./peak-list";
 import type { Spectrum } from "./spectrum";
+import { unboxFields } from "./unbox-fields";
 
 const CENTS_PER_LOG_UNIT = 1200 / Math.LN2;
 /** 13 dB. The phase of a weaker partial is unreliable. */
@@ -35,7 +36,15 @@ export class FrequencyEstimator {
   constructor(
     private readonly spectrum: Spectrum,
     private readonly peaks: PeakList,
-  ) {}
+  ) {
+    unboxFields(this, [
+      "frequencyHz",
+      "pitchCents",
+      "pitchWeight",
+      "stretchCovariance",
+      "stretchVariance",
+    ]);
+  }
 
   reset(frequencyHz: number): void {
     this.frequencyHz = frequencyHz;

@@ -1,4 +1,5 @@
 import type { PeakList } from "./peak-list";
+import { unboxFields } from "./unbox-fields";
 
 /** The tuner's range of 30 to 1500 Hz, with half a semitone of margin. */
 const MIN_FUNDAMENTAL_HZ = 29;
@@ -19,12 +20,12 @@ export class HarmonicSeries {
   fundamentalHz = 0;
   /** The explained salience after discounts, or 0 when nothing matches. */
   score = 0;
-  explainedSalience = 0;
   signalToNoise = 0;
   /** The harmonic number of each peak, or 0 for a peak outside the series. */
   readonly harmonicNumbers: Uint8Array;
 
   constructor(private readonly peaks: PeakList) {
+    unboxFields(this, ["fundamentalHz", "score", "signalToNoise"]);
     this.harmonicNumbers = new Uint8Array(peaks.frequenciesHz.length);
   }
 
@@ -38,7 +39,8 @@ export class HarmonicSeries {
     let spacingWeight = CANDIDATE_WEIGHT * this.peaks.totalSalience;
     let lastHarmonic = 0;
     let discount = 1;
-    this.score = this.explainedSalience = this.signalToNoise = 0;
+    let score = 0;
+    let signalToNoise = 0;
     harmonicNumbers.fill(0);
     for (let index = 0; index < count; index++) {
       const frequencyHz = frequenciesHz[index]!;
@@ -53,15 +55,16 @@ export class HarmonicSeries {
 
       const salience = saliences[index]!;
       discount *= GAP_DISCOUNT ** (harmonic - lastHarmonic - 1);
-      this.score += discount * salience;
-      this.explainedSalience += salience;
-      this.signalToNoise += powers[index]! / noisePowers[index]!;
+      score += discount * salience;
+      signalToNoise += powers[index]! / noisePowers[index]!;
       discount *= HARMONIC_DISCOUNT;
       spacingWeight += salience * harmonic;
       spacingHz += (salience * (frequencyHz - harmonic * spacingHz)) / spacingWeight;
       harmonicNumbers[index] = lastHarmonic = harmonic;
     }
     this.fundamentalHz = spacingHz;
+    this.score = score;
+    this.signalToNoise = signalToNoise;
   }
 
   /** Matches the best fundamental among the strongest peaks and their integer fractions. */

@@ -2,8 +2,8 @@ import type { Spectrum } from "./spectrum";
 
 const LINES_HZ = [50, 60, 100, 120, 150, 180, 200, 240, 250, 300];
 const LINE_TOLERANCE_HZ = 0.7;
-/** -28 dBFS. A louder tone at a mains frequency is a note. */
-const MAX_HUM_AMPLITUDE = 0.04;
+/** -23 dBFS. A louder tone at a mains frequency is a note. */
+const MAX_HUM_AMPLITUDE = 0.07;
 const IDLE_LEARNING_RATE = 0.3;
 /** Slow enough that a string tuned through a mains frequency is not learned as hum. */
 const SOUNDING_LEARNING_RATE = 0.002;
@@ -26,7 +26,8 @@ export class MainsHum {
       const isPeak = power[bin]! >= power[bin - 1]! && power[bin]! >= power[bin + 1]!;
       const isOnLine =
         isPeak && Math.abs(spectrum.interpolatePeakHz(bin) - lineHz) < LINE_TOLERANCE_HZ;
-      const amplitude = isOnLine ? Math.min(MAX_HUM_AMPLITUDE, Math.sqrt(power[bin]!)) : 0;
+      const peakAmplitude = Math.sqrt(power[bin]!);
+      const amplitude = isOnLine && peakAmplitude < MAX_HUM_AMPLITUDE ? peakAmplitude : 0;
       amplitudes[line]! += (this.hasLevels ? rate : 1) * (amplitude - amplitudes[line]!);
     }
     this.hasLevels = true;

@@ -1,5 +1,6 @@
 import { convertHzToMidi } from "../music/pitch";
 import { PitchDetector } from "./pitch-detector";
+import { unboxFields } from "./unbox-fields";
 
 export const LOCK_TOLERANCE_CENTS = 3;
 const LOCK_DURATION_SEC = 0.3;
@@ -46,6 +47,8 @@ export class NoteTuner {
     private readonly sampleRate: number,
     private readonly settings: TunerSettings,
   ) {
+    unboxFields(this, ["inTuneSec", "silentSec"]);
+    unboxFields(this.reading, ["frequencyHz", "cents"]);
     this.detector = new PitchDetector(sampleRate);
   }
 

@@ -1,6 +1,7 @@
 import type { MainsHum } from "./mains-hum";
 import type { NoiseFloor } from "./noise-floor";
 import type { Spectrum } from "./spectrum";
+import { unboxFields } from "./unbox-fields";
 
 const MAX_PEAK_COUNT = 24;
 const MIN_PEAK_HZ = 26;
@@ -25,6 +26,10 @@ export class PeakList {
   readonly powers = new Float64Array(MAX_PEAK_COUNT);
   readonly noisePowers = new Float64Array(MAX_PEAK_COUNT);
   readonly saliences = new Float64Array(MAX_PEAK_COUNT);
+
+  constructor() {
+    unboxFields(this, ["totalSalience", "strongestPower"]);
+  }
 
   update(spectrum: Spectrum, noiseFloor: NoiseFloor, hum: MainsHum): void {
     const { power, binCount } = spectrum;

@@ -5,6 +5,7 @@ import { MainsHum } from "./mains-hum";
 import { NoiseFloor } from "./noise-floor";
 import { PeakList } from "./peak-list";
 import { Spectrum } from "./spectrum";
+import { unboxFields } from "./unbox-fields";
 
 /** Lengths are in decimated samples: a hop is about 23 ms and a full window about 186 ms. */
 const FFT_SIZE = 1024;
@@ -52,6 +53,7 @@ export class PitchDetector {
   private energyEnvelope = 0;
 
   constructor(sampleRate: number) {
+    unboxFields(this, ["noteHz", "rivalEvidence", "energyEnvelope"]);
     this.decimator = createDecimator({
       sampleRate,
       historyLength: FFT_SIZE,

@@ -1,5 +1,6 @@
 import { PASSBAND_HZ } from "./decimator";
 import { createHannWindow, createRealFft, type RealFft } from "./fft";
+import { unboxFields } from "./unbox-fields";
 
 const TWO_PI = 2 * Math.PI;
 
@@ -26,6 +27,7 @@ export class Spectrum {
     private readonly hopLength: number,
     private readonly sampleRate: number,
   ) {
+    unboxFields(this, ["resolutionHz"]);
     this.binHz = sampleRate / size;
     this.binCount = Math.min(size / 2, Math.floor(PASSBAND_HZ / this.binHz));
     this.power = new Float64Array(this.binCount + 1);

@@ -9,6 +9,7 @@ import type { Song } from "@worship/core/songs/song";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
+import { useAssistantSubject } from "@/lib/assistant/use-assistant-subject";
 import { useSettings } from "@/lib/settings/use-settings";
 import type { SongPreferences } from "@/lib/songs/song-preferences";
 import { useSongPreferences } from "@/lib/songs/use-song-preferences";
@@ -137,6 +138,7 @@ function SongPractice({
 export function PracticeScreen({ songId }: { songId: string }): ReactNode {
   const { t } = useLingui();
   const { preferences } = useSongPreferences(songId);
+  useAssistantSubject({ type: "song", id: songId });
   return (
     <Screen>
       <RecordView query={useSong(songId)} missingTitle={t`This song is not in your library`}>
