@@ -6,6 +6,13 @@ const CHANGES = "Converted to plain text, which is shared under the same licence
 
 export const credits: { name: string; notice: string; licence: string; url: string }[] = [
   {
+    name: "Chapter summaries, reflections and Manna topics",
+    notice:
+      "Written for Worship Music Bible by an AI model, in English, Nepali and Hindi. No pastor or native speaker has reviewed them.",
+    licence: "MIT",
+    url: "https://opensource.org/license/mit",
+  },
+  {
     name: "OpenBible.info cross-references",
     notice:
       "Cross references from www.openbible.info. The ten highest-voted links of each verse are kept.",

@@ -31,6 +31,17 @@ export const PLAN_DEFINITIONS: readonly PlanDefinition[] = [
     ],
   },
   {
+    id: "mark",
+    title: { en: "Mark in a week", ne: "एक हप्तामा मर्कूस", hi: "एक सप्ताह में मरकुस" },
+    description: {
+      en: "The shortest Gospel, from the Jordan to the empty tomb.",
+      ne: "यर्दनदेखि रित्तो चिहानसम्म, सबैभन्दा छोटो सुसमाचार।",
+      hi: "यरदन से खाली कब्र तक, सबसे छोटा सुसमाचार।",
+    },
+    passages: ["MRK 1-16"],
+    dayCount: 7,
+  },
+  {
     id: "holy-week",
     title: {
       en: "To the cross and the empty tomb",
@@ -102,14 +113,37 @@ export const PLAN_DEFINITIONS: readonly PlanDefinition[] = [
     ],
   },
   {
+    id: "acts",
+    title: { en: "The first church", ne: "पहिलो मण्डली", hi: "पहली कलीसिया" },
+    description: {
+      en: "Follow the good news from Jerusalem to Rome in the book of Acts.",
+      ne: "प्रेरितको पुस्तकमा यरूशलेमदेखि रोमसम्म सुसमाचारको यात्रा।",
+      hi: "प्रेरितों के काम में यरूशलेम से रोम तक सुसमाचार की यात्रा।",
+    },
+    passages: ["ACT 1-28"],
+    dayCount: 14,
+  },
+  {
     id: "john",
     title: { en: "Meet Jesus in John", ne: "यूहन्नामा येशूलाई चिन्नुहोस्", hi: "यूहन्ना में यीशु से मिलें" },
     description: {
-      en: "A chapter a day. A good place to begin if the Bible is new to you.",
-      ne: "दिनको एक अध्याय। बाइबल नयाँ लाग्छ भने यहीँबाट सुरु गर्नुहोस्।",
-      hi: "रोज़ एक अध्याय। बाइबल आपके लिए नई है तो यहीं से शुरू करें।",
+      en: "About a chapter a day. A good place to begin if the Bible is new to you.",
+      ne: "दिनको करिब एक अध्याय। बाइबल नयाँ लाग्छ भने यहीँबाट सुरु गर्नुहोस्।",
+      hi: "रोज़ लगभग एक अध्याय। बाइबल आपके लिए नई है तो यहीं से शुरू करें।",
     },
-    passages: listChapters("JHN"),
+    passages: ["JHN 1-21"],
+    dayCount: 21,
+  },
+  {
+    id: "genesis",
+    title: { en: "In the beginning", ne: "आदिमा", hi: "आदि में" },
+    description: {
+      en: "Genesis, from creation to Joseph in Egypt.",
+      ne: "सृष्टिदेखि मिश्रमा योसेफसम्म, उत्पत्तिको पुस्तक।",
+      hi: "सृष्टि से मिस्र में यूसुफ तक, उत्पत्ति की पुस्तक।",
+    },
+    passages: ["GEN 1-50"],
+    dayCount: 21,
   },
   {
     id: "psalms",

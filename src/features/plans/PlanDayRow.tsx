@@ -34,6 +34,15 @@ export function PlanDayRow({ plan, dayIndex, today }: PlanDayRowProps): ReactNod
   const dayLabel = t`Day ${dayNumber}`;
   return (
     <View testID="plan-day" style={[styles.row, isToday && styles.today]}>
+      <IconButton
+        role="checkbox"
+        aria-checked={isCompleted}
+        icon={isCompleted ? "check-circle" : "circle-outline"}
+        label={dayLabel}
+        onPress={() =>
+          updatePlan((storedPlan) => setDayCompleted(storedPlan, dayIndex, !isCompleted))
+        }
+      />
       <View style={styles.details}>
         <Text variant={isToday ? "button" : "supporting"} color={isToday ? "accent" : "textMuted"}>
           {isToday ? t`Today · day ${dayNumber}` : `${dayLabel} · ${formatDate(i18n, date)}`}
@@ -49,15 +58,6 @@ export function PlanDayRow({ plan, dayIndex, today }: PlanDayRowProps): ReactNod
           ))}
         </View>
       </View>
-      <IconButton
-        role="checkbox"
-        aria-checked={isCompleted}
-        icon={isCompleted ? "check-circle" : "circle-outline"}
-        label={dayLabel}
-        onPress={() =>
-          updatePlan((storedPlan) => setDayCompleted(storedPlan, dayIndex, !isCompleted))
-        }
-      />
     </View>
   );
 }
@@ -66,8 +66,9 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    marginHorizontal: SPACING.xs,
-    paddingLeft: SPACING.md,
+    gap: SPACING.xs,
+    marginHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.card,
   },
   today: { backgroundColor: colors.card },

@@ -16,7 +16,7 @@ interface WeightedVerse extends VerseLocation, WeightedItem {
 }
 
 /** A day ends inside a chapter only when that makes the days clearly more even. */
-const CUT_PENALTIES = { chapter: 0, section: 0.02, paragraph: 0.03, verse: 0.2 };
+const CUT_PENALTIES = { chapter: 0, section: 2.5, paragraph: 5, verse: 20 };
 
 function getCutPenalty(nextVerse: Verse | undefined): number {
   if (!nextVerse) return CUT_PENALTIES.chapter;

@@ -1,7 +1,7 @@
 export interface WeightedItem {
   /** Greater than 0. */
   readonly weight: number;
-  /** The cost of ending a part after this item. A part 20% off the mean weight costs 0.2² = 0.04. */
+  /** The cost of ending a part after this item. A part that is off by TOLERANCE costs 1. */
   readonly cutPenalty: number;
 }
 
@@ -15,9 +15,19 @@ interface Cut {
 /** Each cut is searched within this many items of its ideal position, which bounds the run time. */
 const SEARCH_RADIUS = 60;
 
+/** A fraction of the mean weight. */
+const TOLERANCE = 0.15;
+
+/** The fourth power makes a small deviation nearly free and one above TOLERANCE expensive. */
+function getDeviationCost(weight: number, meanWeight: number): number {
+  const deviation = (weight / meanWeight - 1) / TOLERANCE;
+  const squaredDeviation = deviation * deviation;
+  return squaredDeviation * squaredDeviation;
+}
+
 /**
  * Splits `items` into `partCount` consecutive, non-empty parts, or one per item if there are fewer.
- * Dynamic programming minimises the squared deviations from the mean weight plus the cut penalties.
+ * Dynamic programming minimises the sum of the deviation costs and the cut penalties.
  */
 export function partitionEvenly<Item extends WeightedItem>(
   items: readonly Item[],
@@ -36,8 +46,8 @@ export function partitionEvenly<Item extends WeightedItem>(
     let lowestCost = Infinity;
     for (const cut of previousCuts) {
       if (cut.endIndex >= endIndex) break;
-      const deviation = (prefixWeights[endIndex]! - prefixWeights[cut.endIndex]!) / meanWeight - 1;
-      const cost = cut.totalCost + deviation * deviation;
+      const partWeight = prefixWeights[endIndex]! - prefixWeights[cut.endIndex]!;
+      const cost = cut.totalCost + getDeviationCost(partWeight, meanWeight);
       if (cost >= lowestCost) continue;
       previous = cut;
       lowestCost = cost;
