@@ -22,7 +22,8 @@ test("a second tab explains itself and opens once the first is closed", async ({
 });
 
 test("a failed save is reported and keeps the input", async ({ page }) => {
-  await page.goto("/song/new");
+  await page.goto("/");
+  await getButton(page, "Write a song").click();
   await page.getByLabel("Title", { exact: true }).fill("Unsaved song");
   await page.evaluate(() => {
     // Every SQLite call is a message to a worker; a statement that cannot be sent fails the write.
