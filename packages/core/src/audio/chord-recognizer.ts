@@ -3,7 +3,7 @@ import { SEMITONES_PER_OCTAVE } from "../music/note";
 import { convertHzToMidi, STANDARD_A4_HZ } from "../music/pitch";
 import { createDecimator, type Decimator } from "./decimator";
 import { Spectrum } from "./spectrum";
-import { unboxFields } from "./unbox-fields";
+import { FloatCell } from "./float-cell";
 
 export interface RecognizedChord {
   readonly rootPitchClass: number;
@@ -74,15 +74,14 @@ export class ChordRecognizer {
   private tonalPeakCount = 0;
   private bassPitchClass = 0;
   private hopsSinceOnset = MIN_STRUM_INTERVAL_HOPS;
-  private lastEnergy = 0;
-  private strumEnergy = 0;
+  private readonly lastEnergy = new FloatCell();
+  private readonly strumEnergy = new FloatCell();
   private chord: RecognizedChord | null = null;
 
   constructor(
     sampleRate: number,
     { suffixes = STRUMMED_SUFFIXES, a4Hz = STANDARD_A4_HZ }: RecognizerOptions = {},
   ) {
-    unboxFields(this, ["lastEnergy", "strumEnergy"]);
     this.a4Hz = a4Hz;
     this.decimator = createDecimator({
       sampleRate,
@@ -116,16 +115,18 @@ export class ChordRecognizer {
   private analyzeHop(energy: number): void {
     const { amplitudes, logAmplitudeSums, spectrum } = this;
     if (
-      energy > ONSET_ENERGY_RATIO * this.lastEnergy &&
+      energy > ONSET_ENERGY_RATIO * this.lastEnergy.get() &&
       this.hopsSinceOnset >= MIN_STRUM_INTERVAL_HOPS
     )
       this.hopsSinceOnset = 0;
-    this.lastEnergy = energy;
-    this.strumEnergy = this.hopsSinceOnset === 0 ? energy : Math.max(this.strumEnergy, energy);
+    this.lastEnergy.set(energy);
+    this.strumEnergy.set(
+      this.hopsSinceOnset === 0 ? energy : Math.max(this.strumEnergy.get(), energy),
+    );
     this.hopsSinceOnset++;
     const hasFaded =
       this.hopsSinceOnset > FADED_STRUM.minHops &&
-      energy < FADED_STRUM.energyRatio * this.strumEnergy;
+      energy < FADED_STRUM.energyRatio * this.strumEnergy.get();
     if (hasFaded || this.hopsSinceOnset < WINDOW_HOPS - 1) return;
 
     spectrum.update(this.decimator.history, Math.min(this.hopsSinceOnset, WINDOW_HOPS));

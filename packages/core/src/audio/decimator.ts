@@ -1,4 +1,4 @@
-import { unboxFields } from "./unbox-fields";
+import { FloatCell } from "./float-cell";
 
 export interface Decimator {
   readonly outputRate: number;
@@ -63,14 +63,21 @@ export function createDecimator({
   const filterSecondSection = createLowPass(PASSBAND_HZ, 3.56, intermediateRate);
   const history = new Float64Array(historyLength);
   const hopStartIndex = historyLength - hopLength;
-  const state = { sum: 0, rampSum: 0, carry: 0, firstCount: 0, lastInput: 0, lastOutput: 0 };
-  unboxFields(state, Object.keys(state));
+  const state = {
+    sum: new FloatCell(),
+    rampSum: new FloatCell(),
+    carry: new FloatCell(),
+    firstCount: 0,
+    lastInput: new FloatCell(),
+    lastOutput: new FloatCell(),
+  };
   let secondCount = 0;
   let writeIndex = hopStartIndex;
 
   /** Removes DC from the newest hop in place, and returns the energy of its first difference. */
   function removeHopOffset(): number {
-    let { lastInput, lastOutput } = state;
+    let lastInput = state.lastInput.get();
+    let lastOutput = state.lastOutput.get();
     let energy = 0;
     for (let index = hopStartIndex; index < historyLength; index++) {
       const input = history[index]!;
@@ -79,8 +86,8 @@ export function createDecimator({
       history[index] = lastOutput = difference + DC_BLOCKER_POLE * lastOutput;
       energy += difference * difference;
     }
-    state.lastInput = lastInput;
-    state.lastOutput = lastOutput;
+    state.lastInput.set(lastInput);
+    state.lastOutput.set(lastOutput);
     return energy;
   }
 
@@ -96,7 +103,10 @@ export function createDecimator({
   }
 
   function addSamples(samples: Float32Array): void {
-    let { sum, rampSum, carry, firstCount } = state;
+    let sum = state.sum.get();
+    let rampSum = state.rampSum.get();
+    let carry = state.carry.get();
+    let { firstCount } = state;
     for (let index = 0, length = samples.length; index < length; index++) {
       sum += samples[index]!;
       rampSum += sum;
@@ -106,9 +116,9 @@ export function createDecimator({
       carry = firstFactor * sum - rampSum;
       sum = rampSum = firstCount = 0;
     }
-    state.sum = sum;
-    state.rampSum = rampSum;
-    state.carry = carry;
+    state.sum.set(sum);
+    state.rampSum.set(rampSum);
+    state.carry.set(carry);
     state.firstCount = firstCount;
   }
 

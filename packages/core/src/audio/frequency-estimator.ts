@@ -1,7 +1,7 @@
 import type { HarmonicSeries } from "./harmonic-series";
 import type { PeakList } from "./peak-list";
 import type { Spectrum } from "./spectrum";
-import { unboxFields } from "./unbox-fields";
+import { FloatCell } from "./float-cell";
 
 const CENTS_PER_LOG_UNIT = 1200 / Math.LN2;
 /** 13 dB. The phase of a weaker partial is unreliable. */
@@ -24,32 +24,26 @@ const MAX_STRETCH_CENTS = 0.3;
  * `pitch + stretch * (harmonic² - 1)`, and frames are averaged by their inverse variance.
  */
 export class FrequencyEstimator {
-  frequencyHz = 0;
+  readonly frequencyHz = new FloatCell();
   /** True when the last frame moved by more than noise explains, which restarts the average. */
   isMoving = false;
 
-  private pitchCents = 0;
-  private pitchWeight = 0;
-  private stretchCovariance = 0;
-  private stretchVariance = 0;
+  private readonly pitchCents = new FloatCell();
+  private readonly pitchWeight = new FloatCell();
+  private readonly stretchCovariance = new FloatCell();
+  private readonly stretchVariance = new FloatCell();
 
   constructor(
     private readonly spectrum: Spectrum,
     private readonly peaks: PeakList,
-  ) {
-    unboxFields(this, [
-      "frequencyHz",
-      "pitchCents",
-      "pitchWeight",
-      "stretchCovariance",
-      "stretchVariance",
-    ]);
-  }
+  ) {}
 
   reset(frequencyHz: number): void {
-    this.frequencyHz = frequencyHz;
+    this.frequencyHz.set(frequencyHz);
     this.isMoving = false;
-    this.pitchWeight = this.stretchCovariance = this.stretchVariance = 0;
+    this.pitchWeight.set(0);
+    this.stretchCovariance.set(0);
+    this.stretchVariance.set(0);
   }
 
   update(series: HarmonicSeries): void {
@@ -67,10 +61,11 @@ export class FrequencyEstimator {
       const partialHz = spectrum.refineFrequencyHz(peaks.frequenciesHz[index]!);
       if (!(partialHz > 0)) continue;
       const unitErrorCents =
-        (CENTS_PER_LOG_UNIT * PHASE_ERROR_SCALE * spectrum.resolutionHz) / partialHz;
+        (CENTS_PER_LOG_UNIT * PHASE_ERROR_SCALE * spectrum.resolutionHz.get()) / partialHz;
       const weight =
         1 /
-        (((noisePower + MODEL_NOISE_RATIO * peaks.strongestPower) / power) * unitErrorCents ** 2);
+        (((noisePower + MODEL_NOISE_RATIO * peaks.strongestPower.get()) / power) *
+          unitErrorCents ** 2);
       const x = harmonic * harmonic - 1;
       const y = CENTS_PER_LOG_UNIT * Math.log(partialHz / harmonic);
       weightSum += weight;
@@ -82,13 +77,15 @@ export class FrequencyEstimator {
     this.isMoving = false;
     if (weightSum === 0) return;
 
-    this.stretchVariance =
-      STRETCH_RETENTION * this.stretchVariance + sumXX - (sumX * sumX) / weightSum;
-    this.stretchCovariance =
-      STRETCH_RETENTION * this.stretchCovariance + sumXY - (sumX * sumY) / weightSum;
+    this.stretchVariance.set(
+      STRETCH_RETENTION * this.stretchVariance.get() + sumXX - (sumX * sumX) / weightSum,
+    );
+    this.stretchCovariance.set(
+      STRETCH_RETENTION * this.stretchCovariance.get() + sumXY - (sumX * sumY) / weightSum,
+    );
     const stretch = Math.max(
       0,
-      this.stretchCovariance / (this.stretchVariance + STRETCH_PRIOR_WEIGHT),
+      this.stretchCovariance.get() / (this.stretchVariance.get() + STRETCH_PRIOR_WEIGHT),
     );
     this.addMeasurement(
       (sumY - Math.min(stretch, MAX_STRETCH_CENTS) * sumX) / weightSum,
@@ -97,11 +94,11 @@ export class FrequencyEstimator {
   }
 
   private addMeasurement(pitchCents: number, weight: number): void {
-    const changeCents = pitchCents - this.pitchCents;
-    const noiseCents = Math.sqrt(1 / weight + 1 / this.pitchWeight);
+    const changeCents = pitchCents - this.pitchCents.get();
+    const noiseCents = Math.sqrt(1 / weight + 1 / this.pitchWeight.get());
     this.isMoving = Math.abs(changeCents) > MIN_MOVEMENT_CENTS + MOVEMENT_SIGMAS * noiseCents;
-    this.pitchWeight = weight + (this.isMoving ? 0 : PITCH_RETENTION * this.pitchWeight);
-    this.pitchCents += (changeCents * weight) / this.pitchWeight;
-    this.frequencyHz = Math.exp(this.pitchCents / CENTS_PER_LOG_UNIT);
+    this.pitchWeight.set(weight + (this.isMoving ? 0 : PITCH_RETENTION * this.pitchWeight.get()));
+    this.pitchCents.set(this.pitchCents.get() + (changeCents * weight) / this.pitchWeight.get());
+    this.frequencyHz.set(Math.exp(this.pitchCents.get() / CENTS_PER_LOG_UNIT));
   }
 }

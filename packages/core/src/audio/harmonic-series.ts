@@ -1,5 +1,5 @@
 import type { PeakList } from "./peak-list";
-import { unboxFields } from "./unbox-fields";
+import { FloatCell } from "./float-cell";
 
 /** The tuner's range of 30 to 1500 Hz, with half a semitone of margin. */
 const MIN_FUNDAMENTAL_HZ = 29;
@@ -17,15 +17,14 @@ const MIN_PERIODS_PER_WINDOW = 2;
 
 /** A fundamental frequency and the peaks that it explains. */
 export class HarmonicSeries {
-  fundamentalHz = 0;
+  readonly fundamentalHz = new FloatCell();
   /** The explained salience after discounts, or 0 when nothing matches. */
-  score = 0;
-  signalToNoise = 0;
+  readonly score = new FloatCell();
+  readonly signalToNoise = new FloatCell();
   /** The harmonic number of each peak, or 0 for a peak outside the series. */
   readonly harmonicNumbers: Uint8Array;
 
   constructor(private readonly peaks: PeakList) {
-    unboxFields(this, ["fundamentalHz", "score", "signalToNoise"]);
     this.harmonicNumbers = new Uint8Array(peaks.frequenciesHz.length);
   }
 
@@ -36,7 +35,7 @@ export class HarmonicSeries {
     const baseToleranceHz = TOLERANCE.ofResolution * resolutionHz;
     const maxToleranceHz = TOLERANCE.ofFundamental * candidateHz;
     let spacingHz = candidateHz;
-    let spacingWeight = CANDIDATE_WEIGHT * this.peaks.totalSalience;
+    let spacingWeight = CANDIDATE_WEIGHT * this.peaks.totalSalience.get();
     let lastHarmonic = 0;
     let discount = 1;
     let score = 0;
@@ -62,9 +61,9 @@ export class HarmonicSeries {
       spacingHz += (salience * (frequencyHz - harmonic * spacingHz)) / spacingWeight;
       harmonicNumbers[index] = lastHarmonic = harmonic;
     }
-    this.fundamentalHz = spacingHz;
-    this.score = score;
-    this.signalToNoise = signalToNoise;
+    this.fundamentalHz.set(spacingHz);
+    this.score.set(score);
+    this.signalToNoise.set(signalToNoise);
   }
 
   /** Matches the best fundamental among the strongest peaks and their integer fractions. */
@@ -82,8 +81,8 @@ export class HarmonicSeries {
           break;
         if (candidateHz > MAX_FUNDAMENTAL_HZ) continue;
         this.matchCandidate(candidateHz, resolutionHz);
-        if (this.score <= bestScore) continue;
-        bestScore = this.score;
+        if (this.score.get() <= bestScore) continue;
+        bestScore = this.score.get();
         bestHz = candidateHz;
       }
     }

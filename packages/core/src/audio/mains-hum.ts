@@ -35,7 +35,7 @@ export class MainsHum {
 
   /** Returns the hum power that the window's main lobe spreads to `frequencyHz`. */
   getPower(frequencyHz: number): number {
-    const lobeHz = 2.5 * this.spectrum.resolutionHz;
+    const lobeHz = 2.5 * this.spectrum.resolutionHz.get();
     let power = 0;
     for (
       let line = LINES_HZ.length - 1;

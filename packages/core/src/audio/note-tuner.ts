@@ -1,6 +1,6 @@
 import { convertHzToMidi } from "../music/pitch";
 import { PitchDetector } from "./pitch-detector";
-import { unboxFields } from "./unbox-fields";
+import { FloatCell } from "./float-cell";
 
 export const LOCK_TOLERANCE_CENTS = 3;
 const LOCK_DURATION_SEC = 0.3;
@@ -39,16 +39,16 @@ function findTargetNote(pitch: number, stringNotes: readonly number[]): number {
 /** Turns samples into tuner readings. It times the lock by sample count, not by the wall clock. */
 export class NoteTuner {
   private readonly detector: PitchDetector;
-  private readonly reading = { frequencyHz: 0, targetNote: 0, cents: Infinity, isLocked: false };
-  private inTuneSec = 0;
-  private silentSec = Infinity;
+  private targetNote = 0;
+  private readonly frequencyHz = new FloatCell();
+  private readonly cents = new FloatCell();
+  private readonly inTuneSec = new FloatCell();
+  private readonly silentSec = new FloatCell(Infinity);
 
   constructor(
     private readonly sampleRate: number,
     private readonly settings: TunerSettings,
   ) {
-    unboxFields(this, ["inTuneSec", "silentSec"]);
-    unboxFields(this.reading, ["frequencyHz", "cents"]);
     this.detector = new PitchDetector(sampleRate);
   }
 
@@ -57,28 +57,33 @@ export class NoteTuner {
     const durationSec = samples.length / this.sampleRate;
     const frequencyHz = this.detector.detectPitch(samples);
     if (frequencyHz === null) {
-      this.silentSec += durationSec;
+      this.silentSec.set(this.silentSec.get() + durationSec);
       return;
     }
-    const { reading } = this;
     const pitch = convertHzToMidi(frequencyHz, this.settings.a4Hz);
     const targetNote = findTargetNote(pitch, this.settings.stringNotes);
     const cents = 100 * (pitch - targetNote);
     const wasInTune =
-      this.silentSec === 0 &&
-      reading.targetNote === targetNote &&
-      Math.abs(reading.cents) < LOCK_TOLERANCE_CENTS;
-    this.inTuneSec =
-      wasInTune && Math.abs(cents) < LOCK_TOLERANCE_CENTS ? this.inTuneSec + durationSec : 0;
-    this.silentSec = 0;
-    reading.frequencyHz = frequencyHz;
-    reading.targetNote = targetNote;
-    reading.cents = cents;
-    reading.isLocked = this.inTuneSec >= LOCK_DURATION_SEC;
+      this.silentSec.get() === 0 &&
+      this.targetNote === targetNote &&
+      Math.abs(this.cents.get()) < LOCK_TOLERANCE_CENTS;
+    this.inTuneSec.set(
+      wasInTune && Math.abs(cents) < LOCK_TOLERANCE_CENTS ? this.inTuneSec.get() + durationSec : 0,
+    );
+    this.silentSec.set(0);
+    this.frequencyHz.set(frequencyHz);
+    this.targetNote = targetNote;
+    this.cents.set(cents);
   }
 
-  /** Returns a copy of the current reading, or null when no note sounds. */
+  /** Returns the current reading, or null when no note sounds. */
   getReading(): TunerReading | null {
-    return this.silentSec < READING_HOLD_SEC ? { ...this.reading } : null;
+    if (this.silentSec.get() >= READING_HOLD_SEC) return null;
+    return {
+      frequencyHz: this.frequencyHz.get(),
+      targetNote: this.targetNote,
+      cents: this.cents.get(),
+      isLocked: this.inTuneSec.get() >= LOCK_DURATION_SEC,
+    };
   }
 }

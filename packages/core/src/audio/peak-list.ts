@@ -1,7 +1,7 @@
 import type { MainsHum } from "./mains-hum";
 import type { NoiseFloor } from "./noise-floor";
 import type { Spectrum } from "./spectrum";
-import { unboxFields } from "./unbox-fields";
+import { FloatCell } from "./float-cell";
 
 const MAX_PEAK_COUNT = 24;
 const MIN_PEAK_HZ = 26;
@@ -20,16 +20,12 @@ const THRESHOLD_SUBTRACTION = 0.8;
 /** The peaks of one spectrum in ascending frequency, as parallel arrays of length `count`. */
 export class PeakList {
   count = 0;
-  totalSalience = 0;
-  strongestPower = 0;
+  readonly totalSalience = new FloatCell();
+  readonly strongestPower = new FloatCell();
   readonly frequenciesHz = new Float64Array(MAX_PEAK_COUNT);
   readonly powers = new Float64Array(MAX_PEAK_COUNT);
   readonly noisePowers = new Float64Array(MAX_PEAK_COUNT);
   readonly saliences = new Float64Array(MAX_PEAK_COUNT);
-
-  constructor() {
-    unboxFields(this, ["totalSalience", "strongestPower"]);
-  }
 
   update(spectrum: Spectrum, noiseFloor: NoiseFloor, hum: MainsHum): void {
     const { power, binCount } = spectrum;
@@ -39,9 +35,9 @@ export class PeakList {
       if (power[bin]! > strongestPower) strongestPower = power[bin]!;
     }
     const minPower = Math.max(MIN_POWER, strongestPower * MIN_RATIO_TO_STRONGEST);
-    this.strongestPower = strongestPower;
+    this.strongestPower.set(strongestPower);
     this.count = 0;
-    this.totalSalience = 0;
+    this.totalSalience.set(0);
     for (let bin = firstBin; bin < binCount; bin++) {
       const binPower = power[bin]!;
       if (binPower < minPower || binPower < power[bin + 1]! || binPower <= power[bin - 1]!)
@@ -59,7 +55,7 @@ export class PeakList {
       this.powers[this.count] = binPower;
       this.noisePowers[this.count] = noisePower + humPower;
       this.saliences[this.count] = salience;
-      this.totalSalience += salience;
+      this.totalSalience.set(this.totalSalience.get() + salience);
       if (++this.count === MAX_PEAK_COUNT) return;
     }
   }

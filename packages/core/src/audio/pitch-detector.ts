@@ -5,7 +5,7 @@ import { MainsHum } from "./mains-hum";
 import { NoiseFloor } from "./noise-floor";
 import { PeakList } from "./peak-list";
 import { Spectrum } from "./spectrum";
-import { unboxFields } from "./unbox-fields";
+import { FloatCell } from "./float-cell";
 
 /** Lengths are in decimated samples: a hop is about 23 ms and a full window about 186 ms. */
 const FFT_SIZE = 1024;
@@ -43,17 +43,16 @@ export class PitchDetector {
   private readonly bestSeries = new HarmonicSeries(this.peaks);
 
   /** The tracked fundamental, or 0 when no note sounds. */
-  private noteHz = 0;
+  private readonly noteHz = new FloatCell();
   private hopCount = 0;
   private hopsSinceOnset = FULL_WINDOW_HOPS;
   private windowHops = FULL_WINDOW_HOPS;
   private missedHops = 0;
   private noteHops = 0;
-  private rivalEvidence = 0;
-  private energyEnvelope = 0;
+  private readonly rivalEvidence = new FloatCell();
+  private readonly energyEnvelope = new FloatCell();
 
   constructor(sampleRate: number) {
-    unboxFields(this, ["noteHz", "rivalEvidence", "energyEnvelope"]);
     this.decimator = createDecimator({
       sampleRate,
       historyLength: FFT_SIZE,
@@ -69,12 +68,12 @@ export class PitchDetector {
   /** Consumes a block of any length. Returns the first partial in Hz, or null for no note. */
   detectPitch(samples: Float32Array): number | null {
     this.decimator.addSamples(samples);
-    return this.noteHz > 0 ? this.estimator.frequencyHz : null;
+    return this.noteHz.get() > 0 ? this.estimator.frequencyHz.get() : null;
   }
 
   private analyzeHop(energy: number): void {
-    const isOnset = energy > ONSET_ENERGY_RATIO * this.energyEnvelope;
-    this.energyEnvelope = Math.max(energy, ENVELOPE_RETENTION * this.energyEnvelope);
+    const isOnset = energy > ONSET_ENERGY_RATIO * this.energyEnvelope.get();
+    this.energyEnvelope.set(Math.max(energy, ENVELOPE_RETENTION * this.energyEnvelope.get()));
     // The noise floor and the hum levels start from the first full window.
     if (++this.hopCount < FULL_WINDOW_HOPS) return;
 
@@ -86,9 +85,9 @@ export class PitchDetector {
     ) {
       this.hopsSinceOnset = this.windowHops = 1;
       this.noteHops = 0;
-      this.estimator.reset(this.estimator.frequencyHz);
+      this.estimator.reset(this.estimator.frequencyHz.get());
     } else {
-      const isShortened = this.estimator.isMoving && this.noteHz > MIN_MOVING_WINDOW_HZ;
+      const isShortened = this.estimator.isMoving && this.noteHz.get() > MIN_MOVING_WINDOW_HZ;
       this.windowHops = Math.min(
         this.windowHops + 1,
         isShortened ? MOVING_WINDOW_HOPS : FULL_WINDOW_HOPS,
@@ -99,7 +98,7 @@ export class PitchDetector {
 
     if (this.hopsSinceOnset > FULL_WINDOW_HOPS) {
       this.noiseFloor.update();
-      this.hum.update(this.noteHz > 0);
+      this.hum.update(this.noteHz.get() > 0);
     }
     this.peaks.update(this.spectrum, this.noiseFloor, this.hum);
     this.trackNote();
@@ -107,48 +106,52 @@ export class PitchDetector {
 
   private meetsThreshold(series: HarmonicSeries, threshold: typeof START): boolean {
     return (
-      series.signalToNoise > threshold.signalToNoise &&
-      series.score > threshold.scoreFraction * this.peaks.totalSalience
+      series.signalToNoise.get() > threshold.signalToNoise &&
+      series.score.get() > threshold.scoreFraction * this.peaks.totalSalience.get()
     );
   }
 
   private trackNote(): void {
     const { currentSeries, bestSeries } = this;
-    const { resolutionHz } = this.spectrum;
+    const resolutionHz = this.spectrum.resolutionHz.get();
     bestSeries.matchBest(resolutionHz);
     const canStart = this.meetsThreshold(bestSeries, START);
-    if (this.noteHz === 0) {
+    if (this.noteHz.get() === 0) {
       this.noteHops = 0;
       if (canStart) this.startNote();
       return;
     }
 
     const isSameNote =
-      bestSeries.score > 0 &&
-      Math.abs(bestSeries.fundamentalHz / this.noteHz - 1) < SAME_NOTE_TOLERANCE;
+      bestSeries.score.get() > 0 &&
+      Math.abs(bestSeries.fundamentalHz.get() / this.noteHz.get() - 1) < SAME_NOTE_TOLERANCE;
     currentSeries.matchCandidate(
-      isSameNote && canStart ? bestSeries.fundamentalHz : this.noteHz,
+      isSameNote && canStart ? bestSeries.fundamentalHz.get() : this.noteHz.get(),
       resolutionHz,
     );
-    const rivalLead = canStart && !isSameNote ? 1 - currentSeries.score / bestSeries.score : 0;
-    this.rivalEvidence = Math.max(0, this.rivalEvidence + rivalLead - RIVAL_MARGIN);
+    const rivalLead =
+      canStart && !isSameNote ? 1 - currentSeries.score.get() / bestSeries.score.get() : 0;
+    this.rivalEvidence.set(Math.max(0, this.rivalEvidence.get() + rivalLead - RIVAL_MARGIN));
     // During the attack, each frame is better evidence than all earlier ones.
     const isProvisional = ++this.noteHops < ATTACK_HOPS;
-    if (this.rivalEvidence > RIVAL_THRESHOLD || (isProvisional && rivalLead > 0)) {
+    if (this.rivalEvidence.get() > RIVAL_THRESHOLD || (isProvisional && rivalLead > 0)) {
       this.startNote();
     } else if (this.meetsThreshold(currentSeries, SUSTAIN)) {
       this.missedHops = 0;
       this.estimator.update(currentSeries);
-      this.noteHz = canStart ? currentSeries.fundamentalHz : this.estimator.frequencyHz;
+      this.noteHz.set(
+        canStart ? currentSeries.fundamentalHz.get() : this.estimator.frequencyHz.get(),
+      );
     } else if (++this.missedHops > MAX_MISSED_HOPS) {
-      this.noteHz = 0;
+      this.noteHz.set(0);
       this.estimator.reset(0);
     }
   }
 
   private startNote(): void {
-    this.noteHz = this.bestSeries.fundamentalHz;
-    this.missedHops = this.rivalEvidence = 0;
-    this.estimator.reset(this.noteHz);
+    this.noteHz.set(this.bestSeries.fundamentalHz.get());
+    this.missedHops = 0;
+    this.rivalEvidence.set(0);
+    this.estimator.reset(this.noteHz.get());
   }
 }

@@ -1,6 +1,6 @@
 import { PASSBAND_HZ } from "./decimator";
 import { createHannWindow, createRealFft, type RealFft } from "./fft";
-import { unboxFields } from "./unbox-fields";
+import { FloatCell } from "./float-cell";
 
 const TWO_PI = 2 * Math.PI;
 
@@ -13,7 +13,7 @@ export class Spectrum {
   readonly power: Float64Array;
   windowLength = 0;
   /** The reciprocal of the window's duration. A peak's main lobe is four times as wide. */
-  resolutionHz = 0;
+  readonly resolutionHz = new FloatCell();
 
   private previousWindowLength = 0;
   private readonly fft: RealFft;
@@ -27,7 +27,6 @@ export class Spectrum {
     private readonly hopLength: number,
     private readonly sampleRate: number,
   ) {
-    unboxFields(this, ["resolutionHz"]);
     this.binHz = sampleRate / size;
     this.binCount = Math.min(size / 2, Math.floor(PASSBAND_HZ / this.binHz));
     this.power = new Float64Array(this.binCount + 1);
@@ -56,7 +55,7 @@ export class Spectrum {
     this.previousImaginary.set(imaginary);
     this.previousWindowLength = this.windowLength;
     this.windowLength = length;
-    this.resolutionHz = this.sampleRate / length;
+    this.resolutionHz.set(this.sampleRate / length);
     fft.transform(frame);
     for (let bin = 0; bin <= binCount; bin++) {
       const re = real[bin]!;
