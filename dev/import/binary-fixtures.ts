@@ -153,13 +153,22 @@ function createParadoxFiles(): FileContents {
 }
 
 function createProPresenter7File(): Uint8Array {
+  const encodeChord = (chord: string, index: number): Uint8Array =>
+    encodeFields(
+      [13],
+      joinBytes(encodeFields([1], Uint8Array.of(8, index)), encodeFields([7], chord)),
+    );
+  const text = joinBytes(
+    encodeFields([3], joinBytes(encodeChord("G", 1), encodeChord("C", 19))),
+    encodeFields([5], VERSE_RTF),
+  );
   return joinBytes(
     encodeFields([2, 1], "00000000-0000-4000-8000-000000000000"),
     encodeFields([3], "Amazing Grace"),
     encodeFields([12], joinBytes(encodeFields([1, 2], "Verse 1"), encodeFields([2, 1], "cue"))),
     encodeFields(
       [13],
-      joinBytes(encodeFields([1, 1], "cue"), encodeFields([10, 23, 2, 1, 1, 1, 13, 5], VERSE_RTF)),
+      joinBytes(encodeFields([1, 1], "cue"), encodeFields([10, 23, 2, 1, 1, 1, 13], text)),
     ),
     encodeFields([14, 1], "John Newton"),
   );
@@ -201,7 +210,8 @@ const ODT_PARAGRAPHS = SHEET_LINES.map(
     `<text:p>${line.replace(/ +/g, (spaces) => `<text:s text:c="${spaces.length}"/>`)}</text:p>`,
 );
 
-export const CHORD_PACKAGE_FIXTURES = {
+export const CHORD_BINARY_FIXTURES = {
+  propresenter7: createProPresenter7File(),
   docx: createDocx(SHEET_LINES, "Courier New"),
   odt: createZip({
     mimetype: "application/vnd.oasis.opendocument.text",
@@ -225,7 +235,6 @@ export const CHORD_PACKAGE_FIXTURES = {
 export async function createLyricBinaryFixtures(): Promise<Record<string, FileContents>> {
   return {
     pptx: { song: createPptx(["Amazing Grace\nJohn Newton", VERSE]) },
-    propresenter7: { song: createProPresenter7File() },
     songshowplus: { song: createSongShowPlusFile() },
     "words-of-worship": { "Amazing Grace.wsg": createWordsOfWorshipFile() },
     "mediashout-script": { song: createMediaShoutScript() },

@@ -3,7 +3,7 @@
 export const FIRST_LINE = "Amazing grace, how sweet the sound";
 export const SECOND_LINE = "That saved a wretch like me";
 export const CHORDED_LINE = "A[G]mazing grace, how [C]sweet the sound";
-export const CHORD_ROW = " G                 C";
+const CHORD_ROW = " G                 C";
 export const VERSE = `${FIRST_LINE}\n${SECOND_LINE}`;
 export const CHORDED_VERSE = `${CHORDED_LINE}\n${SECOND_LINE}`;
 export const VERSE_RTF = String.raw`{\rtf1\ansi{\fonttbl{\f0 Arial;}}\f0 ${FIRST_LINE}\par ${SECOND_LINE}}`;

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { CHORD_PACKAGE_FIXTURES, createLyricBinaryFixtures } from "@/dev/import/binary-fixtures";
+import { CHORD_BINARY_FIXTURES, createLyricBinaryFixtures } from "@/dev/import/binary-fixtures";
 import { getDraftLines, importDraft, importDrafts, importFiles } from "@/dev/import/run-import";
 import {
   CHORD_TEXT_FIXTURES,
@@ -11,7 +11,7 @@ import {
 import { createRandom, pickRandom } from "@/dev/testing/seeded-random";
 
 const listFixtures = (contents) => Object.entries(contents).map(([name, song]) => [name, { song }]);
-const chordFixtures = listFixtures({ ...CHORD_TEXT_FIXTURES, ...CHORD_PACKAGE_FIXTURES });
+const chordFixtures = listFixtures({ ...CHORD_TEXT_FIXTURES, ...CHORD_BINARY_FIXTURES });
 const lyricFixtures = [
   ...listFixtures(LYRIC_TEXT_FIXTURES),
   ...Object.entries(await createLyricBinaryFixtures()),

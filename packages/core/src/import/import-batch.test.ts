@@ -1,6 +1,11 @@
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
-import { createDatabase, createLyricBinaryFixtures, createZip } from "@/dev/import/binary-fixtures";
+import {
+  CHORD_BINARY_FIXTURES,
+  createDatabase,
+  createLyricBinaryFixtures,
+  createZip,
+} from "@/dev/import/binary-fixtures";
 import { nodeReaders } from "@/dev/import/node-readers";
 import { createSources, importDraft, importDrafts, importFiles } from "@/dev/import/run-import";
 import { CHORD_TEXT_FIXTURES, LYRIC_TEXT_FIXTURES } from "@/dev/import/text-fixtures";
@@ -125,7 +130,7 @@ test.each([
   ["RTF", CHORD_TEXT_FIXTURES.rtf],
   ["CSV", CHORD_TEXT_FIXTURES["worship-assistant"]],
   ["ZIP", createZip({ a: SONG })],
-  ["protocol buffer", binaryFixtures.propresenter7.song],
+  ["protocol buffer", CHORD_BINARY_FIXTURES.propresenter7],
 ])("a truncated %s file fails as damaged", async (_, content) => {
   expect(await listOutcomes({ song: content.slice(0, -25) })).toEqual(["damaged-file"]);
 });
@@ -205,4 +210,10 @@ test("corrections leave a printed song unchanged", async () => {
   expect(await importDrafts({ song: printSong(fields) }, { corrections })).toMatchObject([
     { fields },
   ]);
+});
+
+test("English lyrics with one curly apostrophe are read as UTF-8", async () => {
+  const line =
+    "And the light of the King is in the land, and it’s shining on the nations of the earth";
+  expect((await importDraft(line)).fields.body).toBe(line);
 });

@@ -4,7 +4,6 @@ import { printSong } from "../songs/song-chart";
 import { parseTempo, parseTimeSignature } from "../songs/song-values";
 import { getDirectiveValue, getDirectiveValues } from "../chart/chart-content";
 import { assertSongLength } from "./import-limits";
-import { decodeBytes, readSignature } from "./parsers/bytes";
 import { OWN_FORMAT_NAME, type SongDraft } from "./song-draft";
 
 const EXPORT_SIGNATURE = "{title: ";
@@ -42,11 +41,4 @@ export function readOwnExport(text: string): SongDraft | null {
     changes: [],
     preetiFields: null,
   };
-}
-
-/** The app writes UTF-8. An export that was saved again in another encoding is read as any text. */
-export function readOwnExportFile(bytes: Uint8Array): SongDraft | null {
-  if (readSignature(bytes, EXPORT_SIGNATURE.length) !== EXPORT_SIGNATURE) return null;
-  const text = decodeBytes(bytes, "utf-8");
-  return text.includes("\uFFFD") ? null : readOwnExport(text);
 }

@@ -4,7 +4,7 @@ import { BINARY_FORMATS, DATABASE_FORMATS, PACKAGE_FORMATS, TEXT_FORMATS } from 
 import { ImportError, wrapError } from "./import-errors";
 import { assertTextSize } from "./import-limits";
 import type { ImportOutcome } from "./import-result";
-import { readOwnExport, readOwnExportFile } from "./own-export";
+import { readOwnExport } from "./own-export";
 import { readSignature } from "./parsers/bytes";
 import { isSqliteFile, readDatabase } from "./parsers/sqlite";
 import { openZip, type ZipArchive } from "./parsers/zip";
@@ -66,7 +66,7 @@ async function readWithFormats<Input>(
 
 export async function readText(rawText: string, context: FormatContext): Promise<FileContent> {
   const text = rawText.replace(/^\uFEFF+|[\0\x1A]$/g, "").replace(/\r\r?\n|\r/g, "\n");
-  const draft = readOwnExport(text);
+  const draft = readOwnExport(rawText) ?? readOwnExport(text);
   if (draft) return { outcomes: [{ type: "draft", draft }] };
   // The last text format matches any text.
   return (await readWithFormats(TEXT_FORMATS, text, context))!;
@@ -97,8 +97,6 @@ export async function readBytes(bytes: Uint8Array, context: FormatContext): Prom
     return content;
   }
   assertSupportedBytes(bytes);
-  const draft = readOwnExportFile(bytes);
-  if (draft) return { outcomes: [{ type: "draft", draft }] };
   return (
     (await readWithFormats(BINARY_FORMATS, bytes, context)) ?? readText(decodeFile(bytes), context)
   );
