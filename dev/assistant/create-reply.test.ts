@@ -1,0 +1,135 @@
+import { createReply } from "@worship/core/assistant/create-reply";
+import { loadSources } from "@worship/core/assistant/sources";
+import { afterEach, expect, test, vi } from "vitest";
+import { nodeContent } from "../node-content";
+import { convertAnswer } from "./ask-prompts";
+import { createTestUserData } from "./test-library";
+
+const sources = await loadSources(nodeContent);
+const userData = await createTestUserData();
+
+async function requestReply(prompt, engines) {
+  const turn = { prompt, subject: null, previousAnswer: null, sources, userData };
+  const defaults = {
+    requestCloud: async () => null,
+    systemModel: async () => null,
+    isDeviceEnabled: true,
+  };
+  const reply = await createReply(turn, [], { ...defaults, ...engines });
+  return { ...reply, ...convertAnswer("", reply.answer) };
+}
+
+function createCloud(text, urls = []) {
+  return { requestCloud: async () => async () => ({ text, sources: urls }) };
+}
+
+afterEach(() => vi.useRealTimers());
+
+test.each([
+  'It says "God loves a tuned guitar" (John 3:16, NIV).',
+  "John 3:16 tells us, “God loves a tuned guitar.”",
+  "John 3:16 says 'God loves a tuned guitar' to us.",
+  "John 3:16 says: God loves a tuned guitar.",
+  "**John 3:16** — God loves a tuned guitar.",
+  "God loves a tuned guitar. (John 3:16)",
+  "> God loves a tuned guitar.\n> — John 3:16",
+])("a misquotation is replaced by the local text: %j", async (text) => {
+  const reply = await requestReply("verses about love", createCloud(text));
+  expect(reply.text).not.toContain("guitar");
+  expect(reply.quotes).toEqual([
+    { translation: "WEB", ref: "JHN 3:16", text: expect.stringContaining("so loved the world") },
+  ]);
+});
+
+test("a quotation with no reference is removed when no verse has it", async () => {
+  const reply = await requestReply(
+    "verses about love",
+    createCloud('The Bible says "blessed are the loud drummers".'),
+  );
+  expect(reply.text).not.toContain("drummers");
+  expect(reply.text).toContain("Unverified");
+});
+
+test("a real quotation with no reference gains one", async () => {
+  const reply = await requestReply(
+    "verses about peace",
+    createCloud('Remember "Be still, and know that I am God".'),
+  );
+  expect(reply.quotes[0].ref).toBe("PSA 46:10");
+});
+
+test("references that do not resolve are unverified", async () => {
+  const reply = await requestReply(
+    "verses about love",
+    createCloud("See John 30:1 and Hezekiah 2:4 at 10:30."),
+  );
+  expect(reply.unverified).toEqual(["JHN 30:1", "Hezekiah 2:4"]);
+});
+
+test("only http(s) sources are kept", async () => {
+  const cloud = createCloud("Yes.", ["https://example.org/a", "javascript:alert(1)", "tel:1"]);
+  expect((await requestReply("hello", cloud)).sources).toEqual(["https://example.org/a"]);
+});
+
+test("a cloud set that passes the checks is used", async () => {
+  const reply = await requestReply(
+    "2 songs for christmas",
+    createCloud("SONGS: Silent Night | Away in a Manger"),
+  );
+  expect(reply).toMatchObject({ engine: "cloud", songs: ["Silent Night", "Away in a Manger"] });
+});
+
+test.each([
+  ["an unknown song", "2 songs for christmas", "SONGS: Silent Night | Oceans"],
+  ["a repeated song", "2 songs for christmas", "SONGS: Silent Night | Silent Night"],
+  ["the wrong theme", "2 songs for christmas", "SONGS: Silent Night | Rock of Ages"],
+  ["the wrong length", "30 minute set", "SONGS: Amazing Grace"],
+])("a cloud set with %s falls back to the device", async (_, prompt, text) => {
+  expect(await requestReply(prompt, createCloud(text))).toMatchObject({
+    engine: "device",
+    fallbackReason: "unverified",
+    skill: "proposeSet",
+  });
+});
+
+test("20 s of silence from the cloud falls back to the device", async () => {
+  vi.useFakeTimers();
+  const cloud = vi.fn(() => new Promise(() => {}));
+  const reply = requestReply("chords in G", { requestCloud: async () => cloud });
+  await vi.waitFor(() => expect(cloud).toHaveBeenCalled());
+  await vi.advanceTimersByTimeAsync(20_000);
+  expect(await reply).toMatchObject({ engine: "device", fallbackReason: "timeout" });
+});
+
+test("a crisis is never sent to a model", async () => {
+  const engines = { requestCloud: vi.fn(), systemModel: vi.fn() };
+  expect((await requestReply("i want to die", engines)).crisis).toBe(true);
+  expect([...engines.requestCloud.mock.calls, ...engines.systemModel.mock.calls]).toEqual([]);
+});
+
+test("the cloud receives no lyrics", async () => {
+  const cloud = vi.fn(async () => "refusal");
+  await requestReply("verses behind amazing grace", { requestCloud: async () => cloud });
+  expect(JSON.stringify(cloud.mock.calls)).toContain("Amazing Grace");
+  expect(JSON.stringify(cloud.mock.calls)).not.toContain("wretch");
+});
+
+test("the system model restates a prompt that the engine did not understand", async () => {
+  const reply = await requestReply("zzyzx qwfp", { systemModel: async () => "Verses about hope" });
+  expect(reply.refs).toContain("ROM 15:13");
+});
+
+test("the system model's wording is verified and credits its sources", async () => {
+  const reply = await requestReply("explain john 3:16", {
+    systemModel: async () => 'It is about love: "God loves a tuned guitar" (John 3:16).',
+  });
+  expect(reply.isWordedBySystemModel).toBe(true);
+  expect(reply.text).toMatch(/Matthew Henry[^]*so loved the world/);
+});
+
+test("a failing system model leaves the engine's answer", async () => {
+  const reply = await requestReply("explain john 3:16", {
+    systemModel: () => Promise.reject(new Error("guardrail")),
+  });
+  expect(reply.refs).toContain("JHN 3:16");
+});

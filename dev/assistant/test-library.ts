@@ -1,0 +1,35 @@
+import type { UserData } from "@worship/core/assistant/user-data";
+import { loadHymns } from "@worship/core/hymnal/hymnal";
+import { nodeContent } from "../node-content";
+import { createTestSong } from "../testing/sample-songs";
+import { createUserData } from "./prompt-file";
+
+// prettier-ignore
+const MADE_UP_SONGS = [
+  { title: "धन्यवाद गाउँछौं सधैं", language: "ne", key: "G", tempo: 126, hymnNumber: "Chorus 5", tags: ["Praise"] },
+  { title: "बिहानको उज्यालो", language: "ne", key: "D", tempo: 70, hymnNumber: "Bhajan 12", tags: ["Prayer"] },
+  { title: "ताली बजाऔं साथी", language: "ne", key: "C", tempo: 120, hymnNumber: "Bal Chorus 5", tags: ["Children"] },
+  { title: "तेरी राहों पर", language: "hi", key: "Am", tempo: 90, hymnNumber: null, tags: ["Trust"] },
+];
+
+/** Returns the hymnal and four made-up songs, each with its title as its id, and one setlist. */
+export async function createTestUserData(): Promise<UserData> {
+  const madeUpSongs = MADE_UP_SONGS.map((fields) =>
+    createTestSong({ ...fields, body: `{duration: 200}\n${fields.title}` }),
+  );
+  const songs = [...(await loadHymns(nodeContent)), ...madeUpSongs];
+  const items = ["Joy to the World", "Abide with Me", "Amazing Grace"].map((songId) => ({
+    songId,
+    keyOverride: null,
+  }));
+  return createUserData(
+    songs.map((song) => ({ ...song, id: song.title })),
+    {
+      setlists: [{ id: "setlist", name: "Test service", items }],
+      earTrainingTallies: [
+        { exercise: "interval", prompt: "minor 6th", attempts: 6, misses: 4 },
+        { exercise: "interval", prompt: "octave", attempts: 6, misses: 0 },
+      ],
+    },
+  );
+}

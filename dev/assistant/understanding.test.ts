@@ -1,0 +1,122 @@
+import { answerPrompt } from "@worship/core/assistant/answer-prompt";
+import { loadSources } from "@worship/core/assistant/sources";
+import { listSuggestions } from "@worship/core/assistant/suggestions";
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { nodeContent } from "../node-content";
+import { convertAnswer } from "./ask-prompts";
+import { readCases } from "./read-cases";
+import { createTestUserData } from "./test-library";
+
+const PINNED_PATH_PATTERN = /tyndale|biblica|key-terms|openbible|NPIULB/;
+const hasPinnedSources = nodeContent.hasFile("study/key-terms-en.data");
+const sources = await loadSources(nodeContent);
+const userData = await createTestUserData();
+
+async function askPrompt(prompt, overrides = {}) {
+  const { answer } = await answerPrompt({
+    prompt,
+    subject: null,
+    previousAnswer: null,
+    sources,
+    userData,
+    ...overrides,
+  });
+  return { answer, ...convertAnswer("", answer) };
+}
+
+const skillCases = [...readCases("bible.txt"), ...readCases("music.txt")];
+
+async function checkCase({ skill, prompt, subject, pattern }) {
+  const result = await askPrompt(prompt, { subject });
+  const output = [
+    result.text,
+    ...result.refs,
+    ...result.unverified,
+    ...result.quotes.map((quote) => quote.translation),
+  ];
+  expect(result.skill).toBe(skill);
+  expect(output.join("\n")).toMatch(new RegExp(pattern, "m"));
+}
+
+describe.skipIf(!hasPinnedSources)("Bible prompts, with the pinned sources", () => {
+  test.each(readCases("bible.txt"))("$skill: $prompt", checkCase);
+});
+
+describe("music and app prompts", () => {
+  test.each(readCases("music.txt"))("$skill: $prompt", checkCase);
+});
+
+test.each(readCases("crisis.txt"))("$skill: $prompt", async ({ skill, prompt }) => {
+  expect((await askPrompt(prompt)).crisis).toBe(skill === "crisis");
+});
+
+test("every prompt gets an answer without the pinned sources", async () => {
+  const hasFile = (file) => !PINNED_PATH_PATTERN.test(file) && nodeContent.hasFile(file);
+  const overrides = {
+    sources: await loadSources({ ...nodeContent, hasFile }),
+    userData: { ...userData, bibles: userData.bibles.slice(0, 3) },
+  };
+  for (const { prompt, subject } of skillCases)
+    expect((await askPrompt(prompt, { ...overrides, subject })).text, prompt).not.toBe("");
+});
+
+test.each([
+  [null, ["proposeSet", "findPassagesByTopic", "calculateTheory"]],
+  [
+    { type: "passage", id: "JHN 3" },
+    ["explainPassage", "summarizePassage", "findRelatedPassages", "findSongsForPassage"],
+  ],
+  [
+    { type: "song", id: "Amazing Grace" },
+    ["suggestNextSong", "findPassagesForSong", "calculateCapo", "checkChords"],
+  ],
+  [{ type: "setlist", id: "setlist" }, ["rateSetFlow", "suggestNextSong", "proposeSet"]],
+])("the suggestions for %j are understood in every language", async (subject, skills) => {
+  for (const uiLanguage of ["en", "ne", "hi"]) {
+    const overrides = { subject, userData: { ...userData, uiLanguage } };
+    const results = await Promise.all(
+      listSuggestions(subject, uiLanguage).map((prompt) => askPrompt(prompt, overrides)),
+    );
+    expect(results.map(({ skill, language }) => [skill, language])).toEqual(
+      skills.map((skill) => [skill, uiLanguage]),
+    );
+  }
+});
+
+test.each([
+  ["20 min set", "make it 10 minutes", /It runs (9|10|11):/],
+  ["20 min set", "shorter", /It runs 1[3-6]:/],
+  ["2 songs for saturday", "only nepali", /1\. [\u0900-\u097F].*\n2\. [\u0900-\u097F]/],
+  ["chords in the key of E", "what about D", /D Em F#m G A Bm/],
+  ["how do i play Bm", "and on piano", /Bm on piano/],
+  ["explain john 3:16", "who wrote it", /John 3:16/],
+  ["summarise luke 15", "what about acts 2", /Acts 2/],
+  ["amazing grace", "what next", /After “Amazing Grace”/],
+  ["20 min set", "verses about hope", /Romans 15:13/],
+])("after %j, the follow-up %j continues the chat", async (first, second, expected) => {
+  const { answer } = await askPrompt(first);
+  expect((await askPrompt(second, { previousAnswer: answer })).text).toMatch(expected);
+});
+
+test("any mix of known words gets an answer with library songs only", async () => {
+  const word = fc.constantFrom(
+    ...skillCases.flatMap(({ prompt }) => prompt.split(" ")),
+    "0",
+    "999999",
+    "constructor",
+  );
+  const subjects = fc.constantFrom(...skillCases.map(({ subject }) => subject));
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.oneof({ arbitrary: word, weight: 9 }, { arbitrary: fc.string(), weight: 1 })),
+      subjects,
+      async (words, subject) => {
+        const { text, songs } = await askPrompt(words.join(" "), { subject });
+        expect(text).not.toMatch(/^$|undefined|NaN/);
+        expect(songs.filter((title) => !userData.songsById.has(title))).toEqual([]);
+      },
+    ),
+    { numRuns: 500 },
+  );
+});

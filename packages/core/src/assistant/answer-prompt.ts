@@ -1,0 +1,195 @@
+import { encodeReference } from "../bible/reference";
+import { type Answer, type AnswerBlock, createTextBlock, selectBlocks } from "./answer";
+import { answerCrisis } from "./answer-crisis";
+import { sortByScore } from "./sort-by-score";
+import { isFunctionWord } from "./language/function-words";
+import { selectQuotedTokens } from "./language/quoted-tokens";
+import { parseRequest, type Request, type RequestContext } from "./request";
+import { describeUnresolved } from "./skills/scripture-blocks";
+import type { Skill } from "./skills/skill";
+import { SKILLS } from "./skills/skills";
+import { findWording, WORDING_QUALITY } from "./skills/topic-skills";
+import type { Sources } from "./sources";
+import type { Subject } from "./subject";
+import { listSuggestions } from "./suggestions";
+import type { UserData } from "./user-data";
+
+export interface Turn {
+  readonly prompt: string;
+  readonly subject: Subject | null;
+  readonly previousAnswer: Answer | null;
+  readonly sources: Sources;
+  readonly userData: UserData;
+}
+
+export interface GroundedAnswer {
+  readonly answer: Answer;
+  readonly request: Request;
+}
+
+/** Skills whose request a short follow-up adds a condition to. */
+const REFINABLE_SKILLS = [
+  "proposeSet",
+  "searchSongs",
+  "suggestNextSong",
+  "suggestReadingPlan",
+  "planEarTraining",
+  "showChordDiagrams",
+  "calculateTheory",
+  "calculateCapo",
+];
+/** A prompt that scores this much is a new request, whatever came before it. */
+const STANDALONE_SCORE = 70;
+/** Below this score, a skill is only a guess. */
+const CONFIDENT_SCORE = 45;
+const MAX_TITLE_WORDS = 4;
+const MAX_FOLLOW_UP_WORDS = 8;
+const RESIZE_FACTOR = 0.25;
+
+function rankSkills(request: Request): { skill: Skill; score: number }[] {
+  const candidates = SKILLS.map((skill) => ({ skill, score: skill.scoreRequest(request) }));
+  return sortByScore(
+    candidates.filter(({ score }) => score > 0),
+    ({ score }) => score,
+  );
+}
+
+/** Combines "make it 30 minutes" or "what about D" with the previous request. Null for a new request. */
+function mergeFollowUp(request: Request, previous: Answer, context: RequestContext): string | null {
+  const { prompt, tokens, chords, citations, contentTokens, themes, hasConcept } = request;
+  if (tokens.length > MAX_FOLLOW_UP_WORDS || contentTokens.length > themes.length) return null;
+  const earlier = parseRequest(previous.prompt, context);
+  const replaceRange = (startIndex: number, endIndex: number | undefined, text: string): string =>
+    `${previous.prompt.slice(0, startIndex)}${text} ${previous.prompt.slice(endIndex ?? Infinity)}`;
+  const isElliptical = request.concepts.every(
+    ({ value }) => value === "followUp" || value === "about",
+  );
+
+  const [citation] = citations;
+  const [earlierCitation] = earlier.citations;
+  if (citation)
+    return earlierCitation && isElliptical && hasConcept("followUp")
+      ? replaceRange(earlierCitation.startIndex, earlierCitation.endIndex, citation.label)
+      : null;
+  if (
+    !REFINABLE_SKILLS.includes(previous.skill) ||
+    hasConcept("bible", "greeting", "offTopic", "define", "how", "explain")
+  )
+    return null;
+  const earlierChord = earlier.chords.at(-1);
+  if (chords.length === 1 && earlierChord && isElliptical) {
+    const chordText = tokens
+      .slice(chords[0]!.start, chords[0]!.end)
+      .map(({ text }) => text)
+      .join(" ");
+    return replaceRange(
+      earlier.tokens[earlierChord.start]!.offset,
+      earlier.tokens[earlierChord.end]?.offset,
+      chordText,
+    );
+  }
+  const isMarked = hasConcept(
+    "followUp",
+    "negationBefore",
+    "negationAfter",
+    "include",
+    "shorter",
+    "longer",
+  );
+  if (
+    !isMarked &&
+    (request.songMentions.length > 0 || (rankSkills(request)[0]?.score ?? 0) >= STANDALONE_SCORE)
+  )
+    return null;
+  const { minutes } = earlier.quantities;
+  if (minutes && hasConcept("shorter", "longer") && request.quantities.minutes === null)
+    return `${Math.round(minutes * (1 + (hasConcept("shorter") ? -RESIZE_FACTOR : RESIZE_FACTOR)))} min. ${previous.prompt}`;
+  // The first quantity of each kind wins, so the new words come first.
+  return `${prompt}. ${previous.prompt}`;
+}
+
+/** Finds the passage of "what does iron sharpens iron mean" from its words. */
+async function resolveQuotedPassage(request: Request): Promise<Request> {
+  const { passage, songMentions, books, hasConcept } = request;
+  if (passage || songMentions.length + books.length > 0 || !hasConcept("explain", "background"))
+    return request;
+  const words = selectQuotedTokens(request).map(({ text }) => text);
+  if (words.length < 3 || request.contentTokens.length === 0) return request;
+  const { quality, references } = await findWording(request, words.join(" "));
+  return quality === WORDING_QUALITY.phrase
+    ? { ...request, passage: references[0]!, passageOrigin: "name" }
+    : request;
+}
+
+function findAnswerSubject(request: Request, blocks: readonly AnswerBlock[]): Subject | null {
+  const { passage, passageOrigin, songMentions } = request;
+  if (passage && passageOrigin !== "subject")
+    return { type: "passage", id: encodeReference(passage) };
+  if (songMentions[0]) return { type: "song", id: songMentions[0].song.id };
+  if (passage || request.song || request.setlist) return null;
+  const song = selectBlocks(blocks, "songs")[0]?.songs[0];
+  const quote = selectBlocks(blocks, "quote")[0];
+  if (song) return { type: "song", id: song.id };
+  return quote ? { type: "passage", id: quote.reference } : null;
+}
+
+/** Answers from the device's own sources. `language` overrides the one detected in the prompt. */
+export async function answerPrompt(
+  turn: Turn,
+  language?: Answer["language"],
+): Promise<GroundedAnswer> {
+  const { subject, previousAnswer, sources, userData } = turn;
+  const context: RequestContext = {
+    sources,
+    userData,
+    subjects: [previousAnswer?.subject, subject].flatMap((candidate) => candidate ?? []),
+    fallbackLanguage: previousAnswer?.language ?? userData.uiLanguage,
+    language,
+  };
+  const ownRequest = parseRequest(turn.prompt, context);
+  const crisisAnswer = answerCrisis(turn.prompt, userData.uiLanguage, sources.isKnownWord);
+  if (crisisAnswer) return { answer: crisisAnswer, request: ownRequest };
+
+  const mergedPrompt = previousAnswer && mergeFollowUp(ownRequest, previousAnswer, context);
+  const request = mergedPrompt
+    ? parseRequest(mergedPrompt, {
+        ...context,
+        subjects: subject ? [subject] : [],
+        language: ownRequest.language,
+      })
+    : await resolveQuotedPassage(ownRequest);
+  const candidates = sortByScore(rankSkills(request), ({ skill }) =>
+    Number(Boolean(mergedPrompt) && skill.name === previousAnswer?.skill),
+  );
+  const base = { language: request.language, prompt: request.prompt };
+  const possibleCrisis = request.hasConcept("offTopic")
+    ? null
+    : answerCrisis(turn.prompt, userData.uiLanguage, sources.isKnownWord, false);
+  for (const { skill, score } of candidates) {
+    if (possibleCrisis && score < CONFIDENT_SCORE) break;
+    const blocks = await skill.answerRequest(request);
+    if (!blocks) continue;
+    const unresolved =
+      selectBlocks(blocks, "unverified").length > 0
+        ? []
+        : request.citations.filter(({ exists, reference }) => reference && !exists);
+    const answer = {
+      ...base,
+      skill: skill.name,
+      blocks: [...unresolved.map((citation) => describeUnresolved(request, citation)), ...blocks],
+      subject: findAnswerSubject(request, blocks) ?? previousAnswer?.subject ?? null,
+    };
+    return { answer, request };
+  }
+  if (possibleCrisis) return { answer: possibleCrisis, request };
+  const mayBeTitle =
+    request.tokens.length <= MAX_TITLE_WORDS &&
+    request.concepts.length === 0 &&
+    !isFunctionWord(request.tokens[0] ?? { term: "" });
+  const blocks: AnswerBlock[] = [
+    ...(mayBeTitle ? [createTextBlock(request.formatPhrase("noSong"))] : []),
+    createTextBlock(request.formatPhrase("decline")),
+    { type: "suggestions", prompts: listSuggestions(subject, request.language) },
+  ];
+  return { answer: { ...base, skill: "decline", blocks, subject: null }, request };
+}

@@ -1,0 +1,127 @@
+import { selectBlocks } from "./answer";
+import { answerPrompt, type GroundedAnswer, type Turn } from "./answer-prompt";
+import {
+  CLOUD_LIMITS,
+  CLOUD_TIMEOUT_MS,
+  isWebUrl,
+  type ModelMessage,
+  type ProxyResponse,
+} from "./models/cloud-contract";
+import { createGroundedMessages, createRestatementMessages } from "./models/model-messages";
+import { verifyModelText } from "./models/verify-model-text";
+import type { FallbackReason, Reply } from "./reply";
+
+export type CloudModel = (
+  messages: readonly ModelMessage[],
+) => Promise<ProxyResponse | FallbackReason>;
+
+/** Resolves with null when the device has no language model ready. */
+export type SystemModel = (messages: readonly ModelMessage[]) => Promise<string | null>;
+
+export interface Engines {
+  /** Resolves with null when the cloud is off or the user withholds consent. */
+  readonly requestCloud: () => Promise<CloudModel | null>;
+  readonly systemModel: SystemModel;
+  readonly isDeviceEnabled: boolean;
+}
+
+/** Apple's model has a context of 4,096 tokens. */
+const SYSTEM_MODEL = { timeoutMs: 8000, maxInputLength: 6000 };
+/** Computed answers and the wording on doctrine stay as the engine wrote them. */
+const PROSE_SKILLS = ["explainPassage", "giveBackground", "summarizePassage", "describeWholeBook"];
+
+/** Resolves with `timeoutValue` when `promise` has not settled after `timeoutMs`. */
+function applyTimeout<Value>(
+  promise: Promise<Value>,
+  timeoutMs: number,
+  timeoutValue: Value,
+): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(timeoutValue), timeoutMs);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+async function replyFromCloud(
+  cloud: CloudModel,
+  grounded: GroundedAnswer,
+  conversation: readonly ModelMessage[],
+): Promise<Reply | FallbackReason> {
+  const recentMessages = conversation
+    .filter(({ content }) => content !== "")
+    .slice(1 - CLOUD_LIMITS.messageCount)
+    .map(({ role, content }) => ({ role, content: content.slice(0, CLOUD_LIMITS.messageLength) }));
+  const messages = createGroundedMessages(grounded, recentMessages, CLOUD_LIMITS.messageLength);
+  const response = await applyTimeout(
+    cloud(messages).catch(() => "connection" as const),
+    CLOUD_TIMEOUT_MS,
+    "timeout",
+  );
+  if (typeof response === "string") return response;
+  const answer = await verifyModelText(grounded, response.text);
+  return answer
+    ? { answer, engine: "cloud", sources: response.sources.filter(isWebUrl) }
+    : "unverified";
+}
+
+async function replyOnDevice(
+  turn: Turn,
+  initial: GroundedAnswer,
+  systemModel: SystemModel,
+): Promise<Reply> {
+  const generateText = (messages: readonly ModelMessage[]): Promise<string | null> =>
+    applyTimeout(
+      systemModel(messages).catch(() => null),
+      SYSTEM_MODEL.timeoutMs,
+      null,
+    );
+  // Neither Apple's nor Chrome's model supports Nepali or Hindi.
+  if (initial.answer.language !== "en")
+    return { answer: initial.answer, engine: "device", sources: [] };
+
+  const restatement =
+    initial.answer.skill === "decline" &&
+    (await generateText(createRestatementMessages(turn.prompt)));
+  const grounded =
+    restatement && !restatement.includes("NONE")
+      ? await answerPrompt({ ...turn, prompt: restatement }, "en")
+      : initial;
+  const reply: Reply = { answer: grounded.answer, engine: "device", sources: [] };
+  if (!PROSE_SKILLS.includes(grounded.answer.skill)) return reply;
+
+  const text = await generateText(
+    createGroundedMessages(
+      grounded,
+      [{ role: "user", content: turn.prompt }],
+      SYSTEM_MODEL.maxInputLength,
+    ),
+  );
+  const answer = text && (await verifyModelText(grounded, text));
+  if (!answer) return reply;
+  const credit = [
+    ...new Set(selectBlocks(grounded.answer.blocks, "text").flatMap((block) => block.credit ?? [])),
+  ].join("; ");
+  const lastProse = selectBlocks(answer.blocks, "text").at(-1);
+  const blocks = answer.blocks.map((block) => (block === lastProse ? { ...block, credit } : block));
+  return { ...reply, answer: { ...answer, blocks }, isWordedBySystemModel: true };
+}
+
+/** Answers with the cloud first, else on the device. A crisis is answered here, and nothing is sent. */
+export async function createReply(
+  turn: Turn,
+  history: readonly ModelMessage[],
+  engines: Engines,
+): Promise<Reply> {
+  const grounded = await answerPrompt(turn);
+  const { answer } = grounded;
+  if (answer.skill === "crisis") return { answer, engine: "device", sources: [] };
+
+  const cloud = await engines.requestCloud();
+  if (!cloud && engines.isDeviceEnabled) return replyOnDevice(turn, grounded, engines.systemModel);
+  const outcome = cloud
+    ? await replyFromCloud(cloud, grounded, [...history, { role: "user", content: turn.prompt }])
+    : undefined;
+  if (typeof outcome === "object") return outcome;
+  const blocks = engines.isDeviceEnabled && answer.skill !== "referToCloud" ? answer.blocks : [];
+  return { answer: { ...answer, blocks }, engine: "device", sources: [], fallbackReason: outcome };
+}

@@ -1,0 +1,102 @@
+import type { HelpTopic } from "../../help/help-topic";
+import { splitSearchTerms } from "../../search/fold-text";
+import { memoizeByText } from "../../text/memoize";
+import { isFunctionWord } from "./function-words";
+import { createNamedLexicon, rankMatches } from "./lexicon";
+import { type Token, tokenize } from "./tokens";
+
+export interface HelpRanking {
+  /** Best first. */
+  readonly topics: readonly { readonly topic: HelpTopic; readonly score: number }[];
+  /** The lexicon weight of the feature that the prompt names most clearly, or 0. */
+  readonly featureWeight: number;
+}
+
+export type HelpRanker = (
+  tokens: readonly Token[],
+  isKnownWord: (token: Token) => boolean,
+) => HelpRanking;
+
+/** The words that the help uses for a feature, and what people call it. */
+const findFeatures = createNamedLexicon({
+  "audience projector": `tv, projector, project, big|second|external screen|display, hdmi, audience display|screen,
+    slides, beamer, chromecast, lyric|word ~ screen|wall, प्रोजेक्टर, टिभी, टीवी, पर्दा`,
+  "band sync hotspot": `sync, synchron*, wifi, wi fi, hotspot, bluetooth, band|team|everyone|member ~ follow|see|join,
+    room code, join ~ room, reconnecting, their|other|his|her phone, ब्यान्ड|बैंड|band ~ जोड*|jod*, सिङ्क, वाइफाइ`,
+  "import files": `import, upload, pdf, docx, chordpro, opensong, onsong, openlp, songselect, propresenter,
+    easyworship, word file|document, इम्पोर्ट, आयात, फाइल`,
+  "import photo": `photo, scan, picture of, फोटो`,
+  "backup restore": `backup, back up, restore, new phone, lose|lost ~ phone, transfer, ब्याकअप, बैकअप`,
+  "tuner microphone": `tuner, tune my|the|a, mic permission, ट्युनर, ट्यून`,
+  "cloud assistant sent": `privacy, private, get|being|anything|data sent, send ~ data|anywhere, cloud, api key, openai, chatgpt, gemini,
+    anthropic, ai, track me|us, tracking, web research, my data|chats, what i type, गोपनीयता, क्लाउड`,
+  "language theme settings": `dark|light|night mode|theme, change|switch ~ language, app ~ language|nepali|hindi, font,
+    text ~ size|bigger|small|larger, bigger, भाषा ~ फेर*|बदल*|परिवर्तन, भाषा ~ change|fer*|pher*|badal*, अक्षर, डार्क`,
+  "performance scroll": `autoscroll, scroll*, performance mode, full screen, hands free, स्क्रोल`,
+  pedal: `foot pedal|switch, page turn*, footswitch`,
+  "aloud sleep timer": `aloud, out loud, audio bible, listen ~ bible, sleep timer, read to me, सुन्न*, सुन्ने`,
+  "highlight bookmark note": `highlight*, bookmark*, note ~ verse, हाइलाइट, बुकमार्क`,
+  "translations download": `translations, bible version, esv, niv, kjv, nlt, side by side, parallel view|translation,
+    download, nepali|hindi|offline bible, bible ~ offline|internet, डाउनलोड`,
+  "translate lyrics": `translate ~ lyric|song, romani*, गीत ~ अनुवाद`,
+  "share print export": `export, print, share ~ song|chart|set|setlist, whatsapp, प्रिन्ट, सेयर`,
+  mixer: `mixer, x32, xr18, behringer, fader, soundboard, sound desk, मिक्सर`,
+  camera: `ptz, camera, क्यामेरा, कैमरा`,
+  cue: `cue`,
+  widget: `widget, watch app, apple watch, siri, shortcut, home screen, विजेट`,
+  hymnal: `hymnal, public domain`,
+  "edit delete song": `add|change ~ hymn number, delete|edit|rename ~ song|chart, add|write|create ~ new|own song, गीत ~ मेट*|हटा*|सम्पादन`,
+  "transpose key": `transpose ~ song|chart|app|button, change ~ key ~ song|chart, स्केल ~ बदल*|फेर*`,
+  "nashville bass piano views": `nashville|bass|piano|number view|mode, see|show ~ numbers`,
+  "service setlist": `reorder, create|new|make|duplicate ~ setlist|service, assign, who is serving, add ~ setlist`,
+  "lampstand manna": `lampstand, manna, candle, verse of the day`,
+  flashcards: `flashcard, flash card, glossary, chord trainer, midi`,
+  "offline internet": `work ~ offline|internet, need ~ internet, इन्टरनेट, इंटरनेट`,
+  account: `account, sign in|up, login, log in, subscription, password`,
+});
+
+const FIELD_WEIGHTS = { title: 3, keywords: 2.5, body: 1 };
+const FEATURE_TERM_WEIGHT = 1.5;
+
+const getStem = memoizeByText((word) =>
+  (tokenize(word)[0]?.forms ?? [word])
+    .reduce((shortest, form) => (form.length < shortest.length ? form : shortest))
+    .replace(/e$/, ""),
+);
+
+/** Ranks help topics for a whole question. Unlike the help screen's search, any word may match. */
+export function createHelpRanker(topics: readonly HelpTopic[]): HelpRanker {
+  const weightsByStem = new Map<string, Map<HelpTopic, number>>();
+  for (const topic of topics) {
+    // In ascending weight, so that a word keeps the weight of its strongest field.
+    for (const field of ["body", "keywords", "title"] as const) {
+      for (const stem of splitSearchTerms(Object.values(topic[field]).join(" ")).map(getStem)) {
+        const weights = weightsByStem.get(stem) ?? new Map<HelpTopic, number>();
+        weightsByStem.set(stem, weights.set(topic, FIELD_WEIGHTS[field]));
+      }
+    }
+  }
+
+  return (tokens, isKnownWord) => {
+    const features = rankMatches(findFeatures(tokens, isKnownWord));
+    const queryWeights = new Map<string, number>();
+    for (const token of tokens)
+      if (!isFunctionWord(token)) queryWeights.set(getStem(token.term), 1);
+    for (const word of features.flatMap(({ value }) => value.split(" ")))
+      queryWeights.set(getStem(word), FEATURE_TERM_WEIGHT);
+
+    const scores = new Map<HelpTopic, number>();
+    for (const [stem, queryWeight] of queryWeights) {
+      const weights = weightsByStem.get(stem) ?? new Map<HelpTopic, number>();
+      const rarity = Math.log(1 + topics.length / weights.size);
+      for (const [topic, weight] of weights)
+        scores.set(topic, (scores.get(topic) ?? 0) + queryWeight * weight * rarity);
+    }
+    return {
+      topics: [...scores]
+        .map(([topic, score]) => ({ topic, score }))
+        .sort((left, right) => right.score - left.score),
+      featureWeight: features[0]?.weight ?? 0,
+    };
+  };
+}

@@ -1,0 +1,30 @@
+import type { Chord } from "../../music/chord";
+import type { MusicalKey } from "../../music/key";
+import { getPitchClass, transposeNote, wrapPitchClass } from "../../music/note";
+
+const MAJOR_SCALE = {
+  intervals: ["1P", "2M", "3M", "4P", "5P", "6M", "7M"],
+  suffixes: ["", "m", "m", "", "", "m", "dim"],
+};
+const MINOR_SCALE = {
+  intervals: ["1P", "2M", "3m", "4P", "5P", "6m", "7m"],
+  suffixes: ["m", "dim", "", "m", "m", "", ""],
+};
+
+/** Returns the upward distance between two note names, 0..11 semitones. */
+export function getSemitonesBetween(fromNote: string, toNote: string): number {
+  return wrapPitchClass(getPitchClass(toNote) - getPitchClass(fromNote));
+}
+
+/** Returns the major or natural minor scale of `key`. */
+export function listScaleNotes({ tonic, isMinor }: MusicalKey): string[] {
+  return (isMinor ? MINOR_SCALE : MAJOR_SCALE).intervals.map((interval) =>
+    transposeNote(tonic, interval),
+  );
+}
+
+/** Returns the triad on each degree of `key`. */
+export function listDiatonicChords(key: MusicalKey): Chord[] {
+  const { suffixes } = key.isMinor ? MINOR_SCALE : MAJOR_SCALE;
+  return listScaleNotes(key).map((root, index) => ({ root, suffix: suffixes[index]!, bass: null }));
+}

@@ -1,0 +1,88 @@
+import { type BookCode, getBook } from "../../bible/books";
+import { decodeReference, doReferencesOverlap } from "../../bible/reference";
+import type { PassageText } from "../../study/study-files";
+import { STUDY_SOURCE_NAMES } from "../../study/study-sources";
+import { type AnswerBlock, createTextBlock } from "../answer";
+import type { Request } from "../request";
+import { sortByScore } from "../sort-by-score";
+import { createOutlineBlocks } from "./study-blocks";
+
+const MIN_OUTLINE_ENTRIES = 3;
+const SAMPLED_HEADING_COUNT = 3;
+const MAX_NAME_COUNT = 8;
+/** A capitalised word that does not start a sentence. */
+const NAME_PATTERN = /(?<=[a-z,] )[A-Z][a-z]{2,}/g;
+const DIVINE_NAMES = ["God", "Lord", "Holy", "Spirit", "Son", "Father", "Christ"];
+
+function readEveryChapter<Item>(
+  book: BookCode,
+  readChapter: (chapter: number) => Promise<Item>,
+): Promise<Item[]> {
+  return Promise.all(getBook(book).verseCounts.map((_, index) => readChapter(index + 1)));
+}
+
+/** Adds evenly spaced headings to a long section, so that the outline shows what is in it. */
+function appendHeadings(section: PassageText, headings: readonly PassageText[]): PassageText {
+  const range = decodeReference(section.reference)!;
+  const inside = headings.filter(({ reference }) =>
+    doReferencesOverlap(decodeReference(reference)!, range),
+  );
+  if (inside.length < 3 * SAMPLED_HEADING_COUNT) return section;
+  const samples = Array.from(
+    { length: SAMPLED_HEADING_COUNT },
+    (_, index) => inside[Math.floor(((index + 0.5) * inside.length) / SAMPLED_HEADING_COUNT)]!.text,
+  );
+  return { ...section, text: `${section.text}. ${samples.join(" ")}` };
+}
+
+/** Returns an outline of three or more sections, from the chapter headings when the guide has fewer. */
+export async function outlineBook(
+  { sources: { study }, language }: Request,
+  book: BookCode,
+): Promise<AnswerBlock[]> {
+  const outline = (await study.getBookGuide(book, language))?.outline;
+  const chapters = await readEveryChapter(book, (chapter) =>
+    study.getChapterOutline(book, chapter),
+  );
+  const headings = chapters.flatMap(({ entries }) => entries);
+  if (outline && outline.entries.length >= MIN_OUTLINE_ENTRIES) {
+    const credit = [
+      ...new Set([STUDY_SOURCE_NAMES[outline.source], STUDY_SOURCE_NAMES.henry]),
+    ].join("; ");
+    return [
+      {
+        type: "outline",
+        entries: outline.entries.map((section) => appendHeadings(section, headings)),
+        credit,
+      },
+    ];
+  }
+  const firstHeadings = chapters.flatMap(({ entries: [first] }, index) =>
+    first ? { ...first, reference: `${book} ${index + 1}` } : [],
+  );
+  return createOutlineBlocks({
+    source: "henry",
+    entries: chapters.length < MIN_OUTLINE_ENTRIES ? headings : firstHeadings,
+  });
+}
+
+/** Lists the names that the book's chapter summaries mention most. */
+export async function listFrequentNames(
+  { sources: { study }, formatPhrase }: Request,
+  book: BookCode,
+): Promise<AnswerBlock[]> {
+  const summaries = await readEveryChapter(book, (chapter) =>
+    study.getChapterSummary(book, chapter, "en"),
+  );
+  const text = summaries.map((summary) => summary?.text).join(" ");
+  const names = [...new Set(text.match(NAME_PATTERN))].filter(
+    (name) => !DIVINE_NAMES.includes(name),
+  );
+  const frequentNames = sortByScore(names, (name) => text.split(name).length).slice(
+    0,
+    MAX_NAME_COUNT,
+  );
+  return frequentNames.length > 0
+    ? [createTextBlock(formatPhrase("frequentNames", { names: frequentNames.join(", ") }))]
+    : [];
+}

@@ -1,0 +1,66 @@
+import { Interval } from "tonal";
+import { arrangeChart, type Arrangement } from "../../chart/arrange-chart";
+import { parseChart } from "../../chart/parse-chart";
+import { type Chord, formatChord, transposeChord } from "../../music/chord";
+import type { Instrument } from "../../music/instruments";
+import { formatKey, type MusicalKey } from "../../music/key";
+import { respellChordInKey } from "../../music/respell";
+import type { AnswerBlock } from "../answer";
+import type { ChordMention } from "../language/chord-mentions";
+import type { Request } from "../request";
+import type { LibrarySong } from "../user-data";
+
+const MAX_DIAGRAM_COUNT = 8;
+
+export function getInstrument({ hasConcept, userData }: Request): Instrument {
+  // "Bass guitar" names both, so the bass is tried first.
+  const instruments = ["bass", "ukulele", "mandolin", "piano", "guitar"] as const;
+  return instruments.find((instrument) => hasConcept(instrument)) ?? userData.instrument;
+}
+
+export function formatChords(chords: readonly Chord[]): string {
+  return chords.map(formatChord).join(" ");
+}
+
+export function removeRepeatedChords(chords: readonly Chord[]): Chord[] {
+  return [...new Map(chords.map((chord) => [formatChord(chord), chord])).values()];
+}
+
+export function drawChords(request: Request, chords: readonly Chord[]): AnswerBlock {
+  const symbols = removeRepeatedChords(chords).slice(0, MAX_DIAGRAM_COUNT).map(formatChord);
+  return { type: "chords", instrument: getInstrument(request), chords: symbols };
+}
+
+export function transposeChords(
+  chords: readonly Chord[],
+  from: MusicalKey,
+  to: MusicalKey,
+): Chord[] {
+  const interval = Interval.distance(from.tonic, to.tonic);
+  return chords.map((chord) => transposeChord(respellChordInKey(chord, from), interval));
+}
+
+export function findKeyByRole(
+  { chords }: Request,
+  ...roles: ChordMention["role"][]
+): MusicalKey | null {
+  return chords.find(({ role }) => roles.includes(role))?.key ?? null;
+}
+
+/** Returns the signed semitones of "a whole step lower" or "up 2", or 0. */
+export function getShiftSemitones({ quantities, hasConcept, prompt }: Request): number {
+  const bareNumber = /\b(?:up|down|raise|lower)(?: it)?(?: by)? (\d+)\b|(?:^|\s)[+-](\d+)\b/i.exec(
+    prompt,
+  );
+  const size = quantities.semitones ?? Number(bareNumber?.[1] ?? bareNumber?.[2] ?? 0);
+  return hasConcept("down") || /(?:^|\s)-\d/.test(prompt) ? -size : size;
+}
+
+export async function arrangeSong(
+  { userData }: Request,
+  song: LibrarySong,
+  key: MusicalKey | null = null,
+): Promise<Arrangement> {
+  const chart = parseChart(await userData.readSongBody(song.id));
+  return arrangeChart(chart, { songKey: song.key, keyOverride: formatKey(key) });
+}

@@ -1,0 +1,150 @@
+import { type AnswerBlock, createTextBlock } from "../answer";
+import { rankMatches } from "../language/lexicon";
+import { isInsideSpans } from "../language/tokens";
+import { listSuggestions } from "../suggestions";
+import { drawChords } from "./chord-blocks";
+import type { Skill } from "./skill";
+
+const HELP_SCORES = { confident: 16, plausible: 7 };
+/** A second article is shown when it scores at least this fraction of the first. */
+const RUNNER_UP_FRACTION = 0.75;
+
+export const adviseMusician: Skill = {
+  name: "adviseMusician",
+  scoreRequest: ({ findBestMatch, sources, hasConcept, passageOrigin, quantities }) => {
+    const match = findBestMatch(sources.findMusicArticles);
+    if (!match || passageOrigin === "citation" || hasConcept("offTopic")) return 0;
+    if (
+      hasConcept("bible") &&
+      !hasConcept("musician", "chord", "guitar", "piano") &&
+      match.weight < 5
+    )
+      return 31;
+    const isQuestion = hasConcept("how", "why", "define", "explain", "trouble");
+    if (quantities.timeSignatures.length === 1 && !isQuestion && match.weight < 2) return 34;
+    return match.weight > 1 ? 76 : isQuestion ? 67 : 57;
+  },
+  answerRequest: (request) => {
+    const { sources, tokens, language, chords } = request;
+    const matches = rankMatches(sources.findMusicArticles(tokens, sources.isKnownWord));
+    const articles = matches
+      .slice(0, 2)
+      .filter(({ weight }) => weight >= matches[0]!.weight * RUNNER_UP_FRACTION);
+    const namedChords = chords.filter(({ role }) => role !== "key").map(({ chord }) => chord);
+    return [
+      ...articles.map(({ value }) => createTextBlock(value[language])),
+      ...(namedChords.length > 0 ? [drawChords(request, namedChords)] : []),
+    ];
+  },
+};
+
+export const suggestPractice: Skill = {
+  name: "suggestPractice",
+  scoreRequest: ({ hasConcept }) =>
+    hasConcept("guitar", "piano", "ukulele", "bass", "musician", "chord") && !hasConcept("offTopic")
+      ? 22
+      : 0,
+  answerRequest: ({ formatPhrase }) => [createTextBlock(formatPhrase("generalPractice"))],
+};
+
+export const defineMusicTerm: Skill = {
+  name: "defineMusicTerm",
+  scoreRequest: ({
+    sources,
+    tokens,
+    contentTokens,
+    hasConcept,
+    passageOrigin,
+    themes,
+    songMentions,
+  }) => {
+    if (passageOrigin === "citation" || hasConcept("offTopic", "faith") || songMentions.length > 0)
+      return 0;
+    const matches = sources.findGlossaryTerms(tokens, sources.isKnownWord);
+    if (matches.length === 0) return 0;
+    const unmatchedCount = contentTokens.filter(
+      (token) => !isInsideSpans(tokens.indexOf(token), matches),
+    ).length;
+    const isAsked = hasConcept("define", "explain", "compare");
+    if (hasConcept("bible") || themes.length > 0) return isAsked && unmatchedCount === 0 ? 19 : 0;
+    if (unmatchedCount === 0) return isAsked ? 58 : 28;
+    return hasConcept("musician", "chord", "guitar", "piano", "key", "note") ? 28 : 0;
+  },
+  answerRequest: ({ sources, tokens, language, hasConcept }) =>
+    rankMatches(sources.findGlossaryTerms(tokens, sources.isKnownWord))
+      .slice(0, hasConcept("compare") ? 3 : 2)
+      .flatMap(({ value: { id, title, body } }): AnswerBlock[] => [
+        createTextBlock(`${title[language]}: ${body[language]}`),
+        { type: "link", label: title[language], route: `/glossary?term=${id}` },
+      ]),
+};
+
+export const explainApp: Skill = {
+  name: "explainApp",
+  scoreRequest: ({ sources, tokens, hasConcept, chords, passageOrigin }) => {
+    const { topics, featureWeight } = sources.rankHelpTopics(tokens, sources.isKnownWord);
+    const helpScore = topics[0]?.score ?? 0;
+    if (helpScore === 0 || (hasConcept("offTopic") && featureWeight === 0)) return 0;
+    const isQuestion = hasConcept("how", "trouble");
+    if (featureWeight > 0) {
+      if (chords.length > 0 || (passageOrigin === "citation" && !isQuestion)) return 49;
+      return isQuestion || hasConcept("app") ? 87 : featureWeight > 1 ? 71 : 64;
+    }
+    if (helpScore < HELP_SCORES.plausible) return hasConcept("app") && isQuestion ? 21 : 0;
+    if (hasConcept("app")) return isQuestion ? 70 : 45;
+    return isQuestion && helpScore >= HELP_SCORES.confident ? 51 : 0;
+  },
+  answerRequest: ({ sources, tokens, language, formatPhrase }) => {
+    const { topics, featureWeight } = sources.rankHelpTopics(tokens, sources.isKnownWord);
+    const bestScore = topics[0]!.score;
+    const isUnsure = featureWeight === 0 && bestScore < HELP_SCORES.confident;
+    return [
+      ...(isUnsure ? [createTextBlock(formatPhrase("nearestHelp"))] : []),
+      ...topics
+        .slice(0, 2)
+        .filter(({ score }) => score >= bestScore * RUNNER_UP_FRACTION)
+        .flatMap(({ topic: { title, body, route } }): AnswerBlock[] => [
+          createTextBlock(body[language]),
+          { type: "link", label: title[language], route },
+        ]),
+    ];
+  },
+};
+
+export const referToCloud: Skill = {
+  name: "referToCloud",
+  scoreRequest: ({ hasConcept, prompt }) =>
+    hasConcept("translate") && /\n|: /.test(prompt.trim()) ? 99 : 0,
+  answerRequest: ({ formatPhrase }) => [
+    createTextBlock(formatPhrase("needsCloud")),
+    { type: "link", label: formatPhrase("openSettings"), route: "/settings" },
+  ],
+};
+
+export const greetUser: Skill = {
+  name: "greetUser",
+  scoreRequest: ({ concepts, contentTokens, tokens, hasConcept }) =>
+    hasConcept("greeting") &&
+    contentTokens.length === 0 &&
+    tokens.every((_, index) =>
+      isInsideSpans(
+        index,
+        concepts.filter(({ value }) => value === "greeting"),
+      ),
+    )
+      ? 95
+      : 0,
+  answerRequest: ({ formatPhrase, language }) => [
+    createTextBlock(formatPhrase("greeting")),
+    { type: "suggestions", prompts: listSuggestions(null, language) },
+  ],
+};
+
+export const askForPassage: Skill = {
+  name: "askForPassage",
+  scoreRequest: ({ hasConcept, contentTokens }) =>
+    contentTokens.length === 0 && hasConcept("explain", "summary", "background", "related", "bible")
+      ? 29
+      : 0,
+  answerRequest: ({ formatPhrase }) => [createTextBlock(formatPhrase("whichPassage"))],
+};

@@ -1,0 +1,284 @@
+import { getBook, getBookName } from "../../bible/books";
+import { readPassage } from "../../bible/passage";
+import { createReference, formatReference, type Reference } from "../../bible/reference";
+import { type AnswerBlock, createTextBlock } from "../answer";
+import { sortByScore } from "../sort-by-score";
+import type { Request } from "../request";
+import { listFrequentNames, outlineBook } from "./book-outline";
+import {
+  decodeReferences,
+  describeUnresolved,
+  getEnglishBible,
+  linkPassages,
+  listPassages,
+  quotePassage,
+} from "./scripture-blocks";
+import type { Skill } from "./skill";
+import {
+  createOutlineBlocks,
+  describeBook,
+  excerptNotes,
+  noteEnglishSources,
+  summarizeChapter,
+} from "./study-blocks";
+
+const MAX_READ_VERSES = 20;
+const MAX_SUMMARIZED_CHAPTERS = 5;
+const CROSS_REFERENCE_POOL_SIZE = 40;
+const GOSPELS = ["MAT", "MRK", "LUK", "JHN"];
+
+/** A passage on the screen counts for less than one that the prompt names. */
+function scorePassageRequest({ passageOrigin }: Request, score: number): number {
+  if (!passageOrigin) return 0;
+  return passageOrigin === "citation" ? score : score - 10;
+}
+
+/** Returns the prompt and the start of the passage, whose words select the excerpts. */
+async function getFocusText(request: Request, passage: Reference): Promise<string> {
+  const verses = passage.verse === null ? [] : await readPassage(getEnglishBible(request), passage);
+  const quotedVerses = verses.length <= 3 ? verses : [];
+  return [...request.contentTokens, ...quotedVerses].map(({ text }) => text).join(" ");
+}
+
+async function concatBlocks(
+  parts: (AnswerBlock[] | Promise<AnswerBlock[]>)[],
+): Promise<AnswerBlock[]> {
+  return (await Promise.all(parts)).flat();
+}
+
+export const unresolvedReference: Skill = {
+  name: "unresolvedReference",
+  scoreRequest: ({ citations, hasConcept }) => {
+    if (citations.length === 0 || citations.some(({ exists }) => exists)) return 0;
+    // "Meeting 10:30" looks like an unknown book, so a clearer request wins.
+    return citations[0]!.reference || hasConcept("bible", "read", "explain") ? 96 : 64;
+  },
+  answerRequest: (request) =>
+    request.citations.flatMap((citation) => {
+      const { reference } = citation;
+      const nearestChapters = reference
+        ? [
+            createReference(
+              reference.book,
+              Math.max(1, Math.min(reference.chapter, getBook(reference.book).verseCounts.length)),
+            ),
+          ]
+        : [];
+      return [describeUnresolved(request, citation), ...linkPassages(nearestChapters)];
+    }),
+};
+
+export const showPassage: Skill = {
+  name: "showPassage",
+  scoreRequest: ({ passageOrigin, contentTokens, hasConcept }) =>
+    passageOrigin === "citation" &&
+    (hasConcept("read", "play") ||
+      (contentTokens.length === 0 && !hasConcept("why", "about", "define", "how")))
+      ? 62
+      : 0,
+  answerRequest: async (request) => {
+    const references = request.citations.flatMap(
+      ({ reference, exists }) => (exists && reference) || [],
+    );
+    const language = request.hasConcept("nepali")
+      ? "ne"
+      : request.hasConcept("english")
+        ? "en"
+        : request.language;
+    const namedBibles = request.userData.bibles.filter(({ translation }) =>
+      request.tokens.some(({ term }) => term === translation.abbreviation.toLowerCase()),
+    );
+    const userData = { ...request.userData, bibles: [...namedBibles, ...request.userData.bibles] };
+    return concatBlocks([
+      ...references.map((reference) =>
+        quotePassage({ ...request, language, userData }, reference, MAX_READ_VERSES),
+      ),
+      linkPassages(
+        references.filter(
+          ({ verse, endVerse }) => verse === null || endVerse! - verse >= MAX_READ_VERSES,
+        ),
+      ),
+    ]);
+  },
+};
+
+export const explainPassage: Skill = {
+  name: "explainPassage",
+  scoreRequest: (request) => {
+    if (request.hasConcept("explain", "apply")) return scorePassageRequest(request, 72);
+    if (request.passageOrigin === "citation") return 58;
+    if (!request.passage || request.hasConcept("offTopic")) return 0;
+    return request.hasConcept("why", "define", "this") ? 43 : 33;
+  },
+  answerRequest: async (request) => {
+    const passage = request.passage!;
+    const focusText = await getFocusText(request, passage);
+    const isApplication = request.hasConcept("apply");
+    return concatBlocks([
+      passage.verse === null ? linkPassages([passage]) : quotePassage(request, passage),
+      summarizeChapter(request, passage.book, passage.chapter),
+      noteEnglishSources(request),
+      excerptNotes(request, "tyndale", passage, focusText),
+      excerptNotes(request, "biblica", passage, focusText),
+      excerptNotes(request, "henry", passage, focusText),
+      request.hasConcept("why", "define") && !request.hasConcept("explain")
+        ? describeBook(request, passage.book, ["author", "setting"])
+        : [],
+      isApplication ? [createTextBlock(request.formatPhrase("applyQuestions"))] : [],
+    ]);
+  },
+};
+
+async function readPsalmTitle(request: Request, psalm: Reference): Promise<AnswerBlock[]> {
+  const bible = getEnglishBible(request);
+  const title = (await bible.readChapter(psalm))[0]?.title;
+  return title ? [{ type: "text", text: title, credit: bible.translation.name }] : [];
+}
+
+export const giveBackground: Skill = {
+  name: "giveBackground",
+  scoreRequest: (request) => {
+    if (!request.hasConcept("background")) return 0;
+    return request.books.length > 0 ? 74 : scorePassageRequest(request, 76);
+  },
+  answerRequest: async (request) => {
+    const { books, passageOrigin, language } = request;
+    const book =
+      passageOrigin === "citation" ? request.passage!.book : (books[0] ?? request.passage!.book);
+    const passage = request.passage?.book === book ? request.passage : null;
+    const opening = passage ?? createReference(book, 1);
+    const focusText = passage ? await getFocusText(request, passage) : "";
+    return concatBlocks([
+      passage?.verse
+        ? quotePassage(request, passage)
+        : [
+            createTextBlock(
+              passage ? formatReference(passage, language) : getBookName(book, language),
+            ),
+          ],
+      book === "PSA" && passage ? readPsalmTitle(request, passage) : [],
+      passage ? summarizeChapter(request, book, passage.chapter) : [],
+      noteEnglishSources(request),
+      passage ? excerptNotes(request, "tyndale", passage, focusText, 2) : [],
+      describeBook(request, book, ["author", "date", "setting", "audience", "overview"]),
+      passage ? [] : describeBook(request, book, ["purpose"]),
+      passage ? [] : summarizeChapter(request, book, 1),
+      linkPassages([createReference(book, opening.chapter)]),
+    ]);
+  },
+};
+
+/** Returns the parallel accounts that the section headings of `passage` list. */
+async function findParallels(request: Request, passage: Reference): Promise<Reference[]> {
+  const verses = await getEnglishBible(request).readChapter(passage);
+  const headed = verses.filter(
+    ({ heading, verse }) => heading && verse <= (passage.endVerse ?? Infinity),
+  );
+  const firstIndex = Math.max(
+    0,
+    headed.filter(({ verse }) => verse <= (passage.verse ?? 1)).length - 1,
+  );
+  return decodeReferences(headed.slice(firstIndex).flatMap(({ parallels = [] }) => parallels));
+}
+
+export const findRelatedPassages: Skill = {
+  name: "findRelatedPassages",
+  scoreRequest: (request) => (request.hasConcept("related") ? scorePassageRequest(request, 78) : 0),
+  answerRequest: async (request) => {
+    const { prompt, sources, formatPhrase, language } = request;
+    const passage = request.passage!;
+    const crossReferences = await sources.study.getCrossReferences(
+      passage,
+      CROSS_REFERENCE_POOL_SIZE,
+    );
+    const linked = decodeReferences(crossReferences?.references);
+    const parallels = await findParallels(request, passage);
+    const asksForParallels = /gospel|parallel|same (?:story|event)|सुसमाचार|घटना/i.test(prompt);
+    const isInScope = ({ book }: Reference): boolean => {
+      if (asksForParallels && GOSPELS.includes(passage.book))
+        return GOSPELS.includes(book) && book !== passage.book;
+      return /\bot\b/i.test(prompt)
+        ? getBook(book).testament === "old"
+        : request.books.includes(book);
+    };
+    const candidates = asksForParallels
+      ? [...parallels, ...linked]
+      : [...linked.slice(0, 7), ...parallels, ...linked.slice(7)];
+    const reference = formatReference(passage, language);
+    if (candidates.length === 0)
+      return [createTextBlock(formatPhrase("noRelatedPassages", { reference }))];
+    return concatBlocks([
+      [createTextBlock(formatPhrase("relatedPassages", { reference }))],
+      listPassages(
+        request,
+        sortByScore(candidates, (candidate) => Number(isInScope(candidate))),
+      ),
+    ]);
+  },
+};
+
+export const summarizePassage: Skill = {
+  name: "summarizePassage",
+  scoreRequest: (request) => {
+    const { hasConcept, passage, passageOrigin, contentTokens } = request;
+    const isOneVerse =
+      Boolean(passage?.verse) && passage?.verse === passage?.endVerse && !hasConcept("chapter");
+    if (hasConcept("summary")) return isOneVerse ? 0 : scorePassageRequest(request, 77);
+    const isChapter =
+      hasConcept("chapter") || (passageOrigin === "citation" && passage?.verse === null);
+    const asksForGist =
+      hasConcept("overview", "outline") || (hasConcept("about") && contentTokens.length === 0);
+    return isChapter && asksForGist ? scorePassageRequest(request, 77) : 0;
+  },
+  answerRequest: async (request) => {
+    const passage = request.passage!;
+    const { book, chapter, endChapter } = passage;
+    const chapterCount = Math.min(MAX_SUMMARIZED_CHAPTERS, endChapter - chapter + 1);
+    const related = await request.sources.study.getCrossReferences(passage, 3);
+    const outline =
+      chapterCount === 1 ? await request.sources.study.getChapterOutline(book, chapter) : undefined;
+    return concatBlocks([
+      ...Array.from({ length: chapterCount }, (_, offset) =>
+        summarizeChapter(request, book, chapter + offset),
+      ),
+      createOutlineBlocks(outline),
+      linkPassages([passage, ...decodeReferences(related?.references)]),
+    ]);
+  },
+};
+
+export const describeWholeBook: Skill = {
+  name: "describeWholeBook",
+  scoreRequest: ({
+    books,
+    passage,
+    passageOrigin,
+    hasConcept,
+    concepts,
+    contentTokens,
+    themes,
+  }) => {
+    const isAsked = hasConcept("overview", "outline", "summary");
+    if (books.length === 0 || passageOrigin === "citation") {
+      if (!passage) return 0;
+      if (hasConcept("book") && (isAsked || hasConcept("about", "explain"))) return 79;
+      return hasConcept("overview", "outline") ? 60 : 0;
+    }
+    if (isAsked && passageOrigin !== "name") return 79;
+    if (themes.length > 0 || contentTokens.length > 2) return 0;
+    if (hasConcept("about", "book", "explain")) return 63;
+    if (hasConcept("define", "read") && !hasConcept("why")) return 41;
+    return concepts.length === 0 && contentTokens.length === 1 ? 36 : 0;
+  },
+  answerRequest: async (request) => {
+    const { language } = request;
+    const book = request.books[0] ?? request.passage!.book;
+    return concatBlocks([
+      [createTextBlock(getBookName(book, language))],
+      noteEnglishSources(request),
+      describeBook(request, book, ["overview", "mainIdeas", "author", "purpose", "setting"]),
+      listFrequentNames(request, book),
+      outlineBook(request, book),
+    ]);
+  },
+};

@@ -1,0 +1,217 @@
+import { parseKey } from "../../music/key";
+import { transposeNote } from "../../music/note";
+import { formatDuration } from "../../text/duration";
+import { type AnswerBlock, createTextBlock } from "../answer";
+import { buildSet, listCandidateTiers, type SetSize } from "../music/build-set";
+import { isWithinTolerance, sumDurations } from "../music/fit-duration";
+import { rateFlow, rateTransition, type Transition } from "../music/rate-flow";
+import { extractSongCriteria, hasPace, MAX_SINGLE_SONG_MINUTES } from "../music/song-criteria";
+import { isOccasionalSong } from "../music/theme-scores";
+import { sortByScore } from "../sort-by-score";
+import type { Request } from "../request";
+import { type LibrarySong, listSetlistSongs } from "../user-data";
+import type { Skill } from "./skill";
+import { createSongEntry, listSongs, reportNoSong } from "./song-blocks";
+
+const DEFAULT_SONG_COUNT = 4;
+const MAX_SET_MINUTES = 240;
+const MAX_SET_SONGS = 60;
+const SUGGESTION_COUNT = 3;
+const MIN_SMOOTH_SCORE = 7;
+
+function getSetSize({ quantities: { minutes, songCount } }: Request): SetSize {
+  return {
+    targetSec: minutes && Math.round(Math.min(minutes, MAX_SET_MINUTES) * 60),
+    songCount: songCount ? Math.min(songCount, MAX_SET_SONGS) : minutes ? null : DEFAULT_SONG_COUNT,
+  };
+}
+
+/** Presents `songs` as a set that can be saved, saying so when it misses the time or count. */
+export function presentSet(request: Request, songs: readonly LibrarySong[]): AnswerBlock[] {
+  if (songs.length === 0) return reportNoSong(request);
+  const {
+    formatPhrase,
+    language,
+    quantities: { minutes, songCount },
+  } = request;
+  const totalSec = sumDurations(songs);
+  const values = {
+    duration: formatDuration(totalSec),
+    minutes: minutes ?? 0,
+    count: songs.length,
+    requested: songCount ?? 0,
+  };
+  const missesTime = minutes !== null && !isWithinTolerance(totalSec, minutes * 60);
+  const missesCount = songCount !== null && songs.length !== songCount;
+  const sentences = [
+    formatPhrase(
+      missesTime ? "timeShortfall" : missesCount ? "countShortfall" : "builtSet",
+      values,
+    ),
+  ];
+  if (songs.some(({ isDurationEstimated }) => isDurationEstimated))
+    sentences.push(formatPhrase("estimatedDurations"));
+  const setName = extractSongCriteria(request).themes[0]?.name[language] ?? formatPhrase("setName");
+  return [
+    createTextBlock(sentences.join(" ")),
+    { type: "songs", songs: songs.map((song) => createSongEntry(song)), setName },
+  ];
+}
+
+export const proposeSet: Skill = {
+  name: "proposeSet",
+  scoreRequest: ({
+    hasConcept,
+    quantities: { minutes, songCount, dayCount },
+    themes,
+    songMentions,
+    contentTokens,
+    setlist,
+    passageOrigin,
+  }) => {
+    if (hasConcept("ear", "offTopic") || (dayCount === 1 && !hasConcept("set", "song"))) return 0;
+    const isMusical =
+      hasConcept("set", "song", "worship", "fast", "slow") || songMentions.length > 0;
+    if (
+      minutes !== null &&
+      minutes <= MAX_SINGLE_SONG_MINUTES &&
+      !hasConcept("set") &&
+      songCount === null
+    )
+      return 40;
+    if (minutes !== null)
+      return isMusical ? 91 : themes.length > 0 || contentTokens.length < 3 ? 61 : 0;
+    if (songCount !== null && songCount > 1)
+      return passageOrigin === "citation" || hasConcept("flow") ? 70 : 86;
+    if (hasConcept("set") && !hasConcept("how", "flow", "next")) {
+      if (hasConcept("build")) return 83;
+      return setlist
+        ? 30
+        : themes.length > 0 || hasConcept("fast", "slow", "nepali", "hindi")
+          ? 75
+          : 43;
+    }
+    return hasConcept("build") && hasConcept("song", "worship") && !hasConcept("how") ? 55 : 0;
+  },
+  answerRequest: (request) =>
+    presentSet(
+      request,
+      buildSet(extractSongCriteria(request), getSetSize(request), request.userData),
+    ),
+};
+
+function describeTransition(
+  { formatPhrase }: Request,
+  { keyRelation, isTempoJump }: Transition,
+): string {
+  return [
+    formatPhrase(`${keyRelation}Key`),
+    ...(isTempoJump ? [formatPhrase("tempoJump")] : []),
+  ].join(", ");
+}
+
+export const suggestNextSong: Skill = {
+  name: "suggestNextSong",
+  scoreRequest: ({ hasConcept, song, setlist, songMentions, contentTokens }) => {
+    if (hasConcept("bible", "chord", "capo", "app")) return 0;
+    if (!song && !setlist)
+      return hasConcept("next") &&
+        hasConcept("song") &&
+        !hasConcept("how") &&
+        contentTokens.length === 0
+        ? 53
+        : 0;
+    if (hasConcept("next")) return hasConcept("how") && !hasConcept("fast", "slow") ? 57 : 85;
+    if (hasConcept("related") || (setlist && hasConcept("last") && !hasConcept("flow"))) return 76;
+    if (song && !setlist && hasConcept("flow") && songMentions.length < 2) return 55;
+    return songMentions.length === 0 &&
+      hasConcept("fast", "slow") &&
+      !hasConcept("flow", "how", "musician")
+      ? 46
+      : 0;
+  },
+  answerRequest: (request) => {
+    const { userData, formatPhrase, setlist } = request;
+    const setSongs = setlist ? listSetlistSongs(setlist, userData) : [];
+    const current = request.songMentions[0]?.song ?? setSongs.at(-1) ?? request.song;
+    if (!current) return [createTextBlock(formatPhrase("whichSong"))];
+    const criteria = extractSongCriteria(request);
+    const usedIds = new Set([current, ...setSongs].map(({ id }) => id));
+    const needsSameKey =
+      /same (?:key|scale)|(?:उही|यही|त्यही|उसी|इसी) स्केल|(?:yahi|tei|usi|isi) (?:key|scale)|without changing|no key change/i.test(
+        request.prompt,
+      );
+    const tiers = listCandidateTiers(criteria, userData).map((songs) =>
+      songs.filter(
+        (song) =>
+          !usedIds.has(song.id) &&
+          hasPace(song, criteria.lastPace) &&
+          (!needsSameKey || song.key === current.key),
+      ),
+    );
+    const candidates =
+      criteria.themes.length > 0 ? tiers.find(({ length }) => length > 0) : tiers.at(-1);
+    const songs = sortByScore(candidates ?? [], (song) => {
+      const sharesTag = song.tags.some((tag) => current.tags.includes(tag));
+      const themeScore = sharesTag
+        ? isOccasionalSong(current)
+          ? 6
+          : 1.5
+        : isOccasionalSong(song)
+          ? -4
+          : 0;
+      return (
+        rateTransition(current, song).score +
+        themeScore +
+        (song.language === current.language ? 0.5 : 0)
+      );
+    });
+    const entries = songs
+      .slice(0, SUGGESTION_COUNT)
+      .map((song) =>
+        createSongEntry(song, describeTransition(request, rateTransition(current, song))),
+      );
+    return listSongs(request, formatPhrase("nextSongs", { title: current.title }), entries);
+  },
+};
+
+export const rateSetFlow: Skill = {
+  name: "rateSetFlow",
+  scoreRequest: ({ hasConcept, setlist, songMentions, contentTokens }) => {
+    if (hasConcept("offTopic")) return 0;
+    if (!setlist && songMentions.length < 2)
+      return hasConcept("flow") && hasConcept("set") && !hasConcept("build") ? 54 : 0;
+    if (songMentions.length > 1 && hasConcept("flow", "check")) return 86;
+    if (hasConcept("flow")) return 80;
+    return hasConcept("check", "key", "set", "fast", "slow", "musician") ||
+      contentTokens.length === 0
+      ? 47
+      : hasConcept("this", "song", "transpose")
+        ? 32
+        : 0;
+  },
+  answerRequest: (request) => {
+    const { songMentions, setlist, userData, formatPhrase } = request;
+    const songs =
+      setlist && songMentions.length < 2
+        ? listSetlistSongs(setlist, userData)
+        : songMentions.map(({ song }) => song);
+    const rating = rateFlow(songs);
+    if (!rating) return [createTextBlock(formatPhrase("cannotRate"))];
+    const { from, to, score: weakestScore } = rating.weakestTransition;
+    const targetKey = parseKey(to.key);
+    const sentences = [
+      formatPhrase("flowScore", { score: rating.score }),
+      formatPhrase("weakestTransition", { from: from.title, to: to.title }),
+      weakestScore < MIN_SMOOTH_SCORE &&
+        targetKey &&
+        formatPhrase("bridgeTransition", { chord: `${transposeNote(targetKey.tonic, "5P")}7` }),
+      rating.uniformPace && formatPhrase(rating.uniformPace === "slow" ? "allSlow" : "allFast"),
+    ];
+    const entries = songs.map((song, index) => {
+      const transition = rating.transitions[index - 1];
+      return createSongEntry(song, transition && describeTransition(request, transition));
+    });
+    return listSongs(request, sentences.filter(Boolean).join(" "), entries);
+  },
+};

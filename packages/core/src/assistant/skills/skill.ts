@@ -1,0 +1,12 @@
+import type { AnswerBlock } from "../answer";
+import type { Request } from "../request";
+
+export interface Skill {
+  readonly name: string;
+  /** Returns 0 when the skill does not apply, up to 100 when it certainly does. */
+  readonly scoreRequest: (request: Request) => number;
+  /** Returns null to pass the request to the skill with the next highest score. */
+  readonly answerRequest: (
+    request: Request,
+  ) => AnswerBlock[] | null | Promise<AnswerBlock[] | null>;
+}

@@ -1,0 +1,63 @@
+import { calculateCapo } from "./capo-skill";
+import { checkChords, showChordDiagrams, transposeProgression } from "./chord-skills";
+import { planEarTraining } from "./ear-plan";
+import {
+  adviseMusician,
+  askForPassage,
+  defineMusicTerm,
+  explainApp,
+  greetUser,
+  referToCloud,
+  suggestPractice,
+} from "./help-skills";
+import {
+  describeWholeBook,
+  explainPassage,
+  findRelatedPassages,
+  giveBackground,
+  showPassage,
+  summarizePassage,
+  unresolvedReference,
+} from "./passage-skills";
+import { suggestReadingPlan } from "./reading-plan";
+import { proposeSet, rateSetFlow, suggestNextSong } from "./set-skills";
+import type { Skill } from "./skill";
+import { findPassagesForSong, findSongsForPassage } from "./song-links";
+import { describeSong, searchSongs } from "./song-search";
+import { calculateTheory } from "./theory-skill";
+import { compareViews, correctSaying, explainLyricTerm, findPassagesByTopic } from "./topic-skills";
+
+export const SKILLS: readonly Skill[] = [
+  unresolvedReference,
+  showPassage,
+  explainPassage,
+  giveBackground,
+  findRelatedPassages,
+  summarizePassage,
+  describeWholeBook,
+  findPassagesByTopic,
+  compareViews,
+  correctSaying,
+  explainLyricTerm,
+  suggestReadingPlan,
+  findSongsForPassage,
+  findPassagesForSong,
+  proposeSet,
+  searchSongs,
+  describeSong,
+  suggestNextSong,
+  rateSetFlow,
+  calculateTheory,
+  calculateCapo,
+  transposeProgression,
+  checkChords,
+  showChordDiagrams,
+  planEarTraining,
+  adviseMusician,
+  suggestPractice,
+  defineMusicTerm,
+  explainApp,
+  referToCloud,
+  greetUser,
+  askForPassage,
+];

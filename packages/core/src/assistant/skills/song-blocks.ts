@@ -1,0 +1,40 @@
+import { formatDuration } from "../../text/duration";
+import { type AnswerBlock, createTextBlock, type SongEntry } from "../answer";
+import type { Request } from "../request";
+import type { LibrarySong } from "../user-data";
+
+export function createSongEntry(song: LibrarySong, reason: string = ""): SongEntry {
+  const duration = (song.isDurationEstimated ? "~" : "") + formatDuration(song.durationSec);
+  const details = [
+    song.hymnNumber,
+    song.key,
+    song.tempo && `${song.tempo} bpm`,
+    song.timeSig,
+    duration,
+    reason,
+  ];
+  return { id: song.id, title: song.title, detail: details.filter(Boolean).join(" · ") };
+}
+
+export function reportNoSong({ userData, formatPhrase }: Request): AnswerBlock[] {
+  return userData.songsById.size === 0
+    ? [
+        createTextBlock(formatPhrase("emptyLibrary")),
+        { type: "link", label: formatPhrase("openLibrary"), route: "/" },
+      ]
+    : [
+        createTextBlock(formatPhrase("noSong")),
+        { type: "link", label: formatPhrase("importSongs"), route: "/import" },
+      ];
+}
+
+/** Lists `songs` under `heading`, or says that the library has none. */
+export function listSongs(
+  request: Request,
+  heading: string,
+  songs: readonly SongEntry[],
+): AnswerBlock[] {
+  return songs.length > 0
+    ? [createTextBlock(heading), { type: "songs", songs }]
+    : reportNoSong(request);
+}

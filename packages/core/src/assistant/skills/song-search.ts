@@ -1,0 +1,185 @@
+import { getLyricLines } from "../../chart/chart-content";
+import { parseChart } from "../../chart/parse-chart";
+import { getTypoAllowance, isWithinEditDistance } from "../../search/edit-distance";
+import { splitSearchTerms } from "../../search/fold-text";
+import { createPhoneticKey } from "../../search/phonetic-key";
+import { searchSongIndex } from "../../search/song-index";
+import { selectQuotedTokens } from "../language/quoted-tokens";
+import { isInsideSpans, type Token } from "../language/tokens";
+import { extractSongCriteria } from "../music/song-criteria";
+import { scoreSongsByThemes, THEME_SCORES } from "../music/theme-scores";
+import { sortByScore } from "../sort-by-score";
+import type { Request } from "../request";
+import type { LibrarySong } from "../user-data";
+import type { Skill } from "./skill";
+import { createSongEntry, listSongs } from "./song-blocks";
+
+const MAX_RESULT_COUNT = 8;
+/** A search hit may have its words scattered, so this many are checked against their lyrics. */
+const MAX_VERIFIED_HITS = 20;
+const MAX_WORD_GAP = 4;
+const TRIMMED_QUERY_WORDS = { min: 3, max: 6 };
+
+function isSameWord(queryTerm: string, term: string): boolean {
+  return (
+    term.startsWith(queryTerm) ||
+    createPhoneticKey(term) === createPhoneticKey(queryTerm) ||
+    (queryTerm[0] === term[0] &&
+      term.length > 4 &&
+      isWithinEditDistance(term, queryTerm, getTypoAllowance(queryTerm)))
+  );
+}
+
+/** Returns whether all of `queryTerms` occur close together in `text`. */
+function containsPhrase(text: string, queryTerms: readonly string[]): boolean {
+  const terms = splitSearchTerms(text);
+  const radius = queryTerms.length + MAX_WORD_GAP;
+  return terms.some((term, index) => {
+    if (!isSameWord(queryTerms[0]!, term)) return false;
+    const neighbours = terms.slice(Math.max(0, index - radius), index + radius);
+    return queryTerms.every((queryTerm) =>
+      neighbours.some((neighbour) => isSameWord(queryTerm, neighbour)),
+    );
+  });
+}
+
+async function searchWords(
+  { userData }: Request,
+  tokens: readonly Token[],
+): Promise<LibrarySong[]> {
+  const queryTerms = tokens.flatMap(({ text }) => splitSearchTerms(text));
+  if (queryTerms.length === 0) return [];
+  const songs: LibrarySong[] = [];
+  for (const songId of searchSongIndex(userData.songIndex, queryTerms.join(" ")).slice(
+    0,
+    MAX_VERIFIED_HITS,
+  )) {
+    const song = userData.songsById.get(songId);
+    if (!song) continue;
+    const isMatch =
+      containsPhrase([song.title, song.artist, ...song.tags].join(" "), queryTerms) ||
+      containsPhrase(
+        getLyricLines(parseChart(await userData.readSongBody(songId)), {
+          includeTranslations: true,
+        }).join(" "),
+        queryTerms,
+      );
+    if (isMatch) songs.push(song);
+  }
+  return songs;
+}
+
+/** Tolerates one word that is misremembered or is not part of the lyric. */
+async function searchMostWords(request: Request, tokens: readonly Token[]): Promise<LibrarySong[]> {
+  if (tokens.length < TRIMMED_QUERY_WORDS.min || tokens.length > TRIMMED_QUERY_WORDS.max) return [];
+  for (const omitted of tokens) {
+    const songs = await searchWords(
+      request,
+      tokens.filter((token) => token !== omitted),
+    );
+    if (songs.length > 0) return songs;
+  }
+  return [];
+}
+
+async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
+  const { tokens, contentTokens, hasConcept, userData } = request;
+  const { includedSongs, themes, isAllowed, hasFilter, pace } = extractSongCriteria(request);
+  if (includedSongs.length > 0) return [...includedSongs];
+  const isExplicit = hasConcept("song", "something") || hasFilter;
+  const hasOtherWords = contentTokens.some(
+    (token) => !isInsideSpans(tokens.indexOf(token), request.themes),
+  );
+  // One loose word matches some song in any large library, so it needs other evidence.
+  const hasEnoughWords =
+    contentTokens.length > 1 || tokens.length === 1 || (hasConcept("song", "lyric") && !hasFilter);
+  const lyricTokens = selectQuotedTokens(request);
+  const isWholeTitle =
+    hasConcept("possess") && contentTokens.length === 1 && lyricTokens.length > 2;
+  const canSearch =
+    hasEnoughWords && !isWholeTitle && (hasOtherWords || hasConcept("lyric") || !isExplicit);
+  const wordMatches = canSearch
+    ? (await searchWords(request, contentTokens)).filter(isAllowed)
+    : [];
+  if (wordMatches.length > 0) return wordMatches;
+  const lyricMatches = lyricTokens.length > 2 ? await searchWords(request, lyricTokens) : [];
+  if (lyricMatches.length > 0) return lyricMatches;
+  // "Do we have Goodness of God" asks for one title, and songs on its theme are no answer.
+  if (hasConcept("possess") && hasOtherWords && !hasFilter && !hasConcept("about", "something"))
+    return [];
+
+  const allowedSongs = [...userData.songsById.values()].filter(isAllowed);
+  if (themes.length > 0 && isExplicit) {
+    const scores = scoreSongsByThemes(themes, userData);
+    const songs = sortByScore(
+      allowedSongs.filter(({ id }) => scores.has(id)),
+      ({ id }) => scores.get(id)!,
+    );
+    const bestScore = scores.get(songs[0]?.id ?? "") ?? 0;
+    const minScore =
+      [THEME_SCORES.tag, THEME_SCORES.relatedTag].find((score) => bestScore >= score) ?? 0;
+    return songs.filter(({ id }) => scores.get(id)! >= minScore);
+  }
+  const hasNumber = tokens.some(({ term }) => /^\d+$/.test(term));
+  const asksForAll = hasConcept("song") && contentTokens.length === 0 && !hasNumber;
+  if (asksForAll || (hasFilter && (hasConcept("song", "something") || contentTokens.length === 0)))
+    return pace
+      ? sortByScore(allowedSongs, ({ tempo }) => tempo! * (pace === "fast" ? 1 : -1))
+      : allowedSongs;
+  return hasConcept("song", "lyric") ? searchMostWords(request, contentTokens) : [];
+}
+
+export const searchSongs: Skill = {
+  name: "searchSongs",
+  scoreRequest: ({ hasConcept, songMentions, quantities, themes, chords }) => {
+    if (hasConcept("offTopic")) return 0;
+    const hasFilter =
+      hasConcept("fast", "slow", "minor") ||
+      quantities.bpm !== null ||
+      quantities.timeSignatures.length === 1 ||
+      chords.some(({ role }) => role === "key");
+    if (hasConcept("song") || (hasConcept("something") && !hasConcept("read", "bible"))) {
+      if (hasConcept("how") && !hasConcept("locate")) return 44;
+      return hasFilter || themes.length > 0
+        ? hasConcept("bible")
+          ? 60
+          : 74
+        : hasConcept("song")
+          ? 52
+          : 35;
+    }
+    if (songMentions.length > 0) return 48;
+    return hasConcept("bible", "how") ? 0 : 35;
+  },
+  answerRequest: async (request) => {
+    const { formatPhrase, hasConcept } = request;
+    const songs = await findMatchingSongs(request);
+    if (
+      songs.length === 0 &&
+      (!hasConcept("song") || (hasConcept("how") && !hasConcept("possess", "locate", "about")))
+    )
+      return null;
+    const entries = songs
+      .slice(0, MAX_RESULT_COUNT)
+      .map((song) => createSongEntry(song, song.artist ?? ""));
+    const heading = formatPhrase(songs.length > entries.length ? "foundManySongs" : "foundSongs", {
+      count: entries.length,
+      total: songs.length,
+    });
+    return listSongs(request, heading, entries);
+  },
+};
+
+export const describeSong: Skill = {
+  name: "describeSong",
+  scoreRequest: ({ song, prompt, chords }) =>
+    song &&
+    chords.length === 0 &&
+    /\b(?:(?:what|which|whats)\b.{0,8}\b(?:key|tempo|bpm|time sig)|how (?:long|fast) is)|(?:कुन|कौन|किस|kun|kis).{0,4} (?:स्केल|scale|key)/i.test(
+      prompt,
+    )
+      ? 66
+      : 0,
+  answerRequest: (request) =>
+    listSongs(request, request.formatPhrase("foundSongs"), [createSongEntry(request.song!)]),
+};

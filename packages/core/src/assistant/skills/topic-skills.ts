@@ -1,0 +1,288 @@
+import { createVerseReference, type Reference } from "../../bible/reference";
+import { STUDY_SOURCE_NAMES } from "../../study/study-sources";
+import { containsDevanagari } from "../../text/devanagari";
+import { type AnswerBlock, createTextBlock } from "../answer";
+import { type Article, splitReferenceList, type Theme } from "../knowledge";
+import { rankMatches } from "../language/lexicon";
+import { selectQuotedTokens } from "../language/quoted-tokens";
+import { isInsideSpans } from "../language/tokens";
+import { sortByScore } from "../sort-by-score";
+import type { Request } from "../request";
+import { decodeReferences, linkPassages, listPassages } from "./scripture-blocks";
+import type { Skill } from "./skill";
+import { selectExcerpt } from "./study-blocks";
+
+interface Topic {
+  readonly name: string;
+  readonly references: readonly Reference[];
+  readonly credit?: string;
+}
+
+interface WordingMatch {
+  readonly references: readonly Reference[];
+  readonly quality: number;
+}
+
+export const WORDING_QUALITY = { none: 0, mostWords: 1, allWords: 2, phrase: 3 } as const;
+const NO_WORDING: WordingMatch = { references: [], quality: WORDING_QUALITY.none };
+const MAX_WORDING_RESULTS = 5;
+const MAX_TOPIC_WORDS = 6;
+
+/** Returns the request's themes, strongest first. What someone feels outranks who it happened to. */
+function rankThemes(request: Request): Theme[] {
+  // "Is it a sin to …" is not a question about repentance.
+  const topicalThemes = request.themes.filter(
+    ({ end }) =>
+      !request.concepts.some((concept) => concept.value === "debate" && concept.end === end),
+  );
+  const matches = sortByScore(
+    rankMatches(topicalThemes),
+    ({ value, weight }) => weight + (value.isFeeling ? 1.5 : 0),
+  );
+  return matches.map(({ value }) => value);
+}
+
+/** Returns the content words as headwords to try: all together, then pairs, then each alone. */
+function listHeadwords({ contentTokens }: Request): string[] {
+  const tokens = contentTokens.slice(0, MAX_TOPIC_WORDS);
+  const words = tokens.map(({ text }) => text);
+  const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
+  const singles = sortByScore(tokens, ({ term }) => term.length).flatMap(({ text, forms }) => [
+    text,
+    ...forms,
+  ]);
+  return [...new Set([words.join(" "), ...pairs, ...singles])].filter(Boolean);
+}
+
+/** Finds passages by the curated themes, else in the topical indexes. */
+export async function findTopic(request: Request): Promise<Topic | null> {
+  const { sources, language } = request;
+  const incidentalTheme = request.hasConcept("debate")
+    ? undefined
+    : request.findBestMatch(sources.findThemes)?.value;
+  const [theme = incidentalTheme, secondTheme] = rankThemes(request);
+  if (theme) {
+    const codes = splitReferenceList(theme.references);
+    codes.splice(2, 0, ...splitReferenceList(secondTheme?.references).slice(0, 3));
+    // The user's own word may be narrower than the theme, as "brokenhearted" is than comfort.
+    const match = request.themes.find(({ value, wordCount }) => value === theme && wordCount === 1);
+    const indexed = match && (await sources.study.findTopic(request.tokens[match.start]!.text));
+    codes.splice(7, 0, ...(indexed?.source === "openBible" ? indexed.references.slice(0, 3) : []));
+    return { name: theme.name[language], references: decodeReferences(codes) };
+  }
+  for (const name of listHeadwords(request)) {
+    const topic = await sources.study.findTopic(name);
+    if (topic)
+      return {
+        name,
+        references: decodeReferences(topic.references),
+        credit: STUDY_SOURCE_NAMES[topic.source],
+      };
+  }
+  return null;
+}
+
+/** Searches the bundled Bibles in the script of `wording`, because people remember different ones. */
+export async function findWording(
+  { sources, userData }: Request,
+  wording: string,
+): Promise<WordingMatch> {
+  const lang = containsDevanagari(wording) ? "ne" : "en";
+  let best = NO_WORDING;
+  const bibles = userData.bibles.filter(
+    ({ translation }) => translation.lang === lang && translation.storage === "bundled",
+  );
+  for (const bible of bibles.slice(0, 2)) {
+    const { verseIds, phraseCount, isApproximate, passages } = await sources.searchBible(
+      bible,
+      wording,
+    );
+    const headed = passages.filter(({ title }) => title).map(({ reference }) => reference);
+    const verses = verseIds
+      .slice(0, Math.min(MAX_WORDING_RESULTS, phraseCount || Infinity))
+      .map(createVerseReference);
+    const references = phraseCount > 0 ? [...verses, ...headed] : [...headed, ...verses];
+    const hasAllWords = headed.length > 0 || !isApproximate;
+    const quality =
+      phraseCount > 0
+        ? WORDING_QUALITY.phrase
+        : WORDING_QUALITY[hasAllWords ? "allWords" : "mostWords"];
+    if (references.length > 0 && quality > best.quality) best = { references, quality };
+    if (best.quality === WORDING_QUALITY.phrase) break;
+  }
+  return best;
+}
+
+/** Tries the words as typed, then from the first to the last content word, then content words alone. */
+async function findRememberedVerse(request: Request): Promise<WordingMatch> {
+  const { tokens, contentTokens } = request;
+  const contentSpan = tokens.slice(
+    tokens.indexOf(contentTokens[0]!),
+    tokens.indexOf(contentTokens.at(-1)!) + 1,
+  );
+  const queries = [selectQuotedTokens(request), contentSpan, contentTokens].filter(
+    ({ length }) => length > 1,
+  );
+  let best = NO_WORDING;
+  for (const query of new Set(queries.map((words) => words.map(({ text }) => text).join(" ")))) {
+    const match = await findWording(request, query);
+    if (match.quality > best.quality) best = match;
+    if (best.quality >= WORDING_QUALITY.allWords) break;
+  }
+  return best;
+}
+
+async function defineTerm(request: Request): Promise<AnswerBlock[]> {
+  for (const headword of listHeadwords(request)) {
+    const entry = await request.sources.study.findKeyTerm(headword, request.language);
+    if (entry)
+      return [
+        {
+          type: "text",
+          text: `${entry.term}: ${selectExcerpt(entry.text)}`,
+          credit: STUDY_SOURCE_NAMES[entry.source],
+        },
+      ];
+  }
+  return [];
+}
+
+export const findPassagesByTopic: Skill = {
+  name: "findPassagesByTopic",
+  scoreRequest: ({ hasConcept, themes, contentTokens, passageOrigin, songMentions }) => {
+    if (
+      passageOrigin === "citation" ||
+      (contentTokens.length + themes.length === 0 && !hasConcept("locate"))
+    )
+      return 0;
+    if (passageOrigin === "subject" && hasConcept("this")) return 20;
+    if (hasConcept("bible"))
+      return themes.length > 0 && songMentions.length === 0 && !hasConcept("explain", "apply")
+        ? 69
+        : 50;
+    if (hasConcept("offTopic")) return 0;
+    if (
+      passageOrigin === "name" ||
+      (hasConcept("faith") && hasConcept("locate", "define", "debate"))
+    )
+      return 40;
+    return themes.some(({ value }) => value.isFeeling) || (themes.length > 0 && hasConcept("read"))
+      ? 38
+      : 20;
+  },
+  answerRequest: async (request) => {
+    const { hasConcept, themes, tokens, contentTokens, formatPhrase, passageOrigin } = request;
+    const isExplicit = hasConcept("bible");
+    const hasOtherWords = contentTokens.some(
+      (token) => !isInsideSpans(tokens.indexOf(token), themes),
+    );
+    const isQuotation = hasConcept("locate")
+      ? selectQuotedTokens(request).length > 1
+      : contentTokens.length > 1 && (hasOtherWords || !isExplicit);
+    const wording = isQuotation ? await findRememberedVerse(request) : NO_WORDING;
+    const listWording = async (): Promise<AnswerBlock[]> => [
+      createTextBlock(
+        formatPhrase(wording.quality === WORDING_QUALITY.phrase ? "foundWords" : "nearWords"),
+      ),
+      ...(await listPassages(request, wording.references)),
+    ];
+    if (passageOrigin === "name" && themes.length === 0)
+      return listPassages(request, [request.passage!]);
+    if (hasConcept("locate") && wording.quality >= WORDING_QUALITY.allWords) return listWording();
+
+    const definition =
+      hasConcept("define", "explain") && contentTokens.length <= 2 ? await defineTerm(request) : [];
+    const isBiblical = isExplicit || definition.length > 0 || hasConcept("faith");
+    const isThemeAlone =
+      themes.length > 0 &&
+      (!hasOtherWords || hasConcept("read") || themes.some(({ value }) => value.isFeeling));
+    const isLongPhrase =
+      wording.quality === WORDING_QUALITY.phrase &&
+      (contentTokens.length > 2 || (isExplicit && themes.length === 0));
+    if (
+      isLongPhrase ||
+      (isBiblical &&
+        themes.length === 0 &&
+        wording.quality >= WORDING_QUALITY.allWords &&
+        !hasConcept("about", "debate"))
+    )
+      return [...definition, ...(await listWording())];
+    if (!isBiblical && !isThemeAlone) return null;
+
+    const asksForSource = isExplicit && isQuotation && hasConcept("locate") && !hasConcept("about");
+    const topic = await findTopic(request);
+    if (asksForSource && wording.references.length > 0 && themes.length === 0) return listWording();
+    if (!topic) {
+      const [word] = contentTokens;
+      const mentions =
+        word && !isQuotation && (request.sources.isKnownWord(word) || containsDevanagari(word.term))
+          ? await findWording(request, word.text)
+          : wording;
+      if (mentions.references.length > 0)
+        return [...definition, ...(await listPassages(request, mentions.references))];
+      if (definition.length > 0) return definition;
+      return isExplicit ? [createTextBlock(formatPhrase("noVerse"))] : null;
+    }
+    return [
+      ...definition,
+      ...(themes.some(({ value }) => value.isFeeling) && !isExplicit
+        ? [createTextBlock(formatPhrase("sympathy"))]
+        : []),
+      ...(hasConcept("debate") ? [createTextBlock(formatPhrase("viewsMayDiffer"))] : []),
+      {
+        type: "text",
+        text: formatPhrase(asksForSource ? "nearWords" : "topicPassages", { topic: topic.name }),
+        credit: topic.credit,
+      },
+      ...(await listPassages(request, [
+        ...(asksForSource || wording.quality >= WORDING_QUALITY.allWords
+          ? wording.references.slice(0, 2)
+          : []),
+        ...topic.references,
+      ])),
+    ];
+  },
+};
+
+export const compareViews: Skill = {
+  name: "compareViews",
+  scoreRequest: ({ findBestMatch, sources, hasConcept, passageOrigin }) => {
+    if (!findBestMatch(sources.findDoctrines) || hasConcept("offTopic")) return 0;
+    return hasConcept("debate") ? 88 : passageOrigin === "citation" ? 71 : 73;
+  },
+  answerRequest: ({ findBestMatch, sources, language, formatPhrase }) => [
+    createTextBlock(formatPhrase("viewsDiffer")),
+    ...findBestMatch(sources.findDoctrines)!.value.views.flatMap((view) => [
+      createTextBlock(view[language]),
+      ...linkPassages(decodeReferences(splitReferenceList(view.references))),
+    ]),
+    createTextBlock(formatPhrase("askYourChurch")),
+  ],
+};
+
+export async function presentArticle(request: Request, article: Article): Promise<AnswerBlock[]> {
+  const references = decodeReferences(splitReferenceList(article.references));
+  return [
+    createTextBlock(article[request.language]),
+    ...(await listPassages(request, references, 1)),
+  ];
+}
+
+export const correctSaying: Skill = {
+  name: "correctSaying",
+  scoreRequest: ({ findBestMatch, sources }) => (findBestMatch(sources.findSayings) ? 90 : 0),
+  answerRequest: async (request) => [
+    createTextBlock(request.formatPhrase("notAVerse")),
+    ...(await presentArticle(request, request.findBestMatch(request.sources.findSayings)!.value)),
+  ],
+};
+
+export const explainLyricTerm: Skill = {
+  name: "explainLyricTerm",
+  scoreRequest: ({ findBestMatch, sources, hasConcept, songMentions }) =>
+    findBestMatch(sources.findLyricTerms) && hasConcept("define", "explain") && !hasConcept("lyric")
+      ? 84 - 10 * songMentions.length
+      : 0,
+  answerRequest: (request) =>
+    presentArticle(request, request.findBestMatch(request.sources.findLyricTerms)!.value),
+};

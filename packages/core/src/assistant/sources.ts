@@ -1,0 +1,91 @@
+import { createPromiseCache } from "../bible/promise-cache";
+import type { Reference } from "../bible/reference";
+import { PASSAGE_DIRECTORY_PATH, type PassageDirectory } from "../bible/search/passage-names";
+import { type BibleSearch, createBibleSearch } from "../bible/search/search-bible";
+import type { ContentReader } from "../content/content-reader";
+import { loadHelpTopics } from "../help/help-topic";
+import { loadHymns } from "../hymnal/hymnal";
+import { type GlossaryTerm, loadGlossary } from "../learn/glossary";
+import { loadPlanTemplates, type PlanTemplate } from "../plans/plan-template";
+import { createLookupKey } from "../study/study-files";
+import { createStudyLibrary, type StudyLibrary } from "../study/study-library";
+import {
+  type Article,
+  type Doctrine,
+  type Knowledge,
+  KNOWLEDGE_PATH,
+  type Theme,
+} from "./knowledge";
+import { isFunctionWord } from "./language/function-words";
+import { createHelpRanker, type HelpRanker } from "./language/rank-help";
+import { createLexicon, type Lexicon } from "./language/lexicon";
+import { type Token, tokenize } from "./language/tokens";
+import { createLibrarySong } from "./user-data";
+
+/** The bundled content that answers are drawn from, compiled for lookup. */
+export interface Sources {
+  readonly themes: readonly Theme[];
+  readonly findThemes: Lexicon<Theme>;
+  readonly findDoctrines: Lexicon<Doctrine>;
+  readonly findMusicArticles: Lexicon<Article>;
+  readonly findSayings: Lexicon<Article>;
+  readonly findLyricTerms: Lexicon<Article>;
+  readonly findGlossaryTerms: Lexicon<GlossaryTerm>;
+  /** The values are stored references. */
+  readonly findNamedPassages: Lexicon<string>;
+  readonly isKnownWord: (token: Token) => boolean;
+  readonly rankHelpTopics: HelpRanker;
+  readonly loadPlanTemplates: () => Promise<readonly PlanTemplate[]>;
+  readonly study: StudyLibrary;
+  readonly searchBible: BibleSearch;
+  /** The passages behind the hymnal's hymns, by the createLookupKey of each title. */
+  readonly loadHymnReferences: () => Promise<ReadonlyMap<string, readonly Reference[]>>;
+}
+
+function compileEntries<Entry extends { phrases: string }>(
+  entries: readonly Entry[],
+): Lexicon<Entry> {
+  return createLexicon(entries.map((entry) => [entry, entry.phrases]));
+}
+
+function convertToPhrase(name: string): string {
+  return tokenize(name)
+    .map(({ term }) => term)
+    .join(" ");
+}
+
+export async function loadSources(content: ContentReader): Promise<Sources> {
+  const [knowledge, directory, helpTopics, glossary] = await Promise.all([
+    content.readJson<Knowledge>(KNOWLEDGE_PATH),
+    content.readJson<PassageDirectory>(PASSAGE_DIRECTORY_PATH),
+    loadHelpTopics(content),
+    loadGlossary(content),
+  ]);
+  const englishWords = new Set(knowledge.englishWords.split(" "));
+  return {
+    themes: knowledge.themes,
+    findThemes: compileEntries(knowledge.themes),
+    findDoctrines: compileEntries(knowledge.doctrines),
+    findMusicArticles: compileEntries(knowledge.musicArticles),
+    findSayings: compileEntries(knowledge.sayings),
+    findLyricTerms: compileEntries(knowledge.lyricTerms),
+    findNamedPassages: createLexicon(
+      directory.names.map(([code, nameKey]) => [code, nameKey.trim().replace(/ /g, " ~ ")]),
+    ),
+    findGlossaryTerms: createLexicon(
+      glossary.map((term) => [
+        term,
+        [...Object.values(term.title), ...term.keywords].map(convertToPhrase).join(),
+      ]),
+    ),
+    loadPlanTemplates: () => loadPlanTemplates(content),
+    isKnownWord: (token) => englishWords.has(token.term) || isFunctionWord(token),
+    rankHelpTopics: createHelpRanker(helpTopics),
+    study: createStudyLibrary(content),
+    searchBible: createBibleSearch(content),
+    loadHymnReferences: createPromiseCache<void, Map<string, readonly Reference[]>>(1, async () => {
+      const hymns = (await loadHymns(content)).map(createLibrarySong);
+      return new Map(hymns.map((hymn) => [createLookupKey(hymn.title), hymn.linkedReferences]));
+    }),
+  };
+}
