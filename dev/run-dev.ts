@@ -1,6 +1,7 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
 import { listMissingEmulatorTools, PROJECT_ROOT, runTool, TOOL_ENVIRONMENT } from "@/scripts/tools";
+import { PROVIDER_ENVIRONMENT } from "./assistant/provider-settings";
 import { EMULATOR_ARGUMENTS } from "./firebase-emulators";
 import { startStandInServers } from "./stand-in-servers";
 
@@ -11,7 +12,7 @@ let isStopping = false;
 function startChild(command: string, args: readonly string[], cwd: string): ChildProcess {
   const child = spawn(command, args, {
     cwd,
-    env: TOOL_ENVIRONMENT,
+    env: { ...TOOL_ENVIRONMENT, ...PROVIDER_ENVIRONMENT },
     stdio: ["ignore", "inherit", "inherit"],
     detached: true,
   });
