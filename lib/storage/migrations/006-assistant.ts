@@ -12,6 +12,9 @@ export const ASSISTANT = `
     text TEXT NOT NULL,
     engine TEXT NOT NULL,
     sources TEXT NOT NULL,
+    details TEXT,
     createdAt TEXT NOT NULL
-  )
+  );
+
+  CREATE INDEX messagesByChat ON messages (chatId, createdAt)
 `;

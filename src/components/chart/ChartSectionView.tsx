@@ -23,6 +23,7 @@ export const ChartSectionView = memo(function ChartSectionView({
   section,
   view,
   scale,
+  doubts,
   onPressChord,
 }: ChartSectionViewProps): ReactNode {
   const { t, i18n } = useLingui();
@@ -40,6 +41,7 @@ export const ChartSectionView = memo(function ChartSectionView({
             segments={line.segments}
             showsKeyboards={view === "piano"}
             scale={scale}
+            doubts={doubts}
             onPressChord={onPressChord}
           />
         );

@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import type { ChordDoubt } from "@worship/core/assistant/music/doubtful-chords";
 import type { Arrangement } from "@worship/core/chart/arrange-chart";
 import { SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
@@ -7,17 +8,29 @@ import { Text } from "../text/Text";
 import { ChartSectionView } from "./ChartSectionView";
 import type { ChartDisplayProps } from "./LyricLineView";
 
+interface ChartViewProps extends Omit<ChartDisplayProps, "doubts"> {
+  readonly arrangement: Arrangement;
+  readonly doubtsBySection?: readonly (readonly ChordDoubt[])[];
+}
+
 export function ChartView({
   arrangement,
+  doubtsBySection,
   ...displayProps
-}: ChartDisplayProps & { arrangement: Arrangement }): ReactNode {
+}: ChartViewProps): ReactNode {
   const { t } = useLingui();
   if (arrangement.sections.length === 0)
     return <Text variant="quote" color="textMuted">{t`No lyrics or chords yet.`}</Text>;
   return (
     <View testID="chart" style={styles.chart}>
       {arrangement.sections.map((section, index) => (
-        <ChartSectionView key={index} section={section} view={arrangement.view} {...displayProps} />
+        <ChartSectionView
+          key={index}
+          section={section}
+          view={arrangement.view}
+          doubts={doubtsBySection?.[index]}
+          {...displayProps}
+        />
       ))}
     </View>
   );

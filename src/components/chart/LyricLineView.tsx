@@ -1,6 +1,7 @@
+import type { ChordDoubt } from "@worship/core/assistant/music/doubtful-chords";
 import type { ArrangedSegment } from "@worship/core/chart/arrange-chart";
 import { layoutLyricLine } from "@worship/core/chart/layout-line";
-import type { Chord } from "@worship/core/music/chord";
+import { type Chord, formatChord } from "@worship/core/music/chord";
 import { extractChords } from "@worship/core/music/chord-text";
 import { SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
@@ -11,6 +12,8 @@ import { Text } from "../text/Text";
 export interface ChartDisplayProps {
   /** Multiplies the size of all chart text. */
   readonly scale: number;
+  /** Chords to underline. */
+  readonly doubts?: readonly ChordDoubt[];
   /** Without it, chords are not pressable. */
   readonly onPressChord?: (chord: Chord) => void;
 }
@@ -34,6 +37,7 @@ function CellView({
   hasLyricRow,
   showsKeyboards,
   scale,
+  doubts,
   onPressChord,
 }: CellViewProps): ReactNode {
   // Phones leave trailing spaces out of a text's width, and an empty text has no height.
@@ -45,7 +49,9 @@ function CellView({
   );
   if (!cell.chord) return lyricText;
 
-  const [chord] = extractChords(cell.symbol);
+  const chords = extractChords(cell.symbol);
+  const [chord] = chords;
+  const isDoubtful = doubts?.some((doubt) => chords.map(formatChord).includes(doubt.chord));
   const content = (
     <>
       {showsKeyboards && chord && (
@@ -56,9 +62,9 @@ function CellView({
       <Text
         testID="chord"
         variant="chord"
-        color={chord ? "accent" : "textMuted"}
+        color={isDoubtful ? "error" : chord ? "accent" : "textMuted"}
         scale={scale}
-        style={styles.chord}
+        style={[styles.chord, isDoubtful && styles.doubtful]}
       >
         {cell.chord.replace(/^\*/, "")}
       </Text>
@@ -115,6 +121,7 @@ const styles = StyleSheet.create({
   unit: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end" },
   cell: { maxWidth: "100%" },
   chord: { paddingRight: 6 },
+  doubtful: { textDecorationLine: "underline" },
   keyboard: { paddingRight: SPACING.xs, paddingTop: SPACING.xs },
   pressed: { opacity: 0.6 },
 });

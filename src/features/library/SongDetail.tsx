@@ -1,8 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
+import { findArrangementDoubts } from "@worship/core/assistant/music/doubtful-chords";
 import type { Chord } from "@worship/core/music/chord";
 import type { Song } from "@worship/core/songs/song";
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
+import { useAssistantSubject } from "@/lib/assistant/use-assistant-subject";
 import { useSettings } from "@/lib/settings/use-settings";
 import type { SongPreferences } from "@/lib/songs/song-preferences";
 import { useSongPreferences } from "@/lib/songs/use-song-preferences";
@@ -16,6 +18,7 @@ import { navigateBack } from "@/src/components/layout/navigate-back";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { RecordView } from "@/src/components/states/RecordView";
+import { ChordDoubtsNotice } from "@/src/features/assistant";
 import { AddSongToSetlistSheet } from "@/src/features/setlists";
 import { SongCredits } from "./SongCredits";
 import { SongHeading } from "./SongHeading";
@@ -41,6 +44,12 @@ function LoadedSongDetail({
   const arrangement = useArrangement(song.body, { ...preferences, songKey: song.key, view });
   const [openSheet, setOpenSheet] = useState<"menu" | "setlists" | null>(null);
   const [pressedChord, setPressedChord] = useState<Chord | null>(null);
+  const isTransposed = preferences.transposeSemis !== 0 || preferences.capoFret !== 0;
+  const doubtsBySection = useMemo(
+    () => (isTransposed ? findArrangementDoubts(arrangement) : []),
+    [arrangement, isTransposed],
+  );
+  useAssistantSubject({ type: "song", id: song.id });
   const closeSheet = (): void => setOpenSheet(null);
   const params = { id: song.id };
 
@@ -76,7 +85,13 @@ function LoadedSongDetail({
           preferences={preferences}
           onChange={updatePreferences}
         />
-        <ChartView arrangement={arrangement} scale={scale} onPressChord={setPressedChord} />
+        <ChordDoubtsNotice doubts={doubtsBySection.flat()} />
+        <ChartView
+          arrangement={arrangement}
+          doubtsBySection={doubtsBySection}
+          scale={scale}
+          onPressChord={setPressedChord}
+        />
         <SongCredits body={song.body} />
         <FeatureSlot name="songFooter" props={{ song, arrangement }} />
       </ScrollContent>

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
+import { useAssistantSubject } from "@/lib/assistant/use-assistant-subject";
 import type { ServicePlan } from "@/lib/sets/service-plan";
 import { useServicePlan } from "@/lib/sets/use-setlists";
 import { Button } from "@/src/components/controls/Button";
@@ -34,6 +35,7 @@ function LoadedServiceEditor({
   const { t } = useLingui();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  useAssistantSubject({ type: "setlist", id: setlistId });
   const closeMenu = (): void => setIsMenuOpen(false);
   return (
     <>

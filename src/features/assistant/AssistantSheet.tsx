@@ -1,0 +1,53 @@
+import { useLingui } from "@lingui/react/macro";
+import { useQuery } from "@tanstack/react-query";
+import type { Sources } from "@worship/core/assistant/sources";
+import type { ReactNode } from "react";
+import { Button } from "@/src/components/controls/Button";
+import { Sheet } from "@/src/components/overlays/Sheet";
+import { EmptyState } from "@/src/components/states/EmptyState";
+import { Skeleton } from "@/src/components/states/Skeleton";
+import { useAssistantSettings } from "./use-assistant-settings";
+import { closeAssistant, openRouteFromChat } from "./use-chat-session";
+
+async function loadAssistant(): Promise<{
+  Panel: (props: { sources: Sources }) => ReactNode;
+  sources: Sources;
+}> {
+  const { ChatPanel, loadBundledSources } = await import("./chat/ChatPanel");
+  return { Panel: ChatPanel, sources: await loadBundledSources() };
+}
+
+/** Loads the engine and the chat on first use, or explains why there is no assistant. */
+export function AssistantSheet(): ReactNode {
+  const { t } = useLingui();
+  const isEnabled = useAssistantSettings(({ onDevice, cloudAI }) => onDevice || cloudAI);
+  const { data, isError, refetch } = useQuery({
+    queryKey: ["assistant"],
+    queryFn: loadAssistant,
+    enabled: isEnabled,
+    gcTime: Infinity,
+    structuralSharing: false,
+  });
+  const isAvailable = isEnabled && !isError;
+  return (
+    <Sheet title={t`Assistant`} hasOwnList={isAvailable} onClose={closeAssistant}>
+      {isAvailable && (data ? <data.Panel sources={data.sources} /> : <Skeleton />)}
+      {!isAvailable && (
+        <EmptyState
+          icon="creation"
+          title={t`The assistant is unavailable`}
+          message={
+            isEnabled
+              ? t`It could not load on this device. The rest of the app still works.`
+              : t`The on-device assistant and the cloud assistant are both off. Turn one on in Settings.`
+          }
+        >
+          <Button label={t`Open Settings`} onPress={() => openRouteFromChat("/settings")} />
+          {isEnabled && (
+            <Button variant="text" label={t`Try again`} onPress={() => void refetch()} />
+          )}
+        </EmptyState>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { ChordDoubtsNotice } from "./ChordDoubtsNotice";
