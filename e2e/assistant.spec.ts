@@ -71,7 +71,8 @@ test("a song is the chat's context, and a doubtful chord is underlined after tra
 }) => {
   await importCharts(page, ["{title: Morning Tune}\n{key: G}\n[G]One [Ebm]two [D]three [G]four"]);
   await openSong(page, "Morning Tune");
-  await getButton(page, "Transpose up").click({ clickCount: 2 });
+  await getButton(page, "Transpose up").click();
+  await getButton(page, "Transpose up").click();
   await expect(getVisibleByTestId(page, "chord").nth(1)).toHaveCSS(
     "text-decoration-line",
     "underline",

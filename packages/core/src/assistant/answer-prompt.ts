@@ -41,7 +41,7 @@ const REFINABLE_SKILLS = [
 /** A prompt that scores this much is a new request, whatever came before it. */
 const STANDALONE_SCORE = 70;
 /** Below this score, a skill is only a guess. */
-const CONFIDENT_SCORE = 45;
+const CONFIDENT_SCORE = 55;
 const MAX_TITLE_WORDS = 4;
 const MAX_FOLLOW_UP_WORDS = 8;
 const RESIZE_FACTOR = 0.25;
@@ -166,7 +166,7 @@ export async function answerPrompt(
     ? null
     : answerCrisis(turn.prompt, userData.uiLanguage, sources.isKnownWord, false);
   for (const { skill, score } of candidates) {
-    if (possibleCrisis && score < CONFIDENT_SCORE) break;
+    if (possibleCrisis && score < CONFIDENT_SCORE && !request.hasConcept("bible", "song")) break;
     const blocks = await skill.answerRequest(request);
     if (!blocks) continue;
     const unresolved =
@@ -190,6 +190,10 @@ export async function answerPrompt(
     ...(mayBeTitle ? [createTextBlock(request.formatPhrase("noSong"))] : []),
     createTextBlock(request.formatPhrase("decline")),
     { type: "suggestions", prompts: listSuggestions(subject, request.language) },
+    // A sentence that was not understood may be a call for help that the word lists missed.
+    ...(mayBeTitle || request.hasConcept("offTopic", "define", "how")
+      ? []
+      : [createTextBlock(request.formatPhrase("ifInDanger"))]),
   ];
   return { answer: { ...base, skill: "decline", blocks, subject: null }, request };
 }

@@ -86,7 +86,7 @@ const RELATIVE_REFERENCE_PATTERN =
 /** Theme words that usually just describe the situation, as in "my friend is sick". */
 const INCIDENTAL_WORDS = createTermSet(`
   friend friends church together job night evening mother wife husband promise promises needs wait
-  confused work home honestly content power spirit truth singing music musicians choir travel साथी दोस्त काम समझ रात मण्डली
+  confused scripture work home honestly content power spirit truth singing music musicians choir travel साथी दोस्त काम समझ रात मण्डली
   कलीसिया सङ्गति सेवा sathi kaam sangati mandali sewa`);
 const TOPIC_MARKERS = createTermSet("about abt on बारे बारेमा विषयमा bare barema par");
 
@@ -201,8 +201,9 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
     concepts.some(({ start, end }) => index === start || index === end - 1);
   const bookMentions = findBookMentions(tokens, (token) => {
     const index = tokens.indexOf(token);
-    // "Galati" is both Galatians and "mistake".
+    // Only an exact name displaces the open passage. "Galati" is both Galatians and "mistake".
     return (
+      subjectPassage !== null ||
       isKnownWord(token) ||
       isInsideSpans(
         index,

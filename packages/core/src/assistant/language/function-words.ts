@@ -18,7 +18,7 @@ const NEPALI_WORDS = createTermSet(`
   कसरी कति कसले किन कस्तो कता मेरो मलाई हाम्रो हामी म अनि पनि र अरू बारे बारेमा भन्ने भनेको भन्छ देऊ दिनुस्
   दिनुहोस् दिनु चाहियो गर्ने गर्नु गर्न गर्दा गरेर लाग्छ लाग्यो केही एउटा वटा होला भन भन्नुस् देखाऊ खोज भएको मात्र
   cha chha xa chan chhan xan chu chhu xu chaina chhaina xaina huncha hunchha hunxa hudaina bhayo vayo
-  thiyo lagi lai ma bata sanga yo tyo yesko yasko esko kun kunai kasari kati kasle kina kasto kata
+  thiyo lagi lai ma bata sanga yo tyo yesko yasko esko kun kunai kasari kati kasle kaslai kasko kina kasto kata
   mero malai hamro hami ani pani ra aru barema bhanne vanne bhaneko vaneko bhancha bhanchha bhanxa
   vanxa deu dinu dinus dinuhos chahiyo chaiyo garne garnu garna garda lagcha lagxa lagyo kehi euta
   wata ota hola dekhau khoja banaideu banaidinu bajaune gaune milyo milcha milne pachi paxi matra le`);

@@ -83,20 +83,21 @@ function isTypoOf(term: string, word: string): boolean {
   return isWithinEditDistance(term, word, term.length >= MIN_DOUBLE_TYPO_LENGTH ? 2 : 1);
 }
 
-/** Returns the vocabulary words that `token` stands for: exactly, else by sound, else as a typo. */
+/** Returns the vocabulary words that `token` stands for: as written or by sound, else as a typo. */
 function resolveToken(token: Token, vocabulary: Vocabulary, isKnown: boolean): string[] {
   const { term, forms } = token;
   const exactWords = [...forms, ...listPrefixPatterns(term, 2)].filter((form) =>
     vocabulary.words.has(form),
   );
-  if (exactWords.length > 0 || isKnown || /[\d#/]/.test(term)) return exactWords;
+  if (isKnown || /[\d#/]/.test(term)) return exactWords;
 
-  const minKeyLength = containsDevanagari(term) ? 4 : 3;
+  const minKeyLength = containsDevanagari(term) || exactWords.length > 0 ? 4 : 3;
   const keys = forms.map(createSoundKey).filter((key) => key.length >= minKeyLength);
   const phoneticWords = [...keys, ...keys.map((key) => `${key}*`)]
     .concat(listPrefixPatterns(keys[0] ?? "", 4))
     .flatMap((key) => vocabulary.wordsByPhoneticKey.get(key) ?? []);
-  if (phoneticWords.length > 0 || term.length < MIN_TYPO_LENGTH) return phoneticWords;
+  const words = [...exactWords, ...phoneticWords];
+  if (words.length > 0 || term.length < MIN_TYPO_LENGTH) return words;
 
   const spellings = [term, term.replace(/s$/, "")].filter(
     ({ length }) => length >= MIN_TYPO_LENGTH,

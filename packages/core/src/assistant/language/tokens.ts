@@ -27,7 +27,8 @@ const WORD_PATTERN =
 const CLAUSE_END_PATTERN = /^[,.;!?।\n]$/;
 const POSTPOSITION_PATTERN =
   /(?:हरु)?(?:को|का|कि|मा|लाइ|ले|बाट|संग|सित|देखि|बारे|सम्म|मै|कै)?$|(?:haru)?(?:ko|ma|lai|bata|sanga)$|haru$/;
-const ENGLISH_SUFFIXES: readonly (readonly [RegExp, string])[] = [
+const INFLECTIONS: readonly (readonly [RegExp, string])[] = [
+  [/(?:ें|ों)$/, ""],
   [/([^s])s$/, "$1"],
   [/(ch|sh|ss|x|z)es$/, "$1"],
   [/ie[sd]$/, "y"],
@@ -55,7 +56,7 @@ function listForms(term: string): string[] {
   const minLength = containsDevanagari(term) ? 2 : MIN_ENGLISH_STEM_LENGTH;
   const stems = [
     term.replace(POSTPOSITION_PATTERN, ""),
-    ...ENGLISH_SUFFIXES.map(([pattern, replacement]) => term.replace(pattern, replacement)),
+    ...INFLECTIONS.map(([pattern, replacement]) => term.replace(pattern, replacement)),
   ];
   return [...new Set([term, ...stems.filter((stem) => stem.length >= minLength)])];
 }

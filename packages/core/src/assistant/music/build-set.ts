@@ -61,6 +61,8 @@ function chooseAnchors(
     if (matches.length > 0) anchors.push(matches[attempt % matches.length]!);
   };
   const { firstPace, lastPace, languages } = criteria;
+  if (criteria.themes.length > 0)
+    chooseSong((song) => song === candidates[attempt % candidates.length]);
   if (firstPace) chooseSong((song) => hasPace(song, firstPace));
   if (lastPace) chooseSong((song) => hasPace(song, lastPace), lastPace === firstPace ? 2 : 1);
   for (const language of languages) chooseSong((song) => song.language === language);

@@ -265,7 +265,10 @@ export const describeWholeBook: Skill = {
       return hasConcept("overview", "outline") ? 60 : 0;
     }
     if (isAsked && passageOrigin !== "name") return 79;
-    if (themes.length > 0 || contentTokens.length > 2) return 0;
+    if (themes.length > 0 || contentTokens.length > 2)
+      return hasConcept("about") && hasConcept("define") && !hasConcept("bible", "offTopic")
+        ? 41
+        : 0;
     if (hasConcept("about", "book", "explain")) return 63;
     if (hasConcept("define", "read") && !hasConcept("why")) return 41;
     return concepts.length === 0 && contentTokens.length === 1 ? 36 : 0;

@@ -117,7 +117,8 @@ export const suggestReadingPlan: Skill = {
     themes,
     passageOrigin,
   }) => {
-    if (hasConcept("song", "set", "ear", "interval", "chord", "offTopic")) return 0;
+    if (hasConcept("set", "ear", "interval", "chord", "offTopic")) return 0;
+    if (hasConcept("song") && !books.includes("PSA")) return 0;
     const hasMaterial = books.length > 0 || themes.length > 0 || passageOrigin === "citation";
     const hasSchedule = (dayCount ?? 0) > 1 || (chapterCount !== null && dayCount !== null);
     if (

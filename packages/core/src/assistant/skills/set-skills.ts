@@ -113,7 +113,7 @@ function describeTransition(
 export const suggestNextSong: Skill = {
   name: "suggestNextSong",
   scoreRequest: ({ hasConcept, song, setlist, songMentions, contentTokens }) => {
-    if (hasConcept("bible", "chord", "capo", "app")) return 0;
+    if (hasConcept("bible", "read", "chord", "capo", "app")) return 0;
     if (!song && !setlist)
       return hasConcept("next") &&
         hasConcept("song") &&
@@ -186,7 +186,7 @@ export const rateSetFlow: Skill = {
     return hasConcept("check", "key", "set", "fast", "slow", "musician") ||
       contentTokens.length === 0
       ? 47
-      : hasConcept("this", "song", "transpose")
+      : hasConcept("this", "song", "transpose") || contentTokens.length === 1
         ? 32
         : 0;
   },

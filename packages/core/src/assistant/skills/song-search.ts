@@ -1,13 +1,13 @@
 import { getLyricLines } from "../../chart/chart-content";
 import { parseChart } from "../../chart/parse-chart";
 import { getTypoAllowance, isWithinEditDistance } from "../../search/edit-distance";
-import { splitSearchTerms } from "../../search/fold-text";
+import { foldText, splitSearchTerms } from "../../search/fold-text";
 import { createPhoneticKey } from "../../search/phonetic-key";
 import { searchSongIndex } from "../../search/song-index";
 import { selectQuotedTokens } from "../language/quoted-tokens";
 import { isInsideSpans, type Token } from "../language/tokens";
 import { extractSongCriteria } from "../music/song-criteria";
-import { scoreSongsByThemes, THEME_SCORES } from "../music/theme-scores";
+import { findSongsWithTerm, scoreSongsByThemes, THEME_SCORES } from "../music/theme-scores";
 import { sortByScore } from "../sort-by-score";
 import type { Request } from "../request";
 import type { LibrarySong } from "../user-data";
@@ -111,9 +111,14 @@ async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
   const allowedSongs = [...userData.songsById.values()].filter(isAllowed);
   if (themes.length > 0 && isExplicit) {
     const scores = scoreSongsByThemes(themes, userData);
+    const typedWordMatches = contentTokens.map(({ text }) =>
+      findSongsWithTerm(userData.songIndex, foldText(text)),
+    );
     const songs = sortByScore(
       allowedSongs.filter(({ id }) => scores.has(id)),
-      ({ id }) => scores.get(id)!,
+      ({ id }) =>
+        scores.get(id)! +
+        (typedWordMatches.some((match) => match.has(id)) ? THEME_SCORES.maxWords : 0),
     );
     const bestScore = scores.get(songs[0]?.id ?? "") ?? 0;
     const minScore =
