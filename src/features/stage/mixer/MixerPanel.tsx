@@ -36,7 +36,11 @@ export function MixerPanel({ devices: { mixers } }: { devices: StageDevices }): 
   return (
     <>
       {mixer && (
-        <MixerConsole key={mixer.profile.id} mixer={mixer} onEdit={() => setEditing(mixer)} />
+        <MixerConsole
+          key={mixer.profile.id}
+          mixer={mixer}
+          onEdit={() => setEditing({ profile: mixers.find(({ id }) => id === mixer.profile.id) })}
+        />
       )}
       {!mixer && mixers.length === 0 && (
         <EmptyState

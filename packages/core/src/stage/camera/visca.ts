@@ -15,7 +15,7 @@ export const SONY_PAYLOAD_TYPES = {
   controlReply: 0x0201,
 };
 
-export const PAN_TILT_MOVES = {
+const PAN_TILT_MOVES = {
   upLeft: [1, 1],
   up: [3, 1],
   upRight: [2, 1],
