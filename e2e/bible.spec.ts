@@ -100,6 +100,14 @@ test("a search result opens at its verse, which is kept across screens and trans
   await expect(getVerse(page, 105)).toBeInViewport();
 });
 
+test("a reload opens the last chapter read, not the link that opened the tab", async ({ page }) => {
+  await page.goto("/bible?ref=JHN 3");
+  await getButton(page, "Next chapter").click();
+  await expect(page).toHaveURL("/bible");
+  await page.reload();
+  await expect(page.getByRole("heading", { name: "John 4" })).toBeVisible();
+});
+
 test("a swipe turns the chapter", async ({ page }) => {
   await page.goto("/bible?ref=MAL 4");
   await expect(getVerse(page, 1)).toBeVisible();

@@ -5,6 +5,23 @@ import { Screen } from "@/src/components/layout/Screen";
 import { QueryView } from "@/src/components/states/QueryView";
 import { Reader, type ReaderRequest } from "./reader/Reader";
 
+interface ParameterNavigation {
+  setParams(params: ReaderRequest): void;
+  getParent(): ParameterNavigation | undefined;
+}
+
+/** The router copies a link's parameters to every enclosing navigator. */
+function clearRequest(navigation: ParameterNavigation): void {
+  navigation.setParams({
+    ref: undefined,
+    translation: undefined,
+    autoplay: undefined,
+    q: undefined,
+  });
+  const parent = navigation.getParent();
+  if (parent) clearRequest(parent);
+}
+
 function ReaderScreen({ isTab, request }: { isTab: boolean; request: ReaderRequest }): ReactNode {
   return (
     <Screen isTab={isTab}>
@@ -23,16 +40,12 @@ export function BibleScreen({ request }: { request: ReaderRequest }): ReactNode 
     setApplied(
       requestKey ? { request, requestKey, count: applied.count + 1 } : { ...applied, requestKey },
     );
-  const navigation = useNavigation<{ setParams: (params: ReaderRequest) => void }>();
+  const navigation = useNavigation<ParameterNavigation>();
+  // Waiting for the reader ensures that every enclosing navigator has mounted.
+  const isReaderMounted = useBibleLibrary().data !== undefined;
   useEffect(() => {
-    if (requestKey)
-      navigation.setParams({
-        ref: undefined,
-        translation: undefined,
-        autoplay: undefined,
-        q: undefined,
-      });
-  }, [navigation, requestKey]);
+    if (requestKey && isReaderMounted) clearRequest(navigation);
+  }, [navigation, requestKey, isReaderMounted]);
   return <ReaderScreen key={applied.count} isTab request={applied.request} />;
 }
 
