@@ -27,12 +27,12 @@ test("the second window shows only the words and their credit, until one tap bla
   await expect(view).toHaveText("");
 });
 
-test("Esther 8:9 splits into slides that fit at the size of a short lyric", async ({ page }) => {
+test("Esther 8:9, projected from the Bible, splits instead of shrinking", async ({ page }) => {
   const words = (await openAudienceWindow(page)).getByTestId("slide-words").locator("div");
   const lyricFontSize = await words.evaluate((element) => getComputedStyle(element).fontSize);
-  await getButton(page, "Jump to").click();
-  await page.getByLabel("Find a song or verse").fill("Esther 8:9");
-  await getButton(page, /Esther 8:9/).click();
+  await page.goto("/bible?ref=EST 8:9");
+  await page.getByTestId("verse-9").click({ delay: 700 });
+  await getButton(page, "Project").click();
   for (const phrase of ["scribes were called", "Mordecai", "in their language."]) {
     await expect(words).toContainText(phrase);
     await expect(words).toBeInViewport({ ratio: 1 });

@@ -44,6 +44,8 @@ test("a relaunched app resumes at the same section", async ({ page }) => {
   await page.waitForFunction(() =>
     localStorage["settings/performance-session"].includes('"scrollPos":3'),
   );
+  await page.reload();
+  await expectItem(page, "Amazing Grace");
   await page.goto("/");
   await expect(page.getByRole("heading", { name: "Verse 4" })).toBeInViewport();
 });

@@ -28,7 +28,7 @@ test("a remote member who opens the shared set follows a restarted host", async 
   const setFile = await readFile(await (await download).path(), "utf8");
   await getButton(member, "Open the set file").click();
   await chooseImportFiles(member, [createTextFile("Morning.worshipset", setFile)]);
-  await expect(member.getByText(/Saved/)).toBeVisible();
+  await expect(member.getByText("Added to Setlists")).toBeVisible();
   await getButton(member, "Back").click();
   await expectItem(member, "Amazing Grace");
   await page.goto("/");

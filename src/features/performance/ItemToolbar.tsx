@@ -2,7 +2,7 @@ import { createContext, type ReactNode, use } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
 
-/** True while a panel takes the controls' place on a narrow screen. */
+/** True while a panel replaces the controls on a narrow screen. */
 export const ControlsHiddenContext = createContext(false);
 
 /** An item's controls. They stay mounted while hidden, so that the metronome keeps playing. */

@@ -92,7 +92,7 @@ export function MusicianView(): ReactNode {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       {!isBarInSidebar && topBar}
       <View style={[styles.fill, hasSidebar && styles.row]}>
-        <View style={styles.item}>
+        <View style={[styles.item, isBarInSidebar && styles.topInset]}>
           <ControlsHiddenContext value={openTool !== null && !hasSidebar}>
             <PerformedItem key={live.item?.id} live={live} />
           </ControlsHiddenContext>
@@ -133,7 +133,8 @@ const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", padding: SPACING.xs },
   item: { flex: 1, overflow: "hidden" },
   drawer: { flex: 1.7 },
-  sidebar: { width: 336 },
+  topInset: { paddingTop: SPACING.sm },
+  sidebar: { width: 360 },
   wideSidebar: { width: MAX_WIDTHS.dialog },
   controls: { marginTop: "auto" },
 });

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useSongPreferences } from "@/lib/songs/use-song-preferences";
 import { NightScreen } from "@/src/components/layout/NightScreen";
+import { hideToast } from "@/src/components/overlays/toast";
 import { Skeleton } from "@/src/components/states/Skeleton";
 import { AudienceDeviceView } from "./AudienceDeviceView";
 import { MusicianView } from "./MusicianView";
@@ -11,6 +12,7 @@ import { useIsAudienceDevice } from "./use-audience-feed";
 export function PerformanceScreen({ onOpen }: { onOpen?: () => void }): ReactNode {
   const openSession = useEffectEvent(() => onOpen?.());
   useEffect(() => {
+    hideToast();
     openSession();
     markScreenOpen();
     return markScreenClosed;

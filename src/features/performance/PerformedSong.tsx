@@ -106,5 +106,5 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: "row", paddingRight: SPACING.md, paddingTop: SPACING.xs },
+  tools: { flexDirection: "row", paddingRight: SPACING.md, paddingVertical: SPACING.xs },
 });

@@ -13,7 +13,7 @@ interface ToolPanelProps {
   readonly children: ReactNode;
 }
 
-/** Opens beside or below the chart instead of over it, so that the music and the pedals go on. */
+/** Opens beside or below the chart instead of over it, so that the chart stays visible and key events still arrive. */
 export function ToolPanel({ title, isBeside, onClose, children }: ToolPanelProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
