@@ -1,5 +1,6 @@
 import { getButton } from "./support/app";
-import { expect, startService, test, toggleSwitch } from "./support/live";
+import { startService, toggleSwitch } from "./support/live";
+import { expect, test } from "./support/multi-device-test";
 
 const FIRST_SLIDE = "Stanza 1 <b>begins</b> How sweet the sound That saved a wretch like me";
 

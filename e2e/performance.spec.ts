@@ -1,5 +1,6 @@
 import { getButton, getVisibleByTestId } from "./support/app";
-import { expect, expectItem, getScrollTop, startService, test, toggleSwitch } from "./support/live";
+import { expectItem, getScrollTop, startService, toggleSwitch } from "./support/live";
+import { expect, test } from "./support/multi-device-test";
 
 test.beforeEach(({ page }) => startService(page));
 

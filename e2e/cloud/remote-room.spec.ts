@@ -1,14 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { chooseImportFiles, createTextFile, getButton } from "../support/app";
-import {
-  expect,
-  expectBadge,
-  expectItem,
-  startService,
-  submitInvitation,
-  test,
-  toggleSwitch,
-} from "../support/live";
+import { expectBadge, expectItem, startService, submitInvitation, toggleSwitch } from "../support/live";
+import { expect, test } from "../support/multi-device-test";
 
 let member;
 

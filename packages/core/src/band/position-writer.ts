@@ -1,8 +1,8 @@
 import type { Position } from "../performance/live-set";
 import { CONTACT_TIMEOUT_MS } from "./messages";
 
-export const SCROLL_WRITE_INTERVAL_MS = 1000;
-export const IDLE_WRITE_INTERVAL_MS = 4000;
+const SCROLL_WRITE_INTERVAL_MS = 1000;
+const IDLE_WRITE_INTERVAL_MS = 4000;
 
 interface PositionWriterOptions {
   /** The position that the room was created with. */

@@ -7,7 +7,7 @@ export interface LinePair {
 }
 
 /** What fits a screen of SLIDE_METRICS, with a row to spare for wide letters. */
-export const MAX_ROW_LENGTH = 35;
+const MAX_ROW_LENGTH = 35;
 export const MAX_ROW_COUNT = 6;
 
 const CLAUSE_END_PATTERN = /[,;:.!?।॥][”’"')]*$/;
