@@ -1,5 +1,12 @@
 import { getButton, getVisibleByTestId, presetSettings } from "./support/app";
-import { expectBadge, expectItem, hostLocalRoom, startService, submitInvitation, toggleSwitch } from "./support/live";
+import {
+  expectBadge,
+  expectItem,
+  hostLocalRoom,
+  startService,
+  submitInvitation,
+  toggleSwitch,
+} from "./support/live";
 import { expect, test } from "./support/multi-device-test";
 
 // Only one host at a time can hold the discovery port on loopback.

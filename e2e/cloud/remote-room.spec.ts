@@ -1,6 +1,12 @@
 import { readFile } from "node:fs/promises";
 import { chooseImportFiles, createTextFile, getButton } from "../support/app";
-import { expectBadge, expectItem, startService, submitInvitation, toggleSwitch } from "../support/live";
+import {
+  expectBadge,
+  expectItem,
+  startService,
+  submitInvitation,
+  toggleSwitch,
+} from "../support/live";
 import { expect, test } from "../support/multi-device-test";
 
 let member;

@@ -16,7 +16,6 @@ That saved a [Em]wretch like [D]me
   )
   .join("\n")}`;
 
-
 export async function startService(page: Page): Promise<void> {
   await importCharts(page, [LONG_HYMN, DHANYABAD]);
   await createService(page, "Morning", ["Amazing Grace", "धन्यवाद"]);
@@ -65,4 +64,3 @@ export async function submitInvitation(
   if (isDisplay) await page.getByRole("switch", { name: "Use as the audience display" }).click();
   await getButton(page, "Join").click();
 }
-
