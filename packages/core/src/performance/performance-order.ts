@@ -1,16 +1,9 @@
 import type { Chart, ChartSection } from "../chart/chart";
-import { getLyricText } from "../chart/chart-content";
 import { getSungOrder, resolveRepeats } from "../chart/section-order";
-
-/** Bar lines and repeat counts, which remain of an instrumental line once its chords are removed. */
-const NOTATION_PATTERN = /^[\s\d|:/.,%*()x×–-]*$/i;
-
-export function isSungText(lyricText: string): boolean {
-  return !NOTATION_PATTERN.test(lyricText);
-}
+import { getSungText } from "../slides/sung-text";
 
 function hasSungText({ lines }: ChartSection): boolean {
-  return lines.some((line) => line.type === "lyric" && isSungText(getLyricText(line.segments)));
+  return lines.some((line) => line.type === "lyric" && getSungText(line.segments) !== "");
 }
 
 /**

@@ -20,6 +20,17 @@ test("a slide has no chords, comments, labels or bar lines", () => {
   expect(listSlideLines(body)).toEqual([["Amazing grace"]]);
 });
 
+test.each([
+  ["(1.) [G]Sing praise (To Ch. 1a)", "Sing praise"],
+  ["[G]Sing praise (Key Change)", "Sing praise"],
+  ["[G]Sing praise x3", "Sing praise"],
+  ["[G]Sing praise (2x)", "Sing praise"],
+  ["[G]Sing praise (to Christ)", "Sing praise (to Christ)"],
+  ["[G]Repeat the sounding joy", "Repeat the sounding joy"],
+])("the line %j is projected as %j", (line, expected) => {
+  expect(listSlideLines(line)).toEqual([[expected]]);
+});
+
 test("slides follow the sung order", () => {
   const body =
     "{x_order: V1 C V2 C}\n{sov: Verse 1}\nOne\n{eov}\n{sov: Verse 2}\nTwo\n{eov}\n{soc}\nSing\n{eoc}";

@@ -1,11 +1,12 @@
 import type { Chart, ChartSection } from "../chart/chart";
-import { getDirectiveValue, getLyricText } from "../chart/chart-content";
+import { getDirectiveValue } from "../chart/chart-content";
 import { parseChart } from "../chart/parse-chart";
 import { hasPlayableLines, resolveRepeats } from "../chart/section-order";
-import { getPerformanceOrder, isSungText } from "../performance/performance-order";
+import { getPerformanceOrder } from "../performance/performance-order";
 import type { SongFields } from "../songs/song";
 import type { Slide } from "./audience-frame";
 import { type LinePair, paginateLines } from "./paginate-lines";
+import { getSungText } from "./sung-text";
 
 export interface PositionedSlide {
   /** The position from which the slide shows. */
@@ -39,8 +40,8 @@ function extractLinePairs(section: ChartSection): LinePair[] {
   const pairs: LinePair[] = [];
   for (const line of section.lines) {
     if (line.type === "lyric") {
-      const primary = getLyricText(line.segments);
-      if (isSungText(primary)) pairs.push({ primary, secondary: "" });
+      const primary = getSungText(line.segments);
+      if (primary) pairs.push({ primary, secondary: "" });
     } else if (line.type === "translation") {
       const { primary = "", secondary = "" } = pairs.pop() ?? {};
       pairs.push({ primary, secondary: `${secondary} ${line.text}`.trim() });
