@@ -17,6 +17,9 @@ const NOTATION_PATTERN = /^[\s\d|:/.,%*()x×–-]*$/i;
 
 /** Returns the words of a line that the congregation sings, or an empty string if it has none. */
 export function getSungText(segments: readonly ChartSegment[]): string {
-  const text = DIRECTION_PATTERNS.reduce((remainder, pattern) => remainder.replace(pattern, "").trim(), getLyricText(segments));
+  const text = DIRECTION_PATTERNS.reduce(
+    (remainder, pattern) => remainder.replace(pattern, "").trim(),
+    getLyricText(segments),
+  );
   return NOTATION_PATTERN.test(text) ? "" : text;
 }
