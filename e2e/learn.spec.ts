@@ -84,6 +84,16 @@ test("a reviewed flashcard is due again days later", async ({ page }) => {
   await expect(page.getByText("1 to review · 12 new")).toBeVisible();
 });
 
+test("a memory verse is quoted from the local Bible", async ({ page }) => {
+  await page.goto("/flashcards/verses");
+  await getButton(page, /Add a verse to learn/).click();
+  await page.getByPlaceholder("Reference or words").fill("John 3:16");
+  await page.getByText("God so loved").click();
+  await getButton(page, "Add John 3:16").click();
+  await getButton(page, "Show answer").click();
+  await expect(page.getByText("God so loved")).toBeVisible();
+});
+
 test("a song's section loops through its chords", async ({ page }) => {
   await importCharts(page, [AMAZING_GRACE]);
   await openSong(page, "Amazing Grace");

@@ -3,7 +3,7 @@ export type MidiMessage = readonly number[];
 
 export const STATUS_BIT = 0x80;
 export const SYSEX_START = 0xf0;
-export const SYSEX_END = 0xf7;
+const SYSEX_END = 0xf7;
 /** A longer SysEx message is dropped, so an unterminated one cannot grow without bound. */
 const MAX_SYSEX_BYTES = 4096;
 const FIRST_REAL_TIME_STATUS = 0xf8;

@@ -2,12 +2,12 @@ import { useLingui } from "@lingui/react/macro";
 import { formatChord, parseChord } from "@worship/core/music/chord";
 import { LIBRARY_SUFFIXES } from "@worship/core/music/chord-shapes";
 import { createChord } from "@worship/core/music/identify-chord";
-import { getPitchClass, SEMITONES_PER_OCTAVE } from "@worship/core/music/note";
+import { getPitchClass } from "@worship/core/music/note";
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSettings } from "@/lib/settings/use-settings";
-import { ChoiceChips } from "@/src/components/controls/ChoiceChips";
+import { SegmentedControl } from "@/src/components/controls/SegmentedControl";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
 import { ChordShapeBrowser } from "@/src/components/diagrams/ChordShapeBrowser";
 import { InstrumentChips } from "@/src/components/diagrams/InstrumentChips";
@@ -21,6 +21,12 @@ import { Section } from "@/src/components/layout/Section";
 import { Notice } from "@/src/components/states/Notice";
 import { Text } from "@/src/components/text/Text";
 import { ChipStrip } from "../ChipStrip";
+
+/** The twelve pitch classes, in two rows so that each is wide enough to tap. */
+const ROOT_ROWS = [
+  [0, 1, 2, 3, 4, 5],
+  [6, 7, 8, 9, 10, 11],
+];
 
 export function ChordLibraryScreen(): ReactNode {
   const { t } = useLingui();
@@ -56,17 +62,19 @@ export function ChordLibraryScreen(): ReactNode {
           {query.trim() !== "" && !parseQuery(query) && (
             <Notice message={t`That is not a chord yet. Try G, Em7 or D/F#.`} />
           )}
-          <View>
-            <ChoiceChips
-              label={t`Root note`}
-              options={Array.from({ length: SEMITONES_PER_OCTAVE }, (_, value) => ({
-                value,
-                label: createChord(value, chord.suffix).root,
-              }))}
-              value={rootPitchClass}
-              onChange={(pitchClass) => selectChord(pitchClass, chord.suffix)}
-            />
-
+          <View style={styles.pickers}>
+            {ROOT_ROWS.map((pitchClasses, rowIndex) => (
+              <SegmentedControl
+                key={rowIndex}
+                label={t`Root note`}
+                options={pitchClasses.map((value) => ({
+                  value,
+                  label: createChord(value, chord.suffix).root,
+                }))}
+                value={rootPitchClass}
+                onChange={(pitchClass) => selectChord(pitchClass, chord.suffix)}
+              />
+            ))}
             <ChipStrip
               label={t`Chord quality`}
               options={LIBRARY_SUFFIXES.map((value) => ({ value, label: value || t`Major` }))}
@@ -102,4 +110,8 @@ export function ChordLibraryScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ browser: { gap: SPACING.sm }, symbol: { textAlign: "center" } });
+const styles = StyleSheet.create({
+  browser: { gap: SPACING.sm },
+  pickers: { gap: SPACING.xs },
+  symbol: { textAlign: "center" },
+});

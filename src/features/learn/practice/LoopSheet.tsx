@@ -98,7 +98,7 @@ export function LoopSheet({
       {loopedChords.length < chords.length && (
         <Notice message={t`Only the first five minutes of this section are looped.`} />
       )}
-      {section && <ChartSectionView section={section} view="standard" scale={0.9} />}
+      {section && <ChartSectionView section={section} view="standard" scale={1} />}
       <View>
         <ListRow
           title={t`Speed`}
