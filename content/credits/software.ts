@@ -20,6 +20,12 @@ export const credits: Credit[] = [
     url: "https://github.com/tesseract-ocr",
   },
   {
+    name: "PDF.js",
+    notice: "By Mozilla and its contributors.",
+    licence: "Apache License 2.0",
+    url: "https://mozilla.github.io/pdf.js",
+  },
+  {
     name: "Worship Music Bible",
     notice:
       "The Nepali and Hindi interface text, the help and the glossary are model-written and unreviewed.",

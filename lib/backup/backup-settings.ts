@@ -3,7 +3,14 @@ import type { BackupContent } from "@worship/core/backup/backup-content";
 import { reloadSettings, SETTINGS_KEY_PREFIX } from "../settings/create-settings-store";
 
 /** Stores that describe this device, not the user's choices. */
-const DEVICE_STORE_NAMES = new Set(["backup", "media"]);
+const DEVICE_STORE_NAMES = new Set([
+  "backup",
+  "media",
+  "performance-session",
+  "band-session",
+  "audience-output",
+  "stage",
+]);
 
 export async function readBackupSettings(): Promise<BackupContent["settings"]> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) =>

@@ -4,17 +4,27 @@ export const BACKUP_TABLES: readonly string[] = [
   "songPreferences",
   "setlists",
   "setItems",
+  "setFileReceipts",
   "annotations",
   "readingPlans",
   "importCorrections",
   "earTrainingResults",
+  "flashcards",
   "chats",
   "messages",
   "mixerProfiles",
+  "cameras",
+  "cameraPresets",
+  "keyboardPresets",
+  "songKeyboardPresets",
   "cues",
 ];
 
-/** The tables that a backup leaves out, each with its reason. */
-export const EXCLUDED_TABLES: Readonly<Record<string, string>> = {
-  importJobs: "Drafts of files that the user still has",
-};
+/** Unsaved imports of files that the user still has, and Bibles that can be downloaded again. */
+export const EXCLUDED_TABLES: readonly string[] = [
+  "importFiles",
+  "importJobs",
+  "importDrafts",
+  "downloadedBibles",
+  "downloadedChapters",
+];

@@ -1,12 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { IMPORT_PHOTO_PREFIX } from "../import/file-repository";
 import type { MediaStoreProvider } from "../media/media-store";
 import { SECRET_NAMES } from "../settings/secret-names";
 import { writeSecret } from "../settings/secret-storage";
+import { deleteVideosExcept } from "../stage/video-files";
 import type { Database } from "../storage/database";
 import { clearPlatformStorage, restartApp } from "../storage/platform-storage";
 import { listTableNames } from "../storage/schema-info";
-
-const IMPORT_PHOTO_PREFIX = "import-photo-";
 
 async function clearDatabase(database: Database): Promise<void> {
   const tables = await listTableNames(database);
@@ -34,6 +34,7 @@ export async function deleteAllData(
 ): Promise<void> {
   for (const provider of mediaStores) await removeImportPhotos(provider);
   for (const name of SECRET_NAMES) await writeSecret(name, null);
+  await deleteVideosExcept([]);
   await clearDatabase(database);
   for (const key of await AsyncStorage.getAllKeys()) await AsyncStorage.removeItem(key);
   await clearPlatformStorage();

@@ -1,11 +1,48 @@
+import type { BackupRow } from "@worship/core/backup/backup-content";
 import { BackupError } from "@worship/core/backup/backup-error";
-import { insertMissingRows } from "../storage/bulk-rows";
-import type { Database } from "../storage/database";
+import {
+  mergeAnnotationRows,
+  mergeReadingPlanRows,
+  type RowMerger,
+} from "@worship/core/backup/merge-rows";
+import { insertMissingRows, upsertRows } from "../storage/bulk-rows";
+import type { Database, Transaction } from "../storage/database";
 import { MIGRATIONS } from "../storage/migrations";
 import { listColumnNames } from "../storage/schema-info";
 import { BACKUP_TABLES } from "./backup-tables";
-import type { BackupTables } from "./read-tables";
+import { type BackupTables, readTableRows } from "./read-tables";
 import { restoreSongs } from "./restore-songs";
+
+/** In every other table except songs, the device's row wins a conflict. */
+const ROW_MERGERS: Partial<Record<string, RowMerger>> = {
+  annotations: mergeAnnotationRows,
+  readingPlans: mergeReadingPlanRows,
+};
+
+async function restoreTable(
+  transaction: Transaction,
+  name: string,
+  rows: readonly BackupRow[],
+): Promise<void> {
+  // Names in the SQL come from the schema, never the file. Later columns take their defaults.
+  const columns = (await listColumnNames(transaction, name)).filter(
+    (column) => column in (rows[0] ?? {}),
+  );
+  const mergeRows = ROW_MERGERS[name];
+  const localRows = new Map(
+    (mergeRows ? await readTableRows(transaction, name) : []).map((row) => [row.id, row]),
+  );
+  const mergedRows = rows.flatMap<BackupRow>((row) => {
+    const localRow = localRows.get(row.id);
+    return (localRow && mergeRows?.(row, localRow)) ?? [];
+  });
+  await insertMissingRows(transaction, { name, columns }, [...rows, ...mergedRows]);
+  await upsertRows(
+    transaction,
+    { name, columns, primaryKey: ["id"] },
+    mergedRows.filter(({ id }) => localRows.has(id)),
+  );
+}
 
 /** Throws a BackupError when the tables come from a later release. */
 export function assertSchemaSupported({ schemaVersion }: BackupTables): void {
@@ -30,12 +67,7 @@ export async function restoreBackupTables(
   return database.write(BACKUP_TABLES, async (transaction) => {
     const copyCount = await restoreSongs(transaction, backup.tables.songs ?? [], copyTag);
     for (const name of BACKUP_TABLES.filter((table) => table !== "songs")) {
-      const rows = backup.tables[name] ?? [];
-      // Names in the SQL come from the schema, never the file. Later columns take their defaults.
-      const columns = (await listColumnNames(transaction, name)).filter(
-        (column) => column in (rows[0] ?? {}),
-      );
-      await insertMissingRows(transaction, { name, columns }, rows);
+      await restoreTable(transaction, name, backup.tables[name] ?? []);
     }
     return copyCount;
   });

@@ -29,10 +29,10 @@ export function RestoreSheet({
 }): ReactNode {
   const { t } = useLingui();
   const database = useDatabase();
-  const isLibraryEmpty = useSongSummaries().data?.length === 0;
+  const summariesQuery = useSongSummaries();
   const [passphrase, setPassphrase] = useState("");
   const [settingsChoice, setSettingsChoice] = useState<boolean>();
-  const includesSettings = settingsChoice ?? isLibraryEmpty;
+  const includesSettings = settingsChoice ?? summariesQuery.data?.length === 0;
   const copyTag = t`From backup`;
   const {
     mutate: openBackup,
@@ -55,7 +55,7 @@ export function RestoreSheet({
   useEffect(() => openBackup(null), [openBackup, file]);
   const sheetProps = { title: t`Restore`, onClose };
 
-  if (isOpening || restore.isPending)
+  if (isOpening || summariesQuery.isPending || restore.isPending)
     return (
       <Sheet {...sheetProps}>
         <Skeleton />

@@ -1,0 +1,24 @@
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import type { BackupRow } from "./backup-content";
+
+/** Returns the row to save when a backup and the device both have a row with one id. */
+export type RowMerger = (backupRow: BackupRow, localRow: BackupRow) => BackupRow | null;
+
+/** Keeps a note whose text differs as a second note, with an id derived from that text. */
+export const mergeAnnotationRows: RowMerger = (backupRow, localRow) => {
+  if (!backupRow.text || backupRow.text === localRow.text) return null;
+  const textHash = bytesToHex(sha256(utf8ToBytes(String(backupRow.text))));
+  return { ...backupRow, id: `${backupRow.id}-${textHash.slice(0, 12)}` };
+};
+
+/** A day counts as read when either side has read it. */
+export const mergeReadingPlanRows: RowMerger = (backupRow, localRow) => {
+  const days = [backupRow, localRow].flatMap(({ completedDays }): number[] =>
+    JSON.parse(String(completedDays)),
+  );
+  return {
+    ...localRow,
+    completedDays: JSON.stringify([...new Set(days)].sort((left, right) => left - right)),
+  };
+};
