@@ -2,13 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { BackupContent } from "@worship/core/backup/backup-content";
 import { reloadSettings, SETTINGS_KEY_PREFIX } from "../settings/create-settings-store";
 
-/** Stores that describe this device, not the user's choices. */
+/** Stores that belong to this device. A restore must never switch the cloud assistant on. */
 const DEVICE_STORE_NAMES = new Set([
   "backup",
   "media",
   "performance-session",
   "band-session",
   "audience-output",
+  "assistant",
   "stage",
 ]);
 
