@@ -1,5 +1,7 @@
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import type { MediaStore } from "../media/media-store";
-import type { Database } from "../storage/database";
+import { type TableDefinition, upsertRows } from "../storage/bulk-rows";
+import type { Database, Transaction } from "../storage/database";
 
 export interface ImportStorage {
   readonly database: Database;
@@ -14,13 +16,46 @@ export interface ImportFile {
   readonly kind: "file" | "text" | "photo" | "set";
 }
 
-/** Exactly one of the two is set. */
-export interface FileContent {
+interface FileRow extends ImportFile {
+  /** Set when the MediaStore holds the content instead of the database. */
   readonly mediaName: string | null;
-  readonly bytes: Uint8Array | null;
+  readonly byteCount: number;
+}
+
+export interface NewFile extends Omit<FileRow, "byteCount"> {
+  readonly bytes: Uint8Array;
 }
 
 export const IMPORT_PHOTO_PREFIX = "import-photo-";
+
+const CHUNK_BYTE_COUNT = 256 * 1024;
+
+const FILES_TABLE: TableDefinition<FileRow> = {
+  name: "importFiles",
+  primaryKey: ["id"],
+  columns: ["id", "groupId", "name", "kind", "mediaName", "byteCount"],
+};
+
+export async function saveFiles(
+  transaction: Transaction,
+  files: readonly NewFile[],
+): Promise<void> {
+  await upsertRows(
+    transaction,
+    FILES_TABLE,
+    files.map(({ bytes, ...file }) => ({ ...file, byteCount: bytes.length })),
+  );
+  for (const { id, bytes } of files.filter(({ mediaName }) => !mediaName)) {
+    for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += CHUNK_BYTE_COUNT) {
+      const base64 = toBase64(bytes.subarray(byteOffset, byteOffset + CHUNK_BYTE_COUNT));
+      await transaction.run("INSERT INTO importFileChunks VALUES (?, ?, ?)", [
+        id,
+        byteOffset,
+        base64,
+      ]);
+    }
+  }
+}
 
 /** Returns the stored copy of the file `fileId`, or null when it is gone or is not of `kind`. */
 export async function readStoredFile(
@@ -28,15 +63,22 @@ export async function readStoredFile(
   fileId: string,
   kind: ImportFile["kind"],
 ): Promise<Uint8Array | null> {
-  const [content] = await database.query<FileContent>(
-    "SELECT mediaName, bytes FROM importFiles WHERE id = ? AND kind = ?",
+  const [file] = await database.query<FileRow>(
+    "SELECT * FROM importFiles WHERE id = ? AND kind = ?",
     [fileId, kind],
   );
-  if (!content) return null;
-  // SQLite returns an empty blob as null.
-  return content.mediaName
-    ? (mediaStore?.get(content.mediaName) ?? null)
-    : (content.bytes ?? new Uint8Array());
+  if (!file) return null;
+  if (file.mediaName) return mediaStore?.get(file.mediaName) ?? null;
+  const bytes = new Uint8Array(file.byteCount);
+  for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += CHUNK_BYTE_COUNT) {
+    const [chunk] = await database.query<{ base64: string }>(
+      "SELECT base64 FROM importFileChunks WHERE fileId = ? AND byteOffset = ?",
+      [fileId, byteOffset],
+    );
+    if (!chunk) return null;
+    bytes.set(fromBase64(chunk.base64), byteOffset);
+  }
+  return bytes;
 }
 
 /** Deletes the copies that no unfinished import and no photo under review needs. */

@@ -3,6 +3,7 @@ import { printSong } from "@worship/core/songs/song-chart";
 import { createMemoryDatabase } from "@/dev/testing/memory-database";
 import { createTestSong } from "@/dev/testing/sample-songs";
 import { getSong, listSongSummaries, saveSongs } from "../songs/song-repository";
+import { readStoredFile } from "./file-repository";
 import { countJobs, getReviewJobs, listJobIds, listJobs } from "./job-repository";
 import { processQueue } from "./process-queue";
 import { queueSources } from "./queue-sources";
@@ -132,4 +133,15 @@ test("an unchecked Preeti draft is saved in Unicode", async () => {
   );
   await saveDrafts(storage, "check", "keep-both");
   expect(await listSongSummaries(database)).toMatchObject([{ title: "येशू मेरो राजा" }]);
+});
+
+test("a file of several chunks is stored byte for byte", async () => {
+  const bytes = Uint8Array.from({ length: 600_000 }, (_, index) => index % 251);
+  await queueSources(
+    storage,
+    [{ name: "a.zip", byteCount: null, readBytes: async () => bytes }],
+    signal,
+  );
+  const [fileId] = await listJobIds(database, ["pending"]);
+  expect(Buffer.compare(await readStoredFile(storage, fileId, "file"), bytes)).toBe(0);
 });

@@ -7,10 +7,10 @@ import type { PickedFile } from "../device/pick-files";
 import type { MediaStore } from "../media/media-store";
 import type { Database } from "../storage/database";
 import {
-  type FileContent,
   IMPORT_PHOTO_PREFIX,
-  type ImportFile,
   type ImportStorage,
+  type NewFile,
+  saveFiles,
 } from "./file-repository";
 import { type ImportJob, JOB_TABLES, saveJobs } from "./job-repository";
 
@@ -18,7 +18,7 @@ export type SelectedSource = PickedFile | TextSource;
 
 interface QueueEntry {
   readonly job: ImportJob;
-  readonly file: (ImportFile & FileContent) | null;
+  readonly file: NewFile | null;
 }
 
 /** Extensions decide only storage and scheduling. The format is always detected from the content. */
@@ -27,17 +27,17 @@ const PDF_EXTENSION_PATTERN = /\.pdf$/i;
 
 const MAX_TRANSACTION_BYTES = 4 * BYTES_PER_MEGABYTE;
 
-/** A photo goes to the active MediaStore, or to the database when there is none or it refuses. */
+/** Resolves with `mediaName`, or with null when no MediaStore is active or it refuses. */
 async function storePhoto(
   mediaStore: MediaStore | null,
   mediaName: string,
   bytes: Uint8Array,
-): Promise<FileContent> {
+): Promise<string | null> {
   const isStored = await mediaStore?.put(mediaName, bytes).then(
     () => true,
     () => false,
   );
-  return isStored ? { mediaName, bytes: null } : { mediaName: null, bytes };
+  return isStored ? mediaName : null;
 }
 
 async function readSource(
@@ -45,7 +45,7 @@ async function readSource(
   id: string,
   batchId: string,
   mediaStore: MediaStore | null,
-): Promise<ImportFile & FileContent> {
+): Promise<NewFile> {
   const file = { id, groupId: id, name: source.name, mediaName: null };
   if ("text" in source)
     return { ...file, kind: "text", bytes: new TextEncoder().encode(source.text) };
@@ -58,7 +58,8 @@ async function readSource(
     return {
       ...file,
       kind: "photo",
-      ...(await storePhoto(mediaStore, IMPORT_PHOTO_PREFIX + id + photoExtension, bytes)),
+      bytes,
+      mediaName: await storePhoto(mediaStore, IMPORT_PHOTO_PREFIX + id + photoExtension, bytes),
     };
   // A file that may need recognition has its own group, so that it holds no other result back.
   return {
@@ -75,14 +76,10 @@ function saveEntries(database: Database, entries: readonly QueueEntry[]): Promis
       transaction,
       entries.map(({ job }) => job),
     );
-    for (const { id, groupId, name, kind, mediaName, bytes } of entries.flatMap(
-      ({ file }) => file ?? [],
-    )) {
-      await transaction.run(
-        "INSERT INTO importFiles (id, groupId, name, kind, mediaName, bytes) VALUES (?, ?, ?, ?, ?, ?)",
-        [id, groupId, name, kind, mediaName, bytes],
-      );
-    }
+    await saveFiles(
+      transaction,
+      entries.flatMap(({ file }) => file ?? []),
+    );
   });
 }
 
@@ -118,5 +115,5 @@ export async function queueSources(
       byteCount = 0;
     }
   }
-  await saveEntries(database, entries);
+  if (!signal.aborted) await saveEntries(database, entries);
 }

@@ -6,7 +6,15 @@ export const IMPORT = `
     name TEXT NOT NULL,
     kind TEXT NOT NULL CHECK (kind IN ('file', 'text', 'photo', 'set')),
     mediaName TEXT,
-    bytes BLOB
+    byteCount INTEGER NOT NULL
+  );
+
+  -- Not a BLOB: on the web, expo-sqlite copies its whole heap to return one.
+  CREATE TABLE importFileChunks (
+    fileId TEXT NOT NULL REFERENCES importFiles (id) ON DELETE CASCADE,
+    byteOffset INTEGER NOT NULL,
+    base64 TEXT NOT NULL,
+    PRIMARY KEY (fileId, byteOffset)
   );
 
   -- A queued or parsing job is a whole file and has its id. Every other job is one song or service.
