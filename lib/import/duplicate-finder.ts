@@ -22,12 +22,18 @@ export async function loadDuplicateFinder(reader: SqlReader): Promise<DuplicateF
   for (const songIds of splitIntoPages((await listSongSummaries(reader)).map(({ id }) => id))) {
     (await getSongs(reader, songIds)).forEach(index.add);
   }
+  const [interruptedJob] = await reader.query<{ fileId: string }>(
+    "SELECT fileId FROM importJobs WHERE status = 'parsing'",
+  );
+  const currentFile = { id: interruptedJob?.fileId, songs: [] as IdentifiedFields[] };
   for (const jobIds of splitIntoPages(await listJobIds(reader, ["clean", "check"]))) {
-    for (const { id, draft } of await getReviewJobs(reader, jobIds))
-      index.add({ ...getProposedFields(draft), id });
+    for (const { id, fileId, draft } of await getReviewJobs(reader, jobIds)) {
+      const song = { ...getProposedFields(draft), id };
+      if (fileId === currentFile.id) currentFile.songs.push(song);
+      else index.add(song);
+    }
   }
 
-  const currentFile = { id: "", songs: [] as IdentifiedFields[] };
   return (song, fileId) => {
     if (fileId !== currentFile.id) currentFile.songs.splice(0).forEach(index.add);
     currentFile.id = fileId;

@@ -1,6 +1,6 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { SPACING } from "@worship/tokens";
+import { SIZES, SPACING } from "@worship/tokens";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
@@ -84,6 +84,11 @@ export function ImportActionBar({ counts }: { counts: JobCounts }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  activity: { minHeight: 48, flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  activity: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+  },
   message: { flex: 1 },
 });

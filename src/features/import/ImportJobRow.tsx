@@ -8,6 +8,7 @@ import { ListRow } from "@/src/components/layout/ListRow";
 import { KeyBadge } from "@/src/components/songs/KeyBadge";
 import { Icon, type IconName } from "@/src/components/text/Icon";
 import { describeFailure } from "./describe-failure";
+import { useImportActivity } from "./use-import-actions";
 
 export const CATEGORY_LABELS: Record<JobCategory, MessageDescriptor> = {
   pending: msg`Waiting`,
@@ -31,15 +32,11 @@ const CATEGORY_ICONS: Record<JobCategory, IconName> = {
   skipped: "minus-circle-outline",
 };
 
-function describeStatus({
-  status,
-  category,
-  isIdentical,
-  isPreeti,
-  isSkipped,
-  duplicateSongId,
-}: ListedJob): MessageDescriptor {
-  if (status === "parsing") return msg`Reading the file…`;
+function describeStatus(
+  { status, category, isIdentical, isPreeti, isSkipped, duplicateSongId }: ListedJob,
+  isRunning: boolean,
+): MessageDescriptor {
+  if (status === "parsing" && isRunning) return msg`Reading the file…`;
   if (category === "check" && isPreeti) return msg`Converted from the Preeti font`;
   if (category === "duplicate" && isIdentical) return msg`Exact duplicate`;
   return isSkipped && !duplicateSongId ? msg`Your version was kept` : CATEGORY_LABELS[category];
@@ -55,8 +52,10 @@ function getJobRoute({ id, status, setlistId, draftSongId, category }: ListedJob
 
 export function ImportJobRow({ job }: { job: ListedJob }): ReactNode {
   const { t, i18n } = useLingui();
+  const isRunning = useImportActivity(({ runCount }) => runCount > 0);
   const route = getJobRoute(job);
-  const status = job.status === "failed" ? describeFailure(i18n, job) : t(describeStatus(job));
+  const status =
+    job.status === "failed" ? describeFailure(i18n, job) : t(describeStatus(job, isRunning));
   return (
     <ListRow
       icon={CATEGORY_ICONS[job.category]}

@@ -3,7 +3,7 @@ import { MAX_IMPORT_FILE_COUNT } from "@worship/core/import/import-limits";
 import { MAX_WIDTHS, SPACING } from "@worship/tokens";
 import { router } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { countJobs } from "@/lib/import/job-repository";
 import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { IconButton } from "@/src/components/controls/IconButton";
@@ -14,6 +14,7 @@ import { Dialog } from "@/src/components/overlays/Dialog";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { QueryView } from "@/src/components/states/QueryView";
 import { Skeleton } from "@/src/components/states/Skeleton";
+import { createThemedStyles } from "@/src/components/theme/use-theme";
 import { ImportActionBar } from "./ImportActionBar";
 import { ImportJobList } from "./ImportJobList";
 import { PasteSheet } from "./PasteSheet";
@@ -37,6 +38,7 @@ function useSelectionImport(): void {
 
 export function ImportScreen(): ReactNode {
   const { t } = useLingui();
+  const styles = useStyles();
   const { clearJobs } = useImportActions();
   const isBusy = useImportActivity(({ runCount, isSaving }) => runCount > 0 || isSaving);
   const [overlay, setOverlay] = useState<"photo" | "paste" | "clear" | null>(null);
@@ -119,9 +121,9 @@ export function ImportScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   column: { flex: 1, width: "100%", maxWidth: MAX_WIDTHS.content, alignSelf: "center" },
   list: { flex: 1 },
   block: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  bar: { paddingVertical: SPACING.md },
-});
+  bar: { paddingVertical: SPACING.md, borderTopWidth: 1, borderTopColor: colors.divider },
+}));
