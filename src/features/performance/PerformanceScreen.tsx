@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { readAloudPlayer } from "@/lib/bible/use-read-aloud";
 import { useSongPreferences } from "@/lib/songs/use-song-preferences";
 import { NightScreen } from "@/src/components/layout/NightScreen";
 import { hideToast } from "@/src/components/overlays/toast";
@@ -13,6 +14,7 @@ export function PerformanceScreen({ onOpen }: { onOpen?: () => void }): ReactNod
   const openSession = useEffectEvent(() => onOpen?.());
   useEffect(() => {
     hideToast();
+    readAloudPlayer.pause();
     openSession();
     markScreenOpen();
     return markScreenClosed;
