@@ -88,7 +88,7 @@ test("a memory verse is quoted from the local Bible", async ({ page }) => {
   await page.goto("/flashcards/verses");
   await getButton(page, /Add a verse to learn/).click();
   await page.getByPlaceholder("Reference or words").fill("John 3:16");
-  await page.getByText("God so loved").click();
+  await page.getByTestId("search-result").first().click();
   await getButton(page, "Add John 3:16").click();
   await getButton(page, "Show answer").click();
   await expect(page.getByText("God so loved")).toBeVisible();
