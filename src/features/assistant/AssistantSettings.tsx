@@ -13,6 +13,7 @@ import { SecretRow } from "@/src/components/forms/SecretRow";
 import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Section } from "@/src/components/layout/Section";
+import { Icon } from "@/src/components/text/Icon";
 import { ModelSheet } from "./ModelSheet";
 import { useAssistantSettings } from "./use-assistant-settings";
 
@@ -62,6 +63,7 @@ export function AssistantSettings(): ReactNode {
               icon="chip"
               title={t({ message: "Model", context: "language model" })}
               subtitle={model}
+              trailing={<Icon name="chevron-right" color="textMuted" />}
               onPress={() => setIsModelSheetOpen(true)}
             />
             <SecretRow

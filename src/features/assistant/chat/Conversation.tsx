@@ -81,6 +81,16 @@ export function Conversation({
           keyboardAvoidingViewProps={{ enabled: false }}
           messagesContainerRef={listRef}
           listProps={{
+            // renderChatEmpty would be drawn upside down.
+            ListEmptyComponent: (
+              <View style={styles.welcome}>
+                <Text
+                  variant="quote"
+                  color="textMuted"
+                >{t`Ask about the Bible, your songs, music or this app, in English, Nepali or Hindi.`}</Text>
+                <Suggestions prompts={listSuggestions(subject, language)} onSend={onSend} />
+              </View>
+            ),
             // Cells report their layout after the list's content size changes.
             onContentSizeChange: () => requestAnimationFrame(scrollToLatestPrompt),
             onScrollToIndexFailed: () => listRef.current?.scrollToOffset({ offset: 0 }),
@@ -89,15 +99,6 @@ export function Conversation({
           renderMessage={({ currentMessage: { reply, text } }) =>
             reply ? <ReplyMessage message={reply} onSend={onSend} /> : <PromptMessage text={text} />
           }
-          renderChatEmpty={() => (
-            <View style={styles.welcome}>
-              <Text
-                variant="quote"
-                color="textMuted"
-              >{t`Ask about the Bible, your songs, music or this app, in English, Nepali or Hindi.`}</Text>
-              <Suggestions prompts={listSuggestions(subject, language)} onSend={onSend} />
-            </View>
-          )}
           renderInputToolbar={<Composer onSubmit={onSend} />}
         />
       )}

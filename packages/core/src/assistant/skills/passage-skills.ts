@@ -276,12 +276,15 @@ export const describeWholeBook: Skill = {
   answerRequest: async (request) => {
     const { language } = request;
     const book = request.books[0] ?? request.passage!.book;
+    const outline = outlineBook(request, book);
+    const isOutlineFirst = request.hasConcept("outline");
     return concatBlocks([
       [createTextBlock(getBookName(book, language))],
       noteEnglishSources(request),
+      isOutlineFirst ? outline : [],
       describeBook(request, book, ["overview", "mainIdeas", "author", "purpose", "setting"]),
       listFrequentNames(request, book),
-      outlineBook(request, book),
+      isOutlineFirst ? [] : outline,
     ]);
   },
 };

@@ -4,6 +4,7 @@ import {
   decodeReference,
   encodeReference,
   formatReference,
+  localizeDigits,
   type Reference,
 } from "../../bible/reference";
 import { divideReadings } from "../../plans/divide-readings";
@@ -136,7 +137,10 @@ export const suggestReadingPlan: Skill = {
     const { formatPhrase, quantities } = request;
     const { topic, days } = await createPlan(request);
     const count = days.length;
-    const title = formatPhrase("planTitle", { topic, count });
+    const title = formatPhrase("planTitle", {
+      topic,
+      count: localizeDigits(count, request.language),
+    });
     const notices =
       count < (quantities.dayCount ?? 0) ? [formatPhrase("planShortened", { count })] : [];
     return [...[title, ...notices].map(createTextBlock), { type: "plan", title, days }];
