@@ -99,6 +99,11 @@ test.each([
   expect((await askPrompt(second, { previousAnswer: answer })).text).toMatch(expected);
 });
 
+test("a how-to question links to the feature that the help describes", async () => {
+  const { answer } = await askPrompt("how do i import songs");
+  expect(answer.blocks).toContainEqual(expect.objectContaining({ type: "link", route: "/import" }));
+});
+
 test("any mix of known words gets an answer with library songs only", async () => {
   const word = fc.constantFrom(
     ...skillCases.flatMap(({ prompt }) => prompt.split(" ")),

@@ -10,6 +10,8 @@ export interface HelpRanking {
   readonly topics: readonly { readonly topic: HelpTopic; readonly score: number }[];
   /** The lexicon weight of the feature that the prompt names most clearly, or 0. */
   readonly featureWeight: number;
+  /** True when every meaningful word of the prompt is in the first topic's title. */
+  readonly isTitleMatch: boolean;
 }
 
 export type HelpRanker = (
@@ -34,7 +36,7 @@ const findFeatures = createNamedLexicon({
     text ~ size|bigger|small|larger, bigger, भाषा ~ फेर*|बदल*|परिवर्तन, भाषा ~ change|fer*|pher*|badal*, अक्षर, डार्क`,
   "performance scroll": `autoscroll, scroll*, performance mode, full screen, hands free, स्क्रोल`,
   pedal: `foot pedal|switch, page turn*, footswitch`,
-  "aloud sleep timer": `aloud, out loud, audio bible, listen ~ bible, sleep timer, read to me, सुन्न*, सुन्ने`,
+  "aloud sleep timer": `aloud, out loud, audio bible, listen ~ bible, sleep timer, stop ~ reading, read to me, सुन्न*, सुन्ने`,
   "highlight bookmark note": `highlight*, bookmark*, note ~ verse, हाइलाइट, बुकमार्क`,
   "translations download": `translations, bible version, esv, niv, kjv, nlt, side by side, parallel view|translation,
     download, nepali|hindi|offline bible, bible ~ offline|internet, डाउनलोड`,
@@ -50,7 +52,8 @@ const findFeatures = createNamedLexicon({
   "transpose key": `transpose ~ song|chart|app|button, change ~ key ~ song|chart, स्केल ~ बदल*|फेर*`,
   "nashville bass piano views": `nashville|bass|piano|number view|mode, see|show ~ numbers`,
   "service setlist": `reorder, create|new|make|duplicate ~ setlist|service, assign, who is serving, add ~ setlist`,
-  "lampstand manna": `lampstand, manna, candle, verse of the day`,
+  "lampstand manna": `lampstand, manna, candle`,
+  "verse day reflection": `verse of the day, daily verse`,
   flashcards: `flashcard, flash card, glossary, chord trainer, midi`,
   "offline internet": `work ~ offline|internet, need ~ internet, इन्टरनेट, इंटरनेट`,
   account: `account, sign in|up, login, log in, subscription, password`,
@@ -83,7 +86,15 @@ export function createHelpRanker(topics: readonly HelpTopic[]): HelpRanker {
     const queryWeights = new Map<string, number>();
     for (const token of tokens)
       if (!isFunctionWord(token)) queryWeights.set(getStem(token.term), 1);
-    for (const word of features.flatMap(({ value }) => value.split(" ")))
+    const promptStems = [...queryWeights.keys()];
+    const titledTopics = topics.filter(
+      (topic) =>
+        promptStems.length > 1 &&
+        promptStems.every((stem) => weightsByStem.get(stem)?.get(topic) === FIELD_WEIGHTS.title),
+    );
+    for (const word of titledTopics.length > 0
+      ? []
+      : features.flatMap(({ value }) => value.split(" ")))
       queryWeights.set(getStem(word), FEATURE_TERM_WEIGHT);
 
     const scores = new Map<HelpTopic, number>();
@@ -98,6 +109,7 @@ export function createHelpRanker(topics: readonly HelpTopic[]): HelpRanker {
         .map(([topic, score]) => ({ topic, score }))
         .sort((left, right) => right.score - left.score),
       featureWeight: features[0]?.weight ?? 0,
+      isTitleMatch: titledTopics.length > 0,
     };
   };
 }

@@ -82,10 +82,14 @@ export const defineMusicTerm: Skill = {
 export const explainApp: Skill = {
   name: "explainApp",
   scoreRequest: ({ sources, tokens, hasConcept, chords, passageOrigin }) => {
-    const { topics, featureWeight } = sources.rankHelpTopics(tokens, sources.isKnownWord);
+    const { topics, featureWeight, isTitleMatch } = sources.rankHelpTopics(
+      tokens,
+      sources.isKnownWord,
+    );
     const helpScore = topics[0]?.score ?? 0;
     if (helpScore === 0 || (hasConcept("offTopic") && featureWeight === 0)) return 0;
     const isQuestion = hasConcept("how", "trouble");
+    if (isTitleMatch && hasConcept("how") && chords.length === 0) return 91;
     if (featureWeight > 0) {
       if (chords.length > 0 || (passageOrigin === "citation" && !isQuestion)) return 49;
       return isQuestion || hasConcept("app") ? 87 : featureWeight > 1 ? 71 : 64;

@@ -80,7 +80,11 @@ export const proposeSet: Skill = {
     )
       return 40;
     if (minutes !== null)
-      return isMusical ? 91 : themes.length > 0 || contentTokens.length < 3 ? 61 : 0;
+      return isMusical
+        ? 91
+        : themes.length > 0 || (contentTokens.length < 3 && !hasConcept("how"))
+          ? 61
+          : 0;
     if (songCount !== null && songCount > 1)
       return passageOrigin === "citation" || hasConcept("flow") ? 70 : 86;
     if (hasConcept("set") && !hasConcept("how", "flow", "next")) {
