@@ -17,8 +17,9 @@ interface CrossReference {
 
 const MAX_LINKS_PER_VERSE = 10;
 
-/** Verses that share a larger subtopic of Nave's are only loosely related. */
-const MAX_SUBTOPIC_SIZE = 24;
+/** A passage links to this many passages on each side of it in a subtopic of Nave's. */
+const NEIGHBOUR_COUNT = 10;
+const SUBTOPIC_TOTAL_WEIGHT = 100;
 
 function readOpenBibleLinks(): CrossReference[] {
   const archive = unzipSync(readSourceFile(openBibleCrossReferences, "data/cross-references.zip"));
@@ -30,18 +31,19 @@ function readOpenBibleLinks(): CrossReference[] {
   );
 }
 
-/** Links the verses of each small subtopic to one another. Smaller subtopics weigh more and come first. */
+/** Links the verses of each subtopic to one another. Smaller subtopics weigh more and come first. */
 function deriveNaveLinks(topics: readonly NaveTopic[]): CrossReference[] {
   return topics
     .flatMap(({ subtopics }) => subtopics.map(({ references }) => references))
-    .filter((codes) => codes.length <= MAX_SUBTOPIC_SIZE)
     .sort((left, right) => left.length - right.length)
     .flatMap((codes) =>
-      codes.flatMap((code) => {
+      codes.flatMap((code, index) => {
         const origin = decodeReference(code)!;
+        const weight = Math.ceil(SUBTOPIC_TOTAL_WEIGHT / codes.length);
         return codes
+          .slice(Math.max(0, index - NEIGHBOUR_COUNT), index + NEIGHBOUR_COUNT + 1)
           .filter((target) => !target.startsWith(`${origin.book} ${origin.chapter}:`))
-          .map((target) => ({ origin, target, weight: MAX_SUBTOPIC_SIZE + 1 - codes.length }));
+          .map((target) => ({ origin, target, weight }));
       }),
     );
 }

@@ -74,6 +74,10 @@ describe("in every build", () => {
     expect(references.filter((code) => code.startsWith("JHN 3:"))).toEqual([]);
   });
 
+  it.each(["ROM 8:28", "PSA 23:1", "PHP 4:6"])("gives related passages for %s", async (code) => {
+    expect((await library.getCrossReferences(decodeReference(code), 3)).references).toHaveLength(3);
+  });
+
   it.each(["", "constructor", "no such topic", "आशा"])("finds no topic named %j", async (name) => {
     expect(await library.findTopic(name)).toBeNull();
   });
