@@ -26,9 +26,9 @@ export function useMicrophone({
   onSamples,
 }: MicrophoneOptions): MicrophoneState {
   const [isListening, setIsListening] = useState(false);
-  const [isSuspended, setIsSuspended] = useState(false);
+  const [isInBackground, setIsInBackground] = useState(false);
   const [errorKind, setErrorKind] = useState<MicrophoneErrorKind | null>(null);
-  const shouldCapture = isEnabled && !isSuspended && errorKind === null;
+  const shouldCapture = isEnabled && (runsInBackground || !isInBackground) && errorKind === null;
   const handleSamples = useEffectEvent(onSamples);
 
   useEffect(() => {
@@ -60,9 +60,9 @@ export function useMicrophone({
   // Android's permission dialog also backgrounds the app, so only a running stream is suspended,
   // and an error is cleared only when clearing it cannot open that dialog again.
   const handleAppState = useEffectEvent(async (appState: AppStateStatus) => {
-    if (appState === "background" && isListening && !runsInBackground) setIsSuspended(true);
+    if (appState === "background" && isListening) setIsInBackground(true);
     if (appState !== "active") return;
-    setIsSuspended(false);
+    setIsInBackground(false);
     if (errorKind && (await hasMicrophonePermission())) setErrorKind(null);
   });
   useEffect(() => {
