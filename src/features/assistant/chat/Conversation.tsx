@@ -74,7 +74,16 @@ export function Conversation({
           messages={messages}
           user={USER}
           isInverted={messages.length > 0}
-          isTyping={pendingText !== null}
+          renderFooter={() =>
+            pendingText === null ? null : (
+              <Text
+                role="status"
+                variant="quote"
+                color="textMuted"
+                style={styles.status}
+              >{t`Finding an answer…`}</Text>
+            )
+          }
           isDayAnimationEnabled={false}
           // The sheet already avoids the keyboard.
           disableKeyboardProvider
@@ -106,4 +115,7 @@ export function Conversation({
   );
 }
 
-const styles = StyleSheet.create({ welcome: { gap: SPACING.md, padding: SPACING.xl } });
+const styles = StyleSheet.create({
+  status: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
+  welcome: { gap: SPACING.md, padding: SPACING.xl },
+});

@@ -19,7 +19,7 @@ const QUOTED_PASSAGE_COUNT = 3;
 const LISTED_PASSAGE_COUNT = 12;
 
 /** Returns the user's Bibles, those in the request's language first. */
-export function listBibles({ userData: { bibles }, language }: Request): Bible[] {
+function listBibles({ userData: { bibles }, language }: Request): Bible[] {
   return [
     ...new Set([...bibles.filter(({ translation }) => translation.lang === language), ...bibles]),
   ];

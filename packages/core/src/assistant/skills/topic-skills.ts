@@ -260,7 +260,7 @@ export const compareViews: Skill = {
   ],
 };
 
-export async function presentArticle(request: Request, article: Article): Promise<AnswerBlock[]> {
+async function presentArticle(request: Request, article: Article): Promise<AnswerBlock[]> {
   const references = decodeReferences(splitReferenceList(article.references));
   return [
     createTextBlock(article[request.language]),
