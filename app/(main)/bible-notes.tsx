@@ -1,2 +1,8 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { AnnotationsScreen as default } from "@/src/features/bible/annotations/AnnotationsScreen";
+
+export default createLazyComponent(
+  async () =>
+    (await import("@/src/features/bible/annotations/AnnotationsScreen")).AnnotationsScreen,
+);

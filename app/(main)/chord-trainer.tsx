@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { ChordTrainerScreen as default } from "@/src/features/learn/trainer/ChordTrainerScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/learn/trainer/ChordTrainerScreen")).ChordTrainerScreen,
+);

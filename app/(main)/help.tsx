@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { HelpScreen as default } from "@/src/features/help/HelpScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/help/HelpScreen")).HelpScreen,
+);

@@ -1,8 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { LampstandScreen } from "@/src/features/devotion/lampstand/LampstandScreen";
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
+
+const LampstandScreen = createLazyComponent(
+  async () => (await import("@/src/features/devotion/lampstand/LampstandScreen")).LampstandScreen,
+);
 
 export default function LampstandRoute(): ReactNode {
   const params = useLocalSearchParams<{ ref?: string; topic?: string; pray?: string }>();

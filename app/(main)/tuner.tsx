@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { TunerScreen as default } from "@/src/features/tuner/TunerScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/tuner/TunerScreen")).TunerScreen,
+);

@@ -23,6 +23,7 @@ export const BACKUP_TABLES: readonly string[] = [
 /** Unsaved imports of files that the user still has, and Bibles that can be downloaded again. */
 export const EXCLUDED_TABLES: readonly string[] = [
   "importFiles",
+  "importFileChunks",
   "importJobs",
   "importDrafts",
   "downloadedBibles",

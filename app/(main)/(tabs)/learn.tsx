@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { LearnScreen as default } from "@/src/features/learn/LearnScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/learn/LearnScreen")).LearnScreen,
+);

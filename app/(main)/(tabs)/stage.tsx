@@ -1,16 +1,7 @@
-import { lazy, type ReactNode, Suspense } from "react";
-import { Skeleton } from "@/src/components/states/Skeleton";
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
 
-const StageScreen = lazy(async () => ({
-  default: (await import("@/src/features/stage/screens")).StageScreen,
-}));
-
-export default function StageRoute(): ReactNode {
-  return (
-    <Suspense fallback={<Skeleton />}>
-      <StageScreen />
-    </Suspense>
-  );
-}
+export default createLazyComponent(
+  async () => (await import("@/src/features/stage/screens")).StageScreen,
+);

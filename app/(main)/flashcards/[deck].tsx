@@ -1,8 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { StudyScreen } from "@/src/features/learn/flashcards/StudyScreen";
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
+
+const StudyScreen = createLazyComponent(
+  async () => (await import("@/src/features/learn/flashcards/StudyScreen")).StudyScreen,
+);
 
 export default function StudyRoute(): ReactNode {
   const { deck } = useLocalSearchParams<{ deck: string }>();

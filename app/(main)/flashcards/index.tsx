@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { DecksScreen as default } from "@/src/features/learn/flashcards/DecksScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/learn/flashcards/DecksScreen")).DecksScreen,
+);

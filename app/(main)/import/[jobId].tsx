@@ -1,8 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ReviewScreen } from "@/src/features/import/ReviewScreen";
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
+
+const ReviewScreen = createLazyComponent(
+  async () => (await import("@/src/features/import/ReviewScreen")).ReviewScreen,
+);
 
 export default function ReviewRoute(): ReactNode {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();

@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { CorrectionsScreen as default } from "@/src/features/import/CorrectionsScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/import/CorrectionsScreen")).CorrectionsScreen,
+);

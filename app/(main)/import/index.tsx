@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { ImportScreen as default } from "@/src/features/import/ImportScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/import/ImportScreen")).ImportScreen,
+);

@@ -1,8 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { MannaTopicScreen } from "@/src/features/devotion/manna/MannaTopicScreen";
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
+
+const MannaTopicScreen = createLazyComponent(
+  async () => (await import("@/src/features/devotion/manna/MannaTopicScreen")).MannaTopicScreen,
+);
 
 export default function MannaTopicRoute(): ReactNode {
   const { topicId } = useLocalSearchParams<{ topicId: string }>();

@@ -1,7 +1,11 @@
 import type { ReactNode } from "react";
-import { PlansScreen } from "@/src/features/plans/PlansScreen";
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
+
+const PlansScreen = createLazyComponent(
+  async () => (await import("@/src/features/plans/PlansScreen")).PlansScreen,
+);
 
 export default function PlansRoute(): ReactNode {
   return <PlansScreen />;

@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { BackupScreen as default } from "@/src/features/backup/BackupScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/backup/BackupScreen")).BackupScreen,
+);

@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { DeleteDataScreen as default } from "@/src/features/backup/DeleteDataScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/backup/DeleteDataScreen")).DeleteDataScreen,
+);

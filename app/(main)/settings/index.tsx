@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { SettingsScreen as default } from "@/src/features/settings/SettingsScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/settings/SettingsScreen")).SettingsScreen,
+);

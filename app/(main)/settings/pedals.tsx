@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { PedalsScreen as default } from "@/src/features/performance/PedalsScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/performance/PedalsScreen")).PedalsScreen,
+);

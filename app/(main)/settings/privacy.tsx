@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { PrivacyScreen as default } from "@/src/features/settings/PrivacyScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/settings/PrivacyScreen")).PrivacyScreen,
+);

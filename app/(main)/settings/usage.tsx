@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { UsageReportScreen as default } from "@/src/features/history/UsageReportScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/history/UsageReportScreen")).UsageReportScreen,
+);

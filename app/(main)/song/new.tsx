@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { NewSongScreen as default } from "@/src/features/library/NewSongScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/library/NewSongScreen")).NewSongScreen,
+);

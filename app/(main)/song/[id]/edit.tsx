@@ -1,8 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { EditSongScreen } from "@/src/features/library/EditSongScreen";
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
+
+const EditSongScreen = createLazyComponent(
+  async () => (await import("@/src/features/library/EditSongScreen")).EditSongScreen,
+);
 
 export default function EditSongRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
