@@ -1,6 +1,6 @@
 import type { ChordDoubt } from "@worship/core/assistant/music/doubtful-chords";
 import type { ArrangedSegment } from "@worship/core/chart/arrange-chart";
-import { layoutLyricLine } from "@worship/core/chart/layout-line";
+import { isWordContinued, layoutLyricLine, type WrapUnit } from "@worship/core/chart/layout-line";
 import { type Chord, formatChord } from "@worship/core/music/chord";
 import { extractChords } from "@worship/core/music/chord-text";
 import { SPACING } from "@worship/tokens";
@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { KeyboardDiagram } from "../diagrams/KeyboardDiagram";
 import { Text } from "../text/Text";
+import { ConnectedSyllable } from "./ConnectedSyllable";
 
 export interface ChartDisplayProps {
   /** Multiplies the size of all chart text. */
@@ -26,6 +27,7 @@ interface LyricLineViewProps extends ChartDisplayProps {
 interface CellViewProps extends Omit<LyricLineViewProps, "segments"> {
   readonly cell: ArrangedSegment;
   readonly hasLyricRow: boolean;
+  readonly endsInsideWord: boolean;
 }
 
 const KEYBOARD_WIDTH = 63;
@@ -35,6 +37,7 @@ const NO_BREAK_SPACE = "\u00A0";
 function CellView({
   cell,
   hasLyricRow,
+  endsInsideWord,
   showsKeyboards,
   scale,
   doubts,
@@ -68,7 +71,7 @@ function CellView({
       >
         {cell.chord.replace(/^\*/, "")}
       </Text>
-      {lyricText}
+      {endsInsideWord ? <ConnectedSyllable text={lyric} scale={scale} /> : lyricText}
     </>
   );
   if (!chord || !onPressChord) return <View style={styles.cell}>{content}</View>;
@@ -98,8 +101,14 @@ export function LyricLineView({ segments, ...displayProps }: LyricLineViewProps)
     segments,
     displayProps.showsKeyboards ? KEYBOARD_WIDTH_IN_CHARACTERS : 0,
   );
-  const renderCell = (cell: ArrangedSegment, index: number): ReactNode => (
-    <CellView key={index} cell={cell} hasLyricRow={hasLyricRow} {...displayProps} />
+  const renderCell = (cell: ArrangedSegment, index: number, unit?: WrapUnit): ReactNode => (
+    <CellView
+      key={index}
+      cell={cell}
+      hasLyricRow={hasLyricRow}
+      endsInsideWord={unit !== undefined && isWordContinued(unit, index)}
+      {...displayProps}
+    />
   );
   return (
     <View style={styles.line}>

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { layoutLyricLine } from "./layout-line";
+import { isWordContinued, layoutLyricLine } from "./layout-line";
 import { parseLyricLine } from "./parse-lyric-line";
 
 function layoutText(text) {
@@ -25,4 +25,15 @@ test("keeps a vowel sign with its consonant", () => {
 
 test("lets a long chord span several short words", () => {
   expect(layoutText("[Cmaj7]I am His own")[0]).toEqual(["Cmaj7:I am His "]);
+});
+
+test.each([
+  ["[D/F#]a[G]bide", true],
+  ["[Gmaj7]ध[C]न्यवाद", true],
+  ["[D/F#]me[G],", false],
+  ["[D/F#]a-[G]bide", false],
+  ["[D/F#]me[G]", false],
+])("whether the word continues after the first cell of %s is %s", (text, expected) => {
+  const [unit] = layoutLyricLine(parseLyricLine(text).segments);
+  expect(isWordContinued(unit, 0)).toBe(expected);
 });

@@ -51,3 +51,9 @@ export function layoutLyricLine(
   }
   return units;
 }
+
+/** Whether the cell after `cellIndex` holds more of the word in which that cell ends. */
+export function isWordContinued(unit: WrapUnit, cellIndex: number): boolean {
+  const nextLyric = unit[cellIndex + 1]?.lyric ?? "";
+  return /^[^\s.,;:!?)।॥”—-]/.test(nextLyric) && !unit[cellIndex]!.lyric.endsWith("-");
+}
