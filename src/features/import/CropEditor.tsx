@@ -7,6 +7,7 @@ import { Image, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import type { CropArea, Photo } from "@/lib/import/pick-photo";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
+import { createSliderProps } from "@/src/components/controls/slider-props";
 
 type Edge = keyof CropArea;
 
@@ -75,16 +76,10 @@ export function CropEditor({ photo, area, setArea }: CropEditorProps): ReactNode
     return (
       <GestureDetector key={edge} gesture={dragGesture}>
         <View
-          accessible
-          role="slider"
+          {...createSliderProps(area[edge] * 100, (direction) =>
+            moveBy(direction * ACCESSIBLE_STEP),
+          )}
           aria-label={t(label)}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={Math.round(area[edge] * 100)}
-          accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            moveBy(nativeEvent.actionName === "increment" ? ACCESSIBLE_STEP : -ACCESSIBLE_STEP)
-          }
           style={[styles.handle, position]}
         >
           <View style={styles.knob} />

@@ -25,6 +25,9 @@ export function ScrollSpeedControls({ speed, onChangeSpeed }: ScrollSpeedControl
       />
       <Slider
         aria-label={t`Auto-scroll speed`}
+        aria-valuemin={1}
+        aria-valuemax={MAX_SCROLL_SPEED}
+        aria-valuenow={speed}
         value={speed}
         minimumValue={1}
         maximumValue={MAX_SCROLL_SPEED}

@@ -12,6 +12,7 @@ import { BREAKPOINTS, MAX_WIDTHS, SPACING } from "@worship/tokens";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useAnnotations } from "@/lib/bible/use-annotations";
 import { useBibleSettings } from "@/lib/bible/use-bible-settings";
 import { useReadAloud } from "@/lib/bible/use-read-aloud";
@@ -82,15 +83,16 @@ function VerseList({
   const spokenIndex = useReadAloud(({ position }) => findItemIndex(content, position));
   const emphasis = target.isEmphasized && target.reference.verse !== null ? target.reference : null;
 
+  const isMotionReduced = useReducedMotion();
   const isSelecting = selection !== null;
   useEffect(() => {
     if (spokenIndex !== undefined && spokenIndex > 1 && !isSelecting)
       void listRef.current?.scrollToIndex({
         index: spokenIndex,
         viewPosition: 0.2,
-        animated: true,
+        animated: !isMotionReduced,
       });
-  }, [spokenIndex, isSelecting]);
+  }, [spokenIndex, isSelecting, isMotionReduced]);
 
   const renderContent = (item: ListItem, index: number): ReactNode => {
     if (item === "title") return <ChapterTitle content={content} notice={notice} />;

@@ -7,6 +7,7 @@ import { MAX_WIDTHS, SPACING } from "@worship/tokens";
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useServices } from "@/lib/services/services";
 import type { PlannedItem, ServicePlan } from "@/lib/sets/service-plan";
 import { saveCues } from "@/lib/stage/cue-repository";
@@ -40,6 +41,7 @@ export function CueList({ plan, cues, devices }: CueListProps): ReactNode {
   const { t } = useLingui();
   const { sockets } = useServices();
   const database = useDatabase();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<CueListRow>>(null);
   const [editedCue, setEditedCue] = useState<Cue | null>(null);
   const nextCue =
@@ -63,7 +65,7 @@ export function CueList({ plan, cues, devices }: CueListProps): ReactNode {
     fireCue(cue, (action, signal) =>
       executeAction(action, { sockets, database, devices, item, signal }),
     );
-    void listRef.current?.scrollToIndex({ index, animated: true });
+    void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
   }
 
   function addCue({ id: setItemId, setlistId }: PlannedItem): void {

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
+import { createSliderProps } from "@/src/components/controls/slider-props";
 import { useRelativeDrag } from "../controls/use-relative-drag";
 import { VALUE_FORMATTERS } from "./mixer-labels";
 
@@ -51,19 +52,12 @@ export function ParameterSlider({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        role="slider"
+        {...createSliderProps(percent, (direction) => {
+          if (isEditable && value !== undefined) setValue(nudgeValue(value, direction));
+        })}
         aria-label={label}
         aria-disabled={!isEditable}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(percent)}
         aria-valuetext={formatParameterValue(parameter, value)}
-        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (isEditable && value !== undefined)
-            setValue(nudgeValue(value, nativeEvent.actionName === "increment" ? 1 : -1));
-        }}
         style={styles.target}
       >
         <View
