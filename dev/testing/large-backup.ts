@@ -1,8 +1,10 @@
-import { encodeBackup } from "@worship/core/backup/backup-content";
+import { type BackupContent, encodeBackup } from "@worship/core/backup/backup-content";
 import { generateSongs } from "./sample-songs";
 
-/** Returns a backup file with `rowCount` songs and as many Bible notes. */
-export async function createLargeBackup(rowCount: number): Promise<Buffer> {
+export const LARGE_BACKUP_SERVICE = { name: "Generated service", itemCount: 8 };
+
+/** Returns `rowCount` songs, as many Bible notes, and LARGE_BACKUP_SERVICE. */
+export function createLargeBackupContent(rowCount: number): BackupContent {
   const createdAt = "2027-01-01T00:00:00.000Z";
   const songs = generateSongs(rowCount).map((song) => ({
     ...song,
@@ -17,10 +19,34 @@ export async function createLargeBackup(rowCount: number): Promise<Buffer> {
     text: title.repeat(5),
     createdAt,
   }));
-  return Buffer.from(
-    await encodeBackup(
-      { createdAt, schemaVersion: 7, settings: {}, tables: { songs, annotations } },
-      null,
-    ),
-  );
+  const { name, itemCount } = LARGE_BACKUP_SERVICE;
+  const setlistId = "generated-service";
+  const setlists = [
+    { id: setlistId, name, serviceDate: null, startTime: null, notes: "", createdAt },
+  ];
+  const setItems = songs.slice(0, itemCount).map(({ id, title }, position) => ({
+    id,
+    setlistId,
+    position,
+    type: "song",
+    songId: id,
+    verseRef: null,
+    label: title,
+    durationSec: 240,
+    isDurationEstimated: 0,
+    keyOverride: null,
+    notes: "",
+    servingPeople: "[]",
+  }));
+  return {
+    createdAt,
+    schemaVersion: 7,
+    settings: {},
+    tables: { songs, annotations, setlists, setItems },
+  };
+}
+
+/** Returns the result of createLargeBackupContent as a backup file. */
+export async function createLargeBackup(rowCount: number): Promise<Buffer> {
+  return Buffer.from(await encodeBackup(createLargeBackupContent(rowCount), null));
 }
