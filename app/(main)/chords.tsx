@@ -1,2 +1,7 @@
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+
 export { RouteErrorBoundary as ErrorBoundary } from "@/src/components/states/RouteErrorBoundary";
-export { ChordLibraryScreen as default } from "@/src/features/learn/chords/ChordLibraryScreen";
+
+export default createLazyComponent(
+  async () => (await import("@/src/features/learn/chords/ChordLibraryScreen")).ChordLibraryScreen,
+);

@@ -24,7 +24,7 @@ function initializeServices(settings: FirebaseSettings): FirebaseServices {
   return { auth, firestore };
 }
 
-/** Signs in anonymously, reusing the stored uid. Import this module only behind `import()`. */
+/** Signs in anonymously, reusing the stored uid. */
 export async function signInToFirestore(settings: FirebaseSettings): Promise<FirestoreClient> {
   const { auth, firestore } = (services ??= initializeServices(settings));
   const { user } = await signInAnonymously(auth);

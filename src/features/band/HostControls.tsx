@@ -3,14 +3,18 @@ import { formatRoomAddress, type Transport } from "@worship/core/band/room-addre
 import { Fragment, type ReactNode } from "react";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
 import { ListRow } from "@/src/components/layout/ListRow";
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
 import { Notice } from "@/src/components/states/Notice";
 import type { IconName } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
 import { setTransportHosted, useBandSession, useHostStatus } from "./band-store";
 import { MemberList } from "./MemberList";
-import { RoomInvitation } from "./RoomInvitation";
 import { TransportNotice } from "./TransportNotice";
 import { useHostAddress, useTransports } from "./use-transports";
+
+const RoomInvitation = createLazyComponent(
+  async () => (await import("./RoomInvitation")).RoomInvitation,
+);
 
 /** The leader's band panel. `onShareSet` is absent when no setlist is being performed. */
 export function HostControls({ onShareSet }: { onShareSet?: () => void }): ReactNode {

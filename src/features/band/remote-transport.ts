@@ -2,8 +2,6 @@ import { createPositionWriter } from "@worship/core/band/position-writer";
 import type { Dialer } from "@worship/core/band/room-member";
 import { type Position, START_POSITION } from "@worship/core/performance/live-set";
 import type { FirebaseSettings } from "@/lib/cloud/firebase-settings";
-import { claimRemoteRoom, createRemoteDialer } from "@/lib/cloud/remote-room";
-import { signInToFirestore } from "@/lib/cloud/sign-in";
 import type { ReleaseResource } from "@/lib/network/hold-resource";
 import { generateRoomCode, useBandSession, useHostedTopics, useHostStatus } from "./band-store";
 
@@ -13,6 +11,7 @@ function getHostedPosition(): Position {
 
 export async function hostRemoteRoom(settings: FirebaseSettings): Promise<ReleaseResource> {
   const preferredCode = useBandSession.getState().hosting?.remoteCode ?? generateRoomCode();
+  const { claimRemoteRoom, signInToFirestore } = await import("@/lib/cloud/firebase-client");
   const client = await signInToFirestore(settings);
   const initialPosition = getHostedPosition();
   const room = await claimRemoteRoom(client, {
@@ -43,6 +42,10 @@ export async function hostRemoteRoom(settings: FirebaseSettings): Promise<Releas
   };
 }
 
-export function createSignedInDialer(settings: FirebaseSettings, code: string): Dialer {
+export async function createSignedInDialer(
+  settings: FirebaseSettings,
+  code: string,
+): Promise<Dialer> {
+  const { createRemoteDialer, signInToFirestore } = await import("@/lib/cloud/firebase-client");
   return createRemoteDialer(() => signInToFirestore(settings), code);
 }

@@ -22,6 +22,7 @@ import {
   useHostStatus,
   useJoinedRoom,
 } from "./band-store";
+import { createSignedInDialer, hostRemoteRoom } from "./remote-transport";
 import { TransportError } from "./transport-problem";
 
 // This module loads on first use of band sync. Bluetooth and Firebase load only when chosen.
@@ -82,7 +83,7 @@ export async function hostOverBluetooth(room: RoomHost): Promise<ReleaseResource
 
 export async function hostOverInternet({ firebase }: Services): Promise<ReleaseResource> {
   if (!firebase) throw new TransportError("unavailable");
-  return (await import("./remote-transport")).hostRemoteRoom(firebase);
+  return hostRemoteRoom(firebase);
 }
 
 async function createDialer(membership: Membership, services: Services): Promise<Dialer> {
@@ -100,7 +101,7 @@ async function createDialer(membership: Membership, services: Services): Promise
       return (await import("@/lib/bluetooth/band-central")).createBluetoothDialer();
     case "remote":
       if (!services.firebase) throw new TransportError("unavailable");
-      return (await import("./remote-transport")).createSignedInDialer(services.firebase, code);
+      return createSignedInDialer(services.firebase, code);
   }
 }
 

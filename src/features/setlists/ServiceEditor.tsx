@@ -13,11 +13,13 @@ import { AppBar } from "@/src/components/layout/AppBar";
 import { navigateBack } from "@/src/components/layout/navigate-back";
 import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
 import { RecordView } from "@/src/components/states/RecordView";
 import { AddItemActions } from "./AddItemActions";
 import { ServiceHeading } from "./ServiceHeading";
 import { ServiceMenuSheet } from "./ServiceMenuSheet";
-import { SetItemList } from "./SetItemList";
+
+const SetItemList = createLazyComponent(async () => (await import("./SetItemList")).SetItemList);
 
 interface ServiceEditorProps {
   readonly setlistId: string;

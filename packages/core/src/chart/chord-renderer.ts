@@ -1,4 +1,4 @@
-import { Interval } from "tonal";
+import * as Interval from "@tonaljs/interval";
 import { type Chord, formatChord, transposeChord } from "../music/chord";
 import { mapChordText } from "../music/chord-text";
 import type { MusicalKey } from "../music/key";

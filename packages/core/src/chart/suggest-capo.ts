@@ -1,4 +1,4 @@
-import { Interval } from "tonal";
+import * as Interval from "@tonaljs/interval";
 import { suggestCapoFret } from "../music/capo";
 import { type Chord, transposeChord } from "../music/chord";
 import { extractChords } from "../music/chord-text";

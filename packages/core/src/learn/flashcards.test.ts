@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { createFlashcard, getKeySignature, listDeckCards, selectSessionCards } from "./flashcards";
+import { createFlashcard, listDeckCards, selectSessionCards } from "./flashcards";
+import { getKeySignature } from "./key-signature";
 import { scheduleReview } from "./schedule-review";
 
 const NOW = new Date(2027, 0, 9, 20);

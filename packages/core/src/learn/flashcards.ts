@@ -1,4 +1,3 @@
-import { Key } from "tonal";
 import type { Instrument } from "../music/instruments";
 
 export const DECKS = ["terms", "chords", "keys", "nashville", "verses"] as const;
@@ -91,14 +90,4 @@ export function listNewCards(cards: readonly Flashcard[]): Flashcard[] {
 
 export function selectSessionCards(cards: readonly Flashcard[], now: Date): Flashcard[] {
   return [...listDueCards(cards, now), ...listNewCards(cards).slice(0, NEW_CARDS_PER_SESSION)];
-}
-
-/** Returns a major key's sharps or flats in signature order, and the tonic of its relative minor. */
-export function getKeySignature(tonic: string): { accidentals: string[]; relativeMinor: string } {
-  const { alteration, minorRelative } = Key.majorKey(tonic);
-  const order = alteration > 0 ? "F# C# G# D# A# E# B#" : "Bb Eb Ab Db Gb Cb Fb";
-  return {
-    accidentals: order.split(" ").slice(0, Math.abs(alteration)),
-    relativeMinor: minorRelative,
-  };
 }

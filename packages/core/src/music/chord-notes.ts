@@ -1,4 +1,4 @@
-import { Interval } from "tonal";
+import * as Interval from "@tonaljs/interval";
 import { memoizeByText } from "../text/memoize";
 import type { Chord } from "./chord";
 import { transposeNote } from "./note";

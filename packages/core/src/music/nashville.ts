@@ -1,4 +1,4 @@
-import { Interval } from "tonal";
+import * as Interval from "@tonaljs/interval";
 import type { Chord } from "./chord";
 import type { MusicalKey } from "./key";
 

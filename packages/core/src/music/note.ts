@@ -1,4 +1,4 @@
-import { Note } from "tonal";
+import * as Note from "@tonaljs/note";
 
 export const SEMITONES_PER_OCTAVE = 12;
 

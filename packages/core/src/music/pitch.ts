@@ -1,4 +1,4 @@
-import { Note } from "tonal";
+import * as Note from "@tonaljs/note";
 import { createKey } from "./key";
 import { SEMITONES_PER_OCTAVE, wrapPitchClass } from "./note";
 

@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { formatReferenceCode } from "@worship/core/bible/reference";
-import { type CardSubject, getKeySignature } from "@worship/core/learn/flashcards";
+import type { CardSubject } from "@worship/core/learn/flashcards";
+import { getKeySignature } from "@worship/core/learn/key-signature";
 import { formatChord, parseChord } from "@worship/core/music/chord";
 import { getDiatonicChord } from "@worship/core/music/diatonic-chords";
 import { formatNashvilleChord } from "@worship/core/music/nashville";

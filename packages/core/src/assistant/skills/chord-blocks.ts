@@ -1,4 +1,4 @@
-import { Interval } from "tonal";
+import * as Interval from "@tonaljs/interval";
 import { arrangeChart, type Arrangement } from "../../chart/arrange-chart";
 import { parseChart } from "../../chart/parse-chart";
 import { type Chord, formatChord, transposeChord } from "../../music/chord";

@@ -1,4 +1,4 @@
-import { Interval } from "tonal";
+import * as Interval from "@tonaljs/interval";
 import { EAR_PROMPTS } from "../../learn/ear-prompts";
 import { type Chord, formatChord } from "../../music/chord";
 import { detectKey } from "../../music/detect-key";
