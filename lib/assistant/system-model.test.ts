@@ -1,13 +1,13 @@
-import { AppleFoundationModels } from "@react-native-ai/apple";
 import { afterEach, expect, test, vi } from "vitest";
 import { askSystemModel as askAppleModel } from "./system-model.ios";
 import { askSystemModel as askChromeModel } from "./system-model.web";
 
-vi.mock("@react-native-ai/apple", () => ({
-  AppleFoundationModels: {
-    isAvailable: vi.fn(),
-    generateText: async () => [{ type: "text", text: "Hello" }],
-  },
+const AppleFoundationModels = {
+  isAvailable: vi.fn(),
+  generateText: async () => [{ type: "text", text: "Hello" }],
+};
+vi.mock("../device/linked-library", () => ({
+  requireLinkedLibrary: () => ({ AppleFoundationModels }),
 }));
 
 const MESSAGES = [

@@ -2,7 +2,8 @@ import { createPacketStream, MAX_PACKET_BYTES } from "@worship/core/band/packet-
 import type { Dialer } from "@worship/core/band/room-member";
 import type { TcpConnection, TcpHandlers } from "@worship/core/network/sockets";
 import { getRandomValues } from "expo-crypto";
-import BleManager, { BleScanMode, type Peripheral } from "react-native-ble-manager";
+import type { Peripheral } from "react-native-ble-manager";
+import { getBleLibrary, getBleManager } from "./ble-library";
 import { BAND_SERVICE_UUID, MANUFACTURER_TAG, PACKET_CHARACTERISTIC_UUID } from "./band-service";
 import { startBluetooth } from "./start-bluetooth";
 
@@ -22,17 +23,17 @@ function isBandHost({ advertising }: Peripheral): boolean {
 
 async function findNearestHostId(): Promise<string> {
   const hosts: Peripheral[] = [];
-  const subscription = BleManager.onDiscoverPeripheral((peripheral) => {
+  const subscription = getBleManager().onDiscoverPeripheral((peripheral) => {
     if (isBandHost(peripheral)) hosts.push(peripheral);
   });
   try {
-    await BleManager.scan({ scanMode: BleScanMode.LowLatency });
+    await getBleManager().scan({ scanMode: getBleLibrary().BleScanMode.LowLatency });
     for (let elapsedMs = 0; elapsedMs < MAX_SCAN_DURATION_MS; elapsedMs += SCAN_SETTLE_MS) {
       const hadHost = hosts.length > 0;
       await new Promise((resolve) => setTimeout(resolve, SCAN_SETTLE_MS));
       if (hadHost) break;
     }
-    await BleManager.stopScan();
+    await getBleManager().stopScan();
   } finally {
     subscription.remove();
   }
@@ -42,20 +43,22 @@ async function findNearestHostId(): Promise<string> {
 }
 
 async function subscribeToHost(hostId: string): Promise<void> {
-  await BleManager.connect(hostId);
-  await BleManager.retrieveServices(hostId, [BAND_SERVICE_UUID]);
-  await BleManager.startNotification(hostId, BAND_SERVICE_UUID, PACKET_CHARACTERISTIC_UUID);
+  await getBleManager().connect(hostId);
+  await getBleManager().retrieveServices(hostId, [BAND_SERVICE_UUID]);
+  await getBleManager().startNotification(hostId, BAND_SERVICE_UUID, PACKET_CHARACTERISTIC_UUID);
 }
 
 function disconnectHost(hostId: string): void {
-  BleManager.disconnect(hostId).catch(() => undefined);
+  getBleManager()
+    .disconnect(hostId)
+    .catch(() => undefined);
 }
 
 function openStream(hostId: string, { onData, onClose }: TcpHandlers): TcpConnection {
   const stream = createPacketStream(
     getRandomValues(new Uint16Array(1))[0]!,
     (packet) =>
-      BleManager.writeWithoutResponse(
+      getBleManager().writeWithoutResponse(
         hostId,
         BAND_SERVICE_UUID,
         PACKET_CHARACTERISTIC_UUID,
@@ -72,10 +75,10 @@ function openStream(hostId: string, { onData, onClose }: TcpHandlers): TcpConnec
     },
   );
   const subscriptions = [
-    BleManager.onDidUpdateValueForCharacteristic(({ peripheral, value }) => {
+    getBleManager().onDidUpdateValueForCharacteristic(({ peripheral, value }) => {
       if (peripheral === hostId) stream.receivePacket(Uint8Array.from(value));
     }),
-    BleManager.onDisconnectPeripheral(({ peripheral }) => {
+    getBleManager().onDisconnectPeripheral(({ peripheral }) => {
       if (peripheral === hostId) stream.close();
     }),
   ];

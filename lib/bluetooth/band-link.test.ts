@@ -57,7 +57,9 @@ vi.doMock("react-native-multi-ble-peripheral", () => ({
   Permission: {},
   Property: {},
 }));
-vi.doMock("react-native-ble-manager", () => ({ default: bleManager, BleScanMode: {} }));
+vi.doMock("../device/linked-library", () => ({
+  requireLinkedLibrary: () => ({ default: bleManager, BleScanMode: {} }),
+}));
 vi.doMock("expo-crypto", () => ({ getRandomValues: (values) => values.fill(0x1234) }));
 vi.doMock("./start-bluetooth", () => ({ startBluetooth: async () => {} }));
 const { createBluetoothDialer } = await import("./band-central");

@@ -1,12 +1,12 @@
 import { type Permission, PermissionsAndroid, Platform } from "react-native";
-import BleManager, { BleState } from "react-native-ble-manager";
+import type { BleState } from "react-native-ble-manager";
+import { getBleLibrary, getBleManager } from "./ble-library";
 import { BluetoothError } from "./bluetooth-error";
 
 const ANDROID_12_API_LEVEL = 31;
 /** iOS reports an unknown state until the user has answered its permission prompt. */
 const STATE_TIMEOUT_MS = 30_000;
 const STATE_POLL_INTERVAL_MS = 200;
-const TRANSIENT_STATES = [BleState.Unknown, BleState.Resetting, BleState.TurningOn];
 
 function listAndroidPermissions(needsAdvertising: boolean): Permission[] {
   const { PERMISSIONS } = PermissionsAndroid;
@@ -16,11 +16,13 @@ function listAndroidPermissions(needsAdvertising: boolean): Permission[] {
 }
 
 async function waitForStableState(): Promise<BleState> {
+  const { Unknown, Resetting, TurningOn } = getBleLibrary().BleState;
+  const transientStates = [Unknown, Resetting, TurningOn];
   const deadlineMs = Date.now() + STATE_TIMEOUT_MS;
-  let state = await BleManager.checkState();
-  while (TRANSIENT_STATES.includes(state) && Date.now() < deadlineMs) {
+  let state = await getBleManager().checkState();
+  while (transientStates.includes(state) && Date.now() < deadlineMs) {
     await new Promise((resolve) => setTimeout(resolve, STATE_POLL_INTERVAL_MS));
-    state = await BleManager.checkState();
+    state = await getBleManager().checkState();
   }
   return state;
 }
@@ -40,12 +42,13 @@ export async function startBluetooth({ needsAdvertising = false } = {}): Promise
     if (!isGranted) throw new BluetoothError("denied");
   }
   try {
-    if (!(await BleManager.isStarted())) await BleManager.start({ showAlert: false });
+    if (!(await getBleManager().isStarted())) await getBleManager().start({ showAlert: false });
   } catch {
     throw new BluetoothError("unsupported");
   }
   const state = await waitForStableState();
-  if (state === BleState.Unauthorized) throw new BluetoothError("denied");
-  if (state === BleState.Unsupported) throw new BluetoothError("unsupported");
-  if (state !== BleState.On) throw new BluetoothError("poweredOff");
+  const { Unauthorized, Unsupported, On } = getBleLibrary().BleState;
+  if (state === Unauthorized) throw new BluetoothError("denied");
+  if (state === Unsupported) throw new BluetoothError("unsupported");
+  if (state !== On) throw new BluetoothError("poweredOff");
 }

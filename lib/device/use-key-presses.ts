@@ -1,10 +1,16 @@
-import { useKeyEventListener } from "expo-key-event";
+/* eslint-disable @typescript-eslint/no-require-imports -- See requireLinkedLibrary. */
 import { useEffect, useEffectEvent } from "react";
 import { AppState, Keyboard, TextInput } from "react-native";
+import { requireLinkedLibrary } from "./linked-library";
+
+const library = requireLinkedLibrary<typeof import("expo-key-event")>("ExpoKeyEvent", () =>
+  require("expo-key-event"),
+);
+const useKeyEventListener = library?.useKeyEventListener ?? (() => null);
 
 /** Reports the keys of a pedal or keyboard, such as `"PageDown"`. `onKey` returns whether it used one. */
 export function useKeyPresses(onKey: (keyCode: string) => boolean, isEnabled: boolean): void {
-  const { startListening, stopListening } = useKeyEventListener(
+  const listener = useKeyEventListener(
     ({ key, repeat }) => {
       if (isEnabled && !repeat) onKey(key);
     },
@@ -13,8 +19,8 @@ export function useKeyPresses(onKey: (keyCode: string) => boolean, isEnabled: bo
   // The library listens through a focused view, and a text field or another app takes that focus.
   const restoreFocus = useEffectEvent(() => {
     if (!isEnabled || TextInput.State.currentlyFocusedInput()) return;
-    stopListening();
-    startListening();
+    listener?.stopListening();
+    listener?.startListening();
   });
   useEffect(() => {
     const subscriptions = [

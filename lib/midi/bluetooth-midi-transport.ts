@@ -1,6 +1,7 @@
 import { decodeBleMidiPacket, encodeBleMidiPackets } from "@worship/core/midi/ble-midi-packet";
 import { createMidiParser } from "@worship/core/midi/midi-parser";
-import BleManager, { type Peripheral } from "react-native-ble-manager";
+import type { Peripheral } from "react-native-ble-manager";
+import { getBleManager } from "../bluetooth/ble-library";
 import { startBluetooth } from "../bluetooth/start-bluetooth";
 import { MidiError, type MidiPort, type MidiTransport } from "./midi-transport";
 
@@ -11,7 +12,9 @@ const CONNECT_TIMEOUT_MS = 10_000;
 
 /** Rejections are ignored because the peripheral may already be disconnected. */
 function disconnectPeripheral(peripheralId: string): void {
-  BleManager.disconnect(peripheralId).catch(() => undefined);
+  getBleManager()
+    .disconnect(peripheralId)
+    .catch(() => undefined);
 }
 
 async function connectPeripheral(peripheralId: string): Promise<void> {
@@ -20,9 +23,9 @@ async function connectPeripheral(peripheralId: string): Promise<void> {
     timer = setTimeout(() => reject(new MidiError("disconnected")), CONNECT_TIMEOUT_MS);
   });
   try {
-    await Promise.race([BleManager.connect(peripheralId), timeout]);
-    await BleManager.retrieveServices(peripheralId, [SERVICE_UUID]);
-    await BleManager.startNotification(peripheralId, SERVICE_UUID, CHARACTERISTIC_UUID);
+    await Promise.race([getBleManager().connect(peripheralId), timeout]);
+    await getBleManager().retrieveServices(peripheralId, [SERVICE_UUID]);
+    await getBleManager().startNotification(peripheralId, SERVICE_UUID, CHARACTERISTIC_UUID);
   } catch (error) {
     disconnectPeripheral(peripheralId);
     throw error;
@@ -50,17 +53,19 @@ export const bluetoothMidiTransport: MidiTransport = {
     };
     onChange([]);
     // A connected peripheral does not advertise.
-    (await BleManager.getConnectedPeripherals([SERVICE_UUID])).forEach(addPeripheral);
-    const subscription = BleManager.onDiscoverPeripheral(addPeripheral);
+    (await getBleManager().getConnectedPeripherals([SERVICE_UUID])).forEach(addPeripheral);
+    const subscription = getBleManager().onDiscoverPeripheral(addPeripheral);
     try {
-      await BleManager.scan({ serviceUUIDs: [SERVICE_UUID] });
+      await getBleManager().scan({ serviceUUIDs: [SERVICE_UUID] });
     } catch (error) {
       subscription.remove();
       throw error;
     }
     return () => {
       subscription.remove();
-      BleManager.stopScan().catch(() => undefined);
+      getBleManager()
+        .stopScan()
+        .catch(() => undefined);
     };
   },
 
@@ -69,11 +74,11 @@ export const bluetoothMidiTransport: MidiTransport = {
     await connectPeripheral(portId);
     const parseBytes = createMidiParser((message) => onMessage?.(message));
     const subscriptions = [
-      BleManager.onDidUpdateValueForCharacteristic(({ peripheral, characteristic, value }) => {
+      getBleManager().onDidUpdateValueForCharacteristic(({ peripheral, characteristic, value }) => {
         if (peripheral !== portId || characteristic.toLowerCase() !== CHARACTERISTIC_UUID) return;
         parseBytes(decodeBleMidiPacket(value));
       }),
-      BleManager.onDisconnectPeripheral(({ peripheral }) => {
+      getBleManager().onDisconnectPeripheral(({ peripheral }) => {
         if (peripheral !== portId) return;
         removeSubscriptions();
         onDisconnect?.();
@@ -85,7 +90,12 @@ export const bluetoothMidiTransport: MidiTransport = {
     return {
       async send(bytes) {
         for (const packet of encodeBleMidiPackets(bytes, Date.now())) {
-          await BleManager.writeWithoutResponse(portId, SERVICE_UUID, CHARACTERISTIC_UUID, packet);
+          await getBleManager().writeWithoutResponse(
+            portId,
+            SERVICE_UUID,
+            CHARACTERISTIC_UUID,
+            packet,
+          );
         }
       },
       close() {

@@ -33,7 +33,9 @@ const { usbModule, bleManager, emitEvent } = vi.hoisted(() => {
   };
 });
 vi.mock("@/modules/usb-midi", () => ({ usbMidiModule: usbModule }));
-vi.mock("react-native-ble-manager", () => ({ default: bleManager }));
+vi.mock("../device/linked-library", () => ({
+  requireLinkedLibrary: () => ({ default: bleManager }),
+}));
 vi.mock("../bluetooth/start-bluetooth", () => ({ startBluetooth: async () => undefined }));
 
 const USB_PORT = { transport: "usb", id: "keys" };

@@ -6,21 +6,23 @@ import {
 } from "@worship/core/band/discovery";
 import Zeroconf from "react-native-zeroconf";
 import * as v from "valibot";
+import { requireLinkedLibrary } from "../device/linked-library";
 
 /** app.json lists `_worshipband._tcp` in NSBonjourServices. */
 const SERVICE = { type: "worshipband", protocol: "tcp" };
 
-const zeroconf = new Zeroconf();
+const zeroconf = requireLinkedLibrary("RNZeroconf", () => new Zeroconf());
 // An "error" event without a listener throws. Unicast probing still finds rooms when mDNS fails.
-zeroconf.on("error", () => undefined);
+zeroconf?.on("error", () => undefined);
 
 /** Asks for the local-network permission if it is undecided. */
 export async function isLocalNetworkDenied(): Promise<boolean> {
-  return (await zeroconf.checkLocalNetworkAccess(SERVICE).catch(() => "unknown")) === "denied";
+  return (await zeroconf?.checkLocalNetworkAccess(SERVICE).catch(() => "unknown")) === "denied";
 }
 
 /** Returns a function that withdraws the announcement. */
 export async function publishRoom({ name, codePrefix, port }: Announcement): Promise<() => void> {
+  if (!zeroconf) return () => undefined;
   const service = await zeroconf.publishService({
     ...SERVICE,
     name: `Worship Music Bible ${codePrefix}`,
@@ -31,6 +33,7 @@ export async function publishRoom({ name, codePrefix, port }: Announcement): Pro
 }
 
 export async function browseRooms(): Promise<NearbyRoom[]> {
+  if (!zeroconf) return [];
   zeroconf.scan(SERVICE);
   await new Promise((resolve) => setTimeout(resolve, DISCOVERY_DURATION_MS));
   const services = Object.values(zeroconf.getServices());

@@ -1,18 +1,26 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- See requireLinkedLibrary. */
 import type { Sockets } from "@worship/core/network/sockets";
 import { getIpAddressAsync } from "expo-network";
-import TcpSockets from "react-native-tcp-socket";
 import UdpSockets from "react-native-udp";
+import { requireLinkedLibrary } from "../device/linked-library";
 import { adaptNodeSockets } from "./adapt-node-sockets";
 
 const ANY_ADDRESS = "0.0.0.0";
 
-export const deviceSockets: Sockets | null = adaptNodeSockets({
-  listenHost: ANY_ADDRESS,
-  createConnection: (address, onConnect) => TcpSockets.createConnection(address, onConnect),
-  createServer: (onConnection) => TcpSockets.createServer(onConnection),
-  createDatagramSocket: () => UdpSockets.createSocket({ type: "udp4" }),
-  getLocalHost: async () => {
-    const host = await getIpAddressAsync().catch(() => ANY_ADDRESS);
-    return host === ANY_ADDRESS ? null : host;
-  },
-});
+const TcpSockets = requireLinkedLibrary<typeof import("react-native-tcp-socket").default>(
+  "TcpSockets",
+  () => require("react-native-tcp-socket"),
+);
+
+export const deviceSockets: Sockets | null =
+  TcpSockets &&
+  adaptNodeSockets({
+    listenHost: ANY_ADDRESS,
+    createConnection: (address, onConnect) => TcpSockets.createConnection(address, onConnect),
+    createServer: (onConnection) => TcpSockets.createServer(onConnection),
+    createDatagramSocket: () => UdpSockets.createSocket({ type: "udp4" }),
+    getLocalHost: async () => {
+      const host = await getIpAddressAsync().catch(() => ANY_ADDRESS);
+      return host === ANY_ADDRESS ? null : host;
+    },
+  });

@@ -1,4 +1,5 @@
-import { onTranslateTask } from "@bsky.app/expo-translate-text";
+/* eslint-disable @typescript-eslint/no-require-imports -- See requireLinkedLibrary. */
+import { requireLinkedLibrary } from "../device/linked-library";
 import { moduleTranslator } from "./module-translator";
 import type { DeviceTranslator } from "./translator-types";
 
@@ -6,7 +7,12 @@ import type { DeviceTranslator } from "./translator-types";
 export const deviceTranslator: DeviceTranslator = {
   getAvailability: moduleTranslator.getAvailability,
   translateLines: async (lines, { source, target }) => {
-    const { translatedTexts } = await onTranslateTask({
+    const library = requireLinkedLibrary<typeof import("@bsky.app/expo-translate-text")>(
+      "ExpoTranslateText",
+      () => require("@bsky.app/expo-translate-text"),
+    );
+    if (!library) throw new Error("The native module ExpoTranslateText is not linked");
+    const { translatedTexts } = await library.onTranslateTask({
       input: lines,
       sourceLangCode: source,
       targetLangCode: target,

@@ -1,11 +1,12 @@
-import { onTranslateTask } from "@bsky.app/expo-translate-text";
 import { requireNativeModule } from "expo";
 import { expect, test, vi } from "vitest";
 import { moduleTranslator as androidTranslator } from "./module-translator";
 import { deviceTranslator as iosTranslator } from "./device-translator.ios";
 
 vi.mock("expo", () => ({ requireNativeModule: vi.fn() }));
-vi.mock("@bsky.app/expo-translate-text", () => ({ onTranslateTask: vi.fn() }));
+vi.mock("../device/linked-library", () => ({ requireLinkedLibrary: () => ({ onTranslateTask }) }));
+
+const onTranslateTask = vi.fn();
 
 const PAIR = { source: "en", target: "es" };
 
