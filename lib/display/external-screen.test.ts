@@ -4,12 +4,16 @@ import { beforeEach, expect, test, vi } from "vitest";
 import { create } from "zustand";
 import { ExternalScreen } from "./ExternalScreen";
 
-const useScreens = create(() => ({}));
+const displayStore = create(() => null);
 const SCREEN = { width: 1920, height: 1080 };
 
-vi.mock("react-native-external-display", () => ({
-  default: "ExternalDisplay",
-  useExternalDisplay: () => useScreens(),
+vi.mock("react-native", () => ({ View: "View", StyleSheet: { create: (styles) => styles } }));
+vi.mock("@/modules/external-display", () => ({
+  ExternalDisplayView: "ExternalDisplayView",
+  externalDisplayModule: {
+    getDisplay: async () => displayStore.getState(),
+    addListener: (_, listener) => ({ remove: displayStore.subscribe(listener) }),
+  },
 }));
 vi.stubGlobal("IS_REACT_ACT_ENVIRONMENT", true);
 vi.stubGlobal("IS_REACT_NATIVE_TEST_ENVIRONMENT", true);
@@ -17,40 +21,46 @@ vi.stubGlobal("IS_REACT_NATIVE_TEST_ENVIRONMENT", true);
 let renderer;
 let onConnectionChange;
 
-const setScreens = (screens) => act(() => useScreens.setState(screens, true));
+const setDisplay = (id) => act(async () => displayStore.setState(id && { id, ...SCREEN }, true));
 const showSlide = (text) =>
-  act(() => renderer.update(createElement(ExternalScreen, { onConnectionChange }, text)));
+  act(async () => renderer.update(createElement(ExternalScreen, { onConnectionChange }, text)));
 
 beforeEach(async () => {
   onConnectionChange = vi.fn();
-  await setScreens({});
+  await setDisplay(null);
   await act(() => void (renderer = createRenderer(null)));
   await showSlide("Verse 1");
   return () => act(() => renderer.unmount());
 });
 
 test("a display plugged in mid-song shows the current slide", async () => {
-  await setScreens({ 2: SCREEN });
-  expect(renderer.toJSON()).toMatchObject({ props: { screen: "2" }, children: ["Verse 1"] });
+  await setDisplay("2");
+  expect(renderer.toJSON()).toMatchObject({
+    props: { displayId: "2" },
+    children: [{ props: { style: SCREEN }, children: ["Verse 1"] }],
+  });
 });
 
 test("unplugging mid-song draws nothing over the phone's own screen", async () => {
-  await setScreens({ 2: SCREEN });
-  await setScreens({});
+  await setDisplay("2");
+  await setDisplay(null);
   expect(renderer.toJSON()).toBeNull();
 });
 
 test("a replugged display shows the slide that the song has reached", async () => {
-  await setScreens({ 2: SCREEN });
-  await setScreens({});
+  await setDisplay("2");
+  await setDisplay(null);
   await showSlide("Chorus");
-  await setScreens({ 3: SCREEN });
-  expect(renderer.toJSON()).toMatchObject({ props: { screen: "3" }, children: ["Chorus"] });
+  await setDisplay("3");
+  expect(renderer.toJSON()).toMatchObject({
+    props: { displayId: "3" },
+    children: [{ props: { style: SCREEN }, children: ["Chorus"] }],
+  });
 });
 
 test("the operator is told of each change of connection", async () => {
-  await setScreens({ 2: SCREEN });
+  await setDisplay("2");
   expect(onConnectionChange).toHaveBeenLastCalledWith(true);
-  await setScreens({});
+  await setDisplay(null);
   expect(onConnectionChange).toHaveBeenLastCalledWith(false);
 });
