@@ -1,12 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
 import { renderNotes } from "@worship/core/audio/synthesizer";
 import { MAX_WIDTHS, SPACING } from "@worship/tokens";
-import { useIsFocused } from "expo-router";
+import { useIsFocused, useLocalSearchParams } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, use, useEffect, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { playHaptic } from "@/lib/device/haptics";
 import { useScreenAwake } from "@/lib/device/use-screen-awake";
+import { lockScreenPitch } from "@/lib/system/lock-screen-pitch";
 import { Chip } from "@/src/components/controls/Chip";
 import { SegmentedControl } from "@/src/components/controls/SegmentedControl";
 import { useSoundPlayer } from "@/src/components/diagrams/use-sound-player";
@@ -38,7 +39,13 @@ export function TunerScreen(): ReactNode {
   const [isSetupOpen, setIsSetupOpen] = useState(false);
   const [toneNote, setToneNote] = useState<number | null>(null);
   const { isPlaying: isPlayingTone, playSound } = useSoundPlayer();
-  const { microphone, reading, chord } = useTuner(mode, setup, isFocused && !isPlayingTone);
+  const [isLockScreenOn, setIsLockScreenOn] = useState(useLocalSearchParams().lockScreen === "1");
+  const hasLockScreen = lockScreenPitch !== null && mode === "notes";
+  const { microphone, reading, chord } = useTuner(mode, setup, {
+    isEnabled: isFocused && !isPlayingTone,
+    showsOnLockScreen: hasLockScreen && isLockScreenOn,
+    onLockScreenStop: () => setIsLockScreenOn(false),
+  });
   const isLocked = reading?.isLocked ?? false;
   const hasStrings = tuning.strings.length > 0;
   useScreenAwake();
@@ -86,6 +93,16 @@ export function TunerScreen(): ReactNode {
                 trailingIcon="menu-down"
                 onPress={() => setIsSetupOpen(true)}
               />
+              {hasLockScreen && (
+                <Chip
+                  role="switch"
+                  aria-checked={isLockScreenOn}
+                  icon="cellphone-lock"
+                  label={t`Show on lock screen`}
+                  isSelected={isLockScreenOn}
+                  onPress={() => setIsLockScreenOn(!isLockScreenOn)}
+                />
+              )}
             </View>
             <View style={styles.display}>
               {microphone.errorKind && (
@@ -124,7 +141,12 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },
-  setup: { alignItems: "center" },
+  setup: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: SPACING.sm,
+  },
   display: { flexGrow: 1, justifyContent: "center" },
   strings: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

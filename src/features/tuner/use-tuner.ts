@@ -1,12 +1,19 @@
 import { ChordRecognizer, type RecognizedChord } from "@worship/core/audio/chord-recognizer";
 import { NoteTuner, type TunerReading, type TunerSettings } from "@worship/core/audio/note-tuner";
 import { parseMidiNote } from "@worship/core/music/pitch";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { SampleHandler } from "@/lib/audio/microphone-stream";
 import { type MicrophoneState, useMicrophone } from "@/lib/audio/use-microphone";
+import { useLockScreenTuner } from "./use-lock-screen-tuner";
 import type { TunerSetup } from "./use-tuner-settings";
 
 export type TunerMode = "notes" | "chords";
+
+interface TunerOptions {
+  readonly isEnabled: boolean;
+  readonly showsOnLockScreen: boolean;
+  readonly onLockScreenStop: () => void;
+}
 
 interface TunerState {
   readonly microphone: MicrophoneState;
@@ -52,23 +59,29 @@ function createChordHandler(
 export function useTuner(
   mode: TunerMode,
   { tuning, a4Hz }: TunerSetup,
-  isEnabled: boolean,
+  { isEnabled, showsOnLockScreen, onLockScreenStop }: TunerOptions,
 ): TunerState {
   const [reading, setReading] = useState<TunerReading | null>(null);
   const [chord, setChord] = useState<RecognizedChord | null>(null);
   const handlerRef = useRef<SampleHandler>(null);
   const microphone = useMicrophone({
     isEnabled,
+    runsInBackground: showsOnLockScreen,
     onSamples: (samples, sampleRate) => handlerRef.current?.(samples, sampleRate),
   });
   const { isListening } = microphone;
+  const showReading = useLockScreenTuner(showsOnLockScreen && isListening, onLockScreenStop);
+  const handleReading = useEffectEvent((newReading: TunerReading | null) => {
+    setReading(newReading);
+    showReading(newReading);
+  });
 
   useEffect(() => {
     if (!isListening) return;
     const stringNotes = tuning.strings.map(parseMidiNote);
     handlerRef.current =
       mode === "notes"
-        ? createNoteHandler({ a4Hz, stringNotes }, setReading)
+        ? createNoteHandler({ a4Hz, stringNotes }, (newReading) => handleReading(newReading))
         : createChordHandler(a4Hz, setChord);
     return () => {
       handlerRef.current = null;

@@ -1,0 +1,1 @@
+export { redirectSystemPath } from "@/src/features/system/redirect-system-path";

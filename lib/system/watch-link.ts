@@ -1,0 +1,4 @@
+import type { WatchLink } from "./system-types";
+
+/** Only iOS has a watch app. */
+export const watchLink: WatchLink | null = null;

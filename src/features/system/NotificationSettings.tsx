@@ -1,0 +1,41 @@
+import { useLingui } from "@lingui/react/macro";
+import { openSettings } from "expo-linking";
+import type { ReactNode } from "react";
+import { performanceNotification } from "@/lib/system/performance-notification";
+import { SwitchRow } from "@/src/components/controls/SwitchRow";
+import { Card } from "@/src/components/layout/Card";
+import { Section } from "@/src/components/layout/Section";
+import { showToast } from "@/src/components/overlays/toast";
+import { useSystemSettings } from "./use-system-settings";
+
+/** The permission is requested here, so that its dialog never interrupts a service. */
+export function NotificationSettings(): ReactNode {
+  const { t } = useLingui();
+  const { showsPerformanceNotification } = useSystemSettings();
+
+  async function setNotificationEnabled(isEnabled: boolean): Promise<void> {
+    if (isEnabled && !(await performanceNotification?.requestPermission())) {
+      showToast(t`Allow notifications for this app first.`, {
+        label: t`Open settings`,
+        onPress: () => void openSettings(),
+      });
+      return;
+    }
+    useSystemSettings.setState({ showsPerformanceNotification: isEnabled });
+  }
+
+  if (!performanceNotification) return null;
+  return (
+    <Section title={t`Lock screen and watch`}>
+      <Card>
+        <SwitchRow
+          icon="watch-variant"
+          title={t`Performance notification`}
+          subtitle={t`Shows the current item with Next and Previous, also on a paired watch`}
+          value={showsPerformanceNotification}
+          onChange={(isEnabled) => void setNotificationEnabled(isEnabled)}
+        />
+      </Card>
+    </Section>
+  );
+}
