@@ -11,7 +11,7 @@ interface NetSocket {
   readonly destroyed: boolean;
   on(event: "data", listener: (bytes: Uint8Array) => void): unknown;
   on(event: "error", listener: (error: Error) => void): unknown;
-  on(event: "close", listener: () => void): unknown;
+  on(event: "end" | "close", listener: () => void): unknown;
   setNoDelay(noDelay: boolean): unknown;
   write(bytes: Uint8Array, encoding: undefined, callback: () => void): unknown;
   destroy(): unknown;
@@ -48,7 +48,10 @@ export interface DatagramSocket {
 /** Node's `net` and `dgram`, or the React Native libraries that copy their shape. */
 export interface NodeStyleNetwork extends Pick<Sockets, "getLocalHost"> {
   readonly listenHost: string;
-  createConnection(address: SocketAddress, onConnect: () => void): NetSocket;
+  createConnection(
+    options: SocketAddress & { connectTimeout: number },
+    onConnect: () => void,
+  ): NetSocket;
   createServer(onConnection: (socket: NetSocket) => void): NetServer;
   createDatagramSocket(): DatagramSocket;
 }
@@ -82,6 +85,8 @@ function adaptTcpSocket(
   };
   socket.on("data", (bytes) => handlers.onData(new Uint8Array(bytes)));
   socket.on("error", reportClose);
+  // On Android, a write between the peer's "end" and the "close" event crashes the app.
+  socket.on("end", reportClose);
   socket.on("close", reportClose);
   return connection;
 }
@@ -91,7 +96,10 @@ export function adaptNodeSockets(network: NodeStyleNetwork): Sockets {
     getLocalHost: network.getLocalHost,
     connectTcp: ({ host, port }, handlers) =>
       new Promise((resolve, reject) => {
-        const socket = network.createConnection({ host, port }, () => {
+        // Without connectTimeout, two unreachable hosts block both of the Android library's threads.
+        const options = { host, port, connectTimeout: CONNECT_TIMEOUT_MS };
+        const socket = network.createConnection(options, () => {
+          if (socket.destroyed) return;
           clearTimeout(timeout);
           resolve(adaptTcpSocket(socket, () => handlers));
         });
@@ -126,11 +134,20 @@ export function adaptNodeSockets(network: NodeStyleNetwork): Sockets {
       new Promise((resolve, reject) => {
         const socket = network.createDatagramSocket();
         let isClosed = false;
-        socket.on("error", reject);
+        let isListening = false;
+        const closeSocket = (): void => {
+          if (!isClosed) socket.close();
+          isClosed = true;
+        };
+        socket.on("error", (error) => {
+          if (!isListening) closeSocket();
+          reject(error);
+        });
         socket.on("message", (bytes, sender) =>
           onMessage(new Uint8Array(bytes), { host: sender.address, port: sender.port }),
         );
-        socket.on("listening", () =>
+        socket.on("listening", () => {
+          isListening = true;
           resolve({
             port: socket.address().port,
             send: (bytes, recipient) => {
@@ -144,12 +161,9 @@ export function adaptNodeSockets(network: NodeStyleNetwork): Sockets {
                   () => undefined,
                 );
             },
-            close: () => {
-              if (!isClosed) socket.close();
-              isClosed = true;
-            },
-          }),
-        );
+            close: closeSocket,
+          });
+        });
         socket.bind(port, network.listenHost);
       }),
   };

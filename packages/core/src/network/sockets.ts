@@ -43,6 +43,8 @@ export interface Sockets {
   connectTcp(address: SocketAddress, handlers: TcpHandlers): Promise<TcpConnection>;
   listenTcp(port: number, handlers: TcpServerHandlers): Promise<TcpServer>;
   openUdp(port: number, onMessage: UdpListener): Promise<UdpSocket>;
+  /** Routes the WebSockets and requests that `openSocket` starts like the sockets above. */
+  openOnLocalNetwork?<Socket>(openSocket: () => Promise<Socket>): Promise<Socket>;
   /** Returns this device's IPv4 address on the local network, or null when it is unknown. */
   getLocalHost(): Promise<string | null>;
 }

@@ -68,6 +68,15 @@ async function fetchSocketIoSessionId(authority: string): Promise<string> {
 }
 
 /** Tries the bare address, then the Socket.IO 0.9 handshake that some Ui firmware needs. */
+async function connectUiSocket(authority: string, handlers: TcpHandlers): Promise<Transport> {
+  try {
+    return await connectWebSocket(`ws://${authority}`, handlers);
+  } catch {
+    const sessionId = await fetchSocketIoSessionId(authority);
+    return connectWebSocket(`ws://${authority}/socket.io/1/websocket/${sessionId}`, handlers);
+  }
+}
+
 const openWebSocketTransport: TransportOpener = async (sockets, address, handlers) => {
   // The probe keeps the platform's WebSocket and fetch to hosts that `sockets` may reach.
   const probe = await sockets.connectTcp(address, {
@@ -75,13 +84,9 @@ const openWebSocketTransport: TransportOpener = async (sockets, address, handler
     onClose: () => undefined,
   });
   probe.close();
-  const authority = `${address.host}:${address.port}`;
-  try {
-    return await connectWebSocket(`ws://${authority}`, handlers);
-  } catch {
-    const sessionId = await fetchSocketIoSessionId(authority);
-    return connectWebSocket(`ws://${authority}/socket.io/1/websocket/${sessionId}`, handlers);
-  }
+  const openSocket = (): Promise<Transport> =>
+    connectUiSocket(`${address.host}:${address.port}`, handlers);
+  return sockets.openOnLocalNetwork?.(openSocket) ?? openSocket();
 };
 
 export const TRANSPORT_OPENERS = {
