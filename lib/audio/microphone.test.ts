@@ -10,6 +10,7 @@ const { nativeStream, getPermission } = vi.hoisted(() => ({
   },
   getPermission: vi.fn(async () => ({ granted: true })),
 }));
+vi.mock("react-native", () => ({ Platform: { OS: "ios" } }));
 vi.mock("expo-audio", () => ({
   getRecordingPermissionsAsync: getPermission,
   requestRecordingPermissionsAsync: getPermission,

@@ -3,6 +3,7 @@ import {
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from "expo-audio";
+import { beginCapture, endCapture } from "./audio-session";
 import {
   MicrophoneError,
   type MicrophoneListener,
@@ -46,9 +47,12 @@ export async function startMicrophone({
     subscription.remove();
     stream.stop();
     stream.release();
+    // iOS refuses to resume playback during a phone call.
+    endCapture().catch(() => undefined);
   }
 
   try {
+    await beginCapture();
     await stream.start();
   } catch (error) {
     stop();

@@ -1,7 +1,8 @@
 import { type AudioClip, encodeWav } from "@worship/core/audio/audio-clip";
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { createAudioPlayer } from "expo-audio";
 import { randomUUID } from "expo-crypto";
 import { File, Paths } from "expo-file-system";
+import { joinAudioSession } from "./audio-session";
 import type { Playback, PlaybackOptions } from "./playback";
 
 /** Plays `clip` from a temporary WAV file, which is deleted when playback stops. */
@@ -9,19 +10,13 @@ export async function playClip(
   clip: AudioClip,
   { isLooping = false, onEnd }: PlaybackOptions = {},
 ): Promise<Playback> {
-  // The microphone stream leaves the iOS audio session in a record-only category.
-  await setAudioModeAsync({
-    playsInSilentMode: true,
-    allowsRecording: false,
-    shouldPlayInBackground: true,
-    interruptionMode: "mixWithOthers",
-  });
   const file = new File(Paths.cache, `clip-${randomUUID()}.wav`);
   file.create();
   file.write(encodeWav(clip));
 
   // Deactivating the session after playback would interrupt a microphone stream that has restarted.
   const player = createAudioPlayer({ uri: file.uri }, { keepAudioSessionActive: true });
+  let leaveSession: (() => void) | undefined;
   let isStopped = false;
   const subscription = player.addListener("playbackStatusUpdate", ({ didJustFinish }) => {
     if (!didJustFinish || isLooping) return;
@@ -31,6 +26,7 @@ export async function playClip(
   function stop(): void {
     if (isStopped) return;
     isStopped = true;
+    leaveSession?.();
     subscription.remove();
     player.pause();
     player.remove();
@@ -39,6 +35,7 @@ export async function playClip(
   }
 
   try {
+    leaveSession = await joinAudioSession({ onCaptureEnd: () => player.play() });
     player.loop = isLooping;
     player.play();
   } catch (error) {

@@ -1,8 +1,10 @@
 import { beforeEach, expect, it, vi } from "vitest";
+import { beginCapture } from "../audio/audio-session";
 import { openLockScreenSession } from "./open-lock-screen-session";
 
 let player, statusListener, onPlayingChange, session;
 
+vi.mock("react-native", () => ({ Platform: { OS: "ios" } }));
 vi.mock("expo-audio", () => ({ createAudioPlayer: () => player, setAudioModeAsync: vi.fn() }));
 vi.mock("expo-file-system", () => ({
   Paths: {},
@@ -36,6 +38,11 @@ it("reports a pause and a resume from the lock screen", () => {
   session.update(false, "John 3", "World English Bible");
   emitStatus(true);
   expect(onPlayingChange.mock.calls).toEqual([[false], [true]]);
+});
+
+it("reports a pause when the microphone starts", async () => {
+  await beginCapture();
+  expect(onPlayingChange).toHaveBeenCalledWith(false);
 });
 
 it("does not report the app's own pause", () => {

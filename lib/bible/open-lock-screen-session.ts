@@ -1,6 +1,7 @@
 import { encodeWav } from "@worship/core/audio/audio-clip";
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { createAudioPlayer } from "expo-audio";
 import { File, Paths } from "expo-file-system";
+import { joinAudioSession } from "../audio/audio-session";
 import type { LockScreenHandlers, LockScreenSession } from "./lock-screen-session";
 
 const SILENCE_SAMPLE_RATE = 8000;
@@ -26,13 +27,13 @@ export async function openLockScreenSession({
   onPlayingChange,
   onTick,
 }: LockScreenHandlers): Promise<LockScreenSession | null> {
-  await setAudioModeAsync({
-    playsInSilentMode: true,
-    allowsRecording: false,
-    shouldPlayInBackground: true,
-    interruptionMode: "doNotMix",
+  const { uri } = getSilenceFile();
+  const leaveSession = await joinAudioSession({
+    isExclusive: true,
+    onCaptureStart: () => onPlayingChange(false),
   });
-  const player = createAudioPlayer({ uri: getSilenceFile().uri });
+  // Deactivating the session on a pause would interrupt the microphone stream that caused it.
+  const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
   player.loop = true;
   let wasPlaying = false;
   let isPlayRequested: boolean | null = null;
@@ -57,6 +58,7 @@ export async function openLockScreenSession({
       else player.pause();
     },
     close: () => {
+      leaveSession();
       subscription.remove();
       player.clearLockScreenControls();
       player.pause();
