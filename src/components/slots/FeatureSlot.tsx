@@ -2,6 +2,7 @@ import type { Arrangement } from "@worship/core/chart/arrange-chart";
 import type { Song } from "@worship/core/songs/song";
 import { type ComponentType, createContext, type ReactNode, use } from "react";
 import type { ServicePlan } from "@/lib/sets/service-plan";
+import { ContributionBoundary } from "./ContributionBoundary";
 
 /** The places where one feature adds to another's screen, and the props that each passes. */
 export interface SlotProps {
@@ -48,6 +49,10 @@ export function FeatureSlot<Name extends keyof SlotProps>({
 }): ReactNode {
   return use(SlotsContext).map((slots, index) => {
     const Component: ComponentType<SlotProps[Name]> | undefined = slots[name];
-    return Component ? <Component key={index} {...props} /> : null;
+    return Component ? (
+      <ContributionBoundary key={index}>
+        <Component {...props} />
+      </ContributionBoundary>
+    ) : null;
   });
 }
