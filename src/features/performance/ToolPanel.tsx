@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { RADII, SPACING } from "@worship/tokens";
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { BackHandler, Platform, ScrollView, View } from "react-native";
 import { IconButton } from "@/src/components/controls/IconButton";
@@ -17,14 +18,15 @@ interface ToolPanelProps {
 export function ToolPanel({ title, isBeside, onClose, children }: ToolPanelProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (Platform.OS !== "android") return;
+    if (Platform.OS !== "android" || !isFocused) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [isFocused, onClose]);
   return (
     <View
       role="region"
