@@ -6,7 +6,13 @@ export function requestPersistentStorage(): void {}
 
 /** Deletes the cached copies of picked, photographed and shared files. */
 export async function clearPlatformStorage(): Promise<void> {
-  for (const entry of Paths.cache.list()) entry.delete();
+  for (const entry of Paths.cache.list()) {
+    try {
+      entry.delete();
+    } catch {
+      // The system keeps protected entries of its own here, which must not stop the deletion.
+    }
+  }
 }
 
 /** Restarts the app, which empties every in-memory store. */
