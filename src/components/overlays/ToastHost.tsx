@@ -4,11 +4,13 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { Touchable } from "../controls/Touchable";
+import { useBottomBarsHeight } from "../layout/BottomBar";
 import { Text } from "../text/Text";
 import { createThemedStyles } from "../theme/use-theme";
 import { hideToast, type ToastAction } from "./toast";
 
-const TAB_BAR_CLEARANCE = 80;
+/** Clears a sheet's footer, or the assistant's button above a screen's bottom bars. */
+const BOTTOM_CLEARANCE = 80;
 
 function Snackbar({
   text1,
@@ -41,12 +43,13 @@ const TOAST_CONFIG: ToastConfig = { snackbar: (params) => <Snackbar {...params} 
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const barsHeight = useBottomBarsHeight();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="snackbar"
       position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+      bottomOffset={insets.bottom + barsHeight + BOTTOM_CLEARANCE}
     />
   );
 }

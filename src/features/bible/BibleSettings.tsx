@@ -4,10 +4,9 @@ import { type ReactNode, useState } from "react";
 import { useBibleLibrary } from "@/lib/bible/use-bible-library";
 import { useBibleSettings } from "@/lib/bible/use-bible-settings";
 import { SecretRow } from "@/src/components/forms/SecretRow";
-import { Card } from "@/src/components/layout/Card";
 import { LinkRow } from "@/src/components/layout/LinkRow";
 import { ListRow } from "@/src/components/layout/ListRow";
-import { Section } from "@/src/components/layout/Section";
+import { RowSection } from "@/src/components/layout/RowSection";
 import { ChoiceSheet } from "@/src/components/overlays/ChoiceSheet";
 import { Icon } from "@/src/components/text/Icon";
 
@@ -16,27 +15,26 @@ export function BibleSettings(): ReactNode {
   const { data: library } = useBibleLibrary();
   const [isChoiceOpen, setIsChoiceOpen] = useState(false);
   return (
-    <Section title={t`Bible`}>
-      <Card>
-        <ListRow
-          icon="book-open-page-variant-outline"
-          title={t`Default translation`}
-          subtitle={library?.defaultBible.translation.name}
-          trailing={<Icon name="chevron-right" color="textMuted" />}
-          onPress={() => setIsChoiceOpen(true)}
-        />
-        <LinkRow
-          icon="download-outline"
-          title={t`More translations`}
-          subtitle={t`Download or remove`}
-          href="/translations"
-        />
-        <SecretRow
-          name="esvKey"
-          title={t`ESV key`}
-          description={t`Create a free key at api.esv.org to read the English Standard Version online. Its publisher allows only non-commercial use, and no download.`}
-        />
-      </Card>
+    <RowSection title={t`Bible`}>
+      <ListRow
+        icon="book-open-page-variant-outline"
+        title={t`Default translation`}
+        subtitle={library?.defaultBible.translation.name}
+        trailing={<Icon name="chevron-right" color="textMuted" />}
+        onPress={() => setIsChoiceOpen(true)}
+      />
+      <LinkRow
+        icon="download-outline"
+        title={t`More translations`}
+        subtitle={t`Download or remove`}
+        href="/translations"
+      />
+      <SecretRow
+        name="esvKey"
+        title={t`ESV key`}
+        description={t`Create a free key at api.esv.org to read the English Standard Version online. Its publisher allows only non-commercial use, and no download.`}
+      />
+
       {isChoiceOpen && library && (
         <ChoiceSheet
           label={t`Default translation`}
@@ -51,6 +49,6 @@ export function BibleSettings(): ReactNode {
           onClose={() => setIsChoiceOpen(false)}
         />
       )}
-    </Section>
+    </RowSection>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { bundledContent } from "@/lib/content/bundled-content";
 import { useSettings } from "@/lib/settings/use-settings";
 import { AppBar } from "@/src/components/layout/AppBar";
+import { Card } from "@/src/components/layout/Card";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
 import { Section } from "@/src/components/layout/Section";
@@ -27,9 +28,10 @@ export function PrivacyScreen(): ReactNode {
             page[language].map(({ heading, paragraphs }) => (
               <Section key={heading} title={heading}>
                 {paragraphs.map((paragraph) => (
-                  <Text key={paragraph} selectable>
-                    {paragraph}
-                  </Text>
+                  // Focusable, so that a keyboard can scroll this page, which has no controls.
+                  <Card key={paragraph} tabIndex={0}>
+                    <Text selectable>{paragraph}</Text>
+                  </Card>
                 ))}
               </Section>
             ))

@@ -9,8 +9,8 @@ import { SegmentedControl } from "@/src/components/controls/SegmentedControl";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
 import { InstrumentChips } from "@/src/components/diagrams/InstrumentChips";
 import { AppBar } from "@/src/components/layout/AppBar";
-import { Card } from "@/src/components/layout/Card";
 import { LinkRow } from "@/src/components/layout/LinkRow";
+import { RowSection } from "@/src/components/layout/RowSection";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
 import { Section } from "@/src/components/layout/Section";
@@ -48,20 +48,20 @@ export function SettingsScreen(): ReactNode {
         <Section title={t`Instrument`}>
           <InstrumentChips />
         </Section>
-        <Card>
+        <RowSection title={t`Text and touch`}>
           <ChartTextSizeRow />
           <SwitchRow
             title={t`Vibrate on touch`}
             value={settings.haptics}
             onChange={(haptics) => useSettings.setState({ haptics })}
           />
-        </Card>
+        </RowSection>
         <FeatureSlot name="settings" props={{}} />
-        <Card>
+        <RowSection title={t`About the app`}>
           <LinkRow icon="help-circle-outline" title={t`Help`} href="/help" />
           <LinkRow icon="shield-check-outline" title={t`Privacy`} href="/settings/privacy" />
           <LinkRow icon="heart-outline" title={t`Credits`} href="/settings/credits" />
-        </Card>
+        </RowSection>
       </ScrollContent>
     </Screen>
   );

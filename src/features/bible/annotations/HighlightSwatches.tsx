@@ -18,6 +18,7 @@ export function HighlightSwatches({ actions }: { actions: PassageActions }): Rea
         <Touchable
           key={color}
           aria-label={t(name)}
+          accessibilityState={{ selected: color === actions.highlightColor }}
           pressedScale={PRESSED_SCALES.icon}
           onPress={() => actions.setHighlight(color)}
           style={styles.target}

@@ -19,6 +19,7 @@ import { Sheet } from "@/src/components/overlays/Sheet";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { Text } from "@/src/components/text/Text";
 import { AddToSetlistSheet } from "@/src/features/setlists";
+import { TileButtons } from "@/src/components/controls/TileButtons";
 import { FloatingBar } from "../reader/FloatingBar";
 import { HighlightSwatches } from "./HighlightSwatches";
 import { NoteSheet } from "./NoteSheet";
@@ -97,16 +98,22 @@ export function SelectionActions({
       {isMenuOpen && (
         <Sheet title={passageName} onClose={() => onMenuOpenChange(false)}>
           <View>
-            <HighlightSwatches actions={actions} />
-            <ListRow icon={bookmark.icon} title={bookmark.label} onPress={actions.toggleBookmark} />
-            <ListRow icon="note-plus-outline" title={t`Add note`} onPress={openNoteSheet} />
+            <View style={styles.quickActions}>
+              <HighlightSwatches actions={actions} />
+              <TileButtons
+                buttons={[
+                  { ...bookmark, onPress: actions.toggleBookmark },
+                  { icon: "note-plus-outline", label: t`Add note`, onPress: openNoteSheet },
+                  { icon: "content-copy", label: t`Copy`, onPress: actions.copyText },
+                  { icon: "share-variant-outline", label: t`Share`, onPress: actions.shareText },
+                ]}
+              />
+            </View>
             <ListRow icon="playlist-plus" title={t`Add to setlist`} onPress={openSetlistSheet} />
             <FeatureSlot
               name="passageMenu"
               props={{ reference: referenceCode, translationId, closeMenu: finishAction }}
             />
-            <ListRow icon="content-copy" title={t`Copy`} onPress={actions.copyText} />
-            <ListRow icon="share-variant-outline" title={t`Share`} onPress={actions.shareText} />
             <ListRow
               icon="play-outline"
               title={t`Read aloud from here`}
@@ -128,6 +135,7 @@ export function SelectionActions({
 
 const styles = StyleSheet.create({
   bar: { width: 320, flexDirection: "column", alignItems: "stretch", gap: 0 },
+  quickActions: { gap: SPACING.xs, marginHorizontal: -SPACING.sm, marginBottom: SPACING.xs },
   passageName: { paddingTop: SPACING.xs, textAlign: "center" },
   row: { flexDirection: "row", justifyContent: "space-between" },
 });

@@ -20,7 +20,6 @@ import { startReadAloud } from "@/lib/bible/use-read-aloud";
 import { playHaptic } from "@/lib/device/haptics";
 import { ChapterPicker } from "@/src/components/bible/ChapterPicker";
 import { useReferenceLanguage } from "@/src/components/bible/use-reference-language";
-import { BottomBar } from "@/src/components/layout/BottomBar";
 import { Sheet } from "@/src/components/overlays/Sheet";
 import { SelectionActions } from "../annotations/SelectionActions";
 import { ListeningSheet } from "../listening/ListeningSheet";
@@ -152,7 +151,7 @@ export function Reader({ library, isTab, request }: ReaderProps): ReactNode {
             <ChapterPlaceholder query={mainQuery} onOpenSheet={setOpenSheet} />
           )}
         </ChapterSwipe>
-        <BottomBar style={styles.bars}>
+        <View style={styles.bars}>
           {selection ? (
             <SelectionActions
               bible={bible}
@@ -171,7 +170,7 @@ export function Reader({ library, isTab, request }: ReaderProps): ReactNode {
               onOpenReference={openReference}
             />
           )}
-        </BottomBar>
+        </View>
       </View>
 
       {openSheet === "chapter" && (
