@@ -7,13 +7,15 @@ export interface TextVariantStyle {
   /** Not applied to Devanagari, where tracking breaks the headline stroke. */
   readonly letterSpacing?: number;
   readonly textTransform?: "uppercase";
+  /** Limits the system text size, so that a title leaves room for its content. */
+  readonly maxFontScale?: number;
 }
 
 export const TEXT_VARIANTS = {
-  hero: { face: "serif", fontSize: 36, lineHeight: 44 },
-  screenTitle: { face: "serif", fontSize: 32, lineHeight: 40 },
-  sheetTitle: { face: "serif", fontSize: 24, lineHeight: 30 },
-  title: { face: "serif", fontSize: 18, lineHeight: 26 },
+  hero: { face: "serif", fontSize: 36, lineHeight: 44, maxFontScale: 1.3 },
+  screenTitle: { face: "serif", fontSize: 32, lineHeight: 40, maxFontScale: 1.3 },
+  sheetTitle: { face: "serif", fontSize: 24, lineHeight: 30, maxFontScale: 1.5 },
+  title: { face: "serif", fontSize: 18, lineHeight: 26, maxFontScale: 1.8 },
   verse: { face: "serif", fontSize: 17, lineHeight: 28 },
   quote: { face: "serifItalic", fontSize: 16, lineHeight: 24 },
   body: { face: "sans", fontSize: 16, lineHeight: 24 },

@@ -42,6 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
     maxWidth: "100%",
+    paddingVertical: SPACING.xs,
     justifyContent: "center",
   },
   chip: {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Touchable, type TouchableProps } from "../controls/Touchable";
 import { Icon, type IconName } from "../text/Icon";
 import { Text } from "../text/Text";
+import { useHasLargeText } from "../text/use-has-large-text";
 
 export interface ListRowProps extends Omit<TouchableProps, "children"> {
   readonly title: string;
@@ -24,10 +25,12 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps): ReactNode {
+  // Only a row that is not pressable can hold a wide control, such as a stepper.
+  const canWrap = useHasLargeText() && !props.onPress;
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? "error" : "primary"} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, canWrap && styles.wrappingTexts]}>
         <Text color={isDestructive ? "error" : "text"}>{title}</Text>
         {subtitle ? (
           <Text variant="supporting" color="textMuted">
@@ -38,7 +41,8 @@ export function ListRow({
       {trailing}
     </>
   );
-  if (!props.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!props.onPress)
+    return <View style={[styles.row, canWrap && styles.wrappingRow, style]}>{content}</View>;
   return (
     <Touchable {...props} style={[styles.row, style]}>
       {content}
@@ -56,5 +60,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     borderRadius: RADII.row,
   },
+  wrappingRow: { flexWrap: "wrap", alignContent: "center", rowGap: SPACING.xs },
   texts: { flex: 1 },
+  wrappingTexts: { minWidth: 140 },
 });

@@ -19,7 +19,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactN
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text role="heading" variant="screenTitle" color="textStrong" maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant="screenTitle" color="textStrong">
           {title}
         </Text>
         {subtitle ? (

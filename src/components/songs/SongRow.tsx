@@ -27,7 +27,7 @@ export const SongRow = memo(function SongRow({
       style={[styles.row, isSelected && styles.selected]}
     >
       <View style={styles.texts}>
-        <Text variant="title" color="textStrong" numberOfLines={1}>
+        <Text variant="title" color="textStrong" numberOfLines={2}>
           {song.title}
         </Text>
         {details ? (

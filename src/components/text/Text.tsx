@@ -1,9 +1,15 @@
 import { containsDevanagari } from "@worship/core/text/devanagari";
-import type { ColorRole, TextVariant } from "@worship/tokens";
+import {
+  type ColorRole,
+  TEXT_VARIANTS,
+  type TextVariant,
+  type TextVariantStyle,
+} from "@worship/tokens";
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { useColors } from "../theme/use-theme";
 import { getTextStyle } from "./text-style";
+import { VoiceOverAnnouncement } from "./VoiceOverAnnouncement";
 
 export interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
@@ -27,5 +33,19 @@ export function Text({
 }: TextProps): ReactNode {
   const colors = useColors();
   const textStyle = getTextStyle(variant, hasDevanagariText(props.children), scale);
-  return <NativeText {...props} style={[textStyle, { color: colors[color] }, style]} />;
+  const { maxFontScale }: TextVariantStyle = TEXT_VARIANTS[variant];
+  const text = (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale}
+      {...props}
+      style={[textStyle, { color: colors[color] }, style]}
+    />
+  );
+  if (!props["aria-live"] || typeof props.children !== "string") return text;
+  return (
+    <>
+      {text}
+      <VoiceOverAnnouncement text={props.children} />
+    </>
+  );
 }

@@ -3,7 +3,7 @@ import { listDueCards } from "@worship/core/learn/flashcards";
 import { PRESSED_SCALES, RADII, SIZES, SPACING } from "@worship/tokens";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { Button } from "@/src/components/controls/Button";
 import { Touchable } from "@/src/components/controls/Touchable";
@@ -14,6 +14,7 @@ import { TabHeader } from "@/src/components/layout/TabHeader";
 import { Icon, type IconName } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
 import { createThemedStyles, useColors } from "@/src/components/theme/use-theme";
+import { useHasLargeText } from "@/src/components/text/use-has-large-text";
 import { useDecks } from "./flashcards/use-decks";
 import { PracticeSongPicker } from "./practice/PracticeSongPicker";
 
@@ -24,12 +25,9 @@ interface ToolTileProps {
   readonly onPress: () => void;
 }
 
-/** Above this system font scale, two tiles no longer fit side by side on a phone. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 function ToolTile({ icon, title, subtitle, onPress }: ToolTileProps): ReactNode {
   const styles = useStyles();
-  const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "100%" : "40%";
+  const flexBasis = useHasLargeText() ? "100%" : "40%";
   return (
     <Touchable
       pressedScale={PRESSED_SCALES.button}

@@ -18,7 +18,7 @@ export function SongHeading({ song }: { song: Song }): ReactNode {
           {song.hymnNumber}
         </Text>
       ) : null}
-      <Text role="heading" variant="screenTitle" color="textStrong" maxFontSizeMultiplier={1.3}>
+      <Text role="heading" variant="screenTitle" color="textStrong">
         {song.title}
       </Text>
       {details ? (

@@ -13,12 +13,16 @@ import { TransposeStepper } from "@/src/components/chart/TransposeStepper";
 import { Button } from "@/src/components/controls/Button";
 import { Card } from "@/src/components/layout/Card";
 import { Text } from "@/src/components/text/Text";
+import { useHasLargeText } from "@/src/components/text/use-has-large-text";
 
 interface SongKeyControlsProps {
   readonly arrangement: Arrangement;
   readonly preferences: SongPreferences;
   readonly onChange: (changes: Partial<SongPreferences>) => void;
 }
+
+/** Matches the space before a fret number or a separator. */
+const UNBREAKABLE_SPACE_PATTERN = / (?=[\d·])/g;
 
 export function SongKeyControls({
   arrangement,
@@ -27,6 +31,7 @@ export function SongKeyControls({
 }: SongKeyControlsProps): ReactNode {
   const { t, i18n } = useLingui();
   const [isExpanded, setIsExpanded] = useState(false);
+  const hasLargeText = useHasLargeText();
   if (!arrangement.keys)
     return (
       <Card style={styles.card}>
@@ -38,8 +43,12 @@ export function SongKeyControls({
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Text variant="title" color="textStrong" style={styles.keyLine}>
-          {describeKeys(i18n, arrangement)}
+        <Text
+          variant="title"
+          color="textStrong"
+          style={[styles.keyLine, hasLargeText && styles.fullWidth]}
+        >
+          {describeKeys(i18n, arrangement).replace(UNBREAKABLE_SPACE_PATTERN, "\u00A0")}
         </Text>
         <TransposeStepper
           value={preferences.transposeSemis}
@@ -89,5 +98,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   keyLine: { flexGrow: 1, flexBasis: 120, paddingLeft: SPACING.xs },
+  fullWidth: { flexBasis: "100%" },
   textButton: { marginVertical: -SPACING.sm, paddingHorizontal: SPACING.xs },
 });

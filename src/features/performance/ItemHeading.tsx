@@ -27,7 +27,7 @@ export function ItemHeading({ title, details, notes }: ItemHeadingProps): ReactN
         </Text>
         <ConnectionBadge />
       </View>
-      <Text variant="bodyStrong" color="accent">
+      <Text variant="bodyStrong" color="accent" maxFontSizeMultiplier={1.5}>
         {details}
       </Text>
       {notes ? (

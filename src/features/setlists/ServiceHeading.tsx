@@ -25,7 +25,7 @@ export function ServiceHeading({ plan: { setlist, items } }: { plan: ServicePlan
           {formatFullDate(i18n, parseISO(setlist.serviceDate))}
         </Text>
       ) : null}
-      <Text role="heading" variant="screenTitle" color="textStrong" maxFontSizeMultiplier={1.3}>
+      <Text role="heading" variant="screenTitle" color="textStrong">
         {setlist.name}
       </Text>
       <Text testID="service-total" variant="bodyStrong">

@@ -16,7 +16,7 @@ interface NoteDisplayProps {
 }
 
 /** The note name's font size as a fraction of the window height. */
-const NOTE_SIZE_FRACTION = 0.23;
+const NOTE_SIZE_FRACTION = 0.2;
 
 function formatCents(cents: number): string {
   const rounded = Math.round(cents);
@@ -82,9 +82,9 @@ export function NoteDisplay({ reading, tuning, isPlayingTone }: NoteDisplayProps
             />
           )}
         </View>
-        <View aria-live="polite" style={styles.advice}>
+        <View style={styles.advice}>
           {advice.icon && <Icon name={advice.icon} color="accent" size={32} />}
-          <Text variant="screenTitle" style={styles.centered}>
+          <Text aria-live="polite" variant="screenTitle" style={styles.centered}>
             {advice.text}
           </Text>
         </View>

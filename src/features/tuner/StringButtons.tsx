@@ -31,7 +31,11 @@ export function StringButtons({ strings, activeNote, onPress }: StringButtonsPro
               style={[styles.string, isActive && styles.activeString]}
               onPress={() => onPress(note)}
             >
-              <Text variant="bodyStrong" color={isActive ? "onPrimary" : "text"}>
+              <Text
+                variant="bodyStrong"
+                color={isActive ? "onPrimary" : "text"}
+                maxFontSizeMultiplier={1.5}
+              >
                 {noteName}
               </Text>
             </Touchable>

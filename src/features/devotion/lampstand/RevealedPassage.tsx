@@ -52,7 +52,7 @@ export function RevealedPassage({ passage }: { passage: Passage }): ReactNode {
     );
   }, [itemCount, progress]);
 
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const phoneScale = text.length > LONG_PASSAGE_LENGTH ? TEXT_SCALES.long : TEXT_SCALES.short;
   const scale = Math.min(width, height) >= BREAKPOINTS.tablet ? TEXT_SCALES.tablet : phoneScale;
   const citation = formatCitation(passage);
@@ -68,7 +68,7 @@ export function RevealedPassage({ passage }: { passage: Passage }): ReactNode {
       <View
         style={[
           styles.words,
-          { columnGap: WORD_GAP * scale },
+          { columnGap: WORD_GAP * scale * fontScale },
           translation.direction === "rtl" && styles.rightToLeft,
         ]}
       >

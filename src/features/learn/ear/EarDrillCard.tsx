@@ -24,6 +24,7 @@ import { useSoundPlayer } from "@/src/components/diagrams/use-sound-player";
 import { Card } from "@/src/components/layout/Card";
 import { Text } from "@/src/components/text/Text";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
+import { VoiceOverAnnouncement } from "@/src/components/text/VoiceOverAnnouncement";
 
 interface EarDrillCardProps {
   readonly drill: EarDrill;
@@ -80,13 +81,15 @@ export function EarDrillCard({ drill, results }: EarDrillCardProps): ReactNode {
     return choice === answer ? "close" : undefined;
   }
 
+  const resultText = isCorrect ? t`Correct: ${correctName}` : t`It was ${correctName}`;
   return (
     <Card style={styles.card}>
+      <VoiceOverAnnouncement text={answer ? resultText : ""} />
       <View aria-live="polite" style={styles.status}>
         {answer ? (
           <>
             <Text variant="title" color={isCorrect ? "success" : "error"} style={styles.centered}>
-              {isCorrect ? t`Correct: ${correctName}` : t`It was ${correctName}`}
+              {resultText}
             </Text>
             <Text
               variant="supporting"

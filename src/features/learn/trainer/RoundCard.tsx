@@ -14,6 +14,7 @@ import { Button } from "@/src/components/controls/Button";
 import { Card } from "@/src/components/layout/Card";
 import { ProgressBar } from "@/src/components/states/ProgressBar";
 import { Text } from "@/src/components/text/Text";
+import { VoiceOverAnnouncement } from "@/src/components/text/VoiceOverAnnouncement";
 
 interface RoundCardProps {
   readonly round: TrainerRound;
@@ -50,6 +51,7 @@ export function RoundCard({ round, onSkip, onRestart, onEnd }: RoundCardProps): 
         fraction={round.responseTimesMs.length / ROUND_LENGTH}
         label={t`Chords finished`}
       />
+      <VoiceOverAnnouncement text={target ? formatChord(target) : t`Score: ${score}`} />
       <View aria-live="polite" style={styles.prompt}>
         <Text variant="eyebrow" color="textMuted">
           {target ? t`Score: ${score}` : t`Your score out of 1000`}

@@ -9,6 +9,7 @@ import { Card } from "@/src/components/layout/Card";
 import { Icon } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
+import { useHasLargeText } from "@/src/components/text/use-has-large-text";
 import { LevelMeter } from "./LevelMeter";
 import { describeStrip } from "./mixer-labels";
 import { formatParameterValue, ParameterSlider } from "./ParameterSlider";
@@ -52,6 +53,7 @@ export const ChannelStrip = memo(function ChannelStrip({
 }: ChannelStripProps): ReactNode {
   const { t, i18n } = useLingui();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { session, strip } = stripProps;
   const { parameter, ...fader } = useParameter<number>(
     stripProps,
@@ -68,7 +70,11 @@ export const ChannelStrip = memo(function ChannelStrip({
   return (
     <Card testID="channel-strip" style={styles.card}>
       <View style={styles.header}>
-        <Touchable aria-label={t`Open ${name}`} onPress={() => onOpen(strip)} style={styles.title}>
+        <Touchable
+          aria-label={t`Open ${name}`}
+          onPress={() => onOpen(strip)}
+          style={[styles.title, hasLargeText && styles.fullWidth]}
+        >
           <View style={styles.names}>
             <Text variant="bodyStrong" color="textStrong" numberOfLines={1}>
               {name}
@@ -96,7 +102,13 @@ export const ChannelStrip = memo(function ChannelStrip({
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexGrow: 1, margin: SPACING.xs, padding: SPACING.sm },
-  header: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACING.sm,
+  },
   title: {
     flex: 1,
     minHeight: SIZES.touchTarget,
@@ -106,6 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: 10,
     borderRadius: RADII.row,
   },
+  fullWidth: { minWidth: "100%" },
   names: { flexShrink: 1 },
   level: { fontVariant: ["tabular-nums"], paddingRight: SPACING.xs },
   mute: {

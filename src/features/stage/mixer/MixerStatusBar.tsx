@@ -43,10 +43,10 @@ export function MixerStatusBar({ mixer, onEdit, children }: MixerStatusBarProps)
     <View style={styles.frame}>
       <View style={styles.bar}>
         <View style={styles.titles}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {name}
           </Text>
-          <Text variant="label" color={color} aria-live="polite">
+          <Text variant="label" color={color} aria-live="polite" maxFontSizeMultiplier={1.3}>
             {status === "online" && isLocked ? t`Connected, locked` : t(label)}
           </Text>
         </View>
