@@ -6,18 +6,13 @@ import {
   encodeBackup,
 } from "@worship/core/backup/backup-content";
 import { BackupError } from "@worship/core/backup/backup-error";
-import { getRandomValues } from "expo-crypto";
 import type { PickedFile } from "../device/pick-files";
+import { getRandomBytes } from "../device/random-bytes";
 import type { MediaStore } from "../media/media-store";
 import type { Database } from "../storage/database";
 import { readBackupSettings } from "./backup-settings";
 import { readBackupTables } from "./read-tables";
 import { assertSchemaSupported } from "./restore-tables";
-
-/** expo-crypto's own getRandomBytes may fall back to Math.random in a development build. */
-function getRandomBytes(byteCount: number): Uint8Array {
-  return getRandomValues(new Uint8Array(byteCount));
-}
 
 export async function createBackupBytes(
   database: Database,

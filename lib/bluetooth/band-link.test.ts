@@ -81,3 +81,18 @@ test.each(["android", "ios"])("a member finds an %s host and receives its set", 
   await vi.advanceTimersByTimeAsync(10_000);
   expect(member.snapshot.topics.set).toEqual(set);
 });
+
+test("dialling rejects when no host is in range", async () => {
+  advertising = {};
+  const dial = await createBluetoothDialer();
+  await Promise.all([
+    expect(dial({})).rejects.toThrow("No band host"),
+    vi.advanceTimersByTimeAsync(10_000),
+  ]);
+});
+
+test("a phone that cannot advertise rejects and stops listening", async () => {
+  vi.spyOn(Peripheral.prototype, "startAdvertising").mockRejectedValueOnce(new Error("code 5"));
+  await expect(listenOverBluetooth({})).rejects.toThrow("code 5");
+  expect(radio.listenerCount("onWrite")).toBe(0);
+});

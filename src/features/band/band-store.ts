@@ -2,9 +2,10 @@ import type { MemberSnapshot } from "@worship/core/band/room-member";
 import { type Member, MEMBER_ROLES, type RoomTopics } from "@worship/core/band/messages";
 import { type Transport, TRANSPORTS } from "@worship/core/band/room-address";
 import { createRoomCode } from "@worship/core/band/room-code";
-import { getRandomBytes, randomUUID } from "expo-crypto";
+import { randomUUID } from "expo-crypto";
 import * as v from "valibot";
 import { create } from "zustand";
+import { getRandomBytes } from "@/lib/device/random-bytes";
 import { createSettingsStore } from "@/lib/settings/create-settings-store";
 
 const hostingSchema = v.object({

@@ -6,7 +6,6 @@ import {
   type NearbyRoom,
   probeForRooms,
 } from "@worship/core/band/discovery";
-import { FLUSH_TIMEOUT_MS } from "@worship/core/band/outbox";
 import { formatRoomAddress, parseRoomAddress, ROOM_PORT } from "@worship/core/band/room-address";
 import { createRoomHost, type RoomHost } from "@worship/core/band/room-host";
 import { type Dialer, joinRoom } from "@worship/core/band/room-member";
@@ -75,10 +74,7 @@ export async function hostOverWifi(room: RoomHost, services: Services): Promise<
 }
 
 export async function hostOverBluetooth(room: RoomHost): Promise<ReleaseResource> {
-  const { listenOverBluetooth } = await import("@/lib/bluetooth/band-peripheral");
-  const stopListening = await listenOverBluetooth(room);
-  // The delay lets the room's last message reach the members.
-  return () => void setTimeout(stopListening, FLUSH_TIMEOUT_MS);
+  return (await import("./bluetooth-transport")).hostBluetoothRoom(room);
 }
 
 export async function hostOverInternet({ firebase }: Services): Promise<ReleaseResource> {
@@ -98,7 +94,7 @@ async function createDialer(membership: Membership, services: Services): Promise
       });
     }
     case "bluetooth":
-      return (await import("@/lib/bluetooth/band-central")).createBluetoothDialer();
+      return (await import("./bluetooth-transport")).createEncryptedDialer(code);
     case "remote":
       if (!services.firebase) throw new TransportError("unavailable");
       return createSignedInDialer(services.firebase, code);

@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import {
   createPosition,
@@ -6,11 +7,14 @@ import {
   ROOM_CODE,
 } from "@/dev/band/band-fixtures";
 import { createRandom } from "@/dev/testing/seeded-random";
+import { deriveRoomKey, encryptDialer, encryptServer } from "./encrypted-stream";
 import { createPacketServer, createPacketStream } from "./packet-stream";
 import { createRoomHost } from "./room-host";
 
 const SET = createSampleSet(8);
 const PACKET_DURATION_MS = 8;
+const ENCRYPTION = { roomKey: await deriveRoomKey(ROOM_CODE), getRandomBytes: randomBytes };
+const OTHER_ENCRYPTION = { ...ENCRYPTION, roomKey: await deriveRoomKey("AAAAAA") };
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -19,9 +23,11 @@ afterEach(() => vi.useRealTimers());
 function createRadio(lossRate, seed = 1) {
   const random = createRandom(seed);
   const streams = [];
+  const payloads = [];
   let server;
 
   async function transmitPacket(packet, receivers) {
+    payloads.push(packet.subarray(4));
     await new Promise((resolve) => setTimeout(resolve, PACKET_DURATION_MS));
     for (const receiver of receivers) {
       const deliverPacket = () => receiver.receivePacket(packet.slice(0, 20));
@@ -30,24 +36,28 @@ function createRadio(lossRate, seed = 1) {
     }
   }
 
+  async function openStream(handlers) {
+    const streamId = 300 + streams.length;
+    streams.push(
+      createPacketStream(streamId, (packet) => transmitPacket(packet, [server]), handlers),
+    );
+    return streams.at(-1);
+  }
+
   return {
     startHost(topics) {
       const host = createRoomHost(ROOM_CODE);
       host.publish(topics);
       const ownServer = createPacketServer(
         (packet) => transmitPacket(packet, server === ownServer ? streams : []),
-        host,
+        encryptServer(host, ENCRYPTION),
       );
       server = ownServer;
       return host;
     },
-    async dial(handlers) {
-      const streamId = 300 + streams.length;
-      streams.push(
-        createPacketStream(streamId, (packet) => transmitPacket(packet, [server]), handlers),
-      );
-      return streams.at(-1);
-    },
+    payloads,
+    openStream,
+    dial: encryptDialer(openStream, ENCRYPTION),
   };
 }
 
@@ -84,6 +94,36 @@ test("a member rejoins a host that was killed and restarted", async () => {
   await vi.advanceTimersByTimeAsync(20_000);
   radio.startHost({ position: createPosition(1) });
   await vi.advanceTimersByTimeAsync(15_000);
+  expect(member.snapshot.topics.position).toEqual(createPosition(1));
+});
+
+test.each([ROOM_CODE, "Guitar", "item-7"])("%s is never sent as plaintext", async (text) => {
+  const radio = createRadio(0);
+  radio.startHost({ position: createPosition(7) });
+  const member = joinTestMember(radio.dial);
+  await vi.advanceTimersByTimeAsync(5000);
+  expect(member.snapshot.topics.position).toEqual(createPosition(7));
+  expect(Buffer.concat(radio.payloads).includes(text)).toBe(false);
+});
+
+test("a member with another room's key is told that the code is wrong", async () => {
+  const radio = createRadio(0.1);
+  radio.startHost({ set: SET });
+  const member = joinTestMember(encryptDialer(radio.openStream, OTHER_ENCRYPTION));
+  await vi.advanceTimersByTimeAsync(5000);
+  expect(member.snapshot).toEqual({ status: "wrong-code", topics: {} });
+});
+
+test("a member redials after a corrupt record", async () => {
+  const radio = createRadio(0);
+  const host = radio.startHost({ position: createPosition(0) });
+  const openStream = vi.fn(radio.openStream);
+  const member = joinTestMember(encryptDialer(openStream, ENCRYPTION));
+  await vi.advanceTimersByTimeAsync(2000);
+  openStream.mock.lastCall[0].onData(new Uint8Array(32));
+  host.publish({ position: createPosition(1) });
+  await vi.advanceTimersByTimeAsync(2000);
+  expect(openStream).toHaveBeenCalledTimes(2);
   expect(member.snapshot.topics.position).toEqual(createPosition(1));
 });
 
