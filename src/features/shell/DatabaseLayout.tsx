@@ -10,6 +10,9 @@ import { Screen } from "@/src/components/layout/Screen";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { DatabaseErrorState } from "./DatabaseErrorState";
 
+/** From iOS 26, a swipe anywhere would otherwise go back, also out of a running performance. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const useOpenError = create<{ error: Error | null }>(() => ({ error: null }));
 
 /** Outlives the layout, because a second connection would bypass the transaction queue. */
@@ -35,7 +38,7 @@ export function DatabaseLayout(): ReactNode {
     );
   return (
     <DatabaseContext value={database}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={SCREEN_OPTIONS} />
       <FeatureSlot name="appOverlay" props={{}} />
     </DatabaseContext>
   );
