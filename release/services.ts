@@ -1,7 +1,6 @@
 import { PUBLIC_BIBLE_ENDPOINTS } from "@/lib/bible/bible-endpoints";
 import type { FirebaseSettings } from "@/lib/cloud/firebase-settings";
 import { deviceSockets } from "@/lib/network/device-sockets";
-import { routeOverWifi } from "@/lib/network/route-over-wifi";
 import type { Services } from "@/lib/services/services";
 import { openSqliteConnection } from "@/lib/storage/sqlite-connection";
 import { releaseMediaStores } from "./media/chosen-directory";
@@ -15,7 +14,7 @@ function readFirebaseSettings(): FirebaseSettings | null {
 
 export const releaseServices: Services = {
   openConnection: openSqliteConnection,
-  sockets: deviceSockets && routeOverWifi(deviceSockets),
+  sockets: deviceSockets,
   bibleEndpoints: PUBLIC_BIBLE_ENDPOINTS,
   mediaStores: releaseMediaStores,
   firebase: readFirebaseSettings(),

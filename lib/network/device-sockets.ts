@@ -4,6 +4,7 @@ import { getIpAddressAsync } from "expo-network";
 import UdpSockets from "react-native-udp";
 import { requireLinkedLibrary } from "../device/linked-library";
 import { adaptNodeSockets } from "./adapt-node-sockets";
+import { routeOverWifi } from "./route-over-wifi";
 
 const ANY_ADDRESS = "0.0.0.0";
 
@@ -14,13 +15,15 @@ const TcpSockets = requireLinkedLibrary<typeof import("react-native-tcp-socket")
 
 export const deviceSockets: Sockets | null =
   TcpSockets &&
-  adaptNodeSockets({
-    listenHost: ANY_ADDRESS,
-    createConnection: (address, onConnect) => TcpSockets.createConnection(address, onConnect),
-    createServer: (onConnection) => TcpSockets.createServer(onConnection),
-    createDatagramSocket: () => UdpSockets.createSocket({ type: "udp4" }),
-    getLocalHost: async () => {
-      const host = await getIpAddressAsync().catch(() => ANY_ADDRESS);
-      return host === ANY_ADDRESS ? null : host;
-    },
-  });
+  routeOverWifi(
+    adaptNodeSockets({
+      listenHost: ANY_ADDRESS,
+      createConnection: (options, onConnect) => TcpSockets.createConnection(options, onConnect),
+      createServer: (onConnection) => TcpSockets.createServer(onConnection),
+      createDatagramSocket: () => UdpSockets.createSocket({ type: "udp4" }),
+      getLocalHost: async () => {
+        const host = await getIpAddressAsync().catch(() => ANY_ADDRESS);
+        return host === ANY_ADDRESS ? null : host;
+      },
+    }),
+  );
