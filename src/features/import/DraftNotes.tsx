@@ -31,6 +31,7 @@ const WARNING_MESSAGES: Partial<Record<DraftWarning["code"], MessageDescriptor>>
   "recognized-text": msg`This was read from a picture. Compare the words and chords with the source.`,
   "garbled-text": msg`Some characters could not be read. Check the spelling.`,
   "unlikely-song": msg`This does not look like one song. Remove what is not sung, or discard it.`,
+  "unknown-chord": msg`A chord is not recognised, so it will not change with the key.`,
   "key-mismatch": msg`The chords do not fit the key that the file states. Check the key.`,
 };
 
@@ -49,6 +50,7 @@ const REASON_LABELS: Record<DraftChange["reason"], MessageDescriptor> = {
   "scan-error": msg`Scan error`,
   "page-furniture": msg`Left out`,
   bracket: msg`Bracket`,
+  "chord-name": msg`German chord name`,
   correction: msg`Your correction`,
 };
 

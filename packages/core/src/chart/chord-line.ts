@@ -8,16 +8,21 @@ export interface PositionedChord {
 }
 
 /** A parenthesised remark such as "(last time)", a bar line, or a run of other characters. */
-const TOKEN_PATTERN = /\([A-Za-z\d][a-z]{1,12} [\w .]{1,30}\)|\|+|[^\s|]+/g;
-const REMARK_PATTERN = /^\([\w .]+\)$/;
+const TOKEN_PATTERN = /\((?:[A-Za-z\d][a-z]{1,12}|\d) [\w .,…]{1,30}\)|\|+|[^\s|]+/g;
+const REMARK_PATTERN = /^\([\w .,…]+\)$/;
 /** One cue such as "hold", or one mistyped chord, may stand among this many chords. */
 const MIN_CHORDS_BESIDE_WORD = 3;
 const WORD_PATTERN = /^[\w#/.!]{1,12}$/;
 const NO_CHORD_PATTERN = /^\(?N\.?C\.?\)?$/;
 
-/** A lower-case root is valid inside brackets, but on a plain line "a" and "am" are words. */
-function isChordToken(token: string): boolean {
-  return splitChordText(token) !== null && !/^\(?[a-g]|[,!]$/.test(token);
+/** Valid inside brackets, but on a plain line "a", "am", "As", "A," and "B2B" may be words. */
+const AMBIGUOUS_CHORD_PATTERN = /^\W*(?:[a-h]|(?:As|Es|Des|Dis)\W*$|[A-H]+\d[A-H])|[,!]$/;
+/** An ambiguous token is a chord when the line has this many chords with a capital root. */
+const MIN_CHORDS_BESIDE_AMBIGUOUS = 2;
+
+function countCapitalChords(tokens: readonly PositionedChord[]): number {
+  return tokens.filter(({ text }) => !/^\W*[a-h]/.test(text) && extractChords(text).length > 0)
+    .length;
 }
 
 /** Returns the tokens of a line that holds only chords, marks and remarks. Returns null for lyrics. */
@@ -26,21 +31,17 @@ export function parseChordLine(line: string): PositionedChord[] | null {
   let hasWord = false;
   for (const match of line.matchAll(TOKEN_PATTERN)) {
     const [text] = match;
-    if (!isChordToken(text) && !REMARK_PATTERN.test(text)) {
+    if (!splitChordText(text) && !REMARK_PATTERN.test(text)) {
       if (hasWord || tokens.length === 0 || !WORD_PATTERN.test(text)) return null;
       hasWord = true;
     }
     tokens.push({ text, column: match.index });
   }
-  if (hasWord) {
-    const chordCount = tokens.filter(({ text }) => extractChords(text).length > 0).length;
-    return chordCount >= MIN_CHORDS_BESIDE_WORD ? tokens : null;
-  }
-  const hasChord = tokens.some(
-    ({ text }) =>
-      NO_CHORD_PATTERN.test(text) || (isChordToken(text) && extractChords(text).length > 0),
-  );
-  return hasChord ? tokens : null;
+  const chordCount = countCapitalChords(tokens);
+  if (hasWord) return chordCount >= MIN_CHORDS_BESIDE_WORD ? tokens : null;
+  if (tokens.some(({ text }) => AMBIGUOUS_CHORD_PATTERN.test(text) && !REMARK_PATTERN.test(text)))
+    return chordCount >= MIN_CHORDS_BESIDE_AMBIGUOUS ? tokens : null;
+  return chordCount > 0 || tokens.some(({ text }) => NO_CHORD_PATTERN.test(text)) ? tokens : null;
 }
 
 /** Returns a ChordPro line with each of `chords`, in ascending column order, inserted into `lyric`. */

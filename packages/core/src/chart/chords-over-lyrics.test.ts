@@ -29,3 +29,28 @@ test.each(["Am I a soldier of the cross", "A mighty fortress", "{sot}\nG  D\n{eo
     expect(convertChordsOverLyrics(text)).toBe(text);
   },
 );
+
+test.each([
+  ["Em, C2, G", "[Em,] [C2,] [G]"],
+  ["G Am add9 F2", "[G] [Am] [add9] [F2]"],
+  ["a F C G", "[a] [F] [C] [G]"],
+  ["G Gsus (4 times)", "[G] [Gsus] [(4 times)]"],
+  ["Intro D A Bm", "Intro:\n[D] [A] [Bm]"],
+])("reads the chord row %j", (line, expected) => {
+  expect(convertChordsOverLyrics(line)).toBe(expected);
+});
+
+test.each(["As", "As a", "ABBA", "BE A FACE", "Chorus A x2"])(
+  "does not read %j as a chord row",
+  (line) => {
+    expect(convertChordsOverLyrics(line)).toBe(line);
+  },
+);
+
+test.each([
+  ["code units", "G     C    D"],
+  ["spacing characters", "G   C   D"],
+  ["clusters", "G  C  D"],
+])("places chords over Devanagari whose columns count %s", (_, chordRow) => {
+  expect(convertChordsOverLyrics(`${chordRow}\nप्रभु मेरो गोठालो`)).toBe("[G]प्रभु [C]मेरो [D]गोठालो");
+});

@@ -1,10 +1,12 @@
 import { splitLines } from "../text/lines";
 import { insertChords, parseChordLine } from "./chord-line";
+import { applyColumnRule, type ChordRow, selectColumnRule } from "./devanagari-columns";
 import { LITERAL_SECTION_KINDS, parseDirective } from "./directives";
 import { parseSectionHeading } from "./section-labels";
 
 const TAB_WIDTH = 8;
-const TABLATURE_PATTERN = /^\s*[A-Ga-g][#b]? ?[|:][-\d|hpbrsx/\\~^()*. ]{6,}$/;
+const TABLATURE_PATTERN =
+  /^\s*(?:[A-Ga-g][#b]? ?(?:[|:]|--)[-\d|hpbrsxXA-Ge/\\~^()*. ]{6,}|-+[\dx][-\dx]*-)$/;
 const BRACKET_CHORD_PATTERN = /\[[A-H][^[\]]{0,16}\]/;
 
 /** Expands tabs and replaces non-breaking spaces, so that a string index is a column. */
@@ -29,7 +31,8 @@ function isPlainLyric(line: string): boolean {
     !BRACKET_CHORD_PATTERN.test(line) &&
     !isTablature(line) &&
     !parseSectionHeading(line) &&
-    !parseChordLine(line)
+    !parseChordLine(line) &&
+    !convertLabelledChords(line)
   );
 }
 
@@ -41,11 +44,15 @@ function getBlockKind(line: string): string | null {
   return /^start_of_(.+)/.exec(name)?.[1] ?? null;
 }
 
-/** Converts "Intro: A D" to a heading and a chord line. Returns null for other lines. */
+/** Converts "Intro: A D" or "Intro A D" to a heading and a chord line. Returns null for other lines. */
 function convertLabelledChords(line: string): string | null {
-  const [, headingText = "", chordText = ""] = /^([^:\]]{1,30}[:\]])(.+)$/.exec(line) ?? [];
+  const [, headingText = "", chordText = ""] =
+    /^([^:\]]{1,30}[:\]])(.+)$/.exec(line) ??
+    /^ *([A-Za-z-]{3,12}(?: \d)?)\.? (.+ .+)$/.exec(line) ??
+    [];
   const heading = parseSectionHeading(headingText);
-  const chords = heading && parseChordLine(chordText);
+  if (!heading || parseSectionHeading(line)) return null;
+  const chords = parseChordLine(chordText);
   return chords && `${heading.label}:\n${insertChords("", chords)}`;
 }
 
@@ -57,7 +64,7 @@ export function hasChordLines(text: string): boolean {
 /** Merges each chord line into the lyric below it as ChordPro. Other lines pass through. */
 export function convertChordsOverLyrics(text: string): string {
   const lines = splitLines(text).map(normalizeColumns);
-  const output: string[] = [];
+  const output: (string | ChordRow)[] = [];
   let isInLiteralBlock = false;
   for (let index = 0; index < lines.length; index++) {
     const line = lines[index]!;
@@ -72,8 +79,13 @@ export function convertChordsOverLyrics(text: string): string {
     } else {
       const chords = parseChordLine(line);
       const lyric = chords && isPlainLyric(lines[index + 1] ?? "") ? lines[++index]! : "";
-      output.push(chords ? insertChords(lyric, chords) : (convertLabelledChords(line) ?? line));
+      output.push(chords ? { chords, lyric } : (convertLabelledChords(line) ?? line));
     }
   }
-  return output.join("\n");
+  const columnRule = selectColumnRule(output.filter((row) => typeof row !== "string"));
+  return output
+    .map((row) =>
+      typeof row === "string" ? row : insertChords(row.lyric, applyColumnRule(row, columnRule)),
+    )
+    .join("\n");
 }

@@ -2,13 +2,13 @@
 // prettier-ignore
 const SECTION_NAMES: Record<string, readonly string[]> = {
   verse: ["verse", "vers", "strophe", "stanza", "पद", "अन्तरा", "अंतरा"],
-  chorus: ["chorus", "refrain", "कोरस", "स्थायी", "टेक"],
+  chorus: ["chorus", "refrain", "refren", "कोरस", "स्थायी", "टेक"],
   pre_chorus: ["pre-chorus", "pre chorus", "prechorus", "pre-refrain"],
   post_chorus: ["post-chorus", "post chorus", "postchorus"],
   bridge: ["bridge", "ब्रिज"],
   intro: ["introduction", "intro"],
-  outro: ["outro", "ending", "coda"],
-  instrumental: ["instrumental", "interlude", "turnaround", "solo", "breakdown", "riff"],
+  outro: ["outro", "outtro", "ending", "coda"],
+  instrumental: ["instrumental", "instr", "interlude", "turnaround", "solo", "breakdown", "riff"],
   tag: ["tag", "vamp"],
 };
 
@@ -20,8 +20,9 @@ const KIND_BY_NAME = new Map(
 
 /** A name, then optionally a number, a repeat count and a remark: "Last Chorus 2a x2 (soft)". */
 const LABEL_PATTERN = new RegExp(
-  `^(?:(?:final|last|half|alt|[1-9](?:st|nd|rd|th)) )?(${[...KIND_BY_NAME.keys()].join("|")})` +
-    String.raw`(?: ?[\d०-९]{1,2}[a-z]?| [a-d]| [ivx]{1,4})?(?: \*\w{1,3}| [x×] ?\d| \d[x×]| ?\([^()[\]]*\)){0,3}$`,
+  `^(?:(?:first|second|final|last|half|full|short|soft|alt|[1-9](?:st|nd|rd|th)) )?(${[...KIND_BY_NAME.keys()].join("|")})` +
+    String.raw`(?:[ -]?[\d०-९]{1,2}(?:-?[a-z])?| [a-d]| [ivx]{1,4}| (?:one|two|three|four|five))?` +
+    String.raw`(?: \*\w{1,3}|[ -]?[x×] ?\d|[ -]\d[x×]| (?:soft|quiet|loud|slow)| ?\([^()[\]]*\)){0,3}$`,
   "i",
 );
 const MAX_LABEL_LENGTH = 48;
@@ -40,6 +41,10 @@ export function parseSectionHeading(text: string): SectionHeading | null {
     (label.startsWith("[") && label.endsWith("]")) ||
     (label.startsWith("(") && label.endsWith(")"));
   if (isEnclosed) label = label.slice(1, -1).replace(/:$/, "").trim();
+  // "Verse: 1" and "1 Verse" are "Verse 1".
+  label = label
+    .replace(/: (?=\(?[x×]?\d[x×]?\)?$)/i, " ")
+    .replace(/^(\d)\.? ([a-z -]+)$/i, "$2 $1");
   const kind = KIND_BY_NAME.get(LABEL_PATTERN.exec(label)?.[1]?.toLowerCase() ?? "");
   return kind ? { kind, label } : null;
 }

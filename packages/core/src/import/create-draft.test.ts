@@ -108,3 +108,43 @@ test("offers a Preeti song in Unicode with its chords and labels", async () => {
     ["[G]येशू मेरो [C]मित्र", "स्तुति महिमा हामी", "प्रार्थना गरौं"],
   ]);
 });
+
+test("warns of a misspelled chord, which would not transpose", async () => {
+  const draft = await importDraft("{title: Grace}\n[G]Amazing grace\nHow [Camj7]sweet [End]");
+  expect(draft.warnings).toEqual([{ code: "unknown-chord", lineNumber: 2 }]);
+});
+
+test("warns of a short memo", async () => {
+  const draft = await importDraft("Hello team\n\nWe start at 7pm\nBring your own stand");
+  expect(draft.warnings).toEqual([{ code: "unlikely-song", lineNumber: 0 }]);
+});
+
+test.each([
+  ["ChordPro", "{title: Grace}\n[: Amazing grace :] x2"],
+  ["OpenSong", "<song><title>Grace</title><lyrics>[V1]\n [: Amazing grace :] x2</lyrics></song>"],
+])("keeps the words between repeat brackets in %s", async (_, text) => {
+  expect(getDraftLines(await importDraft(text))).toEqual(["/: Amazing grace :/ x2"]);
+});
+
+test("separates adjacent chords in an OpenSong chord row", async () => {
+  const draft = await importDraft("<song><lyrics>.GCD\n Amazing grace</lyrics></song>");
+  expect(getDraftLines(draft)).toEqual(["[G C D]Amazing grace"]);
+});
+
+test("reads text with one stray control character", async () => {
+  const draft = await importDraft(`${"[G]Amazing grace, how sweet the sound\n".repeat(4)}\x19`);
+  expect(getDraftLines(draft)).toHaveLength(4);
+});
+
+test.each([
+  ["Verse: 1", "Verse 1"],
+  ["2 Verse:", "Verse 2"],
+  ["Verse one:", "Verse one"],
+  ["INTRO: x2", "INTRO x2"],
+  ["CHORUSx2", "CHORUSx2"],
+  ["Chorus soft", "Chorus soft"],
+])("reads the heading %j", async (heading, expected) => {
+  expect(getDraftLabels(await importDraft(`Grace\n\n${heading}\n[G]Amazing grace`))).toEqual([
+    expected,
+  ]);
+});

@@ -13,6 +13,7 @@ import {
   isUnlikelySong,
   listTextWarnings,
 } from "./cleanup/check-song";
+import { convertGermanChords } from "./cleanup/german-chords";
 import { guessLanguage } from "./cleanup/guess-language";
 import { splitHymnNumber } from "./cleanup/hymn-number";
 import { applySectionMarks, guessSectionLabels } from "./cleanup/label-sections";
@@ -147,7 +148,10 @@ export function createDraft(song: SourceSong, formatName: string, fileStem: stri
       title,
     );
   }
-  const { fields, guessedFields, warnings } = completeSong(chart, fileStem);
+  const { fields, guessedFields, warnings } = completeSong(
+    isPreeti ? chart : convertGermanChords(chart, changes),
+    fileStem,
+  );
   assertSongLength(fields.body.length, fields.title);
   if (song.isRecognized) warnings.push({ code: "recognized-text", lineNumber: 0 });
   return {

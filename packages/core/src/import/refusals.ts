@@ -69,9 +69,13 @@ export function assertSupportedPackage(archive: ZipArchive): void {
   throwMatchingRefusal(PACKAGE_REFUSALS, lines.join("\n"));
 }
 
+/** A damaged quotation mark leaves a stray control character. Binary data has about 8%. */
+const MAX_CONTROL_CHARACTER_RATIO = 0.01;
+
 /** Throws when `text`, which no structured format matched, is binary data, CSV, XML or JSON. */
 export function assertPlainText(text: string): void {
-  if (/[\u0000-\u0008\u000E-\u0019]/.test(text))
+  const controlCount = text.length - text.replace(/[\u0001-\u0008\u000E-\u0019]+/g, "").length;
+  if (text.includes("\0") || controlCount > MAX_CONTROL_CHARACTER_RATIO * text.length)
     throw new ImportError("unsupported-format", "text has control characters");
   if (/^(?:"[^"\n]*"[,;]+){2}|^(?:[^\s,;"][^,;"\n]*[,;]+){2,12}"\S/.test(text.slice(0, 400)))
     throw new ImportError("unsupported-format", "CSV has no Title and Lyrics columns", "CSV");

@@ -14,7 +14,9 @@ export interface DraftWarning {
     /** The text reads like prose, a table or several songs, and not like one song. */
     | "unlikely-song"
     /** Most chords lie outside the key that the file states. */
-    | "key-mismatch";
+    | "key-mismatch"
+    /** A bracket looks like a chord but is not one, so it would not transpose. */
+    | "unknown-chord";
   /** One-based line number in `fields.body`, or 0 for the whole song. */
   readonly lineNumber: number;
 }
@@ -25,7 +27,7 @@ export type GuessedField =
 
 /** One edit that the import made to the source's text. An empty `after` is a removal. */
 export interface DraftChange {
-  readonly reason: "scan-error" | "page-furniture" | "bracket" | "correction";
+  readonly reason: "scan-error" | "page-furniture" | "bracket" | "chord-name" | "correction";
   readonly before: string;
   readonly after: string;
 }
@@ -48,6 +50,6 @@ export function isCleanDraft({ warnings, changes, preetiFields }: SongDraft): bo
   return (
     warnings.length === 0 &&
     preetiFields === null &&
-    changes.every(({ reason }) => reason === "page-furniture")
+    changes.every(({ reason }) => reason === "page-furniture" || reason === "chord-name")
   );
 }

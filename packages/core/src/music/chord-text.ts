@@ -6,26 +6,40 @@ export type ChordTextPart = Chord | string;
 
 const SEPARATOR_PATTERN = /(\s+|[|:]+)/;
 const MARK_PATTERN =
-  /^(?:[\s|:/\\.,\-–—~>*%()^'"!_]*|\(?N\.?C\.?\)?|\(?(?:[x×]\d*|\d+[x×])\)?|\(\d\.?\))$/i;
-const LEADING_MARK_PATTERN = /^[(/.<>^]*/;
-const TRAILING_MARK_CHARACTERS = "/.,*!~>^')_";
+  /^(?:[\s|:/\\.…,\-–—~>*%()^'"!_♦♢◇→⇒]*|\(?(?:N\.?C|D\.[CS])\.?\)?|\(?(?:[x×]\d*|\d+[x×])\)?|\(\d\.?\)|add\d{1,2}|sus[24])$/i;
+/** Rhythm marks, or the number of an ending: "1.G". */
+const LEADING_MARK_PATTERN = /^(?:\d[.:])?[(/.…<>^*]*/;
+/** Rhythm marks, a repeat count, a fret position or a cue: "C//", "Gx2", "C(III)", "A(hold)". */
+const TRAILING_MARK_PATTERN =
+  /^(?:[/\\.…,*!~>^')_–-]|\(?(?:[x×]\d|\d[x×])|\((?:[IV]{1,4}|[A-Za-z][a-z]{3,12})(?=\)))*$/;
+/** Tried in order. The last divides alternatives such as "G/Em", whose slash names no bass note. */
+const SEQUENCE_SEPARATOR_PATTERNS = [
+  /([-–~>,.…(]+|\/{2,})(?=[A-H])/,
+  /([-–~>,.…(]+|\/{2,}|(?<=[^/]))(?=[A-H])/,
+  /([-–~>,.…(/]+)(?=[A-H])/,
+];
+/** Note letters that may be a word or a section code: "FADE", "CH2". */
+const CAPITAL_WORD_PATTERN = /^\W*(?:[A-Z]+-)*[A-Z]{2,}\d?[^\w#]*$/;
 const MAX_TOKEN_LENGTH = 48;
 
-/** Splits a chord from the rhythm marks or parentheses attached to it: `"C//"`, `"(G7)"`. */
+/** Splits a chord from the marks or parentheses attached to it: `"C//"`, `"(G7)"`. */
 function splitDecoratedChord(token: string): ChordTextPart[] | null {
   const startIndex = LEADING_MARK_PATTERN.exec(token)![0].length;
   for (let endIndex = token.length; endIndex > startIndex; endIndex--) {
-    const chord = parseChord(token.slice(startIndex, endIndex));
-    if (chord) return [token.slice(0, startIndex), chord, token.slice(endIndex)];
-    if (!TRAILING_MARK_CHARACTERS.includes(token.charAt(endIndex - 1))) return null;
+    const marks = token.slice(endIndex);
+    const chord =
+      TRAILING_MARK_PATTERN.test(marks) && parseChord(token.slice(startIndex, endIndex));
+    // The parentheses of "G(Dsus)" hold a second chord, not a cue.
+    if (chord && !parseChord(/\((\w+)\)/.exec(marks)?.[1] ?? ""))
+      return [token.slice(0, startIndex), chord, marks];
   }
   return null;
 }
 
-/** Splits chords joined without spaces: `"G-D-Em"`, `"G(D)"`, `"G//D//"`. */
-function splitChordSequence(token: string): ChordTextPart[] | null {
+/** Splits chords joined without spaces: `"G-D-Em"`, `"G(D)"`, `"G//D//"`, `"DsusD"`. */
+function splitChordSequence(token: string, separatorPattern: RegExp): ChordTextPart[] | null {
   const parts: ChordTextPart[] = [];
-  for (const piece of token.split(/([-–~>,.(]+|\/{2,})(?=[A-H])/)) {
+  for (const piece of token.split(separatorPattern)) {
     const pieceParts = MARK_PATTERN.test(piece) ? [piece] : splitDecoratedChord(piece);
     if (!pieceParts) return null;
     parts.push(...pieceParts);
@@ -36,7 +50,10 @@ function splitChordSequence(token: string): ChordTextPart[] | null {
 function splitToken(token: string): ChordTextPart[] | null {
   if (MARK_PATTERN.test(token)) return [token];
   if (token.length > MAX_TOKEN_LENGTH) return null;
-  return splitDecoratedChord(token) ?? splitChordSequence(token);
+  let parts = splitDecoratedChord(token);
+  if (CAPITAL_WORD_PATTERN.test(token)) return parts;
+  for (const pattern of SEQUENCE_SEPARATOR_PATTERNS) parts ??= splitChordSequence(token, pattern);
+  return parts;
 }
 
 /**

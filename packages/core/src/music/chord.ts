@@ -9,10 +9,16 @@ export interface Chord {
 }
 
 const MAX_CHORD_LENGTH = 32;
-const ROOT_PATTERN = /^([A-Ha-g])([#b♯♭]?)/;
-const BASS_PATTERN = /\/([A-Ha-h])([#b♯♭]?)$/;
+/** A letter and its accidental, which may be German: "Fis", "Des", "Es". */
+const NOTE = "([A-Ha-h])([#b♯♭]|(?<=[ACDFGacdfg])is|(?<=[DG])es|(?<=[AE])s(?!us)|)";
+const ROOT_PATTERN = new RegExp(`^${NOTE}`);
+const BASS_PATTERN = new RegExp(`/${NOTE}$`);
 const SUFFIX_TOKEN_PATTERN =
   /[Mm]aj(?:or)?|[Mm]in(?:or)?|[Mm]a(?=\d)|mi|[Dd]im|[Aa]ug|[Ss]us|[Aa]dd|MAJ|MIN|DIM|AUG|SUS|ADD|alt|(?:omit|no)(?=\d)|\/(?=[#b]?\d)|1[13]|[2-79]|[mM#b♯♭+\-°ºøΔ△^(),]|o(?=7)/g;
+
+function readNoteName([, letter = "", accidental = ""]: RegExpExecArray): string {
+  return normalizeNoteName(letter, accidental.replace("is", "#").replace(/e?s/, "b"));
+}
 
 function hasBalancedParentheses(text: string): boolean {
   return text.split("(").length === text.split(")").length;
@@ -27,9 +33,9 @@ export const parseChord = memoizeByText((symbol): Chord | null => {
   if (suffix.replace(SUFFIX_TOKEN_PATTERN, "") !== "" || !hasBalancedParentheses(suffix))
     return null;
   return {
-    root: normalizeNoteName(rootMatch[1]!, rootMatch[2]!),
+    root: readNoteName(rootMatch),
     suffix: suffix.replace(/♯/g, "#").replace(/♭/g, "b"),
-    bass: bassMatch ? normalizeNoteName(bassMatch[1]!, bassMatch[2]!) : null,
+    bass: bassMatch ? readNoteName(bassMatch) : null,
   };
 });
 

@@ -1,8 +1,10 @@
 import type { Chart } from "../../chart/chart";
 import { getLyricLines } from "../../chart/chart-content";
 import { parseChart } from "../../chart/parse-chart";
+import { parseSectionHeading } from "../../chart/section-labels";
 import type { Chord } from "../../music/chord";
 import { getTriadQuality } from "../../music/chord-notes";
+import { splitChordText } from "../../music/chord-text";
 import { convertToMode, type MusicalKey } from "../../music/key";
 import { getPitchClass, wrapPitchClass } from "../../music/note";
 import { splitSearchTerms } from "../../search/fold-text";
@@ -20,9 +22,16 @@ const PROSE_LINE_LENGTH = 68;
 const MIN_LETTER_RATIO = 0.75;
 /** A replacement character, a private-use glyph, or UTF-8 that was read as Windows-1252. */
 const GARBLED_TEXT_PATTERN = /[\uFFFD\uE000-\uF8FF]|à¤|â€|[ÂÃ][\u00A0-¿]|\?{3} \?{3}/;
+/** A clock time, date, telephone number, address, price, list item or the vocabulary of a memo. */
+const MEMO_LINE_PATTERN =
+  /\d ?[ap]m\b|\bat \d|\d[/.-]\d\d?[/.-]\d\d|\d{3}[ -]?\d{4}|\w@\w|[$£€₹] ?\d|^[-•☐] |\b(?:(?:mon|tues|wednes|thurs|satur)day|rehearsal|practice|agenda|rota|e-?mail|regards|reminder|remember to|to-?do|shopping)\b/i;
+const MAX_MEMO_LINE_COUNT = 12;
+/** A bracket without spaces that starts like a chord and is not a word: "[Camj7]", "[Bbs]". */
+const CHORD_LIKE_PATTERN =
+  /\[(\(?[A-H](?:[a-z]|b[a-z]{1,2}|[^\s[\]]{0,24}[\d#/][^\s[\]]{0,24}))\]/g;
 
 /** Returns the share of `chords` that are triads of `key`. */
-function measureKeyFit(chords: readonly Chord[], key: MusicalKey): number {
+export function measureKeyFit(chords: readonly Chord[], key: MusicalKey): number {
   const tonic = getPitchClass(convertToMode(key, false).tonic);
   const fittingChords = chords.filter(({ root, suffix }) => {
     const degrees = getTriadQuality(suffix) === "minor" ? MINOR_TRIAD_DEGREES : MAJOR_TRIAD_DEGREES;
@@ -47,16 +56,25 @@ export function isSongCollection(chart: Chart, lyricLines: readonly string[]): b
   return lyricLines.length > MAX_LYRIC_LINE_COUNT || new Set(openings.filter(Boolean)).size > 1;
 }
 
-/** Returns whether unlabelled `lyricLines` without chords read like prose, a table or program text. */
+/** Returns whether unlabelled `lyricLines` without chords read like prose, a memo, a table or program text. */
 export function isUnlikelySong(lyricLines: readonly string[]): boolean {
   const text = lyricLines.join("").replaceAll(" ", "");
   const letterCount = text.replace(/[!-@[-`{-~]/g, "").length;
   const unusualLines = lyricLines.filter(
     (line) => line.length > PROSE_LINE_LENGTH || /[=_{}<>\\]|\w[,;]\w.*\w[,;]\w/.test(line),
   );
+  const isMemo =
+    lyricLines.length <= MAX_MEMO_LINE_COUNT &&
+    lyricLines.some((line) => MEMO_LINE_PATTERN.test(line));
   return (
-    letterCount < MIN_LETTER_RATIO * text.length || unusualLines.length * 2 > lyricLines.length
+    isMemo ||
+    letterCount < MIN_LETTER_RATIO * text.length ||
+    unusualLines.length * 2 > lyricLines.length
   );
+}
+
+function getLineNumber(text: string, index: number): number {
+  return text.slice(0, index).split("\n").length;
 }
 
 /** Returns the syntax and encoding warnings of the fields that were made from `chart`. */
@@ -66,8 +84,13 @@ export function listTextWarnings(chart: Chart, { title, body }: SongFields): Dra
   if (garbledIndex >= 0)
     warnings.push({
       code: "garbled-text",
-      lineNumber: body.slice(0, garbledIndex).split("\n").length,
+      lineNumber: getLineNumber(body, garbledIndex),
     });
   else if (GARBLED_TEXT_PATTERN.test(title)) warnings.push({ code: "garbled-text", lineNumber: 0 });
+  const unknownChord = [...body.matchAll(CHORD_LIKE_PATTERN)].find(
+    ([, text = ""]) => !splitChordText(text) && !parseSectionHeading(text),
+  );
+  if (unknownChord)
+    warnings.push({ code: "unknown-chord", lineNumber: getLineNumber(body, unknownChord.index) });
   return warnings;
 }

@@ -9,12 +9,13 @@ import { parseKey } from "../../music/key";
 import { parseTempo, parseTimeSignature } from "../../songs/song-values";
 import type { DraftChange } from "../song-draft";
 import { joinValues, type SongMetadata, type SourceSection } from "../song-format";
+import { replaceRepeatBrackets } from "./repeat-marks";
 
 /** Control characters other than tabs and line ends, soft hyphens and byte-order marks. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u0000-\u0008\u000E-\u001F\u007F\u00AD\uFEFF]/g;
-/** A chord with one wrong, doubled or missing bracket: "[G}", "(G]", "[[G]", "[G word". */
+/** A chord with one wrong, doubled or missing bracket: "[G}", "(G]", "[[G]", "[G[", "[G word". */
 const BROKEN_BRACKET_PATTERN =
-  /(?:\[\[?|(?<!\[[^\]]{0,24})[{(])([A-G][\w#/+]{0,10})(?:\]\]?|[})](?![^[\n]{0,40}\])|(?= |$)(?![^[\n]{0,40}\]))/gm;
+  /(?:\[\[?|(?<!\[[^\]]{0,24})[{(])([A-G][\w#/+]{0,10})(?:\]\]?|[})[](?![^[\n]{0,40}\])|(?= |$)(?![^[\n]{0,40}\]))/gm;
 const UNKNOWN_AUTHOR_PATTERN = /^(?:author unknown|unknown(?: author| artist)?)$/i;
 
 function normalizeCharacters(text: string): string {
@@ -44,7 +45,9 @@ export function printSourceSections(sections: readonly SourceSection[]): string 
   return mergeSlides(sections)
     .map((section) => {
       const label = normalizeValue(section.label);
-      const text = convertChordsOverLyrics(normalizeCharacters(section.text));
+      const text = convertChordsOverLyrics(
+        replaceRepeatBrackets(normalizeCharacters(section.text)),
+      );
       if (!label || parseSectionHeading(text.trimStart().split("\n", 1)[0]!)) return text;
       const kind = parseSectionHeading(label)?.kind ?? "part";
       return `${printDirective({ name: `start_of_${kind}`, value: label })}\n${text}\n{end_of_${kind}}`;

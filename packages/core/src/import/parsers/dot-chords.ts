@@ -2,12 +2,16 @@ import { insertChords, type PositionedChord } from "../../chart/chord-line";
 import { normalizeColumns } from "../../chart/chords-over-lyrics";
 import { printDirective } from "../../chart/print-chart";
 import { splitLines } from "../../text/lines";
+import { replaceRepeatBrackets } from "../cleanup/repeat-marks";
 import type { SourceSection } from "../song-format";
 import { expandSectionCode } from "./section-codes";
 
+/** In a row that is known to hold chords, "GCD" is three of them. */
+const ADJACENT_CHORDS_PATTERN = /^(?!\(?FADE)\(?[A-G]{2,}\d?\)?$/;
+
 function parseChordRow(row: string): PositionedChord[] {
   return [...row.replace(/[[\]]/g, " ").matchAll(/\S+/g)].map(({ 0: text, index }) => ({
-    text,
+    text: ADJACENT_CHORDS_PATTERN.test(text) ? text.replace(/\B(?=[A-G])/g, " ") : text,
     column: index,
   }));
 }
@@ -58,7 +62,7 @@ function parseBlock(code: string, lines: readonly string[]): SourceSection[] {
  */
 export function parseDotChordText(text: string): SourceSection[] {
   const blocks = [{ code: "", lines: [] as string[] }];
-  for (const line of splitLines(text).map(normalizeColumns)) {
+  for (const line of splitLines(replaceRepeatBrackets(text)).map(normalizeColumns)) {
     const [, code, remark] = /^ ?\[([^[\]]*)\]([^[\]]*)$/.exec(line) ?? [];
     const isPrintBreak = /^ ?-(?:--|!!|__)/.test(line);
     if (code !== undefined) blocks.push({ code, lines: remark ? [`;${remark}`] : [] });
