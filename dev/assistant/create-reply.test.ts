@@ -133,3 +133,11 @@ test("a failing system model leaves the engine's answer", async () => {
   });
   expect(reply.refs).toContain("JHN 3:16");
 });
+
+test("an ambiguous sign of despair puts a word of care before the cloud's answer", async () => {
+  const reply = await requestReply(
+    "verses for when i feel worthless",
+    createCloud("See Psalm 139."),
+  );
+  expect(reply.text).toMatch(/^If life feels too heavy[^]*Psalm 139/);
+});

@@ -1,6 +1,6 @@
 import { encodeReference } from "../bible/reference";
 import { type Answer, type AnswerBlock, createTextBlock, selectBlocks } from "./answer";
-import { answerCrisis } from "./answer-crisis";
+import { answerCrisis } from "./crisis/answer-crisis";
 import { sortByScore } from "./sort-by-score";
 import { isFunctionWord } from "./language/function-words";
 import { selectQuotedTokens } from "./language/quoted-tokens";
@@ -25,6 +25,8 @@ export interface Turn {
 export interface GroundedAnswer {
   readonly answer: Answer;
   readonly request: Request;
+  /** Goes before the answer of any engine: a word of care when the prompt may hint at a crisis. */
+  readonly preface?: readonly AnswerBlock[];
 }
 
 /** Skills whose request a short follow-up adds a condition to. */
@@ -147,8 +149,10 @@ export async function answerPrompt(
     language,
   };
   const ownRequest = parseRequest(turn.prompt, context);
-  const crisisAnswer = answerCrisis(turn.prompt, userData.uiLanguage, sources.isKnownWord);
-  if (crisisAnswer) return { answer: crisisAnswer, request: ownRequest };
+  const crisis = answerCrisis(turn.prompt, userData.uiLanguage, sources.isKnownWord);
+  const followsCrisis = previousAnswer?.skill === "crisis";
+  if (crisis && (!crisis.isAmbiguous || followsCrisis))
+    return { answer: crisis.answer, request: ownRequest };
 
   const mergedPrompt = previousAnswer && mergeFollowUp(ownRequest, previousAnswer, context);
   const request = mergedPrompt
@@ -162,9 +166,9 @@ export async function answerPrompt(
     Number(Boolean(mergedPrompt) && skill.name === previousAnswer?.skill),
   );
   const base = { language: request.language, prompt: request.prompt };
-  const possibleCrisis = request.hasConcept("offTopic")
-    ? null
-    : answerCrisis(turn.prompt, userData.uiLanguage, sources.isKnownWord, false);
+  // After a crisis, a reply such as "I have nobody to call" continues it.
+  const possibleCrisis =
+    crisis?.answer ?? (followsCrisis ? { ...previousAnswer, prompt: turn.prompt } : null);
   for (const { skill, score } of candidates) {
     if (possibleCrisis && score < CONFIDENT_SCORE && !request.hasConcept("bible", "song")) break;
     const blocks = await skill.answerRequest(request);
@@ -179,7 +183,8 @@ export async function answerPrompt(
       blocks: [...unresolved.map((citation) => describeUnresolved(request, citation)), ...blocks],
       subject: findAnswerSubject(request, blocks) ?? previousAnswer?.subject ?? null,
     };
-    return { answer, request };
+    const preface = possibleCrisis ? [createTextBlock(request.formatPhrase("checkIn"))] : [];
+    return { answer, request, preface };
   }
   if (possibleCrisis) return { answer: possibleCrisis, request };
   const mayBeTitle =

@@ -106,16 +106,13 @@ async function replyOnDevice(
   return { ...reply, answer: { ...answer, blocks }, isWordedBySystemModel: true };
 }
 
-/** Answers with the cloud first, else on the device. A crisis is answered here, and nothing is sent. */
-export async function createReply(
+async function replyWithEngines(
   turn: Turn,
+  grounded: GroundedAnswer,
   history: readonly ModelMessage[],
   engines: Engines,
 ): Promise<Reply> {
-  const grounded = await answerPrompt(turn);
   const { answer } = grounded;
-  if (answer.skill === "crisis") return { answer, engine: "device", sources: [] };
-
   const cloud = await engines.requestCloud();
   if (!cloud && engines.isDeviceEnabled) return replyOnDevice(turn, grounded, engines.systemModel);
   const outcome = cloud
@@ -124,4 +121,17 @@ export async function createReply(
   if (typeof outcome === "object") return outcome;
   const blocks = engines.isDeviceEnabled && answer.skill !== "referToCloud" ? answer.blocks : [];
   return { answer: { ...answer, blocks }, engine: "device", sources: [], fallbackReason: outcome };
+}
+
+/** Answers with the cloud first, else on the device. A crisis is answered here, and nothing is sent. */
+export async function createReply(
+  turn: Turn,
+  history: readonly ModelMessage[],
+  engines: Engines,
+): Promise<Reply> {
+  const grounded = await answerPrompt(turn);
+  const { answer, preface = [] } = grounded;
+  if (answer.skill === "crisis") return { answer, engine: "device", sources: [] };
+  const reply = await replyWithEngines(turn, grounded, history, engines);
+  return { ...reply, answer: { ...reply.answer, blocks: [...preface, ...reply.answer.blocks] } };
 }

@@ -1,4 +1,4 @@
-import { answerCrisis } from "@worship/core/assistant/answer-crisis";
+import { answerCrisis } from "@worship/core/assistant/crisis/answer-crisis";
 import { type CloudModel, createReply } from "@worship/core/assistant/create-reply";
 import { type ModelMessage, PROVIDER_INFO } from "@worship/core/assistant/models/cloud-contract";
 import type { Reply } from "@worship/core/assistant/reply";
@@ -76,8 +76,9 @@ async function replyToPrompt(
   prompt: string,
 ): Promise<Reply> {
   // This answer must not wait for the library to load.
-  const crisisAnswer = answerCrisis(prompt, useSettings.getState().uiLang, sources.isKnownWord);
-  if (crisisAnswer) return { answer: crisisAnswer, engine: "device", sources: [] };
+  const crisis = answerCrisis(prompt, useSettings.getState().uiLang, sources.isKnownWord);
+  if (crisis && !crisis.isAmbiguous)
+    return { answer: crisis.answer, engine: "device", sources: [] };
   const messages = await listMessages(database, chat.id);
   const previousAnswer = messages.at(-1)?.details?.answer ?? null;
   return createReply(

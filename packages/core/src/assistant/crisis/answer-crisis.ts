@@ -1,0 +1,27 @@
+import type { UiLanguage } from "../../text/ui-language";
+import { type Answer, createTextBlock } from "../answer";
+import { detectPromptLanguage } from "../language/function-words";
+import { type Token, tokenize } from "../language/tokens";
+import { createPhraseFormatter } from "../phrases/format-phrase";
+import { type Crisis, detectCrisis } from "./detect-crisis";
+
+const CRISIS_PHRASES = {
+  despair: "crisisDespair",
+  abuse: "crisisAbuse",
+  medical: "crisisMedical",
+} as const;
+
+/** Returns the crisis in `prompt` with its answer, or null. It needs no library or network. */
+export function answerCrisis(
+  prompt: string,
+  uiLanguage: UiLanguage,
+  isKnownWord: (token: Token) => boolean,
+): (Crisis & { readonly answer: Answer }) | null {
+  const tokens = tokenize(prompt);
+  const crisis = detectCrisis(tokens, isKnownWord);
+  if (!crisis) return null;
+  const language = detectPromptLanguage(tokens, uiLanguage);
+  const paragraphs = createPhraseFormatter(language)(CRISIS_PHRASES[crisis.kind]).split("\n");
+  const blocks = paragraphs.map(createTextBlock);
+  return { ...crisis, answer: { skill: "crisis", language, blocks, prompt, subject: null } };
+}
