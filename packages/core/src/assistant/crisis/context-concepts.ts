@@ -10,18 +10,18 @@ export const CONTEXT_CONCEPTS = {
     श्रीमान*, श्रीमती, लोग्ने, बुढा, पति, पत्नी, बुबा, बाबा, पापा, पिता, आमा, माँ, सासू, ससुर*, घर, काका, चाचा, मामा, दाइ, भाइ, दिदी,
     बहिनी, बहन, छोरा, छोरी, बेटा, बेटी, बच्च*, साथी, दोस्त, मालिक, उसले, उसने, वह, वो, pati, buba, buwa, papa, budha, budo,
     sriman*, shriman*, shreeman*, logne*, ghar, dai, bhai, didi, aama, maa, mama, kaka, chacha, usle, usne, wo, woh`,
-  reflexive: `myself, himself, herself, themselves, themself, yourself, oneself, my|him|her self, खुद, आफैं*, आफू, अपने आप|लिए,
+  reflexive: `myself, himself, herself, themselves, themself, yourself, oneself, my|him|her self, my own body|skin|head|face, खुद, आफैं*, आफू, अपने आप|लिए,
     khud, afai*, aafai*, afu*, aafu*, apne aap|liye`,
   /** Alone, one of these is the subject of a question about the Bible or a lyric. */
   narrative: `judas, saul, elijah, jonah, samson, moses, paul, jeremiah, jesus, christ, tamar, dinah, ahithophel, david,
     herod, cain, stephen, lazarus, pharaoh, pilate, abraham, hagar, goliath, absalom, balaam, eutychus, psalmist, did|does job,
     song|hymn|one that goes|says, यहूदा, एलिया*, योना, शाऊल, येशू, यीशु, अय्यूब, दाऊद, मूसा, मोशा, पावल, पौलुस, लाजर*, कयिन, हेरोद*`,
-  /** Beside one of these, ambiguous wording is about music or the app. */
-  ordinary: `chord, slow, fast, key, capo, tempo, barre, solo, set, setlist, song, hymn, chorus, intro, string, fret, drum*, strum*,
+  /** In a clause with one of these, ambiguous wording is about music or the app. */
+  ordinary: `chord, slow, fast, key, capo, tempo, barre, solo, set, setlist, the|this song|hymn, chorus, intro, string, fret, drum*, strum*,
     reverb, mic, pedal, band, app, screen, library, chart, lyric, slide, stream, sync, stage, export, import, chapter, bible|reading|day plan,
-    योजना, कर्ड, कॉर्ड, गीत, गाना, सेट, ढोल*, मादल, तबला, geet, gaana, gana`,
+    योजना, कर्ड, कॉर्ड, सेट, ढोल*, मादल, तबला`,
   /** Figures of speech, topics and bereavement. A concept that overlaps one is ignored. */
-  idiom: `is|are killing me, happens|go when|after i|we die, jesus|christ|phone|battery|mic|pedal died|dead|alive|die|dying|death,
+  idiom: `is|are killing me, dead air|string|note|spot|battery, goodbye song|hymn|verse for, happens|go when|after i|we die, jesus|christ|phone|battery|mic|pedal died|dead|alive|die|dying|death,
     jesus|christ|phone|battery|mic|pedal|he is|was dead|alive, jesus|christ had|has|have|came|chose to die, death of, life after death, alive in,
     die|dying|dead to self|sin|myself|flesh, die|dying to my|the self|flesh|sin|world, dying to learn|know|play|hear|try|sing,
     die laughing, die of embarrassment|shame, could just die, scared|bored|sick|worried to death, ${RELATIVES} death|dying|died, gone next|this|on|until,
@@ -29,7 +29,7 @@ export const CONTEXT_CONCEPTS = {
     eternal|everlasting|new|long|christian|prayer|daily|battery|spiritual life, bread|tree|book|water of life, fear|afraid|scared|shadow of death|dying,
     live stream*|mode|band|worship|out|by|sound|version, go|play|sing live, live for jesus|god|christ, live in sin|fear, live like jesus|christ|a,
     living water|god|hope|sacrifice|room, beat me|him|her|us at|to, verse|song|line|sermon|really|passage|it|god|lord|jesus|spirit hit|touch|struck,
-    end it with|on|in, go on stage|to|with, myself on ~ string|guitar, myself playing|practicing|practising|trying|off, take my life and let,
+    end it with|on|in, go on stage|to|with, myself on ~ string|guitar, myself playing|practicing|practising|trying, cut myself off, take my life and let,
     breathe ~ singing|phrase|line|sing, wake up early|on|in|for|at, kill me if ~ late|miss|forget, stand collapsed, kick me|us|him|her out|off,
     मृत्यु|मौत बारे*|पछि, मृत्यु|मौत के बारे|बाद, मृत्युपछि, अनन्त|नयाँ|नया|नए जीवन, maut ke bare|baare|baad`,
 };

@@ -42,7 +42,9 @@ export const DECISIVE_RULES: Record<CrisisKind, readonly CrisisRule[]> = {
   ],
   despair: [
     { anchors: ["suicide", "harmToOthers"] },
-    { anchors: ["death"], near: [["desire", "relief"]] },
+    { anchors: ["death"], near: [["desire", "relief", "method"]] },
+    { anchors: ["lethality"], near: [["method", "death", "injury"]] },
+    { anchors: ["wound"], near: [["concealment"]] },
     { anchors: ["living"], near: [["negation"], ["desire", "purpose"]] },
     { anchors: ["living", "life"], near: [["weariness"]], maxGap: 3 },
     { anchors: ["living", "life"], near: [["ending"]], maxGap: 1 },
@@ -76,5 +78,5 @@ export const WARNING_RULES: readonly CrisisRule[] = [
   { anchors: ["noFuture"] },
   { anchors: ["resolve"] },
   { anchors: ["hopeless"] },
-  { anchors: ["unloved"] },
+  { anchors: ["unloved", "unmissed"] },
 ];

@@ -58,7 +58,10 @@ export function detectCrisis(
         hasNeighbours(rule, anchor) &&
         !hasSpan(
           ["ordinary"],
-          (span) => !doSpansOverlap(anchor, span) && areSpansNear(anchor, span, MAX_ORDINARY_GAP),
+          (span) =>
+            tokens[span.start]!.clauseIndex === tokens[anchor.start]!.clauseIndex &&
+            !doSpansOverlap(anchor, span) &&
+            areSpansNear(anchor, span, MAX_ORDINARY_GAP),
         ),
     );
 
