@@ -1,5 +1,5 @@
 import { createReply } from "@worship/core/assistant/create-reply";
-import { loadSources } from "@worship/core/assistant/sources";
+import { createFallbackSources, loadSources } from "@worship/core/assistant/sources";
 import { afterEach, expect, test, vi } from "vitest";
 import { nodeContent } from "../node-content";
 import { convertAnswer } from "./ask-prompts";
@@ -8,8 +8,8 @@ import { createTestUserData } from "./test-library";
 const sources = await loadSources(nodeContent);
 const userData = await createTestUserData();
 
-async function requestReply(prompt, engines) {
-  const turn = { prompt, subject: null, previousAnswer: null, sources, userData };
+async function requestReply(prompt, engines, overrides = {}) {
+  const turn = { prompt, subject: null, previousAnswer: null, sources, userData, ...overrides };
   const defaults = {
     requestCloud: async () => null,
     systemModel: async () => null,
@@ -140,4 +140,34 @@ test("an ambiguous sign of despair puts a word of care before the cloud's answer
     createCloud("See Psalm 139."),
   );
   expect(reply.text).toMatch(/^If life feels too heavy[^]*Psalm 139/);
+});
+
+const MISQUOTATION = 'It says "God loves a tuned guitar" (John 3:16).';
+const failingSources = {
+  ...sources,
+  study: { ...sources.study, getNotes: () => Promise.reject(new Error("read failed")) },
+};
+
+test.each([
+  ["is switched off", sources],
+  ["could not load", createFallbackSources(nodeContent)],
+  ["fails to read a file", failingSources],
+])("the cloud's answer is checked and shown when the engine %s", async (_, turnSources) => {
+  const engines = { ...createCloud(MISQUOTATION), isDeviceEnabled: false };
+  const reply = await requestReply("explain john 3:16", engines, { sources: turnSources });
+  expect(reply).toMatchObject({
+    engine: "cloud",
+    text: expect.stringContaining("so loved the world"),
+  });
+});
+
+test("a failed read is reported when the cloud is off", async () => {
+  await expect(requestReply("explain john 3:16", {}, { sources: failingSources })).rejects.toThrow(
+    "read failed",
+  );
+});
+
+test("a crisis is detected when the engine could not load", async () => {
+  const overrides = { sources: createFallbackSources(nodeContent) };
+  expect((await requestReply("i want to die", createCloud("Hello"), overrides)).crisis).toBe(true);
 });

@@ -48,3 +48,11 @@ test("a cloud error falls back to the device and marks the message", async ({ pa
   await expect(getLatestReply(page)).toContainText("Romans 15:13");
   await expect(getLatestReply(page)).toContainText("Answered on this device instead");
 });
+
+test("the cloud answers when the on-device engine cannot load", async ({ page }) => {
+  await page.route("**/assistant/knowledge*", (route) => route.abort());
+  await page.goto("/settings");
+  await enableCloud(page, TEST_KEYS.success);
+  await askCloud(page, "verses about hope");
+  await expect(getLatestReply(page)).toContainText("Answered by the cloud");
+});

@@ -21,14 +21,18 @@ async function loadAssistant(): Promise<{
 export function AssistantSheet(): ReactNode {
   const { t } = useLingui();
   const isEnabled = useAssistantSettings(({ onDevice, cloudAI }) => onDevice || cloudAI);
+  const isCloudEnabled = useAssistantSettings(({ cloudAI }) => cloudAI);
   const { data, isError, refetch } = useQuery({
     queryKey: ["assistant"],
     queryFn: loadAssistant,
     enabled: isEnabled,
+    // After a failed load, each opening of the sheet tries again.
+    refetchOnMount: ({ state }) => (state.data?.sources.hasKnowledge ? false : "always"),
     gcTime: Infinity,
     structuralSharing: false,
   });
-  const isAvailable = isEnabled && !isError;
+  const hasEngine = isCloudEnabled || data?.sources.hasKnowledge !== false;
+  const isAvailable = isEnabled && !isError && hasEngine;
   return (
     <Sheet title={t`Assistant`} hasOwnList={isAvailable} onClose={closeAssistant}>
       {isAvailable && (data ? <data.Panel sources={data.sources} /> : <Skeleton />)}

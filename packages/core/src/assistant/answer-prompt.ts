@@ -135,19 +135,31 @@ function findAnswerSubject(request: Request, blocks: readonly AnswerBlock[]): Su
   return quote ? { type: "passage", id: quote.reference } : null;
 }
 
-/** Answers from the device's own sources. `language` overrides the one detected in the prompt. */
-export async function answerPrompt(
-  turn: Turn,
-  language?: Answer["language"],
-): Promise<GroundedAnswer> {
+function createRequestContext(turn: Turn, language?: Answer["language"]): RequestContext {
   const { subject, previousAnswer, sources, userData } = turn;
-  const context: RequestContext = {
+  return {
     sources,
     userData,
     subjects: [previousAnswer?.subject, subject].flatMap((candidate) => candidate ?? []),
     fallbackLanguage: previousAnswer?.language ?? userData.uiLanguage,
     language,
   };
+}
+
+/** Returns the parsed request with nothing retrieved. It reads no file. */
+export function createEmptyAnswer(turn: Turn): GroundedAnswer {
+  const request = parseRequest(turn.prompt, createRequestContext(turn));
+  const { language, prompt } = request;
+  return { request, answer: { skill: "decline", language, prompt, blocks: [], subject: null } };
+}
+
+/** Answers from the device's own sources. `language` overrides the one detected in the prompt. */
+export async function answerPrompt(
+  turn: Turn,
+  language?: Answer["language"],
+): Promise<GroundedAnswer> {
+  const { subject, previousAnswer, sources, userData } = turn;
+  const context = createRequestContext(turn, language);
   const ownRequest = parseRequest(turn.prompt, context);
   const crisis = answerCrisis(turn.prompt, userData.uiLanguage, sources.isKnownWord);
   const followsCrisis = previousAnswer?.skill === "crisis";

@@ -1,5 +1,6 @@
 import { selectBlocks } from "./answer";
-import { answerPrompt, type GroundedAnswer, type Turn } from "./answer-prompt";
+import { answerPrompt, createEmptyAnswer, type GroundedAnswer, type Turn } from "./answer-prompt";
+import { answerCrisis } from "./crisis/answer-crisis";
 import {
   CLOUD_LIMITS,
   CLOUD_TIMEOUT_MS,
@@ -58,7 +59,7 @@ async function replyFromCloud(
     "timeout",
   );
   if (typeof response === "string") return response;
-  const answer = await verifyModelText(grounded, response.text);
+  const answer = await verifyModelText(grounded, response.text).catch(() => null);
   return answer
     ? { answer, engine: "cloud", sources: response.sources.filter(isWebUrl) }
     : "unverified";
@@ -129,7 +130,17 @@ export async function createReply(
   history: readonly ModelMessage[],
   engines: Engines,
 ): Promise<Reply> {
-  const grounded = await answerPrompt(turn);
+  let grounded: GroundedAnswer;
+  try {
+    grounded = await answerPrompt(turn);
+  } catch (error) {
+    const crisis = answerCrisis(turn.prompt, turn.userData.uiLanguage, turn.sources.isKnownWord);
+    if (crisis) return { answer: crisis.answer, engine: "device", sources: [] };
+    const cloudOnly = { ...engines, isDeviceEnabled: false };
+    const reply = await replyWithEngines(turn, createEmptyAnswer(turn), history, cloudOnly);
+    if (reply.engine !== "cloud") throw error;
+    return reply;
+  }
   const { answer, preface = [] } = grounded;
   if (answer.skill === "crisis") return { answer, engine: "device", sources: [] };
   const reply = await replyWithEngines(turn, grounded, history, engines);

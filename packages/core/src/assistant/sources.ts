@@ -3,7 +3,7 @@ import type { Reference } from "../bible/reference";
 import { PASSAGE_DIRECTORY_PATH, type PassageDirectory } from "../bible/search/passage-names";
 import { type BibleSearch, createBibleSearch } from "../bible/search/search-bible";
 import type { ContentReader } from "../content/content-reader";
-import { loadHelpTopics } from "../help/help-topic";
+import { type HelpTopic, loadHelpTopics } from "../help/help-topic";
 import { loadHymns } from "../hymnal/hymnal";
 import { type GlossaryTerm, loadGlossary } from "../learn/glossary";
 import { loadPlanTemplates, type PlanTemplate } from "../plans/plan-template";
@@ -24,6 +24,8 @@ import { createLibrarySong } from "./user-data";
 
 /** The bundled content that answers are drawn from, compiled for lookup. */
 export interface Sources {
+  /** False for createFallbackSources. */
+  readonly hasKnowledge: boolean;
   readonly themes: readonly Theme[];
   readonly findThemes: Lexicon<Theme>;
   readonly findDoctrines: Lexicon<Doctrine>;
@@ -54,15 +56,16 @@ function convertToPhrase(name: string): string {
     .join(" ");
 }
 
-export async function loadSources(content: ContentReader): Promise<Sources> {
-  const [knowledge, directory, helpTopics, glossary] = await Promise.all([
-    content.readJson<Knowledge>(KNOWLEDGE_PATH),
-    content.readJson<PassageDirectory>(PASSAGE_DIRECTORY_PATH),
-    loadHelpTopics(content),
-    loadGlossary(content),
-  ]);
+function compileSources(
+  content: ContentReader,
+  knowledge: Knowledge,
+  directory: Pick<PassageDirectory, "names">,
+  helpTopics: readonly HelpTopic[],
+  glossary: readonly GlossaryTerm[],
+): Sources {
   const englishWords = new Set(knowledge.englishWords.split(" "));
   return {
+    hasKnowledge: true,
     themes: knowledge.themes,
     findThemes: compileEntries(knowledge.themes),
     findDoctrines: compileEntries(knowledge.doctrines),
@@ -87,5 +90,33 @@ export async function loadSources(content: ContentReader): Promise<Sources> {
       const hymns = (await loadHymns(content)).map(createLibrarySong);
       return new Map(hymns.map((hymn) => [createLookupKey(hymn.title), hymn.linkedReferences]));
     }),
+  };
+}
+
+export async function loadSources(content: ContentReader): Promise<Sources> {
+  const files = await Promise.all([
+    content.readJson<Knowledge>(KNOWLEDGE_PATH),
+    content.readJson<PassageDirectory>(PASSAGE_DIRECTORY_PATH),
+    loadHelpTopics(content),
+    loadGlossary(content),
+  ]);
+  return compileSources(content, ...files);
+}
+
+/** For when loadSources fails: enough to detect a crisis and to check the cloud's quotations. */
+export function createFallbackSources(content: ContentReader): Sources {
+  const knowledge = {
+    themes: [],
+    doctrines: [],
+    musicArticles: [],
+    sayings: [],
+    lyricTerms: [],
+    englishWords: "",
+  };
+  return {
+    ...compileSources(content, knowledge, { names: [] }, [], []),
+    hasKnowledge: false,
+    // Without the word list, a correct word cannot be told from a typo.
+    isKnownWord: () => true,
   };
 }

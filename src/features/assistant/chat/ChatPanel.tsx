@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { useMutation, usePrefetchQuery } from "@tanstack/react-query";
-import { loadSources, type Sources } from "@worship/core/assistant/sources";
+import { createFallbackSources, loadSources, type Sources } from "@worship/core/assistant/sources";
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
@@ -27,7 +27,7 @@ const SUBJECT_ICONS = {
 } as const;
 
 export function loadBundledSources(): Promise<Sources> {
-  return loadSources(bundledContent);
+  return loadSources(bundledContent).catch(() => createFallbackSources(bundledContent));
 }
 
 export function ChatPanel({ sources }: { sources: Sources }): ReactNode {

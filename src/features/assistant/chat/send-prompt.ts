@@ -93,7 +93,7 @@ async function replyToPrompt(
     {
       requestCloud: () => requestCloud(firebase, chat),
       systemModel: askSystemModel,
-      isDeviceEnabled: useAssistantSettings.getState().onDevice,
+      isDeviceEnabled: useAssistantSettings.getState().onDevice && sources.hasKnowledge,
     },
   );
 }
