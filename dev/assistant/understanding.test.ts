@@ -1,6 +1,8 @@
 import { answerPrompt } from "@worship/core/assistant/answer-prompt";
+import { createHelpRanker } from "@worship/core/assistant/language/rank-help";
 import { loadSources } from "@worship/core/assistant/sources";
 import { listSuggestions } from "@worship/core/assistant/suggestions";
+import { loadHelpTopics } from "@worship/core/help/help-topic";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { nodeContent } from "../node-content";
@@ -104,6 +106,17 @@ test("a how-to question links to the feature that the help describes", async () 
   const { answer } = await askPrompt("how do i import songs");
   expect(answer.blocks).toContainEqual(expect.objectContaining({ type: "link", route: "/import" }));
 });
+
+test.each(["how do i use the teleprompter", "autocue kasari chalaune", "teleprompter not working"])(
+  "a new help article is found by its title or keywords: %s",
+  async (prompt) => {
+    const text = { en: "Teleprompter", ne: "टेलिप्रम्प्टर", hi: "टेलीप्रॉम्प्टर" };
+    const topic = { id: "new", route: "/new", title: text, body: text, keywords: ["autocue"] };
+    const rankHelpTopics = createHelpRanker([...(await loadHelpTopics(nodeContent)), topic]);
+    const { answer } = await askPrompt(prompt, { sources: { ...sources, rankHelpTopics } });
+    expect(answer.blocks[1]).toMatchObject({ type: "link", route: "/new" });
+  },
+);
 
 test("any mix of known words gets an answer with library songs only", async () => {
   const word = fc.constantFrom(

@@ -35,6 +35,8 @@ const HINDI_WORDS = createTermSet(`
 const SHARED_WORDS = createTermSet(`
   को का की के हो कहाँ न त कि या एक आज ko ka ki ke k ho kaha kahan na ta ya ek bare baare aaj aaja`);
 
+const ENGLISH_AND_HINDI_WORDS = createTermSet("me is do to he");
+
 const HINDI_ENDING_PATTERN = /.(?:ाओ|िए|इए|ों|ेगा|ेगि|ुंगा|ुंगि)$/;
 const NEPALI_ENDING_PATTERN = /.(?:को|मा|लाइ|हरु|नुस|नुहोस|छ|छु|्ने|्नु|देउ|यो|ैन)$/;
 
@@ -52,8 +54,9 @@ export function detectPromptLanguage(tokens: readonly Token[], fallback: UiLangu
   const hindiCount = countWords(HINDI_WORDS) + countEndings(HINDI_ENDING_PATTERN);
   const nepaliCount = countWords(NEPALI_WORDS) + countEndings(NEPALI_ENDING_PATTERN);
   const southAsianCount = Math.max(hindiCount, nepaliCount) + countWords(SHARED_WORDS) / 2;
-  // "me", "is" and "do" are also romanised Hindi, so an English word counts for less.
-  const englishCount = countWords(ENGLISH_WORDS) * 0.6;
+  const ambiguousCount = hindiCount > 0 ? countWords(ENGLISH_AND_HINDI_WORDS) : 0;
+  // Romanised prompts borrow English words, so an English word counts for less.
+  const englishCount = (countWords(ENGLISH_WORDS) - ambiguousCount) * 0.6;
 
   if (!terms.some(containsDevanagari)) {
     if (southAsianCount === 0 && englishCount === 0) return fallback;

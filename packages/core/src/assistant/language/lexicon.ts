@@ -68,6 +68,12 @@ function listPrefixPatterns(text: string, minLength: number): string[] {
   return patterns;
 }
 
+/** Undoes the romanised Hindi oblique and plural: `gusse` is `gussa`, and `chintaon` is `chinta`. */
+function listRomanisedStems(term: string): string[] {
+  const stem = /^([a-z]{4,}?)(?:e|on)$/.exec(term)?.[1];
+  return stem ? [stem] : [];
+}
+
 function isTypoOf(term: string, word: string): boolean {
   if (word.endsWith("*")) {
     const stem = word.slice(0, -1);
@@ -92,7 +98,9 @@ function resolveToken(token: Token, vocabulary: Vocabulary, isKnown: boolean): s
   if (isKnown || /[\d#/]/.test(term)) return exactWords;
 
   const minKeyLength = containsDevanagari(term) || exactWords.length > 0 ? 4 : 3;
-  const keys = forms.map(createSoundKey).filter((key) => key.length >= minKeyLength);
+  const keys = [...forms, ...listRomanisedStems(term)]
+    .map(createSoundKey)
+    .filter((key) => key.length >= minKeyLength);
   const phoneticWords = [...keys, ...keys.map((key) => `${key}*`)]
     .concat(listPrefixPatterns(keys[0] ?? "", 4))
     .flatMap((key) => vocabulary.wordsByPhoneticKey.get(key) ?? []);

@@ -12,6 +12,8 @@ export interface HelpRanking {
   readonly featureWeight: number;
   /** True when every meaningful word of the prompt is in the first topic's title. */
   readonly isTitleMatch: boolean;
+  /** The prompt's words that are in the first topic's title or keywords. */
+  readonly namingTokens: readonly Token[];
 }
 
 export type HelpRanker = (
@@ -26,7 +28,7 @@ const findFeatures = createNamedLexicon({
   "band sync hotspot": `sync, synchron*, wifi, wi fi, hotspot, bluetooth, band|team|everyone|member ~ follow|see|join,
     room code, join ~ room, reconnecting, their|other|his|her phone, ब्यान्ड|बैंड|band ~ जोड*|jod*, सिङ्क, वाइफाइ`,
   "import files": `import, upload, pdf, docx, chordpro, opensong, onsong, openlp, songselect, propresenter,
-    easyworship, word file|document, इम्पोर्ट, आयात, फाइल`,
+    easyworship, word file|document, इम्पोर्ट, आयात कर*|गर*, फाइल`,
   "import photo": `photo, scan, picture of, फोटो`,
   "backup restore": `backup, back up, restore, new phone, lose|lost ~ phone, transfer, ब्याकअप, बैकअप`,
   "tuner microphone": `tuner, tune my|the|a, mic permission, ट्युनर, ट्यून`,
@@ -36,7 +38,7 @@ const findFeatures = createNamedLexicon({
     text ~ size|bigger|small|larger, bigger, भाषा ~ फेर*|बदल*|परिवर्तन, भाषा ~ change|fer*|pher*|badal*, अक्षर, डार्क`,
   "performance scroll": `autoscroll, scroll*, performance mode, full screen, hands free, स्क्रोल`,
   pedal: `foot pedal|switch, page turn*, footswitch`,
-  "aloud sleep timer": `aloud, out loud, audio bible, listen ~ bible, sleep timer, stop ~ reading, read to me, सुन्न*, सुन्ने`,
+  "aloud sleep timer": `aloud, out loud, audio bible, listen ~ bible, sleep timer, asleep ~ listen, stop ~ reading, read to me, सुन्न*, सुन्ने`,
   "highlight bookmark note": `highlight*, bookmark*, note ~ verse, हाइलाइट, बुकमार्क`,
   "translations download": `translations, bible version, esv, niv, kjv, nlt, side by side, parallel view|translation,
     download, nepali|hindi|offline bible, bible ~ offline|internet, डाउनलोड`,
@@ -46,7 +48,6 @@ const findFeatures = createNamedLexicon({
   camera: `ptz, camera, क्यामेरा, कैमरा`,
   "chats saved": `chat`,
   cue: `cue`,
-  widget: `widget, watch app, apple watch, siri, shortcut, home screen, विजेट`,
   hymnal: `hymnal, public domain`,
   "edit delete song": `add|change ~ hymn number, delete|edit|rename ~ song|chart, add|write|create ~ new|own song, गीत ~ मेट*|हटा*|सम्पादन`,
   "transpose key": `transpose ~ song|chart|app|button, change ~ key ~ song|chart, स्केल ~ बदल*|फेर*`,
@@ -104,10 +105,15 @@ export function createHelpRanker(topics: readonly HelpTopic[]): HelpRanker {
       for (const [topic, weight] of weights)
         scores.set(topic, (scores.get(topic) ?? 0) + queryWeight * weight * rarity);
     }
+    const rankedTopics = [...scores]
+      .map(([topic, score]) => ({ topic, score }))
+      .sort((left, right) => right.score - left.score);
+    const bestTopic = rankedTopics[0]?.topic;
+    const getBestWeight = ({ term }: Token): number =>
+      (bestTopic && weightsByStem.get(getStem(term))?.get(bestTopic)) ?? 0;
     return {
-      topics: [...scores]
-        .map(([topic, score]) => ({ topic, score }))
-        .sort((left, right) => right.score - left.score),
+      topics: rankedTopics,
+      namingTokens: tokens.filter((token) => getBestWeight(token) >= FIELD_WEIGHTS.keywords),
       featureWeight: features[0]?.weight ?? 0,
       isTitleMatch: titledTopics.length > 0,
     };

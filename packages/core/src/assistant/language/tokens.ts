@@ -28,7 +28,10 @@ const CLAUSE_END_PATTERN = /^[,.;!?।\n]$/;
 const POSTPOSITION_PATTERN =
   /(?:हरु)?(?:को|का|कि|मा|लाइ|ले|बाट|संग|सित|देखि|बारे|सम्म|मै|कै)?$|(?:haru)?(?:ko|ma|lai|bata|sanga)$|haru$/;
 const INFLECTIONS: readonly (readonly [RegExp, string])[] = [
-  [/(?:ें|ों)$/, ""],
+  [/(?:ें|ों|ओं|एं)$/, ""],
+  // The Hindi oblique and plural: गुस्से is गुस्सा, and बीमारियों is बीमारी.
+  [/(...)(?:े|ों)$/, "$1ा"],
+  [/(?:ियों|ियां)$/, "ि"],
   [/([^s])s$/, "$1"],
   [/(ch|sh|ss|x|z)es$/, "$1"],
   [/ie[sd]$/, "y"],

@@ -117,7 +117,9 @@ export const calculateCapo: Skill = {
       chords.some(({ role }) => role === "shape") && (chords.length > 1 || song !== null);
     const hasKey =
       chords.some(({ role }) => role === "key") || (song !== null && chords.length === 0);
+    const asksForOpenShapes = chords.length === 1 && hasConcept("openChords");
     return hasShapesAndKey ||
+      asksForOpenShapes ||
       (hasKey &&
         hasConcept("easier", "shape", "barre") &&
         hasConcept("chord", "guitar", "play", "shape"))

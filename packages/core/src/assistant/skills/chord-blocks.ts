@@ -10,6 +10,7 @@ import type { ChordMention } from "../language/chord-mentions";
 import type { Request } from "../request";
 import type { LibrarySong } from "../user-data";
 
+const MAX_PROGRESSION_LENGTH = 12;
 const MAX_DIAGRAM_COUNT = 8;
 
 export function getInstrument({ hasConcept, userData }: Request): Instrument {
@@ -24,6 +25,11 @@ export function formatChords(chords: readonly Chord[]): string {
 
 export function removeRepeatedChords(chords: readonly Chord[]): Chord[] {
   return [...new Map(chords.map((chord) => [formatChord(chord), chord])).values()];
+}
+
+/** Returns a short progression in full, and only the distinct chords of a long one. */
+export function shortenProgression(chords: readonly Chord[]): Chord[] {
+  return chords.length <= MAX_PROGRESSION_LENGTH ? [...chords] : removeRepeatedChords(chords);
 }
 
 export function drawChords(request: Request, chords: readonly Chord[]): AnswerBlock {

@@ -24,6 +24,7 @@ import {
   getInstrument,
   getShiftSemitones,
   removeRepeatedChords,
+  shortenProgression,
   transposeChords,
 } from "./chord-blocks";
 import type { Skill } from "./skill";
@@ -105,7 +106,7 @@ export const transposeProgression: Skill = {
     const { song, formatPhrase } = request;
     const typed = sortByScore(listProgressions(request.chords), ({ length }) => length)[0] ?? [];
     const arrangement = song && typed.length === 0 ? await arrangeSong(request, song) : null;
-    const chords = arrangement ? removeRepeatedChords(getSoundingChords(arrangement)) : typed;
+    const chords = arrangement ? shortenProgression(getSoundingChords(arrangement)) : typed;
     const keys = request.chords.filter(({ role }) => role !== "chord");
     const statedOrigin =
       findKeyByRole(request, "origin") ?? (keys.length > 1 ? keys[0]!.key : null);
@@ -120,6 +121,7 @@ export const transposeProgression: Skill = {
     const transposed = transposeChords(chords, origin, target);
     return [
       createTextBlock(formatPhrase("transposed", { ...values, chords: formatChords(transposed) })),
+      ...(request.hasConcept("check") ? ((await checkChords.answerRequest(request)) ?? []) : []),
       drawChords(request, transposed),
     ];
   },

@@ -1,6 +1,7 @@
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { rankMatches } from "../language/lexicon";
-import { isInsideSpans } from "../language/tokens";
+import { isInsideSpans, type Token } from "../language/tokens";
+import type { Request } from "../request";
 import { listSuggestions } from "../suggestions";
 import { drawChords } from "./chord-blocks";
 import type { Skill } from "./skill";
@@ -79,10 +80,20 @@ export const defineMusicTerm: Skill = {
       ]),
 };
 
+/** Counts the content words that name a help article. Zero unless they are at least half of them. */
+function countNamingWords(
+  { contentTokens, themes }: Request,
+  namingTokens: readonly Token[],
+): number {
+  const count = contentTokens.filter((token) => namingTokens.includes(token)).length;
+  return themes.length === 0 && count >= contentTokens.length / 2 ? count : 0;
+}
+
 export const explainApp: Skill = {
   name: "explainApp",
-  scoreRequest: ({ sources, tokens, hasConcept, chords, passageOrigin }) => {
-    const { topics, featureWeight, isTitleMatch } = sources.rankHelpTopics(
+  scoreRequest: (request) => {
+    const { sources, tokens, hasConcept, chords, passageOrigin, contentTokens } = request;
+    const { topics, featureWeight, isTitleMatch, namingTokens } = sources.rankHelpTopics(
       tokens,
       sources.isKnownWord,
     );
@@ -94,14 +105,27 @@ export const explainApp: Skill = {
       if (chords.length > 0 || (passageOrigin === "citation" && !isQuestion)) return 49;
       return isQuestion || hasConcept("app") ? 87 : featureWeight > 1 ? 71 : 64;
     }
+    const namingCount = countNamingWords(request, namingTokens);
+    if (namingCount > 0 && !hasConcept("app", "bible", "explain")) {
+      const isFullyNamed = namingCount === contentTokens.length;
+      if (isQuestion && isFullyNamed) return 66;
+      if (isQuestion && !hasConcept("locate")) return 51;
+      if (namingCount === tokens.length) return 34;
+    }
     if (helpScore < HELP_SCORES.plausible) return hasConcept("app") && isQuestion ? 21 : 0;
     if (hasConcept("app")) return isQuestion ? 70 : 45;
     return isQuestion && helpScore >= HELP_SCORES.confident ? 51 : 0;
   },
-  answerRequest: ({ sources, tokens, language, formatPhrase }) => {
-    const { topics, featureWeight } = sources.rankHelpTopics(tokens, sources.isKnownWord);
+  answerRequest: (request) => {
+    const { sources, tokens, language, formatPhrase } = request;
+    const { topics, featureWeight, namingTokens } = sources.rankHelpTopics(
+      tokens,
+      sources.isKnownWord,
+    );
     const bestScore = topics[0]!.score;
-    const isUnsure = featureWeight === 0 && bestScore < HELP_SCORES.confident;
+    const isUnsure =
+      featureWeight + countNamingWords(request, namingTokens) === 0 &&
+      bestScore < HELP_SCORES.confident;
     return [
       ...(isUnsure ? [createTextBlock(formatPhrase("nearestHelp"))] : []),
       ...topics

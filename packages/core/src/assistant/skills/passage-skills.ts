@@ -21,16 +21,19 @@ import {
   noteEnglishSources,
   summarizeChapter,
 } from "./study-blocks";
+import { defineTerm } from "./topic-skills";
 
 const MAX_READ_VERSES = 20;
 const MAX_SUMMARIZED_CHAPTERS = 5;
 const CROSS_REFERENCE_POOL_SIZE = 40;
 const GOSPELS = ["MAT", "MRK", "LUK", "JHN"];
 
-/** A passage on the screen counts for less than one that the prompt names. */
-function scorePassageRequest({ passageOrigin }: Request, score: number): number {
+/** A passage on the screen counts for less, unless the prompt points at it: "this verse". */
+function scorePassageRequest(request: Request, score: number): number {
+  const { passageOrigin, hasConcept, contentTokens } = request;
   if (!passageOrigin) return 0;
-  return passageOrigin === "citation" ? score : score - 10;
+  const isReferredTo = contentTokens.length === 0 && hasConcept("bible", "chapter");
+  return passageOrigin === "citation" || isReferredTo ? score : score - 10;
 }
 
 /** Returns the prompt and the start of the passage, whose words select the excerpts. */
@@ -114,14 +117,17 @@ export const explainPassage: Skill = {
     const passage = request.passage!;
     const focusText = await getFocusText(request, passage);
     const isApplication = request.hasConcept("apply");
+    const isFactual = request.hasConcept("why", "define") && !request.hasConcept("explain");
+    const definition = isFactual ? await defineTerm(request) : [];
     return concatBlocks([
       passage.verse === null ? linkPassages([passage]) : quotePassage(request, passage),
       summarizeChapter(request, passage.book, passage.chapter),
       noteEnglishSources(request),
+      definition,
       excerptNotes(request, "tyndale", passage, focusText),
       excerptNotes(request, "biblica", passage, focusText),
       excerptNotes(request, "henry", passage, focusText),
-      request.hasConcept("why", "define") && !request.hasConcept("explain")
+      isFactual && definition.length === 0
         ? describeBook(request, passage.book, ["author", "setting"])
         : [],
       isApplication ? [createTextBlock(request.formatPhrase("applyQuestions"))] : [],
@@ -183,7 +189,11 @@ async function findParallels(request: Request, passage: Reference): Promise<Refe
 
 export const findRelatedPassages: Skill = {
   name: "findRelatedPassages",
-  scoreRequest: (request) => (request.hasConcept("related") ? scorePassageRequest(request, 78) : 0),
+  scoreRequest: (request) => {
+    const { hasConcept } = request;
+    const isAsked = hasConcept("related") || (hasConcept("bible") && hasConcept("other"));
+    return isAsked ? scorePassageRequest(request, 78) : 0;
+  },
   answerRequest: async (request) => {
     const { prompt, sources, formatPhrase, language } = request;
     const passage = request.passage!;

@@ -86,7 +86,8 @@ export const findSongsForPassage: Skill = {
     if (!passageOrigin || !hasConcept("song") || songMentions.length > 0) return 0;
     if (passageOrigin === "citation")
       return hasConcept("explain", "summary", "background") ? 70 : 87;
-    const hasOwnCriteria = themes.length + chords.length > 0 || hasConcept("locate");
+    const hasOwnCriteria =
+      themes.length + chords.length > 0 || (hasConcept("locate") && contentTokens.length > 0);
     return hasOwnCriteria || (passageOrigin === "subject" && contentTokens.length > 3) ? 45 : 81;
   },
   answerRequest: async (request) => {

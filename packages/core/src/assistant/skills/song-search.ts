@@ -159,11 +159,10 @@ export const searchSongs: Skill = {
   answerRequest: async (request) => {
     const { formatPhrase, hasConcept } = request;
     const songs = await findMatchingSongs(request);
-    if (
-      songs.length === 0 &&
-      (!hasConcept("song") || (hasConcept("how") && !hasConcept("possess", "locate", "about")))
-    )
-      return null;
+    const asksForSong = hasConcept("song")
+      ? !hasConcept("how") || hasConcept("possess", "locate", "about")
+      : hasConcept("possess") && !hasConcept("debate");
+    if (songs.length === 0 && !asksForSong) return null;
     const entries = songs
       .slice(0, MAX_RESULT_COUNT)
       .map((song) => createSongEntry(song, song.artist ?? ""));

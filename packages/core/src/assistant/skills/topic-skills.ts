@@ -132,7 +132,7 @@ async function findRememberedVerse(request: Request): Promise<WordingMatch> {
   return best;
 }
 
-async function defineTerm(request: Request): Promise<AnswerBlock[]> {
+export async function defineTerm(request: Request): Promise<AnswerBlock[]> {
   for (const headword of listHeadwords(request)) {
     const entry = await request.sources.study.findKeyTerm(headword, request.language);
     if (entry)
