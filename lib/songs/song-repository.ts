@@ -9,7 +9,8 @@ import { createSortKey } from "@worship/core/songs/song-list";
 import { queryJsonItems, type TableDefinition, upsertRows } from "../storage/bulk-rows";
 import type { SqlReader, Transaction } from "../storage/database";
 
-const INDEX_PAGE_SIZE = 400;
+/** Small enough that a tap on a slow phone does not wait for a page to be indexed. */
+const INDEX_PAGE_SIZE = 150;
 
 const SONGS_TABLE: TableDefinition<Song & { sortKey: string; searchText: string }> = {
   name: "songs",

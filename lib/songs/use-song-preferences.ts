@@ -1,5 +1,10 @@
 import { useMutation, useMutationState } from "@tanstack/react-query";
-import { queryClient, useDatabase, useDatabaseQuery } from "../storage/use-database";
+import {
+  type DatabaseQueryOptions,
+  queryClient,
+  useDatabase,
+  useDatabaseQuery,
+} from "../storage/use-database";
 import { reportWriteFailure } from "../storage/write-failures";
 import {
   DEFAULT_SONG_PREFERENCES,
@@ -16,15 +21,20 @@ interface SongPreferencesResult {
 
 const TABLES = ["songPreferences"];
 
+export function createSongPreferencesQuery(songId: string): DatabaseQueryOptions<SongPreferences> {
+  return {
+    queryKey: ["song-preferences", songId],
+    tables: TABLES,
+    load: (reader) => getSongPreferences(reader, songId),
+  };
+}
+
 /** Returns a song's preferences, including changes that are still being written. */
 export function useSongPreferences(songId: string): SongPreferencesResult {
   const database = useDatabase();
-  const key = ["song-preferences", songId];
-  const query = useDatabaseQuery({
-    queryKey: key,
-    tables: TABLES,
-    load: (reader) => getSongPreferences(reader, songId),
-  });
+  const queryOptions = createSongPreferencesQuery(songId);
+  const key = queryOptions.queryKey;
+  const query = useDatabaseQuery(queryOptions);
   const { mutate } = useMutation({
     mutationKey: key,
     mutationFn: (changes: Partial<SongPreferences>) =>

@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { searchSongIndex, type SongIndex } from "@worship/core/search/song-index";
 import type { Song, SongSummary } from "@worship/core/songs/song";
 import { useMemo } from "react";
-import { useDatabaseQuery } from "../storage/use-database";
+import { type DatabaseQueryOptions, useDatabaseQuery } from "../storage/use-database";
 import { getSong, listSongSummaries, loadSongIndex } from "./song-repository";
 
 const TABLES = ["songs"];
@@ -10,13 +10,17 @@ const TABLES = ["songs"];
 /** Large results stay cached, and are replaced without a deep comparison. */
 const LIBRARY_QUERY_OPTIONS = { tables: TABLES, gcTime: Infinity, structuralSharing: false };
 
-/** The data is null when no song has `songId`. */
-export function useSong(songId: string): UseQueryResult<Song | null> {
-  return useDatabaseQuery({
+export function createSongQuery(songId: string): DatabaseQueryOptions<Song | null> {
+  return {
     queryKey: ["song", songId],
     tables: TABLES,
     load: (database) => getSong(database, songId),
-  });
+  };
+}
+
+/** The data is null when no song has `songId`. */
+export function useSong(songId: string): UseQueryResult<Song | null> {
+  return useDatabaseQuery(createSongQuery(songId));
 }
 
 /** Returns every song's summary, in title order. */
@@ -52,8 +56,8 @@ export function useSongSearch(query: string): SongSearchResult {
   const indexQuery = useSongIndex(summaries !== undefined);
   const index = indexQuery.data;
   const summariesById = useMemo(
-    () => new Map(summaries?.map((song) => [song.id, song])),
-    [summaries],
+    () => new Map(index && summaries?.map((song) => [song.id, song])),
+    [index, summaries],
   );
   const hasQuery = query.trim() !== "";
   const matches = useMemo(

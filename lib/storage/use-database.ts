@@ -36,23 +36,32 @@ export async function invalidateTables(changedTables: readonly string[]): Promis
   await queryClient.invalidateQueries(filters);
 }
 
-interface DatabaseQueryOptions<Data> extends Omit<UseQueryOptions<Data>, "queryFn" | "meta"> {
+export interface DatabaseQueryOptions<Data> extends Omit<
+  UseQueryOptions<Data>,
+  "queryFn" | "meta"
+> {
   readonly queryKey: QueryKey;
   /** The tables that `load` reads. */
   readonly tables: readonly string[];
   readonly load: (database: Database, signal: AbortSignal) => Promise<Data>;
 }
 
+function bindDatabase<Data>(
+  database: Database,
+  { tables, load, ...options }: DatabaseQueryOptions<Data>,
+): UseQueryOptions<Data> {
+  return { ...options, meta: { tables }, queryFn: ({ signal }) => load(database, signal) };
+}
+
 /** Reads from the database, and reads again after any write to one of `tables`. */
-export function useDatabaseQuery<Data>({
-  tables,
-  load,
-  ...options
-}: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
-  const database = useDatabase();
-  return useQuery({
-    ...options,
-    meta: { tables },
-    queryFn: ({ signal }) => load(database, signal),
-  });
+export function useDatabaseQuery<Data>(options: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
+  return useQuery(bindDatabase(useDatabase(), options));
+}
+
+/** Fills the cache for a later useDatabaseQuery, which reads again if this read fails. */
+export function prefetchDatabaseQuery<Data>(
+  database: Database,
+  options: DatabaseQueryOptions<Data>,
+): void {
+  void queryClient.prefetchQuery(bindDatabase(database, options));
 }

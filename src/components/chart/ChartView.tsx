@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "../text/Text";
 import { ChartSectionView } from "./ChartSectionView";
 import type { ChartDisplayProps } from "./LyricLineView";
+import { useProgressiveSections } from "./use-progressive-sections";
 
 interface ChartViewProps extends Omit<ChartDisplayProps, "doubts"> {
   readonly arrangement: Arrangement;
@@ -19,11 +20,12 @@ export function ChartView({
   ...displayProps
 }: ChartViewProps): ReactNode {
   const { t } = useLingui();
-  if (arrangement.sections.length === 0)
+  const sections = useProgressiveSections(arrangement.sections);
+  if (sections.length === 0)
     return <Text variant="quote" color="textMuted">{t`No lyrics or chords yet.`}</Text>;
   return (
     <View testID="chart" style={styles.chart}>
-      {arrangement.sections.map((section, index) => (
+      {sections.map((section, index) => (
         <ChartSectionView
           key={index}
           section={section}

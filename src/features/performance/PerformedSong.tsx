@@ -13,6 +13,7 @@ import { ChartSectionView } from "@/src/components/chart/ChartSectionView";
 import { ChartView } from "@/src/components/chart/ChartView";
 import { describeKeys } from "@/src/components/chart/describe-keys";
 import { translateSectionName } from "@/src/components/chart/translate-section-name";
+import { useProgressiveSections } from "@/src/components/chart/use-progressive-sections";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { useIsWide } from "@/src/components/layout/use-is-wide";
 import { ItemHeading } from "./ItemHeading";
@@ -35,12 +36,12 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
   const { isReady, arrangement, preferences, updatePreferences } = useLiveSong(item);
   const [isScrolling, setIsScrolling] = useState(false);
   const [showsMetronome, setShowsMetronome] = useState(false);
+  const sectionOrder = useMemo(() => getPerformanceOrder(parseChart(song.body)), [song.body]);
   const sections = useMemo(() => {
-    const sungSections = getPerformanceOrder(parseChart(song.body)).map(
-      (index) => arrangement.sections[index]!,
-    );
+    const sungSections = sectionOrder.map((index) => arrangement.sections[index]!);
     return isLyricsOnly ? sungSections.map(removeChords) : sungSections;
-  }, [song.body, arrangement, isLyricsOnly]);
+  }, [sectionOrder, arrangement, isLyricsOnly]);
+  const renderedSections = useProgressiveSections(sections);
   // A member's own auto-scroll would leave the leader's position again at once.
   useEffect(
     () =>
@@ -52,7 +53,7 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
 
   const sectionViews =
     sections.length > 0
-      ? sections.map((section, index) => (
+      ? renderedSections.map((section, index) => (
           <ChartSectionView key={index} section={section} view={arrangement.view} scale={scale} />
         ))
       : [<ChartView key="empty" arrangement={arrangement} scale={scale} />];

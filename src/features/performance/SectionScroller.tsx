@@ -84,7 +84,9 @@ export function SectionScroller({
     if (!isReportingRef.current)
       scrollToOffset(convertPositionToOffset(geometry, scrollPos), isAnimated);
   });
-  useEffect(() => showSessionPosition(false), [geometry]);
+  useEffect(() => {
+    if (geometry.viewportHeight > 0) showSessionPosition(false);
+  }, [geometry]);
   useEffect(
     () =>
       useSession.subscribe(({ position }, previous) => {

@@ -19,7 +19,8 @@ const backupContentSchema = v.object({
 export type BackupRow = v.InferOutput<typeof rowSchema>;
 export type BackupContent = v.InferOutput<typeof backupContentSchema>;
 
-const COMPRESSION_CHUNK_BYTES = 128 * 1024;
+/** Hermes compresses one chunk in less than MAX_BLOCKING_MS. */
+const COMPRESSION_CHUNK_BYTES = 16 * 1024;
 const MAX_BLOCKING_MS = 30;
 
 /** Throws a BackupError when `byteCount` exceeds MAX_BACKUP_MEGABYTES. */
