@@ -22,7 +22,7 @@ const REASONS_BY_CODE: Partial<Record<string, FallbackReason>> = {
   "functions/deadline-exceeded": "timeout",
 };
 
-/** Calls the function without signing in. Import this module only behind `import()`. */
+/** Calls the function without signing in. */
 export function callAssistantProxy(
   settings: FirebaseSettings,
   request: ProxyRequest,

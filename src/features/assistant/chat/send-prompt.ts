@@ -50,7 +50,7 @@ async function requestCloud(
   return async (messages) => {
     const apiKey = await readSecret("aiKey");
     if (!apiKey) return "key";
-    const { callAssistantProxy } = await import("@/lib/assistant/call-assistant-proxy");
+    const { callAssistantProxy } = await import("@/lib/cloud/firebase-client");
     return callAssistantProxy(firebase, {
       messages,
       webResearch,
