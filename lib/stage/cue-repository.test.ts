@@ -2,23 +2,23 @@ import { createSetItemFields } from "@worship/core/sets/setlist";
 import { beforeEach, expect, it, vi } from "vitest";
 import { createMemoryDatabase } from "@/dev/testing/memory-database";
 import { listSetItems, reorderSetItems } from "../sets/set-item-repository";
-import { createSetlist } from "../sets/setlist-commands";
+import { createSetlist, duplicateSetlist } from "../sets/setlist-commands";
 import { deleteWithUndo } from "../storage/undoable-delete";
 import { copyCues, listCues, listCueVideoIds, saveCues } from "./cue-repository";
 
 vi.mock("expo-crypto", () => import("node:crypto"));
 
+const SERVICE_DETAILS = { name: "Service", serviceDate: null, startTime: null, notes: "" };
 const VIDEO_ACTION = { type: "video", videoId: "welcome.mp4", fileName: "Welcome.mp4" };
 
 let database;
 let service;
 
 async function createService(labels) {
-  const details = { name: "Service", serviceDate: null, startTime: null, notes: "" };
   const fields = labels.map((label) =>
     createSetItemFields({ type: "segment", label, durationSec: 60 }),
   );
-  const id = await createSetlist(database, details, fields);
+  const id = await createSetlist(database, SERVICE_DETAILS, fields);
   return { id, itemIds: (await listSetItems(database, id)).map((item) => item.id) };
 }
 
@@ -59,6 +59,14 @@ it("deletes and restores cues with their item", async () => {
 
 it("copies only the cues of items that both services have", async () => {
   const nextService = await createService(["Prayer", "Sermon"]);
-  await copyCues(database, service.id, nextService.id);
+  await database.write(["cues"], (transaction) =>
+    copyCues(transaction, service.id, nextService.id),
+  );
   expect(await listCueNames(nextService.id)).toEqual(["Pulpit"]);
+});
+
+it("gives a duplicated service cues that outlive the original", async () => {
+  const duplicateId = await duplicateSetlist(database, service.id, SERVICE_DETAILS);
+  await deleteWithUndo(database, "setlists", service.id);
+  expect(await listCueNames(duplicateId)).toEqual(["Video", "Pulpit"]);
 });

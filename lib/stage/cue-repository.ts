@@ -3,7 +3,7 @@ import { matchSetItems } from "@worship/core/stage/cues/cue-order";
 import { randomUUID } from "expo-crypto";
 import { listSetItems } from "../sets/set-item-repository";
 import { type TableDefinition, upsertRows } from "../storage/bulk-rows";
-import type { Database, SqlReader } from "../storage/database";
+import type { Database, SqlReader, Transaction } from "../storage/database";
 
 /** `action` holds the cue's list of actions. */
 type CueRow<Json> = Omit<Cue, "actions"> & { readonly action: Json };
@@ -24,9 +24,13 @@ export async function listCues(reader: SqlReader, setlistId: string): Promise<Cu
   return rows.map(({ action, ...row }) => ({ ...row, actions: JSON.parse(action) }));
 }
 
-export function saveCues(database: Database, cues: readonly Cue[]): Promise<void> {
+function upsertCues(transaction: Transaction, cues: readonly Cue[]): Promise<void> {
   const rows = cues.map(({ actions, ...cue }) => ({ ...cue, action: actions }));
-  return database.write(["cues"], (transaction) => upsertRows(transaction, CUES_TABLE, rows));
+  return upsertRows(transaction, CUES_TABLE, rows);
+}
+
+export function saveCues(database: Database, cues: readonly Cue[]): Promise<void> {
+  return database.write(["cues"], (transaction) => upsertCues(transaction, cues));
 }
 
 export async function listSetlistIdsWithCues(reader: SqlReader): Promise<string[]> {
@@ -36,19 +40,19 @@ export async function listSetlistIdsWithCues(reader: SqlReader): Promise<string[
 
 /** Copies the cues of the items that both setlists have, and returns how many it copied. */
 export async function copyCues(
-  database: Database,
+  transaction: Transaction,
   sourceSetlistId: string,
   setlistId: string,
 ): Promise<number> {
   const matches = matchSetItems(
-    await listSetItems(database, sourceSetlistId),
-    await listSetItems(database, setlistId),
+    await listSetItems(transaction, sourceSetlistId),
+    await listSetItems(transaction, setlistId),
   );
-  const copies = (await listCues(database, sourceSetlistId)).flatMap((cue) => {
+  const copies = (await listCues(transaction, sourceSetlistId)).flatMap((cue) => {
     const item = matches.get(cue.setItemId);
     return item ? { ...cue, id: randomUUID(), setlistId, setItemId: item.id } : [];
   });
-  await saveCues(database, copies);
+  await upsertCues(transaction, copies);
   return copies.length;
 }
 

@@ -4,7 +4,7 @@ import type { SetlistDetails } from "@worship/core/sets/set-forms";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import type { ServicePlan } from "@/lib/sets/service-plan";
-import { createSetlist } from "@/lib/sets/setlist-commands";
+import { duplicateSetlist } from "@/lib/sets/setlist-commands";
 import { saveSetlist } from "@/lib/sets/setlist-repository";
 import { useDatabase } from "@/lib/storage/use-database";
 import { ListRow } from "@/src/components/layout/ListRow";
@@ -31,14 +31,14 @@ export function ServiceMenuSheet({
   const database = useDatabase();
   const deleteRow = useUndoableDelete();
   const [action, setAction] = useState<"edit" | "duplicate" | "delete" | null>(null);
-  const { setlist, items } = plan;
+  const { setlist } = plan;
   const title = setlist.name;
   const saveDetails = (details: SetlistDetails): Promise<void> =>
     database.write(["setlists"], (transaction) =>
       saveSetlist(transaction, { ...setlist, ...details }),
     );
   const saveDuplicate = async (details: SetlistDetails): Promise<void> =>
-    onDuplicated(await createSetlist(database, details, items));
+    onDuplicated(await duplicateSetlist(database, setlist.id, details));
 
   return (
     <Sheet title={title} onClose={onClose}>

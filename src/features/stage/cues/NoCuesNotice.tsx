@@ -25,8 +25,10 @@ export function NoCuesNotice({ setlistId }: { setlistId: string }): ReactNode {
     setlists.filter(({ id }) => sourceIds.includes(id)),
   );
   const copyFromService = async (sourceId: string): Promise<void> => {
-    if ((await copyCues(database, sourceId, setlistId)) === 0)
-      showToast(t`That service has no cues for these items.`);
+    const copiedCount = await database.write(["cues"], (transaction) =>
+      copyCues(transaction, sourceId, setlistId),
+    );
+    if (copiedCount === 0) showToast(t`That service has no cues for these items.`);
   };
   return (
     <Notice
