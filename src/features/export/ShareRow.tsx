@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { useDatabase } from "@/lib/storage/use-database";
 import { describeKeys } from "@/src/components/chart/describe-keys";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Sheet } from "@/src/components/overlays/Sheet";
@@ -16,12 +17,13 @@ export function ShareRow({
   ...source
 }: ExportSource & { closeMenu: () => void }): ReactNode {
   const { t, i18n } = useLingui();
+  const database = useDatabase();
   const [isOpen, setIsOpen] = useState(false);
   const isService = "setlist" in source;
   const createAction =
     (format: ExportFormat): ExportAction =>
     ({ exportCharts }) =>
-      exportCharts(i18n, source, format);
+      exportCharts(i18n, database, source, format);
 
   return (
     <>
@@ -34,7 +36,7 @@ export function ShareRow({
         <Sheet title={t`Share or print`} onClose={() => setIsOpen(false)}>
           <Text color="textMuted">
             {isService
-              ? t`The running order, then each song in this service’s key.`
+              ? t`The running order, the readings, and each song in this service’s key.`
               : describeKeys(i18n, source.arrangement)}
           </Text>
           <View>

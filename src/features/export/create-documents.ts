@@ -1,5 +1,7 @@
 import type { I18n } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
+import { formatCitation, type Passage } from "@worship/core/bible/passage";
+import { localizeDigits } from "@worship/core/bible/reference";
 import {
   arrangeChart,
   type ArrangedLine,
@@ -73,6 +75,21 @@ export function createChartPage(i18n: I18n, { song, arrangement }: ArrangedSong)
       getDirectiveValue(chart, "copyright"),
       ccliNumber && `CCLI Song # ${ccliNumber}`,
     ]),
+  };
+}
+
+export function createReadingPage(passage: Passage): PrintablePage {
+  const { name, notice, lang } = passage.translation;
+  const lines = passage.verses.map(({ verse, endVerse, text }) => {
+    const verseNumbers = endVerse > verse ? `${verse}-${endVerse}` : verse;
+    return { type: "scripture" as const, text: `${localizeDigits(verseNumbers, lang)} ${text}` };
+  });
+  return {
+    title: formatCitation(passage),
+    headerLines: [name],
+    // A section is never split across sheets, so each verse is its own.
+    sections: lines.map((line) => ({ name: "", isChorus: false, lines: [line] })),
+    footerLines: removeEmpty([notice]),
   };
 }
 

@@ -1,10 +1,12 @@
 import type { I18n } from "@lingui/core";
 import { createLibraryArchive } from "@worship/core/export/library-archive";
+import type { PrintablePage } from "@worship/core/export/printable-document";
 import { renderChordPro } from "@worship/core/export/render-chordpro";
 import { renderHtml } from "@worship/core/export/render-html";
 import { renderText } from "@worship/core/export/render-text";
 import { serializeSetFile, SET_FILE_EXTENSION } from "@worship/core/export/set-file";
 import { formatIsoDate } from "@worship/core/sets/service-dates";
+import { loadPassage } from "@/lib/bible/local-bibles";
 import { shareFile } from "@/lib/device/share-file";
 import type { ServicePlan } from "@/lib/sets/service-plan";
 import { getSongs, listSongSummaries } from "@/lib/songs/song-repository";
@@ -13,6 +15,7 @@ import {
   type ArrangedSong,
   arrangeItem,
   createChartPage,
+  createReadingPage,
   createRunningOrderPage,
 } from "./create-documents";
 import { createPdf, printHtml } from "./printer";
@@ -29,23 +32,41 @@ function shareText(name: string, mimeType: string, text: string): Promise<void> 
   return shareFile({ name, mimeType, bytes: new TextEncoder().encode(text) });
 }
 
+/** Returns the running order, then a page for each song and reading in service order. */
+async function loadServicePages(
+  i18n: I18n,
+  reader: SqlReader,
+  plan: ServicePlan,
+): Promise<PrintablePage[]> {
+  const pages = [createRunningOrderPage(i18n, plan)];
+  for (const item of plan.items) {
+    const song = arrangeItem(item);
+    if (song) pages.push(createChartPage(i18n, song));
+    const passage = item.verseRef && (await loadPassage(reader, item.verseRef));
+    if (passage) pages.push(createReadingPage(passage));
+  }
+  return pages;
+}
+
 /** Shares or prints a song as it is shown, or a service with each song in its item's key. */
 export async function exportCharts(
   i18n: I18n,
+  reader: SqlReader,
   source: ExportSource,
   format: ExportFormat,
 ): Promise<void> {
   const isService = "setlist" in source;
   const title = isService ? source.setlist.name : source.song.title;
-  const songs = isService ? source.items.flatMap((item) => arrangeItem(item) ?? []) : [source];
   if (format === "chordpro") {
+    const songs = isService ? source.items.flatMap((item) => arrangeItem(item) ?? []) : [source];
     const texts = songs.map(({ song, arrangement }) =>
       renderChordPro(song, arrangement.keys?.sounding ?? null),
     );
     return shareText(`${title}.cho`, GENERIC_MIME_TYPE, `${texts.join("\n\n{new_song}\n")}\n`);
   }
-  const pages = songs.map((song) => createChartPage(i18n, song));
-  if (isService) pages.unshift(createRunningOrderPage(i18n, source));
+  const pages = isService
+    ? await loadServicePages(i18n, reader, source)
+    : [createChartPage(i18n, source)];
   if (format === "text")
     return shareText(`${title}.txt`, "text/plain", renderText({ title, pages }));
   const html = renderHtml({ title, pages });

@@ -1,7 +1,9 @@
 import type { ArrangedLine } from "../chart/arrange-chart";
 
 /** A line with visible content. Key changes are already worded as comments. */
-export type PrintableLine = Exclude<ArrangedLine, { type: "directive" | "remark" }>;
+export type PrintableLine =
+  | Exclude<ArrangedLine, { type: "directive" | "remark" }>
+  | { readonly type: "scripture"; readonly text: string };
 
 export interface PrintableSection {
   readonly name: string;
