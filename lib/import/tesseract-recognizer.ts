@@ -22,17 +22,28 @@ function encodePgm({ width, height, pixels }: RasterImage): ImageLike {
   ]) as unknown as ImageLike;
 }
 
+/** Sets `debug_file` first: the Devanagari data names legacy parameters, which Tesseract logs as errors. */
+async function createQuietWorker(
+  language: RecognitionLanguage,
+  options: Partial<WorkerOptions>,
+): Promise<Worker> {
+  const worker = await createWorker([], OEM.LSTM_ONLY, options);
+  await worker.setParameters({ debug_file: "/dev/null" });
+  await worker.reinitialize(language, OEM.LSTM_ONLY);
+  return worker;
+}
+
 function startWorker(
   language: RecognitionLanguage,
   paths: Partial<WorkerOptions>,
 ): Promise<Worker> {
   return new Promise((resolve, reject) => {
-    // createWorker never settles when its language data fails to load; only errorHandler is called.
+    // createWorker never settles when a file fails to load; only errorHandler is called.
     const errorHandler = (error: unknown): void =>
       reject(
         new ImportError("recognition-unavailable", `worker "${language}" failed: ${String(error)}`),
       );
-    createWorker(language, OEM.LSTM_ONLY, { ...paths, cacheMethod: "none", errorHandler }).then(
+    createQuietWorker(language, { ...paths, cacheMethod: "none", errorHandler }).then(
       resolve,
       errorHandler,
     );
