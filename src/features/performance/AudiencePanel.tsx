@@ -2,6 +2,8 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { DOWNLOAD_TABLES } from "@/lib/bible/download-repository";
 import { listLocalTranslations } from "@/lib/bible/local-bibles";
+import { useBibleLibrary } from "@/lib/bible/use-bible-library";
+import { useBibleSettings } from "@/lib/bible/use-bible-settings";
 import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { ChoiceChips } from "@/src/components/controls/ChoiceChips";
 import { Section } from "@/src/components/layout/Section";
@@ -18,19 +20,26 @@ export function AudiencePanel(): ReactNode {
     tables: DOWNLOAD_TABLES,
     load: listLocalTranslations,
   });
+  const defaultId = useBibleLibrary().data?.defaultBible.translation.id ?? null;
+  const options = translations.map(({ id, abbreviation, languageName }) => ({
+    value: id,
+    label: `${languageName} ${abbreviation}`,
+  }));
   return (
     <PanelContent>
       <AudienceControls localHost={useHostAddress()} />
+      <Section title={t`Bible translation for readings`}>
+        <ChoiceChips
+          label={t`Bible translation for readings`}
+          options={options}
+          value={defaultId}
+          onChange={(defaultTranslationId) => useBibleSettings.setState({ defaultTranslationId })}
+        />
+      </Section>
       <Section title={t`Second Bible translation`}>
         <ChoiceChips
           label={t`Second Bible translation`}
-          options={[
-            { value: null, label: t`None` },
-            ...translations.map(({ id, abbreviation, languageName }) => ({
-              value: id,
-              label: `${languageName} ${abbreviation}`,
-            })),
-          ]}
+          options={[{ value: null, label: t`None` }, ...options]}
           value={selectedId}
           onChange={(secondTranslationId) =>
             usePerformanceSettings.setState({ secondTranslationId })
