@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import {
   AMAZING_GRACE,
   chooseImportFiles,
@@ -8,18 +7,8 @@ import {
   importCharts,
   openSong,
 } from "./support/app";
+import { downloadFile } from "./support/download";
 import { expect, test } from "./support/test";
-
-async function downloadFile(page, buttonName) {
-  const downloadEvent = page.waitForEvent("download");
-  await getButton(page, buttonName).click();
-  const download = await downloadEvent;
-  return {
-    name: download.suggestedFilename(),
-    mimeType: "application/octet-stream",
-    buffer: await readFile(await download.path()),
-  };
-}
 
 async function openShareSheet(page) {
   await getButton(page, "More actions").click();

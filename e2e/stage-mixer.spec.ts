@@ -1,4 +1,5 @@
 import { getButton } from "./support/app";
+import { installToneMicrophone } from "./support/microphone";
 import {
   addMixer,
   chooseOption,
@@ -147,16 +148,8 @@ test("a howl raises an alert, one tap cuts it and one undoes the cut", async ({
 });
 
 test("a howl at the microphone raises an alert without a mixer", async ({ page }) => {
-  await page.evaluate(() => {
-    navigator.mediaDevices.getUserMedia = async () => {
-      const context = new AudioContext();
-      const destination = context.createMediaStreamDestination();
-      const oscillator = new OscillatorNode(context, { frequency: 1250 });
-      oscillator.connect(new GainNode(context, { gain: 0.3 })).connect(destination);
-      oscillator.start();
-      return destination.stream;
-    };
-  });
+  await installToneMicrophone(page, 1250);
+  await page.reload();
   await selectRadio(page, "Feedback");
   await page.getByRole("switch", { name: /^Listen for feedback/ }).click();
   await expect(page.getByRole("alert")).toContainText("Feedback at 1.25 kHz");

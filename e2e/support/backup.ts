@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { getButton } from "./app";
+import { downloadFile } from "./download";
 
 /** A backup with a row in every table. Its ids are `song-1`, `set-1`, `plan-1` and so on. */
 export const FULL_BACKUP = readFileSync("lib/backup/fixtures/plain-1.wmbbackup");
@@ -27,7 +28,5 @@ export async function restoreBackup(
 
 /** Taps "Back up now" on the current screen and returns the downloaded file. */
 export async function downloadBackup(page: Page): Promise<Buffer> {
-  const download = page.waitForEvent("download");
-  await getButton(page, "Back up now").click();
-  return readFileSync(await (await download).path());
+  return (await downloadFile(page, "Back up now")).buffer;
 }
