@@ -1,5 +1,5 @@
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { readPickedUri } from "./read-picked-uri";
 
 export interface PickedFile {
   readonly name: string;
@@ -10,7 +10,7 @@ export interface PickedFile {
 
 async function readAssetBytes(asset: DocumentPickerAsset): Promise<Uint8Array> {
   // Only browsers set `asset.file`; phones give the URI of a cached copy.
-  return asset.file ? new Uint8Array(await asset.file.arrayBuffer()) : new File(asset.uri).bytes();
+  return asset.file ? new Uint8Array(await asset.file.arrayBuffer()) : readPickedUri(asset.uri);
 }
 
 /** Opens the system file picker. Resolves with an empty list when the user cancels. */

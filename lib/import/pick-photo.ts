@@ -1,5 +1,4 @@
 import { MAX_PAGE_SIDE } from "@worship/core/import/ocr/recognition-engine";
-import { File } from "expo-file-system";
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from "expo-image-manipulator";
 import {
   launchCameraAsync,
@@ -7,6 +6,7 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import type { PickedFile } from "../device/pick-files";
+import { readPickedUri } from "../device/read-picked-uri";
 
 export interface Photo {
   readonly uri: string;
@@ -58,10 +58,6 @@ export async function cropPhoto(photo: Photo, area: CropArea, name: string): Pro
   return {
     name,
     byteCount: null,
-    // A browser gives an object URL, and a phone a file in the cache directory.
-    readBytes: async () =>
-      uri.startsWith("blob:")
-        ? new Uint8Array(await (await fetch(uri)).arrayBuffer())
-        : new File(uri).bytes(),
+    readBytes: () => readPickedUri(uri),
   };
 }

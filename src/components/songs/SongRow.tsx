@@ -2,6 +2,8 @@ import type { SongSummary } from "@worship/core/songs/song";
 import { RADII, SPACING } from "@worship/tokens";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
+import { prefetchSong } from "@/lib/songs/prefetch-song";
+import { useDatabase } from "@/lib/storage/use-database";
 import { Touchable } from "../controls/Touchable";
 import { Text } from "../text/Text";
 import { createThemedStyles } from "../theme/use-theme";
@@ -19,10 +21,12 @@ export const SongRow = memo(function SongRow({
   onPress,
 }: SongRowProps): ReactNode {
   const styles = useStyles();
+  const database = useDatabase();
   const details = [song.hymnNumber, song.artist].filter(Boolean).join(" · ");
   return (
     <Touchable
       testID="song-row"
+      onPressIn={() => prefetchSong(database, song.id)}
       onPress={() => onPress(song.id)}
       style={[styles.row, isSelected && styles.selected]}
     >

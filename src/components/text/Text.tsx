@@ -7,7 +7,7 @@ import {
 } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { useColors } from "../theme/use-theme";
+import { createThemedStyles } from "../theme/use-theme";
 import { getTextStyle } from "./text-style";
 import { VoiceOverAnnouncement } from "./VoiceOverAnnouncement";
 
@@ -17,6 +17,10 @@ export interface TextProps extends NativeTextProps {
   /** Multiplies the variant's font size and line height. */
   readonly scale?: number;
 }
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);
 
 function hasDevanagariText(node: ReactNode): boolean {
   if (Array.isArray(node)) return node.some(hasDevanagariText);
@@ -31,14 +35,14 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const textStyle = getTextStyle(variant, hasDevanagariText(props.children), scale);
   const { maxFontScale }: TextVariantStyle = TEXT_VARIANTS[variant];
   const text = (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
       {...props}
-      style={[textStyle, { color: colors[color] }, style]}
+      style={[textStyle, colorStyles[color], style]}
     />
   );
   if (!props["aria-live"] || typeof props.children !== "string") return text;

@@ -4,7 +4,7 @@ import {
   type TextVariant,
   type TextVariantStyle,
 } from "@worship/tokens";
-import { Platform, type TextStyle } from "react-native";
+import { Platform, StyleSheet, type TextStyle } from "react-native";
 
 const FONT_FAMILIES: Record<FontFace, readonly [latin: string, devanagari: string]> = {
   serif: ["Lora", "Devanagari"],
@@ -28,11 +28,7 @@ export function getFontFamily(face: FontFace, hasDevanagari: boolean): string {
   return hasDevanagari ? devanagari : latin;
 }
 
-export function getTextStyle(
-  variant: TextVariant,
-  hasDevanagari: boolean,
-  scale: number = 1,
-): TextStyle {
+function createTextStyle(variant: TextVariant, hasDevanagari: boolean, scale: number): TextStyle {
   const {
     face,
     fontSize: latinFontSize,
@@ -49,4 +45,24 @@ export function getTextStyle(
     letterSpacing: hasDevanagari ? 0 : letterSpacing,
     textTransform,
   };
+}
+
+/** Text that is fitted to a window can have any scale, so the cache needs a bound. */
+const MAX_CACHED_STYLES = 256;
+const stylesByKey = new Map<string, TextStyle>();
+
+/** Returns a shared style sheet entry, because a chart renders hundreds of texts in a few styles. */
+export function getTextStyle(
+  variant: TextVariant,
+  hasDevanagari: boolean,
+  scale: number = 1,
+): TextStyle {
+  const key = `${variant} ${hasDevanagari} ${scale}`;
+  const cachedStyle = stylesByKey.get(key);
+  if (cachedStyle) return cachedStyle;
+  const style = createTextStyle(variant, hasDevanagari, scale);
+  if (stylesByKey.size >= MAX_CACHED_STYLES) return style;
+  const styleSheet = StyleSheet.create({ style });
+  stylesByKey.set(key, styleSheet.style);
+  return styleSheet.style;
 }
