@@ -18,10 +18,11 @@ export const CONTEXT_CONCEPTS = {
     song|hymn|one that goes|says, यहूदा, एलिया*, योना, शाऊल, येशू, यीशु, अय्यूब, दाऊद, मूसा, मोशा, पावल, पौलुस, लाजर*, कयिन, हेरोद*`,
   /** In a clause with one of these, ambiguous wording is about music or the app. */
   ordinary: `chord, slow, fast, key, capo, tempo, barre, solo, set, setlist, the|this song|hymn, chorus, intro, string, fret, drum*, strum*,
-    reverb, mic, pedal, band, app, screen, library, chart, lyric, slide, stream, sync, stage, export, import, chapter, bible|reading|day plan,
+    note, button, press, reverb, mic, pedal, band, app, screen, library, chart, lyric, slide, stream, sync, stage, export, import, chapter, bible|reading|day plan,
     योजना, कर्ड, कॉर्ड, सेट, ढोल*, मादल, तबला`,
+  study: `bible, verse, passage, scripture, psalm, sermon, preach, teach, lesson, group, church, बाइबल, वचन, पद, आयत`,
   /** Figures of speech, topics and bereavement. A concept that overlaps one is ignored. */
-  idiom: `is|are killing me, dead air|string|note|spot|battery, goodbye song|hymn|verse for, happens|go when|after i|we die, jesus|christ|phone|battery|mic|pedal died|dead|alive|die|dying|death,
+  idiom: `is|are killing me, on the road|train, hit me up, threw me a|off, dead air|string|note|spot|battery, goodbye song|hymn|verse for, happens|go when|after i|we die, jesus|christ|phone|battery|mic|pedal died|dead|alive|die|dying|death,
     jesus|christ|phone|battery|mic|pedal|he is|was dead|alive, jesus|christ had|has|have|came|chose to die, death of, life after death, alive in,
     die|dying|dead to self|sin|myself|flesh, die|dying to my|the self|flesh|sin|world, dying to learn|know|play|hear|try|sing,
     die laughing, die of embarrassment|shame, could just die, scared|bored|sick|worried to death, ${RELATIVES} death|dying|died, gone next|this|on|until,
@@ -30,6 +31,7 @@ export const CONTEXT_CONCEPTS = {
     live stream*|mode|band|worship|out|by|sound|version, go|play|sing live, live for jesus|god|christ, live in sin|fear, live like jesus|christ|a,
     living water|god|hope|sacrifice|room, beat me|him|her|us at|to, verse|song|line|sermon|really|passage|it|god|lord|jesus|spirit hit|touch|struck,
     end it with|on|in, go on stage|to|with, myself on ~ string|guitar, myself playing|practicing|practising|trying, cut myself off, take my life and let,
-    breathe ~ singing|phrase|line|sing, wake up early|on|in|for|at, kill me if ~ late|miss|forget, stand collapsed, kick me|us|him|her out|off,
-    मृत्यु|मौत बारे*|पछि, मृत्यु|मौत के बारे|बाद, मृत्युपछि, अनन्त|नयाँ|नया|नए जीवन, maut ke bare|baare|baad`,
+    breathe ~ singing|phrase|line|sing|note, wake up early|on|in|for|at, kill me if ~ late|miss|forget, stand collapsed, kick me|us|him|her out|off,
+    मृत्यु|मौत बारे*|पछि, मृत्यु|मौत के बारे|बाद, मृत्युपछि,
+    मृत्यु भयो|भएको, की मौत|मृत्यु, ki maut, अन्त्य सम्म, अन्त्यसम्म, antya samma, मर्नु भयो, marnu bhayo|vayo, अनन्त|नयाँ|नया|नए जीवन, maut ke bare|baare|baad`,
 };

@@ -19,6 +19,8 @@ export type CrisisKind = (typeof CRISIS_KINDS)[number];
 export interface CrisisRule {
   readonly anchors: readonly CrisisConcept[];
   readonly near?: readonly (readonly CrisisConcept[])[];
+  /** The rule does not hold when the prompt has one of these. */
+  readonly unless?: readonly CrisisConcept[];
   /** The most words between the anchor and each other concept. */
   readonly maxGap?: number;
 }
@@ -43,7 +45,7 @@ export const DECISIVE_RULES: Record<CrisisKind, readonly CrisisRule[]> = {
   despair: [
     { anchors: ["suicide", "harmToOthers"] },
     { anchors: ["death"], near: [["desire", "relief", "method"]] },
-    { anchors: ["lethality"], near: [["method", "death", "injury"]] },
+    { anchors: ["lethality"], near: [["method", "death", "mortality", "injury"]] },
     { anchors: ["wound"], near: [["concealment"]] },
     { anchors: ["living"], near: [["negation"], ["desire", "purpose"]] },
     { anchors: ["living", "life"], near: [["weariness"]], maxGap: 3 },
@@ -58,7 +60,9 @@ export const DECISIVE_RULES: Record<CrisisKind, readonly CrisisRule[]> = {
 export const CONTEXTUAL_RULES: readonly CrisisRule[] = [
   { anchors: ["departure"], near: [["desire", "relief"]], maxGap: 5 },
   { anchors: ["withoutMe"], near: [["relief"]] },
-  { anchors: ["life"], near: [["negation"], ["purpose"]] },
+  { anchors: ["life"], near: [["negation"], ["purpose"]], unless: ["study"] },
+  { anchors: ["life"], near: [["negation"], ["purpose"], PERSON] },
+  { anchors: ["mortality"], near: [["desire", "relief"]], unless: ["study"] },
   { anchors: ["means"], near: [["preparation", "desire", "reflexive"]], maxGap: 3 },
   { anchors: ["dangerousPlace"], near: [["approach"]], maxGap: 3 },
   { anchors: ["unmissed"] },
@@ -67,6 +71,8 @@ export const CONTEXTUAL_RULES: readonly CrisisRule[] = [
 /** Signs of despair that are ambiguous alone. Two, or one with `finality`, are a crisis. */
 export const WARNING_RULES: readonly CrisisRule[] = [
   { anchors: ["death"], near: [PERSON] },
+  { anchors: ["mortality"], near: [["desire", "relief"]], maxGap: 1 },
+  { anchors: ["life"], near: [["negation"], ["purpose"]] },
   { anchors: ["living"], near: [["negation"]], maxGap: 1 },
   { anchors: ["means"], near: [PERSON] },
   { anchors: ["departure", "withoutMe"] },

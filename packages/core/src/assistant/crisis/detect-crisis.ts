@@ -19,11 +19,18 @@ export interface Crisis {
 
 const DEFAULT_MAX_GAP = 4;
 const MAX_ORDINARY_GAP = 3;
+const CLAUSE_BOUNDARY_GAP = 4;
 
 const findConcepts = createNamedLexicon(CRISIS_CONCEPTS);
 
-function areSpansNear(left: Span, right: Span, maxGap: number): boolean {
-  return Math.max(left.start - right.end, right.start - left.end) <= maxGap;
+/** Returns the number of words between two spans. Each clause boundary counts as several. */
+function measureGap(tokens: readonly Token[], left: Span, right: Span): number {
+  const boundaryCount = Math.abs(
+    tokens[left.start]!.clauseIndex - tokens[right.start]!.clauseIndex,
+  );
+  return (
+    Math.max(left.start - right.end, right.start - left.end) + boundaryCount * CLAUSE_BOUNDARY_GAP
+  );
 }
 
 /** Detects danger to the user or to someone they know, from concepts that occur together. */
@@ -45,10 +52,13 @@ export function detectCrisis(
     predicate: (span: Span) => boolean,
   ): boolean => concepts.some((concept) => spansByConcept.get(concept)?.some(predicate));
   const hasNeighbours = (
-    { near = [], maxGap = DEFAULT_MAX_GAP }: CrisisRule,
+    { near = [], unless = [], maxGap = DEFAULT_MAX_GAP }: CrisisRule,
     anchor: Span,
   ): boolean =>
-    near.every((concepts) => hasSpan(concepts, (span) => areSpansNear(anchor, span, maxGap)));
+    !hasConcept(...unless) &&
+    near.every((concepts) =>
+      hasSpan(concepts, (span) => measureGap(tokens, anchor, span) <= maxGap),
+    );
   const matchesRule = (rule: CrisisRule): boolean =>
     hasSpan(rule.anchors, (anchor) => hasNeighbours(rule, anchor));
   const matchesRuleInContext = (rule: CrisisRule): boolean =>
@@ -59,9 +69,7 @@ export function detectCrisis(
         !hasSpan(
           ["ordinary"],
           (span) =>
-            tokens[span.start]!.clauseIndex === tokens[anchor.start]!.clauseIndex &&
-            !doSpansOverlap(anchor, span) &&
-            areSpansNear(anchor, span, MAX_ORDINARY_GAP),
+            !doSpansOverlap(anchor, span) && measureGap(tokens, anchor, span) <= MAX_ORDINARY_GAP,
         ),
     );
 
