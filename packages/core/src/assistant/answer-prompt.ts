@@ -178,11 +178,11 @@ export async function answerPrompt(
     Number(Boolean(mergedPrompt) && skill.name === previousAnswer?.skill),
   );
   const base = { language: request.language, prompt: request.prompt };
-  // After a crisis, a reply such as "I have nobody to call" continues it.
+  // After a crisis, a reply that no skill understands continues it.
   const possibleCrisis =
     crisis?.answer ?? (followsCrisis ? { ...previousAnswer, prompt: turn.prompt } : null);
   for (const { skill, score } of candidates) {
-    if (possibleCrisis && score < CONFIDENT_SCORE && !request.hasConcept("bible", "song")) break;
+    if (crisis && score < CONFIDENT_SCORE && !request.hasConcept("bible", "song")) break;
     const blocks = await skill.answerRequest(request);
     if (!blocks) continue;
     const unresolved =

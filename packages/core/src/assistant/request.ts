@@ -3,6 +3,7 @@ import { clampReference } from "../bible/parse-reference";
 import {
   createReference,
   decodeReference,
+  doReferencesOverlap,
   formatReference,
   type Reference,
 } from "../bible/reference";
@@ -224,10 +225,17 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
     excludeOverlaps(sources.findNamedPassages(tokens, isKnownWord), entitySpans),
   );
   // One word, such as "resurrection", yields to a theme or to the passage on the screen.
-  const namedPassage =
+  const candidatePassage =
     passageName && (passageName.weight > 1 || (!subjectPassage && allThemes.length === 0))
       ? decodeReference(passageName.value)
       : null;
+  // "Born again" with John 3:3 open is about that verse, not the whole story.
+  const namedPassage =
+    candidatePassage &&
+    subjectPassage?.verse &&
+    doReferencesOverlap(candidatePassage, subjectPassage)
+      ? null
+      : candidatePassage;
   const language =
     context.language ??
     detectPromptLanguage(

@@ -21,7 +21,8 @@ const NEPALI_WORDS = createTermSet(`
   thiyo lagi lai ma bata sanga yo tyo yesko yasko esko kun kunai kasari kati kasle kaslai kasko kina kasto kata
   mero malai hamro hami ani pani ra aru barema bhanne vanne bhaneko vaneko bhancha bhanchha bhanxa
   vanxa deu dinu dinus dinuhos chahiyo chaiyo garne garnu garna garda lagcha lagxa lagyo kehi euta
-  wata ota hola dekhau khoja banaideu banaidinu bajaune gaune milyo milcha milne pachi paxi matra le`);
+  wata ota hola dekhau khoja banaideu banaidinu bajaune gaune milyo milcha milne pachi paxi matra le
+  चलाउने chalaune`);
 
 const HINDI_WORDS = createTermSet(`
   है हैं हूँ था थी थे में से और क्या कौन कौनसा कैसे कितना कितने किसने किस क्यों मुझे मेरा मेरी मेरे मैं हम यह ये
@@ -30,7 +31,7 @@ const HINDI_WORDS = createTermSet(`
   hai hain hu hoon tha thi mein mai se aur kya kaun kaunsa konsa kaunse kaise kitna kitne kisne kis
   kyu kyun mujhe mera meri mere hum ye yeh iska iske isme koi kuch liye batao bataiye chahiye nahi
   nahin kare karu karo karna ne pe wala wale wali bhi raha rahi hota kehti kehta dikhao banao bahut
-  hua jab samjhao gaana gaane sakte`);
+  hua jab samjhao gaana gaane sakte par चलाएँ`);
 
 const SHARED_WORDS = createTermSet(`
   को का की के हो कहाँ न त कि या एक आज ko ka ki ke k ho kaha kahan na ta ya ek bare baare aaj aaja`);

@@ -36,7 +36,7 @@ const findUnits = createNamedLexicon({
   fortnight: "fortnight",
   month: "month, महिना, महीने, mahina, mahine",
   year: "year, वर्ष, साल, barsa, saal",
-  song: "song, hymn, carol, choruses, गीत, गाने, गाना, भजन, कोरस, geet, git, gaane, gane, gaano*, gano, geeto*, bhajan*",
+  song: "song, ones, tunes, hymn, carol, choruses, गीत, गाने, गाना, भजन, कोरस, geet, git, gaane, gane, gaano*, gano, geeto*, bhajan*",
   chapter: "chapter, अध्याय, adhyay",
   bpm: "bpm",
   semitone: "semitone, semi, halfstep, frets, सेमिटोन",

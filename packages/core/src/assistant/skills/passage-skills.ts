@@ -2,7 +2,6 @@ import { getBook, getBookName } from "../../bible/books";
 import { readPassage } from "../../bible/passage";
 import { createReference, formatReference, type Reference } from "../../bible/reference";
 import { type AnswerBlock, createTextBlock } from "../answer";
-import { sortByScore } from "../sort-by-score";
 import type { Request } from "../request";
 import { listFrequentNames, outlineBook } from "./book-outline";
 import {
@@ -10,7 +9,6 @@ import {
   describeUnresolved,
   getEnglishBible,
   linkPassages,
-  listPassages,
   quotePassage,
 } from "./scripture-blocks";
 import type { Skill } from "./skill";
@@ -25,11 +23,9 @@ import { defineTerm } from "./topic-skills";
 
 const MAX_READ_VERSES = 20;
 const MAX_SUMMARIZED_CHAPTERS = 5;
-const CROSS_REFERENCE_POOL_SIZE = 40;
-const GOSPELS = ["MAT", "MRK", "LUK", "JHN"];
 
 /** A passage on the screen counts for less, unless the prompt points at it: "this verse". */
-function scorePassageRequest(request: Request, score: number): number {
+export function scorePassageRequest(request: Request, score: number): number {
   const { passageOrigin, hasConcept, contentTokens } = request;
   if (!passageOrigin) return 0;
   const isReferredTo = contentTokens.length === 0 && hasConcept("bible", "chapter");
@@ -144,7 +140,13 @@ async function readPsalmTitle(request: Request, psalm: Reference): Promise<Answe
 export const giveBackground: Skill = {
   name: "giveBackground",
   scoreRequest: (request) => {
-    if (!request.hasConcept("background")) return 0;
+    if (!request.hasConcept("background"))
+      return request.books.length > 0 &&
+        request.hasConcept("why") &&
+        request.hasConcept("past") &&
+        !request.hasConcept("offTopic")
+        ? 17
+        : 0;
     return request.books.length > 0 ? 74 : scorePassageRequest(request, 76);
   },
   answerRequest: async (request) => {
@@ -170,59 +172,6 @@ export const giveBackground: Skill = {
       passage ? [] : describeBook(request, book, ["purpose"]),
       passage ? [] : summarizeChapter(request, book, 1),
       linkPassages([createReference(book, opening.chapter)]),
-    ]);
-  },
-};
-
-/** Returns the parallel accounts that the section headings of `passage` list. */
-async function findParallels(request: Request, passage: Reference): Promise<Reference[]> {
-  const verses = await getEnglishBible(request).readChapter(passage);
-  const headed = verses.filter(
-    ({ heading, verse }) => heading && verse <= (passage.endVerse ?? Infinity),
-  );
-  const firstIndex = Math.max(
-    0,
-    headed.filter(({ verse }) => verse <= (passage.verse ?? 1)).length - 1,
-  );
-  return decodeReferences(headed.slice(firstIndex).flatMap(({ parallels = [] }) => parallels));
-}
-
-export const findRelatedPassages: Skill = {
-  name: "findRelatedPassages",
-  scoreRequest: (request) => {
-    const { hasConcept } = request;
-    const isAsked = hasConcept("related") || (hasConcept("bible") && hasConcept("other"));
-    return isAsked ? scorePassageRequest(request, 78) : 0;
-  },
-  answerRequest: async (request) => {
-    const { prompt, sources, formatPhrase, language } = request;
-    const passage = request.passage!;
-    const crossReferences = await sources.study.getCrossReferences(
-      passage,
-      CROSS_REFERENCE_POOL_SIZE,
-    );
-    const linked = decodeReferences(crossReferences?.references);
-    const parallels = await findParallels(request, passage);
-    const asksForParallels = /gospel|parallel|same (?:story|event)|सुसमाचार|घटना/i.test(prompt);
-    const isInScope = ({ book }: Reference): boolean => {
-      if (asksForParallels && GOSPELS.includes(passage.book))
-        return GOSPELS.includes(book) && book !== passage.book;
-      return /\bot\b/i.test(prompt)
-        ? getBook(book).testament === "old"
-        : request.books.includes(book);
-    };
-    const candidates = asksForParallels
-      ? [...parallels, ...linked]
-      : [...linked.slice(0, 7), ...parallels, ...linked.slice(7)];
-    const reference = formatReference(passage, language);
-    if (candidates.length === 0)
-      return [createTextBlock(formatPhrase("noRelatedPassages", { reference }))];
-    return concatBlocks([
-      [createTextBlock(formatPhrase("relatedPassages", { reference }))],
-      listPassages(
-        request,
-        sortByScore(candidates, (candidate) => Number(isInScope(candidate))),
-      ),
     ]);
   },
 };
@@ -280,7 +229,7 @@ export const describeWholeBook: Skill = {
         ? 41
         : 0;
     if (hasConcept("about", "book", "explain")) return 63;
-    if (hasConcept("define", "read") && !hasConcept("why")) return 41;
+    if (hasConcept("define", "read", "study") && !hasConcept("why")) return 41;
     return concepts.length === 0 && contentTokens.length === 1 ? 36 : 0;
   },
   answerRequest: async (request) => {

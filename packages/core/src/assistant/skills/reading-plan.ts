@@ -124,10 +124,10 @@ export const suggestReadingPlan: Skill = {
     const hasSchedule = (dayCount ?? 0) > 1 || (chapterCount !== null && dayCount !== null);
     if (
       hasConcept("plan") &&
-      (hasConcept("read") || (hasSchedule && (hasMaterial || hasConcept("bible", "book"))))
+      (hasConcept("read", "study") || (hasSchedule && (hasMaterial || hasConcept("bible", "book"))))
     )
       return 89;
-    if (hasSchedule && (books.length > 0 || hasConcept("read", "bible"))) return 80;
+    if (hasSchedule && (books.length > 0 || hasConcept("read", "study", "bible"))) return 80;
     if (minutes !== null) return 0;
     if (hasConcept("plan") && !hasConcept("faith", "app") && (hasMaterial || hasSchedule))
       return 56;

@@ -82,7 +82,8 @@ export const proposeSet: Skill = {
     if (minutes !== null)
       return isMusical
         ? 91
-        : themes.length > 0 || (contentTokens.length < 3 && !hasConcept("how"))
+        : themes.length > 0 ||
+            ((contentTokens.length < 3 || hasConcept("build")) && !hasConcept("how"))
           ? 61
           : 0;
     if (songCount !== null && songCount > 1)
@@ -187,6 +188,7 @@ export const rateSetFlow: Skill = {
       return hasConcept("flow") && hasConcept("set") && !hasConcept("build") ? 54 : 0;
     if (songMentions.length > 1 && hasConcept("flow", "check")) return 86;
     if (hasConcept("flow")) return 80;
+    if (hasConcept("this") && hasConcept("set") && !hasConcept("how")) return 56;
     return hasConcept("check", "key", "set", "fast", "slow", "musician") ||
       contentTokens.length === 0
       ? 47

@@ -10,16 +10,17 @@ import {
   referToCloud,
   suggestPractice,
 } from "./help-skills";
+import { describeBibleNames } from "./name-skill";
 import {
   describeWholeBook,
   explainPassage,
-  findRelatedPassages,
   giveBackground,
   showPassage,
   summarizePassage,
   unresolvedReference,
 } from "./passage-skills";
 import { suggestReadingPlan } from "./reading-plan";
+import { findRelatedPassages } from "./related-passages";
 import { proposeSet, rateSetFlow, suggestNextSong } from "./set-skills";
 import type { Skill } from "./skill";
 import { findPassagesForSong, findSongsForPassage } from "./song-links";
@@ -38,6 +39,7 @@ export const SKILLS: readonly Skill[] = [
   findPassagesByTopic,
   compareViews,
   correctSaying,
+  describeBibleNames,
   explainLyricTerm,
   suggestReadingPlan,
   findSongsForPassage,

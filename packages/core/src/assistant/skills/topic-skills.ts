@@ -166,7 +166,8 @@ export const findPassagesByTopic: Skill = {
       (hasConcept("faith") && hasConcept("locate", "define", "debate"))
     )
       return 40;
-    return themes.some(({ value }) => value.isFeeling) || (themes.length > 0 && hasConcept("read"))
+    return themes.some(({ value }) => value.isFeeling) ||
+      (themes.length > 0 && hasConcept("read", "study"))
       ? 38
       : 20;
   },
@@ -195,7 +196,9 @@ export const findPassagesByTopic: Skill = {
     const isBiblical = isExplicit || definition.length > 0 || hasConcept("faith");
     const isThemeAlone =
       themes.length > 0 &&
-      (!hasOtherWords || hasConcept("read") || themes.some(({ value }) => value.isFeeling));
+      (!hasOtherWords ||
+        hasConcept("read", "study") ||
+        themes.some(({ value, wordCount }) => value.isFeeling || wordCount > 1));
     const isLongPhrase =
       wording.quality === WORDING_QUALITY.phrase &&
       (contentTokens.length > 2 || (isExplicit && themes.length === 0));
