@@ -11,7 +11,7 @@ const ORDER_ABBREVIATIONS = new Map(Object.entries({
 
 /** Returns a key under which `"Chorus"`, `"CHORUS 1 (2x)"` and `"C1"` are equal. */
 function createLabelKey(label: string): string {
-  const compactLabel = foldText(label).replace(/\([^()]*\)| [x×] ?\d$| \d[x×]$|[\s-]/g, "");
+  const compactLabel = foldText(label).replace(/\([^()]*\)|[x×] ?\d$|[ -]\d[x×]$|[\s-]/g, "");
   const [, name = "", number = ""] = /^(\D*)([^]*)$/.exec(compactLabel)!;
   return (ORDER_ABBREVIATIONS.get(name) ?? name) + (number || "1");
 }
@@ -46,6 +46,14 @@ export function resolveRepeats(sections: readonly ChartSection[]): number[] {
   });
 }
 
+/** Returns `index` and the unlabelled stanzas after it, which continue that section. */
+function listSectionStanzas(sections: readonly ChartSection[], index: number): number[] {
+  const indexes = [index];
+  for (let nextIndex = index + 1; sections[nextIndex]?.kind === ""; nextIndex++)
+    if (hasPlayableLines(sections[nextIndex]!)) indexes.push(nextIndex);
+  return indexes;
+}
+
 /**
  * Returns section indexes in the order of the `x_order` directive (`V1 C V2` or `Verse 1, Chorus`).
  * Unknown names are skipped. Without a usable directive, returns the written order.
@@ -56,6 +64,7 @@ export function getSungOrder(chart: Pick<Chart, "directives" | "sections">): num
   const names = order.split(order.includes(",") ? "," : /\s+(?!\d)/).filter((name) => name.trim());
   const indexes = names
     .map((name) => labelKeys.indexOf(createLabelKey(name)))
-    .filter((index) => index >= 0);
+    .filter((index) => index >= 0)
+    .flatMap((index) => listSectionStanzas(chart.sections, index));
   return indexes.length > 0 ? indexes : chart.sections.map((_, index) => index);
 }
