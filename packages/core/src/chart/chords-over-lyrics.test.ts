@@ -33,6 +33,7 @@ test.each(["Am I a soldier of the cross", "A mighty fortress", "{sot}\nG  D\n{eo
 test.each([
   ["Em, C2, G", "[Em,] [C2,] [G]"],
   ["G Am add9 F2", "[G] [Am] [add9] [F2]"],
+  ["A  Bm    I have decided", "[A] [Bm] I have decided"],
   ["a F C G", "[a] [F] [C] [G]"],
   ["G Gsus (4 times)", "[G] [Gsus] [(4 times)]"],
   ["Intro D A Bm", "Intro:\n[D] [A] [Bm]"],

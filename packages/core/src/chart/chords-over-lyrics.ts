@@ -56,6 +56,15 @@ function convertLabelledChords(line: string): string | null {
   return chords && `${heading.label}:\n${insertChords("", chords)}`;
 }
 
+/** Converts "A  Bm    I have decided", whose chords stand before the words. Returns null for other lines. */
+function convertLeadingChords(line: string): string | null {
+  const gapIndex = line.lastIndexOf("   ");
+  const chords = gapIndex > 0 ? parseChordLine(line.slice(0, gapIndex)) : null;
+  return chords && chords.length > 1
+    ? `${insertChords("", chords)} ${line.slice(gapIndex).trim()}`
+    : null;
+}
+
 /** Returns whether convertChordsOverLyrics would put any chord line of `text` into brackets. */
 export function hasChordLines(text: string): boolean {
   return convertChordsOverLyrics(text).split("[").length > text.split("[").length;
@@ -79,7 +88,11 @@ export function convertChordsOverLyrics(text: string): string {
     } else {
       const chords = parseChordLine(line);
       const lyric = chords && isPlainLyric(lines[index + 1] ?? "") ? lines[++index]! : "";
-      output.push(chords ? { chords, lyric } : (convertLabelledChords(line) ?? line));
+      output.push(
+        chords
+          ? { chords, lyric }
+          : (convertLabelledChords(line) ?? convertLeadingChords(line) ?? line),
+      );
     }
   }
   const columnRule = selectColumnRule(output.filter((row) => typeof row !== "string"));

@@ -1,11 +1,11 @@
-/** Section names in English, Nepali, Hindi and German, by section kind. */
+/** Section names in English, Nepali, Hindi, German, Polish and Spanish, by section kind. */
 // prettier-ignore
 const SECTION_NAMES: Record<string, readonly string[]> = {
-  verse: ["verse", "vers", "strophe", "stanza", "पद", "अन्तरा", "अंतरा"],
-  chorus: ["chorus", "refrain", "refren", "कोरस", "स्थायी", "टेक"],
+  verse: ["verse", "vers", "strophe", "stanza", "verso", "estrofa", "पद", "अन्तरा", "अंतरा"],
+  chorus: ["chorus", "refrain", "refren", "coro", "कोरस", "स्थायी", "टेक"],
   pre_chorus: ["pre-chorus", "pre chorus", "prechorus", "pre-refrain"],
   post_chorus: ["post-chorus", "post chorus", "postchorus"],
-  bridge: ["bridge", "ब्रिज"],
+  bridge: ["bridge", "puente", "ब्रिज"],
   intro: ["introduction", "intro"],
   outro: ["outro", "outtro", "ending", "coda"],
   instrumental: ["instrumental", "instr", "interlude", "turnaround", "solo", "breakdown", "riff"],
@@ -42,9 +42,10 @@ export function parseSectionHeading(text: string): SectionHeading | null {
     (label.startsWith("(") && label.endsWith(")"));
   if (isEnclosed) label = label.slice(1, -1).replace(/:$/, "").trim();
   // "Verse: 1" and "1 Verse" are "Verse 1".
-  label = label
-    .replace(/: (?=\(?[x×]?\d[x×]?\)?$)/i, " ")
-    .replace(/^(\d)\.? ([a-z -]+)$/i, "$2 $1");
+  if (/\d/.test(label))
+    label = label
+      .replace(/: (?=\(?[x×]?\d[x×]?\)?$)/i, " ")
+      .replace(/^(\d)\.? ([a-z -]+)$/i, "$2 $1");
   const kind = KIND_BY_NAME.get(LABEL_PATTERN.exec(label)?.[1]?.toLowerCase() ?? "");
   return kind ? { kind, label } : null;
 }

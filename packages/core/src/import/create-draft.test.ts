@@ -148,3 +148,17 @@ test.each([
     expected,
   ]);
 });
+
+test.each([
+  ["Amazing Grace - John Newton.txt", "Amazing Grace", "John Newton"],
+  ["Amazing Grace - Acoustic.txt", "Amazing Grace - Acoustic", null],
+  ["Amazing Grace in G.txt", "Amazing Grace", null],
+  ["Plan B.txt", "Plan B", null],
+])("reads the title and artist of the file name %j", async (name, title, artist) => {
+  expect((await importDraft(CHORDED_VERSE, name)).fields).toMatchObject({ title, artist });
+});
+
+test("warns of a chord row that stayed text", async () => {
+  const draft = await importDraft(`${CHORDED_VERSE}\nsoft G D then stop Em C`);
+  expect(draft.warnings).toEqual([{ code: "unknown-chord", lineNumber: 3 }]);
+});

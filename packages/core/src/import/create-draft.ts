@@ -22,7 +22,8 @@ import { createSourceChart, printSourceSections, repairBrackets } from "./cleanu
 import { ImportError } from "./import-errors";
 import { assertSongLength } from "./import-limits";
 import { removeCcliFooter } from "./sheet/page-furniture";
-import { splitTitleSettings } from "./sheet/sheet-title";
+import { isServiceTitle } from "./sheet/service-sheet";
+import { splitArtist, splitTitleSettings } from "./sheet/sheet-title";
 import type { DraftWarning, GuessedField, SongDraft } from "./song-draft";
 import { joinValues, type SongMetadata, type SourceSong } from "./song-format";
 
@@ -48,16 +49,29 @@ function resolveKey(chart: Chart, chords: readonly Chord[]): { key: string; isMi
   return { key: formatKey(statedKey), isMismatch: !hasKeyChange };
 }
 
+/** Reads a file name such as "Title - Artist", "Title (G)" or, for a song in G, "Title in G". */
+function parseFileStem(fileStem: string, key: string, lyricLines: readonly string[]): SongMetadata {
+  const { title } = splitTitleSettings(
+    fileStem.replace(fileStem.includes(" ") ? /_/g : /[_-]/g, " ").trim(),
+  );
+  const [, bareTitle, titleKey] = /^(.+?)(?<! I)(?: in)? ([A-G][#b]?m?)$/.exec(title) ?? [];
+  return splitArtist(bareTitle && titleKey === key ? bareTitle : title, lyricLines);
+}
+
 /** The title falls back to the file name and then to the first line. Either name may hold the number. */
 function resolveTitle(
   stated: SongFields,
   fileStem: string,
-  firstLine: string,
-): Pick<SongFields, "title" | "hymnNumber"> {
-  const fileTitle = splitTitleSettings(
-    fileStem.replace(fileStem.includes(" ") ? /_/g : /[_-]/g, " ").trim(),
-  ).title;
-  const lineTitle = firstLine.slice(0, MAX_GUESSED_TITLE_LENGTH).replace(/[\s,;:.।]+$/, "");
+  lyricLines: readonly string[],
+): Pick<SongFields, "title" | "artist" | "hymnNumber"> {
+  const { title: fileTitle = "", artist: fileArtist = null } = parseFileStem(
+    fileStem,
+    stated.key,
+    lyricLines,
+  );
+  const lineTitle = (lyricLines[0] ?? "")
+    .slice(0, MAX_GUESSED_TITLE_LENGTH)
+    .replace(/[\s,;:.।]+$/, "");
   const isNepali = stated.language === "ne";
   const fromFile = splitHymnNumber(fileTitle, isNepali);
   const fromTitle = splitHymnNumber(stated.title, isNepali);
@@ -72,6 +86,7 @@ function resolveTitle(
       (fromFile?.title ?? fileTitle) ||
       lineTitle ||
       fileTitle,
+    artist: stated.artist ?? (stated.title ? null : fileArtist),
     hymnNumber: numberedTitle?.hymnNumber ?? stated.hymnNumber ?? fileNumber,
   };
 }
@@ -79,7 +94,9 @@ function resolveTitle(
 /** Fills in what `sourceChart` does not state, and reports each guess and doubt. */
 function completeSong(sourceChart: Chart, fileStem: string): CompletedSong {
   const { chart, hasGuessedChorus } = applySectionMarks(sourceChart);
-  const guessedSections = guessSectionLabels(chart.sections);
+  // A stated order would leave out a stanza that got a label of its own.
+  const hasOrder = getDirectiveValue(chart, "x_order") && chart.sections.some(({ kind }) => kind);
+  const guessedSections = hasOrder ? null : guessSectionLabels(chart.sections);
   const stated = convertChartToSong({ ...chart, sections: guessedSections ?? chart.sections });
   const lyricLines = getLyricLines(chart);
   const chords = getChartChords(chart);
@@ -88,12 +105,12 @@ function completeSong(sourceChart: Chart, fileStem: string): CompletedSong {
   const { key, isMismatch } = resolveKey(chart, chords);
   const fields = {
     ...stated,
-    ...resolveTitle({ ...stated, language }, fileStem, lyricLines[0] ?? ""),
+    ...resolveTitle({ ...stated, key, language }, fileStem, lyricLines),
     key,
     language,
   };
 
-  const guessedFields: GuessedField[] = (["title", "key", "hymnNumber"] as const).filter(
+  const guessedFields: GuessedField[] = (["title", "artist", "key", "hymnNumber"] as const).filter(
     (name) => fields[name] !== stated[name],
   );
   if (!statedLanguage) guessedFields.push("language");
@@ -102,7 +119,11 @@ function completeSong(sourceChart: Chart, fileStem: string): CompletedSong {
   const warnings = listTextWarnings(chart, fields);
   const hasSongStructure = chords.length > 0 || sourceChart.sections.some(({ kind }) => kind);
   if (isMismatch) warnings.push({ code: "key-mismatch", lineNumber: 0 });
-  if (isSongCollection(chart, lyricLines) || (!hasSongStructure && isUnlikelySong(lyricLines)))
+  if (
+    isServiceTitle(fields.title) ||
+    isSongCollection(chart, lyricLines) ||
+    (!hasSongStructure && isUnlikelySong(lyricLines))
+  )
     warnings.push({ code: "unlikely-song", lineNumber: 0 });
   return { fields, guessedFields, warnings };
 }

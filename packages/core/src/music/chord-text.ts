@@ -25,6 +25,7 @@ const MAX_TOKEN_LENGTH = 48;
 /** Splits a chord from the marks or parentheses attached to it: `"C//"`, `"(G7)"`. */
 function splitDecoratedChord(token: string): ChordTextPart[] | null {
   const startIndex = LEADING_MARK_PATTERN.exec(token)![0].length;
+  if (!/[A-H]/i.test(token.charAt(startIndex))) return null;
   for (let endIndex = token.length; endIndex > startIndex; endIndex--) {
     const marks = token.slice(endIndex);
     const chord =
@@ -51,7 +52,7 @@ function splitToken(token: string): ChordTextPart[] | null {
   if (MARK_PATTERN.test(token)) return [token];
   if (token.length > MAX_TOKEN_LENGTH) return null;
   let parts = splitDecoratedChord(token);
-  if (CAPITAL_WORD_PATTERN.test(token)) return parts;
+  if (!/.[A-H]/.test(token) || CAPITAL_WORD_PATTERN.test(token)) return parts;
   for (const pattern of SEQUENCE_SEPARATOR_PATTERNS) parts ??= splitChordSequence(token, pattern);
   return parts;
 }

@@ -5,7 +5,7 @@ import { getPitchClass, transposeNote, wrapPitchClass } from "./note";
 
 /** The usual degree of a chord root by semitones above the tonic. The tritone has none. */
 const ROOT_INTERVALS = ["1P", "2m", "2M", "3m", "3M", "4P", null, "5P", "6m", "6M", "7m", "7M"];
-const MAJOR_SCALE_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
+export const MAJOR_SCALE_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
 const MINOR_SCALE_SEMITONES = [0, 2, 3, 5, 7, 8, 10, 11];
 
 function respellNote(note: string, key: MusicalKey, includeChromatic: boolean): string {

@@ -2,7 +2,7 @@ import type { Chart } from "../../chart/chart";
 import { getLyricLines } from "../../chart/chart-content";
 import { parseChart } from "../../chart/parse-chart";
 import { parseSectionHeading } from "../../chart/section-labels";
-import type { Chord } from "../../music/chord";
+import { type Chord, parseChord } from "../../music/chord";
 import { getTriadQuality } from "../../music/chord-notes";
 import { splitChordText } from "../../music/chord-text";
 import { convertToMode, type MusicalKey } from "../../music/key";
@@ -73,6 +73,28 @@ export function isUnlikelySong(lyricLines: readonly string[]): boolean {
   );
 }
 
+/** Returns whether at least half the words of `lyric` are chords, as in a chord row full of cues. */
+function isUnreadChordRow(lyric: string): boolean {
+  const words = lyric.trim().split(/[ |]+/);
+  const chordCount = words.filter(
+    (word) => /^[A-G](?![a-z]*s$)/.test(word) && parseChord(word),
+  ).length;
+  return chordCount > 1 && chordCount * 2 >= words.length;
+}
+
+/** Returns the index in `body` of a chord that would not transpose, or -1. */
+function findUnknownChordIndex(chart: Chart, body: string): number {
+  const bracket = [...body.matchAll(CHORD_LIKE_PATTERN)].find(
+    ([, text = ""]) => !splitChordText(text) && !parseSectionHeading(text),
+  );
+  if (bracket) return bracket.index;
+  const row = chart.sections
+    .flatMap(({ lines }) => lines)
+    .flatMap((line) => (line.type === "lyric" && line.segments.length === 1 ? line.segments : []))
+    .find(({ lyric }) => isUnreadChordRow(lyric));
+  return row ? body.indexOf(row.lyric.trim()) : -1;
+}
+
 function getLineNumber(text: string, index: number): number {
   return text.slice(0, index).split("\n").length;
 }
@@ -87,10 +109,8 @@ export function listTextWarnings(chart: Chart, { title, body }: SongFields): Dra
       lineNumber: getLineNumber(body, garbledIndex),
     });
   else if (GARBLED_TEXT_PATTERN.test(title)) warnings.push({ code: "garbled-text", lineNumber: 0 });
-  const unknownChord = [...body.matchAll(CHORD_LIKE_PATTERN)].find(
-    ([, text = ""]) => !splitChordText(text) && !parseSectionHeading(text),
-  );
-  if (unknownChord)
-    warnings.push({ code: "unknown-chord", lineNumber: getLineNumber(body, unknownChord.index) });
+  const unknownChordIndex = findUnknownChordIndex(chart, body);
+  if (unknownChordIndex >= 0)
+    warnings.push({ code: "unknown-chord", lineNumber: getLineNumber(body, unknownChordIndex) });
   return warnings;
 }

@@ -14,7 +14,7 @@ test.each([
   expect(getDraftLines(await importDraft(printChords(chords)))).toEqual([printChords(expected)]);
 });
 
-test.each(["E A B E", "C F B7 Em G", "E H7 A B", "g c d g", "G c D Em"])(
+test.each(["E A B E", "C F B7 Em G", "E H7 A B", "G G/B C Hm D", "g c d g", "G c D Em"])(
   "keeps the chords %j",
   async (chords) => {
     expect(getDraftLines(await importDraft(printChords(chords)))).toEqual([printChords(chords)]);

@@ -2,6 +2,9 @@ import type { Chart } from "../../chart/chart";
 import { getChartChords } from "../../chart/chart-content";
 import { splitChordText } from "../../music/chord-text";
 import { detectKey } from "../../music/detect-key";
+import { convertToMode } from "../../music/key";
+import { getPitchClass, wrapPitchClass } from "../../music/note";
+import { MAJOR_SCALE_SEMITONES } from "../../music/respell";
 import type { DraftChange } from "../song-draft";
 import { measureKeyFit } from "./check-song";
 
@@ -52,24 +55,29 @@ function convertBToFlat(text: string): string {
   return text.replace(BARE_B_PATTERN, "Bb");
 }
 
+/** Returns how well the chords and bass notes of `chart` fit its likeliest key. */
 function measureChartFit(chart: Chart): number {
   const chords = getChartChords(chart);
   const key = detectKey(chords);
-  return key ? measureKeyFit(chords, key) : 0;
+  if (!key) return 0;
+  const tonic = getPitchClass(convertToMode(key, false).tonic);
+  const chromaticBassCount = chords.filter(
+    ({ bass }) =>
+      bass && !MAJOR_SCALE_SEMITONES.includes(wrapPitchClass(getPitchClass(bass) - tonic)),
+  ).length;
+  return measureKeyFit(chords, key) - chromaticBassCount / chords.length;
 }
 
 /** Rewrites German chord names where that reading fits a key better. Appends each to `changes`. */
 export function convertGermanChords(sourceChart: Chart, changes: DraftChange[]): Chart {
   let chart = sourceChart;
   const allChords = listChordTexts(chart).join(" ");
-  const hasGermanNote = GERMAN_NOTE_PATTERN.test(allChords);
 
   function applyConversion(convertText: (text: string) => string): void {
     const texts = listChordTexts(chart).filter((text) => convertText(text) !== text);
     if (texts.length === 0) return;
     const convertedChart = replaceChordTexts(chart, convertText);
-    const fitGain = measureChartFit(convertedChart) - measureChartFit(chart);
-    if (fitGain < 0 || (fitGain === 0 && !hasGermanNote)) return;
+    if (measureChartFit(convertedChart) <= measureChartFit(chart)) return;
     chart = convertedChart;
     for (const before of texts)
       changes.push({ reason: "chord-name", before, after: convertText(before) });
@@ -78,6 +86,7 @@ export function convertGermanChords(sourceChart: Chart, changes: DraftChange[]):
   if (/[A-H]/.test(allChords) && /\b[a-h]/.test(allChords) && !/m(?!aj)/.test(allChords))
     applyConversion(convertLowerCaseToMinor);
   const isFlatKey = allChords.includes("F") && !SHARP_KEY_PATTERN.test(allChords);
-  if ((hasGermanNote || isFlatKey) && !/B[b♭]/.test(allChords)) applyConversion(convertBToFlat);
+  if ((GERMAN_NOTE_PATTERN.test(allChords) || isFlatKey) && !/B[b♭]/.test(allChords))
+    applyConversion(convertBToFlat);
   return chart;
 }

@@ -11,8 +11,8 @@ import type { DraftChange } from "../song-draft";
 import { joinValues, type SongMetadata, type SourceSection } from "../song-format";
 import { replaceRepeatBrackets } from "./repeat-marks";
 
-/** Control characters other than tabs and line ends, soft hyphens and byte-order marks. */
-const INVISIBLE_CHARACTER_PATTERN = /[\u0000-\u0008\u000E-\u001F\u007F\u00AD\uFEFF]/g;
+/** Control characters other than tabs and line ends, soft hyphens, zero-width spaces and byte-order marks. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u0000-\u0008\u000E-\u001F\u007F\u00AD\u200B\uFEFF]/g;
 /** A chord with one wrong, doubled or missing bracket: "[G}", "(G]", "[[G]", "[G[", "[G word". */
 const BROKEN_BRACKET_PATTERN =
   /(?:\[\[?|(?<!\[[^\]]{0,24})[{(])([A-G][\w#/+]{0,10})(?:\]\]?|[})[](?![^[\n]{0,40}\])|(?= |$)(?![^[\n]{0,40}\]))/gm;

@@ -89,7 +89,9 @@ export const htmlFormat: SongFormat<string> = {
       .split("\n");
     return readSheet(lines.map(restoreChordRow).join("\n"), {
       fileStem,
-      fallbackTitle: findText(page, "title"),
+      fallbackTitle:
+        findElements(page, "meta").find(({ attributes }) => attributes.property === "og:title")
+          ?.attributes.content ?? findText(page, "title"),
     });
   },
 };

@@ -6,8 +6,13 @@ import type { FormatEntry, SongFormat } from "../song-format";
 /** JPEG, PNG, WebP, GIF and BMP. */
 const IMAGE_SIGNATURE_PATTERN = /^(?:\xFF\xD8\xFF|\x89PNG|RIFF[^]{4}WEBP|GIF8[79]a|BM[^]{4}\0{4})/;
 
+/** A PDF that draws its widest letter with extra advance reads "W ho". In English, "W" is no word. */
+function joinSplitCapitals(text: string): string {
+  return / the /.test(text) ? text.replace(/\bW (?=[a-z])/g, "W") : text;
+}
+
 function readPages({ text, isRecognized }: ExtractedText, fileStem: string): Iterable<FormatEntry> {
-  return readSheet(text, { fileStem, isRecognized, isPrinted: true });
+  return readSheet(joinSplitCapitals(text), { fileStem, isRecognized, isPrinted: true });
 }
 
 export const pdfFormat: SongFormat<Uint8Array> = {

@@ -1,9 +1,11 @@
+import { parseSectionHeading } from "../../chart/section-labels";
 import { splitHymnNumber } from "../cleanup/hymn-number";
 import { ImportError, mapRecords } from "../import-errors";
 import { findElement, findElements, getNodeText, parseXml, type XmlElement } from "../parsers/xml";
 import { findZipEntry, readZipText, type ZipArchive } from "../parsers/zip";
+import { getFieldText } from "../sheet/page-furniture";
 import { readSheetSong } from "../sheet/read-sheet";
-import { isTitleCase } from "../sheet/sheet-fields";
+import { isTitleCase, parseFieldLine } from "../sheet/sheet-fields";
 import { isSongContent } from "../sheet/sheet-lines";
 import { getPhrase } from "../sheet/sheet-title";
 import type { SongFormat, SourceSong } from "../song-format";
@@ -95,6 +97,19 @@ function extractRunningHeading(slides: Slide[]): Slide[] {
   return isRepeated ? slides.map(({ lines }) => ({ heading, lines: lines.slice(1) })) : slides;
 }
 
+/** When every slide ends with a label, that label names the lyrics above it. */
+function moveFooterLabels(slides: Slide[]): Slide[] {
+  const labels = slides.map(
+    ({ lines }) => lines.filter((line) => !parseFieldLine(getFieldText(line))).pop() ?? "",
+  );
+  if (slides.length < 2 || !labels.every(parseSectionHeading) || new Set(labels).size < 2)
+    return slides;
+  return slides.map(({ heading, lines }, index) => ({
+    heading,
+    lines: [labels[index]!, ...lines.filter((line) => line !== labels[index])],
+  }));
+}
+
 function splitSongs(slides: readonly Slide[]): Slide[][] {
   const songs: Slide[][] = [];
   slides.forEach((slide, index) => {
@@ -142,7 +157,7 @@ export const pptxFormat: SongFormat<ZipArchive> = {
     const slides = listSlidePaths(archive)
       .map((path) => readSlide(readZipText(archive, path)))
       .filter(({ lines }) => lines.length > 0);
-    return mapRecords(splitSongs(extractRunningHeading(slides)), (songSlides) =>
+    return mapRecords(splitSongs(moveFooterLabels(extractRunningHeading(slides))), (songSlides) =>
       readSong(songSlides, fileStem),
     );
   },

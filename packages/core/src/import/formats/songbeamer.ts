@@ -55,7 +55,9 @@ function readSections(
   lines.forEach((line, lineIndex) => {
     const label = slideLineCount === 0 ? parseLabel(line.trim()) : undefined;
     if (label || DIVIDER_PATTERN.test(line)) {
-      if (label || line.includes("---")) sections.push({ label: label ?? "", text: "" });
+      // A label holds until the next one, across slides.
+      if (label || (line.includes("---") && !sections[sections.length - 1]!.label))
+        sections.push({ label: label ?? "", text: "" });
       slideLineCount = 0;
       return;
     }

@@ -146,3 +146,18 @@ test("songs that nothing divides get a warning", async () => {
   const { warnings } = await importDraft(`Verse 1\n${CHORDED_VERSE}\n\nVerse 1\n[G]Silent night`);
   expect(warnings).toEqual([{ code: "unlikely-song", lineNumber: 0 }]);
 });
+
+test.each(["Amazing Grace By: John Newton", "Amazing Grace      John Newton"])(
+  "splits the artist from %j",
+  async (line) => {
+    expect((await importDraft(`${line}\n\n${VERSE}`)).fields).toMatchObject({
+      title: "Amazing Grace",
+      artist: "John Newton",
+    });
+  },
+);
+
+test("joins a capital W that a PDF sets apart from its word", async () => {
+  const [draft] = await importPages("Verse 1\nW hen I survey the wondrous cross");
+  expect(getDraftLines(draft)).toEqual(["When I survey the wondrous cross"]);
+});

@@ -17,6 +17,7 @@ import {
   removeCcliFooter,
   type SheetFindings,
 } from "./page-furniture";
+import { isRunningOrder } from "./service-sheet";
 import { isNameList, parseFieldLine } from "./sheet-fields";
 import {
   hasChords,
@@ -25,7 +26,8 @@ import {
   splitParagraphs,
   splitSheetLines,
 } from "./sheet-lines";
-import { findSheetTitle, getPhrase, type SheetTitle, type TitleOptions } from "./sheet-title";
+import { findSheetTitle, type TitleOptions } from "./sheet-title";
+import { isSameTitle, splitSongs } from "./split-songs";
 
 export interface SheetOptions extends TitleOptions {
   readonly isRecognized?: boolean;
@@ -35,15 +37,10 @@ export interface SheetOptions extends TitleOptions {
   readonly fallbackTitle?: string;
 }
 
-const RUNNING_ORDER_PATTERN = /order of (?:service|worship)|running order|set ?list|service sheet/i;
-const SERVICE_ITEM_PATTERN =
-  /^\W*(?:\d+\W+)?(?:song \d|(?:opening|closing) (?:song|hymn|prayer)|sermon|announcements|notices|benediction)\b/i;
 /** OnSong users invent header names, and old sheets start with mail headers. */
 const CUSTOM_FIELD_PATTERN = /^\/?[A-Za-z][\w -]{1,24}:/;
 const NOTE_FIELD_PATTERN =
   /^(?:from|to|date|subject|tuning|difficulty|strumming|notes?|book|tempo|original ?key|youtube|video|link|url) ?:/i;
-const MIN_SONG_LINE_COUNT = 4;
-const TITLE_SEARCH_LENGTH = 4000;
 
 /** Returns the index of the first heading or chord, or -1 for plain lyrics. */
 function findContentIndex(lines: readonly string[]): number {
@@ -67,13 +64,6 @@ function hideCustomFields(lines: readonly string[]): string[] {
       .filter((line) => CUSTOM_FIELD_PATTERN.test(line) && !isKnownField(line)),
   );
   return lines.map((line) => (customFields.has(line) ? `# ${line}` : line));
-}
-
-function isRunningOrder(lines: readonly string[]): boolean {
-  return (
-    lines.some((line) => RUNNING_ORDER_PATTERN.test(line)) ||
-    lines.filter((line) => SERVICE_ITEM_PATTERN.test(line)).length > 1
-  );
 }
 
 /** Removes a service's running order, which ends at the last paragraph above the first song's content. */
@@ -119,12 +109,6 @@ function convertPreamble(lines: readonly string[]): string[] {
     const standsAlone = !lines[index - 1] && !lines[index + 1];
     return startsAtBeginning || standsAlone ? printComment(line) : line;
   });
-}
-
-function isSameTitle(title: string, otherTitle: string): boolean {
-  const removePageSuffix = (text: string): string =>
-    getPhrase(text).replace(/ (?:(?:page )?\d+(?: of \d+)?|cont(?:d|inued)?) $/, " ");
-  return removePageSuffix(title) === removePageSuffix(otherTitle);
 }
 
 /** Reads the `pages` of one song. */
@@ -195,40 +179,6 @@ export function readSheetSong(pages: readonly string[], options: SheetOptions): 
     guessedFields,
     isRecognized: options.isRecognized,
   };
-}
-
-function isRunningOrderPage(page: string): boolean {
-  const lines = splitSheetLines(page.slice(0, TITLE_SEARCH_LENGTH));
-  return !lines.some(isSongContent) && isRunningOrder(lines);
-}
-
-/** Yields the pages of each song. A page with a new title starts another song. */
-function* splitSongs(text: string, options: TitleOptions): Generator<string[]> {
-  const pages = text.split("\f").filter((page) => page.trim());
-  // A running order on a page of its own joins the first song, whose rules then remove it.
-  const orderPageCount = pages.length > 1 && isRunningOrderPage(pages[0]!) ? 1 : 0;
-  const firstPage = pages.slice(0, orderPageCount + 1).join("\n\n");
-  const laterPages = pages.slice(orderPageCount + 1);
-  const findTitle = (page: string): SheetTitle | null =>
-    findSheetTitle(splitSheetLines(page.slice(0, TITLE_SEARCH_LENGTH)), options);
-  const countLines = (page: string): number => page.match(/\S.*/g)?.length ?? 0;
-  let songPages = [firstPage];
-  let songTitle = laterPages.length > 0 ? (findTitle(firstPage)?.metadata.title ?? "") : "";
-  for (const page of laterPages) {
-    const title = findTitle(page);
-    const startsSong =
-      (/^\s*title ?:/i.test(page) ||
-        (title?.isDistinct && !isSameTitle(title.metadata.title, songTitle))) &&
-      Math.min(countLines(page), countLines(songPages[songPages.length - 1]!)) >=
-        MIN_SONG_LINE_COUNT;
-    if (startsSong || /^\s*\{new_song\}/.test(page)) {
-      yield songPages;
-      songPages = [];
-      songTitle = title?.metadata.title ?? "";
-    }
-    songPages.push(page);
-  }
-  yield songPages;
 }
 
 /** Reads the songs of free text in which form feeds divide pages. */

@@ -7,10 +7,11 @@ import { splitChordText } from "../../music/chord-text";
 import { convertDigitsToAscii } from "../../text/devanagari";
 import { splitLines } from "../../text/lines";
 import { expandSectionCode } from "../parsers/section-codes";
+import { isPerformanceCue } from "./performance-cues";
 
 /** Ultimate Guitar's chord and tab tags, and Planning Center's style tags. */
-const MARKUP_PATTERN = /\[\/?(?:ch|tab)\]|<\/?[biu]>/gi;
-const SEPARATOR_PATTERN = /^(?:[-=_*~]{3,}|(?:COLUMN|PAGE)_BREAK)$/i;
+const MARKUP_PATTERN = /\[\/?(?:ch|tab)\]|<\/?[biut]>/gi;
+const SEPARATOR_PATTERN = /^(?:[-=_*~]{3,}|\{* ?(?:COLUMN|PAGE)_BREAK ?\}*)$/i;
 /** "C1", "B2" and "E" are chords, so those codes count only with a colon. */
 const SECTION_CODE_PATTERN = /^\[?(v ?\d|(?:ch|pc|br) ?\d?|[cb] ?\d?(?=:))[\]:.]?$/i;
 const FIELD_DIRECTIVE_PATTERN = /^\{((?:title|artist|key|tempo|time|capo|x_hymn_number):.*)\}$/i;
@@ -78,7 +79,7 @@ function normalizeLine(line: string): string[] {
   const field = FIELD_DIRECTIVE_PATTERN.exec(text)?.[1];
   if (field) return [field.replace("x_hymn_", "")];
   // Outside ChordPro, other braces hold a note to the band.
-  const note = /^\{\{?([^{}]+)\}\}?$/.exec(text)?.[1];
+  const note = /^\{\{?([^{}]+)\}\}?$/.exec(text)?.[1] ?? (isPerformanceCue(text) && text);
   return normalizeHeading(text) ?? [note ? printComment(note) : line];
 }
 

@@ -27,6 +27,9 @@ export interface SheetTitle {
 const FIRST_STANZA_PATTERN = /^(?:को[.:ः]|[1१][.)])/;
 /** A line in sentence case of five words or more. */
 const SENTENCE_PATTERN = /^\S+(?: [a-z]\S*){4}/;
+const BAND_NAME_PATTERN = / (?:Worship|Music|Band)$/;
+const VERSION_PATTERN =
+  /\d|\b(?:final|live|copy|alt\w*|acoustic|version|chords?|lyrics|chart|capo|key|edit\w*|english|nepali|hindi)\b/i;
 const MAX_TITLE_LENGTH = 90;
 const MAX_HEADER_LINE_COUNT = 12;
 
@@ -48,9 +51,9 @@ export function splitTitleSettings(text: string): SongMetadata & { title: string
 }
 
 /** Splits "Title by Artist" or "Title - Artist", unless the lyrics sing those words, as in "Saved by Grace". */
-function splitArtist(text: string, lyricLines: readonly string[]): SongMetadata {
+export function splitArtist(text: string, lyricLines: readonly string[]): SongMetadata {
   const [, title, separator, artist] =
-    /^(.+?)(?: (?:[Cc]hords|[Ll]yrics|[Tt]ab))? (by|[-–]) (.+)$/.exec(text) ?? [];
+    /^(.+?)(?: (?:[Cc]hords|[Ll]yrics|[Tt]ab))? (by|[Bb]y:|[-–]) (.+)$/.exec(text) ?? [];
   const isSung = (words: string): boolean =>
     getPhrase(lyricLines.join(" ")).includes(getPhrase(words));
   // A dash also joins a title to its subtitle, so it needs more evidence than "by".
@@ -58,15 +61,32 @@ function splitArtist(text: string, lyricLines: readonly string[]): SongMetadata 
     title &&
     artist &&
     !isSung(artist) &&
-    (separator === "by"
+    (/by/i.test(separator!)
       ? isTitleCase(artist)
-      : isNameList(artist) && !/\d/.test(artist) && isSung(title) && /[a-z]/i.test(title));
+      : (isNameList(artist) || BAND_NAME_PATTERN.test(artist)) &&
+        !VERSION_PATTERN.test(artist) &&
+        isSung(title) &&
+        /[a-z]/i.test(title));
   return isCredit
     ? { title, artist }
     : { title: text.replace(/ (?:chords|lyrics)$|^["“](.*)["”]$/i, "$1") };
 }
 
-function isCapitals(text: string): boolean {
+/** Splits a title from an artist whom a tab or a run of spaces sets apart. */
+function splitAtGap(
+  line: string,
+  title: string,
+  lyricLines: readonly string[],
+): SongMetadata | null {
+  const parts = line.trim().split(/ {3,}/);
+  const credit =
+    parts.length === 2 && parts.join(" ") === title
+      ? splitArtist(parts.join(" by "), lyricLines)
+      : null;
+  return credit?.artist && isNameList(credit.artist) && credit.artist.includes(" ") ? credit : null;
+}
+
+export function isCapitals(text: string): boolean {
   return /[A-Z]{2}/.test(text) && !/[a-z]/.test(text);
 }
 
@@ -118,7 +138,11 @@ export function findSheetTitle(
     !endsHeader(nextText) &&
     !isSongContent(nextText) &&
     isNameList(nextText) &&
-    (endsHeader(thirdText) || isSongContent(thirdText)) &&
+    (endsHeader(thirdText) ||
+      isSongContent(thirdText) ||
+      (isTitleCase(title) &&
+        !isTitleCase(thirdText) &&
+        getPhrase(fileStem).startsWith(getPhrase(title)))) &&
     // In a song typed wholly in capitals, the second line of a couplet also looks like a name.
     laterLines.slice(1).some((line) => isSongContent(line) || (line && !isTitleCase(line)));
   const hasHymnNumber = /^\D/.test(splitHymnNumber(title, true)?.hymnNumber ?? "");
@@ -136,14 +160,14 @@ export function findSheetTitle(
 
   const credit = hasArtistLine
     ? { artist: nextText.replace(/^\((.*)\)$/, "$1") }
-    : splitArtist(title, laterLines);
+    : (splitAtGap(lines[startIndex]!, title, laterLines) ?? splitArtist(title, laterLines));
   return {
     metadata: { title, ...settings, ...credit },
     startIndex,
     headerEndIndex,
     lineCount: hasArtistLine ? 2 : 1,
     isDistinct:
-      !/^[([]|[:.]$|^repeat\b/i.test(title) &&
+      !/^[([]|[:.]$|^repeat\b|^(?:soft|softly|loud|slow)$/i.test(title) &&
       (hasHymnNumber ||
         isTitleCase(title) ||
         parseFieldLine(nextText)?.key !== undefined ||

@@ -1,0 +1,22 @@
+import { parseChord } from "../../music/chord";
+
+const CUE_WORD_PATTERN =
+  /^(?:repeat|bars|chords|verses?|chorus|bridge|intro|outro|interlude|instrumental|v\d|guitars?|drums|piano|a?cap+el+a|strum(?:ming)?|downbeats|modulate)$/i;
+const CUE_MODIFIER_PATTERN =
+  /^(?:x?\d{0,2}x?|\d(?:st|nd|rd|th)|soft(?:ly)?|loud|quiet|slow|hold|build|enters?|only|just|half|full|first|last|twice|lines?|times?|end|pre|no|go|back|to|then|with|after|and|in|on)$/i;
+const MAX_CUE_LENGTH = 60;
+
+/** Returns whether `text` is only an instruction to the band, such as "Hold G x 8 bars". */
+export function isPerformanceCue(text: string): boolean {
+  if (text.length > MAX_CUE_LENGTH || !/^[\w #/,.&()*"“”-]+:?$/.test(text) || text.startsWith("#"))
+    return false;
+  const words = text.match(/[\w#]+/g) ?? [];
+  return (
+    words.some((word) => CUE_WORD_PATTERN.test(word)) &&
+    words.every(
+      (word) => CUE_WORD_PATTERN.test(word) || CUE_MODIFIER_PATTERN.test(word) || parseChord(word),
+    ) &&
+    // Several chords are a chord row, which must transpose.
+    words.filter((word) => parseChord(word)).length < 2
+  );
+}

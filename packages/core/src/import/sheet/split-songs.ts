@@ -1,0 +1,56 @@
+import { findSongStarts, isRunningOrder } from "./service-sheet";
+import { isSongContent, splitSheetLines } from "./sheet-lines";
+import { findSheetTitle, getPhrase, type SheetTitle, type TitleOptions } from "./sheet-title";
+
+const MIN_SONG_LINE_COUNT = 4;
+const TITLE_SEARCH_LENGTH = 4000;
+
+export function isSameTitle(title: string, otherTitle: string): boolean {
+  const removePageSuffix = (text: string): string =>
+    getPhrase(text).replace(/ (?:(?:page )?\d+(?: of \d+)?|cont(?:d|inued)?) $/, " ");
+  return removePageSuffix(title) === removePageSuffix(otherTitle);
+}
+
+function isRunningOrderPage(page: string): boolean {
+  const lines = splitSheetLines(page.slice(0, TITLE_SEARCH_LENGTH)).filter(Boolean);
+  return !lines.some(isSongContent) && isRunningOrder(lines);
+}
+
+/** Starts a page at each title that only the songs' structure reveals, and sets that title apart. */
+function insertSongBreaks(text: string): string {
+  const lines = text.replaceAll("\f", "\n\f").split("\n");
+  const startIndexes = findSongStarts(lines);
+  for (const index of startIndexes) lines[index] = `\f{new_song}\n${lines[index]!.trim()}\n`;
+  return startIndexes.length > 0 ? lines.join("\n") : text;
+}
+
+/** Yields the pages of each song. A page with a new title starts another song. */
+export function* splitSongs(text: string, options: TitleOptions): Generator<string[]> {
+  const pages = insertSongBreaks(text)
+    .split("\f")
+    .filter((page) => page.trim());
+  // A running order on a page of its own joins the first song, whose rules then remove it.
+  const orderPageCount = pages.length > 1 && isRunningOrderPage(pages[0]!) ? 1 : 0;
+  const firstPage = pages.slice(0, orderPageCount + 1).join("\n\n");
+  const laterPages = pages.slice(orderPageCount + 1);
+  const findTitle = (page: string): SheetTitle | null =>
+    findSheetTitle(splitSheetLines(page.slice(0, TITLE_SEARCH_LENGTH)), options);
+  const countLines = (page: string): number => page.match(/\S.*/g)?.length ?? 0;
+  let songPages = [firstPage];
+  let songTitle = laterPages.length > 0 ? (findTitle(firstPage)?.metadata.title ?? "") : "";
+  for (const page of laterPages) {
+    const title = findTitle(page);
+    const startsSong =
+      (/^\s*title ?:/i.test(page) ||
+        (title?.isDistinct && !isSameTitle(title.metadata.title, songTitle))) &&
+      Math.min(countLines(page), countLines(songPages[songPages.length - 1]!)) >=
+        MIN_SONG_LINE_COUNT;
+    if (startsSong || /^\s*\{new_song\}/.test(page)) {
+      yield songPages;
+      songPages = [];
+      songTitle = title?.metadata.title ?? "";
+    }
+    songPages.push(page);
+  }
+  yield songPages;
+}
