@@ -1,5 +1,5 @@
 import type { TextRange, Translation } from "@worship/core/bible/bible";
-import { containsDevanagari } from "@worship/core/text/devanagari";
+import { containsDevanagari, preventBreakBeforeDanda } from "@worship/core/text/devanagari";
 import { HIGHLIGHT_COLORS, HIGHLIGHT_TEXT_COLOR } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
@@ -45,7 +45,7 @@ export function getDirectionStyle({ direction }: Pick<Translation, "direction">)
 
 /** Scripture text in its translation's script and direction. */
 export function VerseText({
-  text,
+  text: sourceText,
   translation,
   label,
   ranges = [],
@@ -58,6 +58,7 @@ export function VerseText({
   numberOfLines,
 }: VerseTextProps): ReactNode {
   const colors = useColors();
+  const text = preventBreakBeforeDanda(sourceText);
   const hasDevanagari = containsDevanagari(text);
   const { fontSize = 0, lineHeight = 0 } = getTextStyle("verse", hasDevanagari, scale);
   const italicStyle: TextStyle =

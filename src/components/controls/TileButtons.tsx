@@ -42,6 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: "center",
     gap: SPACING.xs,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
     backgroundColor: colors.tonal,

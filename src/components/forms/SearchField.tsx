@@ -29,6 +29,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={1.5}
         maxLength={MAX_QUERY_LENGTH}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

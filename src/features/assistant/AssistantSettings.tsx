@@ -10,9 +10,8 @@ import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { ChoiceChips } from "@/src/components/controls/ChoiceChips";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
 import { SecretRow } from "@/src/components/forms/SecretRow";
-import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
-import { Section } from "@/src/components/layout/Section";
+import { RowSection } from "@/src/components/layout/RowSection";
 import { Icon } from "@/src/components/text/Icon";
 import { ModelSheet } from "./ModelSheet";
 import { useAssistantSettings } from "./use-assistant-settings";
@@ -32,60 +31,58 @@ export function AssistantSettings(): ReactNode {
   const model = settings.model ?? models[0];
   const canResearch = settings.cloudAI && hasWebResearch;
   return (
-    <Section title={t`Assistant`}>
-      <Card>
-        <SwitchRow
-          icon="creation"
-          title={t`On-device assistant`}
-          subtitle={t`Works offline and sends nothing`}
-          value={settings.onDevice}
-          onChange={(onDevice) => useAssistantSettings.setState({ onDevice })}
-        />
-        <SwitchRow
-          icon="cloud-outline"
-          title={t`Cloud assistant`}
-          subtitle={t`Uses your own provider key, and asks before sending`}
-          value={settings.cloudAI}
-          onChange={(cloudAI) => useAssistantSettings.setState({ cloudAI, webResearch: false })}
-        />
-        {settings.cloudAI && (
-          <>
-            <ChoiceChips
-              label={t`Provider`}
-              options={CLOUD_PROVIDERS.map((value) => ({
-                value,
-                label: PROVIDER_INFO[value].name,
-              }))}
-              value={settings.provider}
-              onChange={(provider) => void changeProvider(provider).catch(reportWriteFailure)}
-            />
-            <ListRow
-              icon="chip"
-              title={t({ message: "Model", context: "language model" })}
-              subtitle={model}
-              trailing={<Icon name="chevron-right" color="textMuted" />}
-              onPress={() => setIsModelSheetOpen(true)}
-            />
-            <SecretRow
-              name="aiKey"
-              title={t`Provider key`}
-              description={t`An API key from your ${providerName} account, which pays for the answers. Changing provider removes it.`}
-            />
-          </>
-        )}
-        <SwitchRow
-          icon="web"
-          title={t`Web research`}
-          subtitle={
-            canResearch
-              ? t`Searches through ${providerName} and lists sources`
-              : t`Needs the cloud, with OpenAI or Anthropic`
-          }
-          disabled={!canResearch}
-          value={canResearch && settings.webResearch}
-          onChange={(webResearch) => useAssistantSettings.setState({ webResearch })}
-        />
-      </Card>
+    <RowSection title={t`Assistant`}>
+      <SwitchRow
+        icon="creation"
+        title={t`On-device assistant`}
+        subtitle={t`Works offline and sends nothing`}
+        value={settings.onDevice}
+        onChange={(onDevice) => useAssistantSettings.setState({ onDevice })}
+      />
+      <SwitchRow
+        icon="cloud-outline"
+        title={t`Cloud assistant`}
+        subtitle={t`Uses your own provider key, and asks before sending`}
+        value={settings.cloudAI}
+        onChange={(cloudAI) => useAssistantSettings.setState({ cloudAI, webResearch: false })}
+      />
+      {settings.cloudAI && (
+        <>
+          <ChoiceChips
+            label={t`Provider`}
+            options={CLOUD_PROVIDERS.map((value) => ({
+              value,
+              label: PROVIDER_INFO[value].name,
+            }))}
+            value={settings.provider}
+            onChange={(provider) => void changeProvider(provider).catch(reportWriteFailure)}
+          />
+          <ListRow
+            icon="chip"
+            title={t({ message: "Model", context: "language model" })}
+            subtitle={model}
+            trailing={<Icon name="chevron-right" color="textMuted" />}
+            onPress={() => setIsModelSheetOpen(true)}
+          />
+          <SecretRow
+            name="aiKey"
+            title={t`Provider key`}
+            description={t`An API key from your ${providerName} account, which pays for the answers. Changing provider removes it.`}
+          />
+        </>
+      )}
+      <SwitchRow
+        icon="web"
+        title={t`Web research`}
+        subtitle={
+          canResearch
+            ? t`Searches through ${providerName} and lists sources`
+            : t`Needs the cloud, with OpenAI or Anthropic`
+        }
+        disabled={!canResearch}
+        value={canResearch && settings.webResearch}
+        onChange={(webResearch) => useAssistantSettings.setState({ webResearch })}
+      />
       {isModelSheetOpen && (
         <ModelSheet
           model={model}
@@ -93,6 +90,6 @@ export function AssistantSettings(): ReactNode {
           onClose={() => setIsModelSheetOpen(false)}
         />
       )}
-    </Section>
+    </RowSection>
   );
 }

@@ -6,10 +6,10 @@ import { useServices } from "@/lib/services/services";
 import { useDatabase } from "@/lib/storage/use-database";
 import { Button } from "@/src/components/controls/Button";
 import { AppBar } from "@/src/components/layout/AppBar";
-import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
+import { RowSection } from "@/src/components/layout/RowSection";
 import { Section } from "@/src/components/layout/Section";
 import { Dialog } from "@/src/components/overlays/Dialog";
 import { Notice } from "@/src/components/states/Notice";
@@ -33,20 +33,18 @@ export function DeleteDataScreen(): ReactNode {
         <Section title={t`Back up first`}>
           <BackUpCard />
         </Section>
-        <Section title={t`What will be deleted`}>
-          <Card>
-            <ListRow
-              icon="music-box-multiple-outline"
-              title={t`Songs, setlists, cues and import photos`}
-            />
-            <ListRow
-              icon="book-open-page-variant-outline"
-              title={t`Bible notes, plans and downloads`}
-            />
-            <ListRow icon="school-outline" title={t`Chats and learning progress`} />
-            <ListRow icon="key-outline" title={t`Settings, stage devices and your keys`} />
-          </Card>
-        </Section>
+        <RowSection title={t`What will be deleted`}>
+          <ListRow
+            icon="music-box-multiple-outline"
+            title={t`Songs, setlists, cues and import photos`}
+          />
+          <ListRow
+            icon="book-open-page-variant-outline"
+            title={t`Bible notes, plans and downloads`}
+          />
+          <ListRow icon="school-outline" title={t`Chats and learning progress`} />
+          <ListRow icon="key-outline" title={t`Settings, stage devices and your keys`} />
+        </RowSection>
         {deletion.isError && (
           <Notice
             tone="error"

@@ -3,9 +3,8 @@ import { useQuery } from "@tanstack/react-query";
 import { formatRoomAddress } from "@worship/core/band/room-address";
 import type { ReactNode } from "react";
 import { useServices } from "@/lib/services/services";
-import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
-import { Section } from "@/src/components/layout/Section";
+import { RowSection } from "@/src/components/layout/RowSection";
 
 const SEARCH_INTERVAL_MS = 3000;
 
@@ -19,28 +18,26 @@ export function NearbyRooms({ onPick }: { onPick: (address: string) => void }): 
     refetchInterval: SEARCH_INTERVAL_MS,
   });
   return (
-    <Section title={t`Nearby`}>
-      <Card>
-        {rooms.length === 0 && (
+    <RowSection title={t`Nearby`}>
+      {rooms.length === 0 && (
+        <ListRow
+          icon="radar"
+          title={t`Looking for a leader`}
+          subtitle={t`Join the leader's hotspot or Wi-Fi first.`}
+        />
+      )}
+      {rooms.map((room) => {
+        const address = formatRoomAddress(room);
+        return (
           <ListRow
-            icon="radar"
-            title={t`Looking for a leader`}
-            subtitle={t`Join the leader's hotspot or Wi-Fi first.`}
+            key={address}
+            icon="access-point"
+            title={room.name || t`Leader`}
+            subtitle={address}
+            onPress={() => onPick(address)}
           />
-        )}
-        {rooms.map((room) => {
-          const address = formatRoomAddress(room);
-          return (
-            <ListRow
-              key={address}
-              icon="access-point"
-              title={room.name || t`Leader`}
-              subtitle={address}
-              onPress={() => onPick(address)}
-            />
-          );
-        })}
-      </Card>
-    </Section>
+        );
+      })}
+    </RowSection>
   );
 }

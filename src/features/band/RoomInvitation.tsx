@@ -23,7 +23,7 @@ export function RoomInvitation({ code, transport, address }: RoomInvitationProps
   });
   return (
     <View style={styles.invitation}>
-      <View role="img" aria-label={t`QR code for joining`} style={styles.qrCode}>
+      <View accessible role="img" aria-label={t`QR code for joining`} style={styles.qrCode}>
         <QRCode value={link} size={QR_CODE_SIZE} />
       </View>
       <View style={styles.details}>

@@ -8,7 +8,7 @@ import { deviceTranslator } from "@/lib/translation/device-translator";
 import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
-import { Section } from "@/src/components/layout/Section";
+import { RowSection } from "@/src/components/layout/RowSection";
 import { Notice } from "@/src/components/states/Notice";
 import { ProgressBar } from "@/src/components/states/ProgressBar";
 import { Skeleton } from "@/src/components/states/Skeleton";
@@ -76,20 +76,18 @@ export function LanguageChooser({ source, originals, onDraft }: LanguageChooserP
           />
         </Card>
       )}
-      <Section title={t`Translate into`}>
-        <Card>
-          {[...TARGET_LANGUAGES]
-            .filter(([target]) => target !== source)
-            .map(([target, name]) => (
-              <LanguageRow
-                key={target}
-                name={t(name)}
-                pair={{ source, target }}
-                onPress={(hasTranslator) => selectLanguage(target, hasTranslator)}
-              />
-            ))}
-        </Card>
-      </Section>
+      <RowSection title={t`Translate into`}>
+        {[...TARGET_LANGUAGES]
+          .filter(([target]) => target !== source)
+          .map(([target, name]) => (
+            <LanguageRow
+              key={target}
+              name={t(name)}
+              pair={{ source, target }}
+              onPress={(hasTranslator) => selectLanguage(target, hasTranslator)}
+            />
+          ))}
+      </RowSection>
     </ScrollContent>
   );
 }

@@ -11,6 +11,11 @@ export function containsDevanagari(text: string): boolean {
   return DEVANAGARI_PATTERN.test(text);
 }
 
+/** Makes the space before a danda non-breaking, so that no line starts with a full stop. */
+export function preventBreakBeforeDanda(text: string): string {
+  return text.replace(/ (?=[।॥])/g, "\u00A0");
+}
+
 /** Replaces Devanagari digits with ASCII digits. `"३९७"` becomes `"397"`. */
 export function convertDigitsToAscii(text: string): string {
   return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - 0x0966));

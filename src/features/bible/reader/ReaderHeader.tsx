@@ -47,7 +47,7 @@ function TabLinks(): ReactNode {
       {links.map(({ icon, label, href }) => (
         <Touchable key={href} onPress={() => router.push(href)} style={styles.link}>
           <Icon name={icon} size={18} color="accent" />
-          <Text variant="button" color="primary">
+          <Text variant="button" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {label}
           </Text>
         </Touchable>

@@ -3,6 +3,7 @@ import { formatCitation, type Passage } from "@worship/core/bible/passage";
 import type { DailyVerse } from "@worship/core/devotion/daily-verse";
 import { SPACING } from "@worship/tokens";
 import { router } from "expo-router";
+import { preventBreakBeforeDanda } from "@worship/core/text/devanagari";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePassage } from "@/lib/bible/use-passage";
@@ -41,7 +42,7 @@ function DailyVerseCard({
           scale={VERSE_SCALE}
           style={getDirectionStyle(passage.translation)}
         >
-          {passage.text}
+          {preventBreakBeforeDanda(passage.text)}
         </Text>
         <Text variant="button" color="textStrong">
           {citation}

@@ -6,9 +6,8 @@ import { FLASHCARDS_TABLE } from "@/lib/learn/flashcard-repository";
 import { useSettings } from "@/lib/settings/use-settings";
 import { VersePickerSheet } from "@/src/components/bible/VersePickerSheet";
 import { IconButton } from "@/src/components/controls/IconButton";
-import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
-import { Section } from "@/src/components/layout/Section";
+import { RowSection } from "@/src/components/layout/RowSection";
 import { useUndoableDelete } from "@/src/components/overlays/use-undoable-delete";
 import { useAddMemoryVerse } from "./use-add-memory-verse";
 
@@ -19,40 +18,38 @@ export function MemoryVerseList({ cards }: { cards: readonly Flashcard[] }): Rea
   const deleteRow = useUndoableDelete();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
-    <Section title={t`Your memory verses`}>
-      <Card>
-        {cards.map(({ id, subject }) => {
-          if (subject.deck !== "verses") return null;
-          const title = formatReferenceCode(subject.reference, language);
-          const removeVerse = (): void =>
-            deleteRow({
-              table: FLASHCARDS_TABLE.name,
-              id,
-              message: t`Removed ${title}`,
-              onDeleted: () => undefined,
-            });
-          return (
-            <ListRow
-              key={id}
-              title={title}
-              subtitle={subject.translationId}
-              trailing={
-                <IconButton
-                  icon="trash-can-outline"
-                  label={t`Remove ${title}`}
-                  onPress={removeVerse}
-                />
-              }
-            />
-          );
-        })}
-        <ListRow
-          icon="plus"
-          title={t`Add a verse to learn`}
-          subtitle={t`Or hold a verse in the Bible and choose Memorise`}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </Card>
+    <RowSection title={t`Your memory verses`}>
+      {cards.map(({ id, subject }) => {
+        if (subject.deck !== "verses") return null;
+        const title = formatReferenceCode(subject.reference, language);
+        const removeVerse = (): void =>
+          deleteRow({
+            table: FLASHCARDS_TABLE.name,
+            id,
+            message: t`Removed ${title}`,
+            onDeleted: () => undefined,
+          });
+        return (
+          <ListRow
+            key={id}
+            title={title}
+            subtitle={subject.translationId}
+            trailing={
+              <IconButton
+                icon="trash-can-outline"
+                label={t`Remove ${title}`}
+                onPress={removeVerse}
+              />
+            }
+          />
+        );
+      })}
+      <ListRow
+        icon="plus"
+        title={t`Add a verse to learn`}
+        subtitle={t`Or hold a verse in the Bible and choose Memorise`}
+        onPress={() => setIsPickerOpen(true)}
+      />
       {isPickerOpen && (
         <VersePickerSheet
           title={t`Add a verse to learn`}
@@ -63,6 +60,6 @@ export function MemoryVerseList({ cards }: { cards: readonly Flashcard[] }): Rea
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </Section>
+    </RowSection>
   );
 }

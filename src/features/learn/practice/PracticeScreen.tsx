@@ -24,6 +24,7 @@ import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
+import { RowSection } from "@/src/components/layout/RowSection";
 import { Section } from "@/src/components/layout/Section";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { RecordView } from "@/src/components/states/RecordView";
@@ -86,40 +87,36 @@ function SongPractice({
         </Card>
       </Section>
       {changes.length > 0 && (
-        <Section title={t`Hardest changes`}>
-          <Card>
-            {changes.map(({ from, to, occurrenceCount }) => {
-              const title = `${formatChord(from)} – ${formatChord(to)}`;
-              return (
-                <ListRow
-                  key={title}
-                  icon="swap-horizontal"
-                  title={title}
-                  subtitle={t`${occurrenceCount}× in this song`}
-                  onPress={() => setLoopTarget({ title, chords: [from, to] })}
-                />
-              );
-            })}
-          </Card>
-        </Section>
-      )}
-      <Section title={t`Loop a section`}>
-        <Card>
-          {parts.map(({ section, chords }, index) => {
-            const partNumber = index + 1;
-            const title = translateSectionName(i18n, section) || t`Part ${partNumber}`;
+        <RowSection title={t`Hardest changes`}>
+          {changes.map(({ from, to, occurrenceCount }) => {
+            const title = `${formatChord(from)} – ${formatChord(to)}`;
             return (
               <ListRow
-                key={index}
-                icon="play-circle-outline"
+                key={title}
+                icon="swap-horizontal"
                 title={title}
-                subtitle={listDistinctChords(chords).map(formatChord).join(" · ")}
-                onPress={() => setLoopTarget({ title, chords, section })}
+                subtitle={t`${occurrenceCount}× in this song`}
+                onPress={() => setLoopTarget({ title, chords: [from, to] })}
               />
             );
           })}
-        </Card>
-      </Section>
+        </RowSection>
+      )}
+      <RowSection title={t`Loop a section`}>
+        {parts.map(({ section, chords }, index) => {
+          const partNumber = index + 1;
+          const title = translateSectionName(i18n, section) || t`Part ${partNumber}`;
+          return (
+            <ListRow
+              key={index}
+              icon="play-circle-outline"
+              title={title}
+              subtitle={listDistinctChords(chords).map(formatChord).join(" · ")}
+              onPress={() => setLoopTarget({ title, chords, section })}
+            />
+          );
+        })}
+      </RowSection>
       <Section title={t`Instrument`}>
         <InstrumentChips />
       </Section>

@@ -5,9 +5,8 @@ import { MAIN_STRIP } from "@worship/core/stage/mixer/model";
 import type { ReactNode } from "react";
 import { Button } from "@/src/components/controls/Button";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
-import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
-import { Section } from "@/src/components/layout/Section";
+import { RowSection } from "@/src/components/layout/RowSection";
 import { Notice } from "@/src/components/states/Notice";
 import { ChoiceField } from "../controls/ChoiceField";
 import type { ActiveMixer } from "../mixer/active-mixer";
@@ -69,13 +68,11 @@ export function DeskFeedbackSettings({
   return (
     <>
       {deskCuts.length > 0 && (
-        <Section title={t`Cuts made`}>
-          <Card>
-            {deskCuts.map((cut, index) => (
-              <CutRow key={index} session={session} cut={cut} />
-            ))}
-          </Card>
-        </Section>
+        <RowSection title={t`Cuts made`}>
+          {deskCuts.map((cut, index) => (
+            <CutRow key={index} session={session} cut={cut} />
+          ))}
+        </RowSection>
       )}
       {strips.length > 0 ? (
         <ChoiceField
