@@ -63,8 +63,8 @@ function mergeFollowUp(request: Request, previous: Answer, context: RequestConte
   const earlier = parseRequest(previous.prompt, context);
   const replaceRange = (startIndex: number, endIndex: number | undefined, text: string): string =>
     `${previous.prompt.slice(0, startIndex)}${text} ${previous.prompt.slice(endIndex ?? Infinity)}`;
-  const isElliptical = request.concepts.every(
-    ({ value }) => value === "followUp" || value === "about",
+  const isElliptical = request.concepts.every(({ value }) =>
+    ["followUp", "about", "what"].includes(value),
   );
 
   const [citation] = citations;

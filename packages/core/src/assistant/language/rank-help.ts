@@ -35,7 +35,7 @@ const findFeatures = createNamedLexicon({
   "cloud assistant sent": `privacy, private, get|being|anything|data sent, send ~ data|anywhere, cloud, api key, openai, chatgpt, gemini,
     anthropic, ai, track me|us, tracking, web research, my data|chats, what i type, गोपनीयता, क्लाउड`,
   "language theme settings": `dark|light|night mode|theme|look|background, screen ~ bright|blinding, change|switch ~ language, change|switch to hindi|nepali|english, app ~ language|nepali|hindi, font,
-    text ~ size|bigger|small|larger, bigger, भाषा ~ फेर*|बदल*|परिवर्तन, भाषा ~ change|fer*|pher*|badal*, अक्षर, डार्क`,
+    text|words|lyric|letters ~ size|bigger|small|tiny|larger, bigger, भाषा ~ फेर*|बदल*|परिवर्तन, भाषा ~ change|fer*|pher*|badal*, अक्षर, डार्क`,
   "performance scroll": `autoscroll, scroll*, performance mode, full screen, hands free, स्क्रोल`,
   pedal: `foot pedal|switch, page turn*, footswitch`,
   "aloud sleep timer": `aloud, out loud, audio bible, listen ~ bible, sleep timer, asleep ~ listen, stop ~ reading, read to me, सुन्न*, सुन्ने`,

@@ -122,7 +122,8 @@ export const calculateCapo: Skill = {
       asksForOpenShapes ||
       (hasKey &&
         hasConcept("easier", "shape", "barre") &&
-        hasConcept("chord", "guitar", "play", "shape"))
+        (hasConcept("chord", "guitar", "play", "shape") ||
+          (hasConcept("barre") && chords.length > 0)))
       ? 79
       : 0;
   },

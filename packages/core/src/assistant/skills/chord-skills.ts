@@ -54,6 +54,7 @@ export const showChordDiagrams: Skill = {
   scoreRequest: ({ chords, song, hasConcept, contentTokens }) => {
     if (chords.length === 0)
       return song && hasConcept("chord") && contentTokens.length < 2 ? 56 : 0;
+    if (hasConcept("something") && !hasConcept("chord") && chords[0]!.role === "key") return 25;
     if (hasConcept("play", "shape", "note", "guitar", "piano", "ukulele", "mandolin", "bass"))
       return 68;
     return hasConcept("chord", "define", "explain") || contentTokens.length === 0
@@ -206,7 +207,11 @@ export const checkChords: Skill = {
     // "From G to Bb I wrote Bb Eb F" shows the result, so it asks for a check.
     if (typed.length > 2 && findKeyByRole(request, "origin") && typed[0]!.root === target?.tonic)
       return 88;
-    if (!hasConcept("check")) return 0;
+    // Any other question about a song's chords or transposition is most often a doubt about them.
+    if (!hasConcept("check")) {
+      if (!song || chords.length > 0 || !hasConcept("chord", "transpose")) return 0;
+      return hasConcept("something") && !hasConcept("play", "easier") ? 57 : 27;
+    }
     if (chords.length > 2 || (song && hasConcept("chord", "transpose"))) return 88;
     return chords.length > 1 || (song && chords.length > 0) ? 72 : song ? 39 : 0;
   },

@@ -23,6 +23,11 @@ import { defineTerm } from "./topic-skills";
 
 const MAX_READ_VERSES = 20;
 const MAX_SUMMARIZED_CHAPTERS = 5;
+/** Books whose names are also personal names or everyday words. */
+const AMBIGUOUS_BOOKS =
+  "NUM JOS JDG RUT 1SA 2SA 1KI 2KI EZR EST JOB SNG ISA JER DAN JOL AMO JON MIC MAT MRK LUK JHN ACT 1TI 2TI TIT JAS 1PE 2PE 1JN 2JN 3JN JUD".split(
+    " ",
+  );
 
 /** A passage on the screen counts for less, unless the prompt points at it: "this verse". */
 export function scorePassageRequest(request: Request, score: number): number {
@@ -187,7 +192,14 @@ export const summarizePassage: Skill = {
       hasConcept("chapter") || (passageOrigin === "citation" && passage?.verse === null);
     const asksForGist =
       hasConcept("overview", "outline") || (hasConcept("about") && contentTokens.length === 0);
-    return isChapter && asksForGist ? scorePassageRequest(request, 77) : 0;
+    if (isChapter && asksForGist) return scorePassageRequest(request, 77);
+    // A question about a whole chapter with no topic of its own asks what is in it.
+    const isOpenQuestion =
+      passage?.verse === null &&
+      contentTokens.length === 0 &&
+      hasConcept("what", "short") &&
+      !hasConcept("read", "bible");
+    return isOpenQuestion ? scorePassageRequest(request, 63) : 0;
   },
   answerRequest: async (request) => {
     const passage = request.passage!;
@@ -224,13 +236,14 @@ export const describeWholeBook: Skill = {
       return hasConcept("overview", "outline") ? 60 : 0;
     }
     if (isAsked && passageOrigin !== "name") return 79;
+    const fallbackScore = hasConcept("offTopic") || AMBIGUOUS_BOOKS.includes(books[0]!) ? 0 : 16;
     if (themes.length > 0 || contentTokens.length > 2)
       return hasConcept("about") && hasConcept("define") && !hasConcept("bible", "offTopic")
         ? 41
-        : 0;
+        : fallbackScore;
     if (hasConcept("about", "book", "explain")) return 63;
     if (hasConcept("define", "read", "study") && !hasConcept("why")) return 41;
-    return concepts.length === 0 && contentTokens.length === 1 ? 36 : 0;
+    return concepts.length === 0 && contentTokens.length === 1 ? 36 : fallbackScore;
   },
   answerRequest: async (request) => {
     const { language } = request;

@@ -117,6 +117,7 @@ export const suggestReadingPlan: Skill = {
     books,
     themes,
     passageOrigin,
+    prompt,
   }) => {
     if (hasConcept("set", "ear", "interval", "chord", "offTopic")) return 0;
     if (hasConcept("song") && !books.includes("PSA")) return 0;
@@ -128,7 +129,9 @@ export const suggestReadingPlan: Skill = {
     )
       return 89;
     if (hasSchedule && (books.length > 0 || hasConcept("read", "study", "bible"))) return 80;
-    if (minutes !== null) return 0;
+    // Without a plan or reading, "this month" says when, not for how long.
+    if (minutes !== null || (!hasConcept("plan") && /\bthis (?:week|month|year)\b/i.test(prompt)))
+      return 0;
     if (hasConcept("plan") && !hasConcept("faith", "app") && (hasMaterial || hasSchedule))
       return 56;
     return hasSchedule && hasMaterial ? 37 : 0;

@@ -1,3 +1,4 @@
+import { compareViews, correctSaying, explainLyricTerm } from "./article-skills";
 import { calculateCapo } from "./capo-skill";
 import { checkChords, showChordDiagrams, transposeProgression } from "./chord-skills";
 import { planEarTraining } from "./ear-plan";
@@ -26,7 +27,7 @@ import type { Skill } from "./skill";
 import { findPassagesForSong, findSongsForPassage } from "./song-links";
 import { describeSong, searchSongs } from "./song-search";
 import { calculateTheory } from "./theory-skill";
-import { compareViews, correctSaying, explainLyricTerm, findPassagesByTopic } from "./topic-skills";
+import { findPassagesByTopic } from "./topic-skills";
 
 export const SKILLS: readonly Skill[] = [
   unresolvedReference,

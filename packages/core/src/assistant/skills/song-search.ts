@@ -145,6 +145,14 @@ export const searchSongs: Skill = {
       chords.some(({ role }) => role === "key");
     if (hasConcept("song") || (hasConcept("something") && !hasConcept("read", "bible"))) {
       if (hasConcept("how") && !hasConcept("locate")) return 44;
+      // Someone in hardship who asks for "something" wants Scripture before songs.
+      if (
+        !hasConcept("song") &&
+        !hasFilter &&
+        hasConcept("speaker") &&
+        themes.some(({ value }) => value.isFeeling)
+      )
+        return 35;
       return hasFilter || themes.length > 0
         ? hasConcept("bible")
           ? 60
@@ -179,11 +187,13 @@ export const describeSong: Skill = {
   scoreRequest: ({ song, prompt, chords }) =>
     song &&
     chords.length === 0 &&
-    /\b(?:(?:what|which|whats)\b.{0,8}\b(?:key|tempo|bpm|time sig)|how (?:long|fast) is)|(?:कुन|कौन|किस|kun|kis).{0,4} (?:स्केल|scale|key)/i.test(
+    /\b(?:(?:what|which|whats)\b.{0,8}\b(?:key|tempo|bpm|time sig)|how (?:long|fast) is|who (?:wrote|composed))|(?:कुन|कौन|किस|kun|kis).{0,4} (?:स्केल|scale|key)/i.test(
       prompt,
     )
       ? 66
       : 0,
   answerRequest: (request) =>
-    listSongs(request, request.formatPhrase("foundSongs"), [createSongEntry(request.song!)]),
+    listSongs(request, request.formatPhrase("foundSongs"), [
+      createSongEntry(request.song!, request.song!.artist ?? ""),
+    ]),
 };

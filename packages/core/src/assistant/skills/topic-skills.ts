@@ -2,13 +2,13 @@ import { createVerseReference, type Reference } from "../../bible/reference";
 import { STUDY_SOURCE_NAMES } from "../../study/study-sources";
 import { containsDevanagari } from "../../text/devanagari";
 import { type AnswerBlock, createTextBlock } from "../answer";
-import { type Article, splitReferenceList, type Theme } from "../knowledge";
+import { splitReferenceList, type Theme } from "../knowledge";
 import { rankMatches } from "../language/lexicon";
 import { selectQuotedTokens } from "../language/quoted-tokens";
 import { isInsideSpans } from "../language/tokens";
 import { sortByScore } from "../sort-by-score";
 import type { Request } from "../request";
-import { decodeReferences, linkPassages, listPassages } from "./scripture-blocks";
+import { decodeReferences, listPassages } from "./scripture-blocks";
 import type { Skill } from "./skill";
 import { selectExcerpt } from "./study-blocks";
 
@@ -43,8 +43,14 @@ function rankThemes(request: Request): Theme[] {
 }
 
 /** Returns the content words as headwords to try: all together, then pairs, then each alone. */
-function listHeadwords({ contentTokens }: Request): string[] {
-  const tokens = contentTokens.slice(0, MAX_TOPIC_WORDS);
+function listHeadwords(request: Request): string[] {
+  const faithTokens = request.concepts.flatMap(({ value, start }) =>
+    value === "faith" ? request.tokens[start]! : [],
+  );
+  const tokens = (request.contentTokens.length > 0 ? request.contentTokens : faithTokens).slice(
+    0,
+    MAX_TOPIC_WORDS,
+  );
   const words = tokens.map(({ text }) => text);
   const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
   const singles = sortByScore(tokens, ({ term }) => term.length).flatMap(({ text, forms }) => [
@@ -152,7 +158,9 @@ export const findPassagesByTopic: Skill = {
   scoreRequest: ({ hasConcept, themes, contentTokens, passageOrigin, songMentions }) => {
     if (
       passageOrigin === "citation" ||
-      (contentTokens.length + themes.length === 0 && !hasConcept("locate"))
+      (contentTokens.length + themes.length === 0 &&
+        !hasConcept("locate") &&
+        !(hasConcept("faith") && !passageOrigin))
     )
       return 0;
     if (passageOrigin === "subject" && hasConcept("this")) return 20;
@@ -192,12 +200,14 @@ export const findPassagesByTopic: Skill = {
     if (hasConcept("locate") && wording.quality >= WORDING_QUALITY.allWords) return listWording();
 
     const definition =
-      hasConcept("define", "explain") && contentTokens.length <= 2 ? await defineTerm(request) : [];
+      hasConcept("define", "explain", "question") && contentTokens.length <= 2
+        ? await defineTerm(request)
+        : [];
     const isBiblical = isExplicit || definition.length > 0 || hasConcept("faith");
     const isThemeAlone =
       themes.length > 0 &&
       (!hasOtherWords ||
-        hasConcept("read", "study") ||
+        hasConcept("read", "study", "speaker") ||
         themes.some(({ value, wordCount }) => value.isFeeling || wordCount > 1));
     const isLongPhrase =
       wording.quality === WORDING_QUALITY.phrase &&
@@ -245,47 +255,4 @@ export const findPassagesByTopic: Skill = {
       ])),
     ];
   },
-};
-
-export const compareViews: Skill = {
-  name: "compareViews",
-  scoreRequest: ({ findBestMatch, sources, hasConcept, passageOrigin }) => {
-    if (!findBestMatch(sources.findDoctrines) || hasConcept("offTopic")) return 0;
-    return hasConcept("debate") ? 88 : passageOrigin === "citation" ? 71 : 73;
-  },
-  answerRequest: ({ findBestMatch, sources, language, formatPhrase }) => [
-    createTextBlock(formatPhrase("viewsDiffer")),
-    ...findBestMatch(sources.findDoctrines)!.value.views.flatMap((view) => [
-      createTextBlock(view[language]),
-      ...linkPassages(decodeReferences(splitReferenceList(view.references))),
-    ]),
-    createTextBlock(formatPhrase("askYourChurch")),
-  ],
-};
-
-async function presentArticle(request: Request, article: Article): Promise<AnswerBlock[]> {
-  const references = decodeReferences(splitReferenceList(article.references));
-  return [
-    createTextBlock(article[request.language]),
-    ...(await listPassages(request, references, 1)),
-  ];
-}
-
-export const correctSaying: Skill = {
-  name: "correctSaying",
-  scoreRequest: ({ findBestMatch, sources }) => (findBestMatch(sources.findSayings) ? 90 : 0),
-  answerRequest: async (request) => [
-    createTextBlock(request.formatPhrase("notAVerse")),
-    ...(await presentArticle(request, request.findBestMatch(request.sources.findSayings)!.value)),
-  ],
-};
-
-export const explainLyricTerm: Skill = {
-  name: "explainLyricTerm",
-  scoreRequest: ({ findBestMatch, sources, hasConcept, songMentions }) =>
-    findBestMatch(sources.findLyricTerms) && hasConcept("define", "explain") && !hasConcept("lyric")
-      ? 84 - 10 * songMentions.length
-      : 0,
-  answerRequest: (request) =>
-    presentArticle(request, request.findBestMatch(request.sources.findLyricTerms)!.value),
 };
