@@ -60,8 +60,9 @@ function convertLabelledChords(line: string): string | null {
 function convertLeadingChords(line: string): string | null {
   const gapIndex = line.lastIndexOf("   ");
   const chords = gapIndex > 0 ? parseChordLine(line.slice(0, gapIndex)) : null;
-  return chords && chords.length > 1
-    ? `${insertChords("", chords)} ${line.slice(gapIndex).trim()}`
+  const lyric = line.slice(gapIndex).trim();
+  return chords && chords.length > 1 && !parseChordLine(lyric.split(" ", 1)[0]!)
+    ? `${insertChords("", chords)} ${lyric}`
     : null;
 }
 

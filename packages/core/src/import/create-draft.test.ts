@@ -162,3 +162,14 @@ test("warns of a chord row that stayed text", async () => {
   const draft = await importDraft(`${CHORDED_VERSE}\nsoft G D then stop Em C`);
   expect(draft.warnings).toEqual([{ code: "unknown-chord", lineNumber: 3 }]);
 });
+
+test("warns of a file with one untitled line", async () => {
+  expect((await importDraft("Ask about the projector")).warnings).toEqual([
+    { code: "unlikely-song", lineNumber: 0 },
+  ]);
+});
+
+test("an OpenSong chord row without its dot is not the lyric of the row above", async () => {
+  const draft = await importDraft("<song><lyrics>.G D\n Em C</lyrics></song>");
+  expect(getDraftLines(draft)).toEqual(["[G] [D]", "[Em] [C]"]);
+});

@@ -119,11 +119,11 @@ function completeSong(sourceChart: Chart, fileStem: string): CompletedSong {
   const warnings = listTextWarnings(chart, fields);
   const hasSongStructure = chords.length > 0 || sourceChart.sections.some(({ kind }) => kind);
   if (isMismatch) warnings.push({ code: "key-mismatch", lineNumber: 0 });
-  if (
-    isServiceTitle(fields.title) ||
-    isSongCollection(chart, lyricLines) ||
-    (!hasSongStructure && isUnlikelySong(lyricLines))
-  )
+  const isUntitledLine = lyricLines.length === 1 && !stated.title;
+  const isNote =
+    !hasSongStructure &&
+    (isUntitledLine || isServiceTitle(lyricLines[0] ?? "") || isUnlikelySong(lyricLines));
+  if (isNote || isServiceTitle(fields.title) || isSongCollection(chart, lyricLines))
     warnings.push({ code: "unlikely-song", lineNumber: 0 });
   return { fields, guessedFields, warnings };
 }

@@ -19,6 +19,7 @@ const MIN_KEY_FIT_GAP = 0.25;
 
 const MAX_LYRIC_LINE_COUNT = 300;
 const PROSE_LINE_LENGTH = 68;
+const PARAGRAPH_LENGTH = 140;
 const MIN_LETTER_RATIO = 0.75;
 /** A replacement character, a private-use glyph, or UTF-8 that was read as Windows-1252. */
 const GARBLED_TEXT_PATTERN = /[\uFFFD\uE000-\uF8FF]|à¤|â€|[ÂÃ][\u00A0-¿]|\?{3} \?{3}/;
@@ -66,10 +67,12 @@ export function isUnlikelySong(lyricLines: readonly string[]): boolean {
   const isMemo =
     lyricLines.length <= MAX_MEMO_LINE_COUNT &&
     lyricLines.some((line) => MEMO_LINE_PATTERN.test(line));
+  const proseLength = lyricLines.filter((line) => line.length > PARAGRAPH_LENGTH).join("").length;
   return (
     isMemo ||
     letterCount < MIN_LETTER_RATIO * text.length ||
-    unusualLines.length * 2 > lyricLines.length
+    unusualLines.length * 2 > lyricLines.length ||
+    proseLength * 2 > text.length
   );
 }
 

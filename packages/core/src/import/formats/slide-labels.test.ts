@@ -28,3 +28,8 @@ test("a SongBeamer label holds across slides", async () => {
   );
   expect(getDraftLabels(draft)).toEqual(["Chorus"]);
 });
+
+test("an indented SongBeamer header line is not a slide", async () => {
+  const draft = await importDraft(`#Title=Grace\n #Author=John Newton\n---\n${VERSE}`);
+  expect(draft.fields).toMatchObject({ artist: "John Newton", body: VERSE });
+});

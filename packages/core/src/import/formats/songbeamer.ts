@@ -76,10 +76,10 @@ function readSections(
 
 function readSong(text: string): SourceSong {
   const lines = text.split("\n");
-  const bodyIndex = lines.findIndex((line) => line.trim() && !line.startsWith("#"));
+  const bodyIndex = lines.findIndex((line) => /^\s*[^\s#]/.test(line));
   const header = new Map(
     lines.slice(0, bodyIndex).map((line) => {
-      const [, name = "", value = ""] = HEADER_PATTERN.exec(line) ?? [];
+      const [, name = "", value = ""] = HEADER_PATTERN.exec(line.trimStart()) ?? [];
       return [name.toLowerCase(), value];
     }),
   );

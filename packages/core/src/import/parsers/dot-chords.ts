@@ -1,4 +1,4 @@
-import { insertChords, type PositionedChord } from "../../chart/chord-line";
+import { insertChords, parseChordLine, type PositionedChord } from "../../chart/chord-line";
 import { normalizeColumns } from "../../chart/chords-over-lyrics";
 import { printDirective } from "../../chart/print-chart";
 import { splitLines } from "../../text/lines";
@@ -38,7 +38,9 @@ function parseBlock(code: string, lines: readonly string[]): SourceSection[] {
   lines.forEach((line, index) => {
     if (line.startsWith(".")) {
       chords = parseChordRow(line.slice(1));
-      if (!/^[^.;]/.test(lines[index + 1] ?? "")) appendLine(insertChords("", chords.splice(0)));
+      const nextLine = lines[index + 1] ?? "";
+      if (!/^[^.;]/.test(nextLine) || (parseChordLine(nextLine)?.length ?? 0) > 1)
+        appendLine(insertChords("", chords.splice(0)));
     } else if (line.startsWith(";")) {
       appendLine(printDirective({ name: "comment", value: line.slice(1).trim() }));
     } else if (line === "") {
