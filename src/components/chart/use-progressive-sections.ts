@@ -1,5 +1,5 @@
 import type { ArrangedSection } from "@worship/core/chart/arrange-chart";
-import { useDeferredValue } from "react";
+import { useHasPainted } from "../layout/use-has-painted";
 
 /** About one phone screen of lyric lines with chords. */
 const FIRST_PAINT_LINE_COUNT = 8;
@@ -8,7 +8,7 @@ const FIRST_PAINT_LINE_COUNT = 8;
 export function useProgressiveSections(
   sections: readonly ArrangedSection[],
 ): readonly ArrangedSection[] {
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useHasPainted();
   if (hasPainted) return sections;
   let sectionCount = 0;
   let lineCount = 0;

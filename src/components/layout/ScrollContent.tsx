@@ -1,6 +1,6 @@
 import { MAX_WIDTHS, SIZES, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 /** Bottom padding that lets the end of any list scroll clear of a floating button. */
@@ -8,17 +8,22 @@ export const FLOATING_BUTTON_CLEARANCE = SIZES.fab + SPACING.xxl;
 
 interface ScrollContentProps {
   readonly maxWidth?: number;
+  /** False skips the keyboard tracking, which is slow to mount. */
+  readonly hasTextFields?: boolean;
   readonly children: ReactNode;
 }
 
 /** A scrolling, centred column that keeps the focused field above the keyboard. */
 export function ScrollContent({
   maxWidth = MAX_WIDTHS.content,
+  hasTextFields = true,
   children,
 }: ScrollContentProps): ReactNode {
+  const column = <View style={[styles.column, { maxWidth }]}>{children}</View>;
+  if (!hasTextFields) return <ScrollView keyboardShouldPersistTaps="handled">{column}</ScrollView>;
   return (
     <KeyboardAwareScrollView bottomOffset={SPACING.xl} keyboardShouldPersistTaps="handled">
-      <View style={[styles.column, { maxWidth }]}>{children}</View>
+      {column}
     </KeyboardAwareScrollView>
   );
 }

@@ -16,6 +16,7 @@ import { ChordSheet } from "@/src/components/diagrams/ChordSheet";
 import { AppBar } from "@/src/components/layout/AppBar";
 import { navigateBack } from "@/src/components/layout/navigate-back";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
+import { useHasPainted } from "@/src/components/layout/use-has-painted";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { RecordView } from "@/src/components/states/RecordView";
 import { ChordDoubtsNotice } from "@/src/features/assistant";
@@ -49,6 +50,7 @@ function LoadedSongDetail({
     () => (isTransposed ? findArrangementDoubts(arrangement) : []),
     [arrangement, isTransposed],
   );
+  const hasPainted = useHasPainted();
   useAssistantSubject({ type: "song", id: song.id });
   const closeSheet = (): void => setOpenSheet(null);
   const params = { id: song.id };
@@ -78,7 +80,7 @@ function LoadedSongDetail({
           onPress={() => router.push({ pathname: "/song/[id]/perform", params })}
         />
       </AppBar>
-      <ScrollContent>
+      <ScrollContent hasTextFields={false}>
         <SongHeading song={song} />
         <SongKeyControls
           arrangement={arrangement}
@@ -92,8 +94,12 @@ function LoadedSongDetail({
           scale={scale}
           onPressChord={setPressedChord}
         />
-        <SongCredits body={song.body} />
-        <FeatureSlot name="songFooter" props={{ song, arrangement }} />
+        {hasPainted && (
+          <>
+            <SongCredits body={song.body} />
+            <FeatureSlot name="songFooter" props={{ song, arrangement }} />
+          </>
+        )}
       </ScrollContent>
       {pressedChord && <ChordSheet chord={pressedChord} onClose={() => setPressedChord(null)} />}
       {openSheet === "setlists" && <AddSongToSetlistSheet song={song} onClose={closeSheet} />}
