@@ -3,10 +3,14 @@ import { type ReactNode, useState } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { Button } from "../controls/Button";
+import type { OverlayWindowProps } from "../overlays/OverlayWindow";
 import { Sheet } from "../overlays/Sheet";
 import { DiscardDialog } from "./DiscardDialog";
 
-interface FormSheetProps<Values extends FieldValues, Output> {
+interface FormSheetProps<Values extends FieldValues, Output> extends Pick<
+  OverlayWindowProps,
+  "opensSystemScreen"
+> {
   readonly title: string;
   readonly form: UseFormReturn<Values, unknown, Output>;
   readonly submitLabel?: string;
@@ -24,6 +28,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   form,
   submitLabel,
   secondaryAction,
+  opensSystemScreen,
   onSubmit,
   onClose,
   children,
@@ -48,6 +53,7 @@ export function FormSheet<Values extends FieldValues, Output>({
     <Sheet
       title={title}
       footer={footer}
+      opensSystemScreen={opensSystemScreen}
       onClose={isDirty ? () => setIsDiscardDialogOpen(true) : onClose}
     >
       {children}

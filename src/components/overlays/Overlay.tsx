@@ -1,6 +1,6 @@
 import { DURATIONS_MS, ENTER_EASING, SPACING } from "@worship/tokens";
 import { type ReactNode, useEffect } from "react";
-import { Modal, Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
@@ -11,17 +11,15 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { createThemedStyles } from "../theme/use-theme";
+import { OverlayWindow, type OverlayWindowProps } from "./OverlayWindow";
 import { presentActiveToast } from "./toast";
 import { ToastHost } from "./ToastHost";
 
-interface OverlayProps {
-  readonly label: string;
+interface OverlayProps extends OverlayWindowProps {
   readonly alignment: "center" | "flex-end";
   readonly surfaceStyle: StyleProp<ViewStyle>;
   /** How far the user has dragged the surface down. */
   readonly dragOffset?: SharedValue<number>;
-  readonly onClose: () => void;
-  readonly children: ReactNode;
 }
 
 /** The one modal under Sheet and Dialog. It is open while mounted. */
@@ -30,6 +28,7 @@ export function Overlay({
   alignment,
   surfaceStyle,
   dragOffset,
+  opensSystemScreen,
   onClose,
   children,
 }: OverlayProps): ReactNode {
@@ -47,14 +46,7 @@ export function Overlay({
   }, [progress]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
+    <OverlayWindow label={label} opensSystemScreen={opensSystemScreen} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView
@@ -68,7 +60,7 @@ export function Overlay({
         </KeyboardAvoidingView>
         <ToastHost />
       </GestureHandlerRootView>
-    </Modal>
+    </OverlayWindow>
   );
 }
 

@@ -10,8 +10,9 @@ import { IconButton } from "../controls/IconButton";
 import { Text } from "../text/Text";
 import { createThemedStyles } from "../theme/use-theme";
 import { Overlay } from "./Overlay";
+import type { OverlayWindowProps } from "./OverlayWindow";
 
-interface SheetProps {
+interface SheetProps extends Pick<OverlayWindowProps, "opensSystemScreen"> {
   readonly title: string;
   readonly onClose: () => void;
   /** Gives the content a fixed height and no scroll view or padding, for a FlashList. */
@@ -25,7 +26,14 @@ const CLOSE_DRAG_DISTANCE = 90;
 const CLOSE_DRAG_VELOCITY = 520;
 
 /** A bottom sheet on a phone and a centred card on a tablet. It is open while mounted. */
-export function Sheet({ title, onClose, hasOwnList, footer, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  hasOwnList,
+  opensSystemScreen,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -50,6 +58,7 @@ export function Sheet({ title, onClose, hasOwnList, footer, children }: SheetPro
         hasOwnList && styles.fullHeight,
       ]}
       dragOffset={dragOffset}
+      opensSystemScreen={opensSystemScreen}
       onClose={onClose}
     >
       <GestureDetector gesture={dragGesture}>

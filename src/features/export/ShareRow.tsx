@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useDatabase } from "@/lib/storage/use-database";
 import { describeKeys } from "@/src/components/chart/describe-keys";
 import { ListRow } from "@/src/components/layout/ListRow";
@@ -25,6 +25,9 @@ export function ShareRow({
     ({ exportCharts }) =>
       exportCharts(i18n, database, source, format);
 
+  // iOS cannot dismiss this sheet and the menu at once. See OverlayWindow.
+  const finishExport = Platform.OS === "ios" ? (): void => setIsOpen(false) : closeMenu;
+
   return (
     <>
       <ListRow
@@ -33,7 +36,7 @@ export function ShareRow({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t`Share or print`} onClose={() => setIsOpen(false)}>
+        <Sheet opensSystemScreen title={t`Share or print`} onClose={() => setIsOpen(false)}>
           <Text color="textMuted">
             {isService
               ? t`The running order, the readings, and each song in this service’s key.`
@@ -46,7 +49,7 @@ export function ShareRow({
                 title={t`Set file`}
                 subtitle={t`For band members who have this app`}
                 action={({ exportSetFile }) => exportSetFile(source)}
-                onExported={closeMenu}
+                onExported={finishExport}
               />
             )}
             <ExportRow
@@ -58,14 +61,14 @@ export function ShareRow({
                   : t`Choose “Save as PDF” in the print window`
               }
               action={createAction("pdf")}
-              onExported={closeMenu}
+              onExported={finishExport}
             />
             <ExportRow
               icon="text-box-outline"
               title={t`Plain text`}
               subtitle={t`Chords above the lyrics`}
               action={createAction("text")}
-              onExported={closeMenu}
+              onExported={finishExport}
             />
             {(!isService || source.items.some(({ song }) => song)) && (
               <ExportRow
@@ -73,14 +76,14 @@ export function ShareRow({
                 title={t`ChordPro`}
                 subtitle={t`For other chord chart apps`}
                 action={createAction("chordpro")}
-                onExported={closeMenu}
+                onExported={finishExport}
               />
             )}
             <ExportRow
               icon="printer-outline"
               title={t`Print`}
               action={createAction("print")}
-              onExported={closeMenu}
+              onExported={finishExport}
             />
           </View>
         </Sheet>

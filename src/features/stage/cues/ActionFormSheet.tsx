@@ -95,6 +95,7 @@ export function ActionFormSheet({
 
   return (
     <FormSheet
+      opensSystemScreen
       title={t(ACTION_TYPES[type].label)}
       form={form}
       submitLabel={t`Done`}
