@@ -13,5 +13,6 @@ runTool("npx", [
   "android",
   "--output-dir",
   "dist/native",
+  "--source-maps",
   ...bytecodeArguments,
 ]);
