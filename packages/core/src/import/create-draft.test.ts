@@ -173,3 +173,8 @@ test("an OpenSong chord row without its dot is not the lyric of the row above", 
   const draft = await importDraft("<song><lyrics>.G D\n Em C</lyrics></song>");
   expect(getDraftLines(draft)).toEqual(["[G] [D]", "[Em] [C]"]);
 });
+
+test("a decomposed accent takes no column", async () => {
+  const draft = await importDraft("G     C\nKönig Jesus".normalize("NFD"));
+  expect(getDraftLines(draft)).toEqual(["[G]König [C]Jesus"]);
+});

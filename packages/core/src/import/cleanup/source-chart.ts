@@ -22,7 +22,7 @@ function normalizeCharacters(text: string): string {
   return text
     .replace(INVISIBLE_CHARACTER_PATTERN, "")
     .replace(/[\v\f]/g, "\n")
-    .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize("NFKC"));
+    .replace(/[ﬀ-ﬆ]|[A-Za-z][\u0300-\u036F]+/g, (letters) => letters.normalize("NFKC"));
 }
 
 function normalizeValue(text: string): string {
