@@ -4,6 +4,8 @@ import { useEffect } from "react";
 import type { MediaStoreProvider } from "@/lib/media/media-store";
 import { useMediaStoreProvider } from "@/lib/media/use-media-store";
 import { useDatabase } from "@/lib/storage/use-database";
+import { useAudienceOutput } from "@/src/features/audience";
+import { useBandSession } from "@/src/features/band";
 import { runDailyBackup } from "./run-backup";
 import { useBackupSettings } from "./use-backup-settings";
 
@@ -15,15 +17,19 @@ export function DailyBackup(): null {
   const database = useDatabase();
   const activeProvider = useMediaStoreProvider();
   const pathname = usePathname();
+  const isProjecting = useAudienceOutput((output) => output.isOn);
+  const isInBand = useBandSession(({ hosting, membership }) => (hosting ?? membership) !== null);
+  // Encoding a backup blocks the JavaScript thread, which also serves the band and the audience.
+  const isIdle = IDLE_PATHNAMES.has(pathname) && !isProjecting && !isInBand;
   const { mutate: startBackup } = useMutation({
     scope: { id: "backup" },
     mutationFn: (provider: MediaStoreProvider) => runDailyBackup(database, provider),
     onError: () => useBackupSettings.setState({ hasDailyBackupFailed: true }),
   });
   useEffect(() => {
-    if (!activeProvider || !IDLE_PATHNAMES.has(pathname)) return;
+    if (!activeProvider || !isIdle) return;
     const timeout = setTimeout(() => startBackup(activeProvider), START_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [activeProvider, pathname, startBackup]);
+  }, [activeProvider, isIdle, startBackup]);
   return null;
 }
