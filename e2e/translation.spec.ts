@@ -51,6 +51,16 @@ test("a language without a translator can be typed in", async ({ page }) => {
   await expect(page.getByTestId("chart")).toContainText("मजस्तो पापीलाई बचायो");
 });
 
+test("a language whose download never ends can be typed in", async ({ page }) => {
+  await page.evaluate(() => {
+    window.Translator.create = () => new Promise(() => undefined);
+  });
+  await openTranslation(page, "Amazing Grace");
+  await getButton(page, /^French.*one-time download/).click();
+  await getButton(page, "Type it in instead").click();
+  await expect(page.getByLabel("That saved a wretch like me")).toBeEditable();
+});
+
 test("Devanagari lyrics can be romanised", async ({ page }) => {
   await openTranslation(page, "धन्यवाद येशू");
   await getButton(page, /^Romanised/).click();

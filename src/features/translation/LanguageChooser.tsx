@@ -5,6 +5,7 @@ import type { LyricTranslation } from "@worship/core/translation/lyric-translati
 import { romanizeLyrics } from "@worship/core/translation/romanize-lyrics";
 import { type ReactNode, useState } from "react";
 import { deviceTranslator } from "@/lib/translation/device-translator";
+import { Button } from "@/src/components/controls/Button";
 import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
@@ -43,12 +44,22 @@ export function LanguageChooser({ source, originals, onDraft }: LanguageChooserP
       ? translation.mutate(target, { onSuccess: (lines) => openDraft(target, lines) })
       : openDraft(target, []);
 
+  // Without a connection, a language's download neither finishes nor fails.
+  const requestedTarget = translation.variables;
+  const manualEntryButton = requestedTarget ? (
+    <Button
+      variant="outlined"
+      label={t`Type it in instead`}
+      onPress={() => openDraft(requestedTarget, [])}
+    />
+  ) : null;
+
   if (translation.isPending) {
     const isDownloading = downloadFraction < 1;
     const message = isDownloading ? t`Downloading the language` : t`Translating on this device`;
     return (
       <ScrollContent>
-        <Notice message={message} />
+        <Notice message={message}>{manualEntryButton}</Notice>
         {isDownloading ? <ProgressBar label={message} fraction={downloadFraction} /> : <Skeleton />}
       </ScrollContent>
     );
@@ -59,7 +70,9 @@ export function LanguageChooser({ source, originals, onDraft }: LanguageChooserP
         <Notice
           tone="error"
           message={t`The lyrics were not translated. If the language needs a download, finish it and try again.`}
-        />
+        >
+          {manualEntryButton}
+        </Notice>
       )}
       {originals.some(containsDevanagari) && (
         <Card>
