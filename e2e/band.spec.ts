@@ -82,6 +82,14 @@ test("without the internet, a remote room needs connection and the local one is 
   await expectItem(member, "Amazing Grace");
 });
 
+test("a room that could not open offers no code", async ({ page }) => {
+  await page.route("**/accounts:signUp*", (route) => route.abort());
+  await toggleSwitch(page, "Band sync", "Host over the internet");
+  await page.getByRole("switch", { name: "Host on Wi-Fi or hotspot" }).click();
+  await expectBadge(page, "Needs connection");
+  await expect(page.getByTestId("room-code")).toBeHidden();
+});
+
 test("a joined display shows the words, and holds them when the host is lost", async ({ page }) => {
   await submitInvitation(member, invitation, { isDisplay: true });
   await toggleSwitch(page, "Audience display", "Show the words");

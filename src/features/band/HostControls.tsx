@@ -7,7 +7,12 @@ import { createLazyComponent } from "@/src/components/states/create-lazy-compone
 import { Notice } from "@/src/components/states/Notice";
 import type { IconName } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
-import { setTransportHosted, useBandSession, useHostStatus } from "./band-store";
+import {
+  setTransportHosted,
+  type TransportProblem,
+  useBandSession,
+  useHostStatus,
+} from "./band-store";
 import { MemberList } from "./MemberList";
 import { TransportNotice } from "./TransportNotice";
 import { useHostAddress, useTransports } from "./use-transports";
@@ -26,26 +31,30 @@ export function HostControls({ onShareSet }: { onShareSet?: () => void }): React
   const { port, members } = hostStatus;
   const isHosted = (transport: Transport): boolean =>
     hosting?.transports.includes(transport) ?? false;
+  const getProblem = (transport: Transport): TransportProblem | null => {
+    const status = hostStatus[transport] ?? "starting";
+    return status === "starting" || status === "ready" ? null : status;
+  };
   const rows: Record<Transport, { icon: IconName; title: string; subtitle: string }> = {
     wifi: { icon: "wifi", title: t`Host on Wi-Fi or hotspot`, subtitle: t`Needs no internet` },
     bluetooth: { icon: "bluetooth", title: t`Host over Bluetooth`, subtitle: t`For a few phones` },
     remote: { icon: "earth", title: t`Host over the internet`, subtitle: t`When you are apart` },
   };
-  const firstTransport = hosting?.transports[0];
+  const invitationTransport = hosting?.transports.find((transport) => !getProblem(transport));
   const remoteCode = hosting?.remoteCode;
-  const invitationCode = firstTransport === "remote" ? remoteCode : hosting?.code;
+  const invitationCode = invitationTransport === "remote" ? remoteCode : hosting?.code;
 
   return (
     <>
-      {firstTransport && invitationCode && (
+      {invitationTransport && invitationCode && (
         <RoomInvitation
           code={invitationCode}
-          transport={firstTransport}
+          transport={invitationTransport}
           address={isHosted("wifi") && host && port ? formatRoomAddress({ host, port }) : null}
         />
       )}
       {transports.map((transport) => {
-        const status = hostStatus[transport] ?? "starting";
+        const problem = getProblem(transport);
         return (
           <Fragment key={transport}>
             <SwitchRow
@@ -53,8 +62,8 @@ export function HostControls({ onShareSet }: { onShareSet?: () => void }): React
               value={isHosted(transport)}
               onChange={(isEnabled) => setTransportHosted(transport, isEnabled)}
             />
-            {isHosted(transport) && status !== "starting" && status !== "ready" && (
-              <TransportNotice transport={transport} problem={status} />
+            {isHosted(transport) && problem && (
+              <TransportNotice transport={transport} problem={problem} />
             )}
           </Fragment>
         );
