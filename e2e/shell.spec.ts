@@ -1,4 +1,5 @@
 import { AMAZING_GRACE, getButton, importCharts } from "./support/app";
+import { tapButtons } from "./support/navigation";
 import { expect, test } from "./support/test";
 
 test("the interface language survives a restart", async ({ page }) => {
@@ -48,6 +49,15 @@ test("help is searchable and links to the feature", async ({ page }) => {
   await getButton(page, "Plan a service").click();
   await getButton(page, "Take me there").click();
   await expect(page.getByRole("heading", { name: "Setlists" })).toBeVisible();
+});
+
+test("a help link to a tab returns to the open tabs", async ({ page }) => {
+  await page.goto("/");
+  await tapButtons(page, "Settings", "Help");
+  await page.getByRole("searchbox", { name: "Search help" }).fill("template");
+  await tapButtons(page, "Plan a service", "Take me there");
+  await expect(page.getByRole("heading", { name: "Setlists" })).toBeVisible();
+  await expect(page.getByRole("tablist", { includeHidden: true })).toHaveCount(1);
 });
 
 test.describe("with the service worker", () => {

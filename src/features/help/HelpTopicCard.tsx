@@ -1,12 +1,12 @@
 import { useLingui } from "@lingui/react/macro";
 import type { HelpTopic } from "@worship/core/help/help-topic";
 import { SPACING } from "@worship/tokens";
-import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSettings } from "@/lib/settings/use-settings";
 import { Button } from "@/src/components/controls/Button";
 import { Card } from "@/src/components/layout/Card";
+import { openRoute } from "@/src/components/layout/open-route";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Icon } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
@@ -30,7 +30,7 @@ export function HelpTopicCard({ topic }: { topic: HelpTopic }): ReactNode {
             variant="tonal"
             icon="arrow-right"
             label={t`Take me there`}
-            onPress={() => router.navigate(topic.route)}
+            onPress={() => openRoute(topic.route)}
           />
         </View>
       )}
