@@ -1,6 +1,6 @@
 import { DURATIONS_MS, ENTER_EASING, SPACING } from "@worship/tokens";
 import { type ReactNode, useEffect } from "react";
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type StyleProp, type ViewStyle } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
@@ -13,6 +13,7 @@ import Animated, {
 import { createThemedStyles } from "../theme/use-theme";
 import { OverlayWindow, type OverlayWindowProps } from "./OverlayWindow";
 import { presentActiveToast } from "./toast";
+import { Backdrop } from "./Backdrop";
 import { ToastHost } from "./ToastHost";
 
 interface OverlayProps extends OverlayWindowProps {
@@ -48,7 +49,7 @@ export function Overlay({
   return (
     <OverlayWindow label={label} opensSystemScreen={opensSystemScreen} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Backdrop onPress={onClose} />
         <KeyboardAvoidingView
           behavior="padding"
           pointerEvents="box-none"

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet } from "react-native";
+
+/** Fills its parent and reports a tap outside a modal's surface. */
+export function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
+  return <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />;
+}
