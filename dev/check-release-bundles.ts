@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { PROJECT_ROOT } from "@/scripts/tools";
 import { PROVIDER_PORT, TEST_KEYS } from "./assistant/provider-settings";
+import { DEV_ESV_KEYS } from "./bible/bible-api-server";
 import { BIBLE_SERVER_PORT } from "./bible/dev-bible-endpoints";
 import { EMULATOR_SETTINGS } from "./firebase-emulators";
 import { BRIDGE_PORT } from "./sockets/bridge-protocol";
@@ -23,6 +24,7 @@ const STAND_IN_PORTS = [
 const FORBIDDEN_STRINGS = [
   ...Object.values(EMULATOR_SETTINGS.options),
   ...Object.values(TEST_KEYS),
+  ...Object.values(DEV_ESV_KEYS),
   ...STAND_IN_PORTS.map((port) => `${host}:${port}`),
 ];
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|e2e|bench|scripts)\/|\.test\.tsx?$/;

@@ -3,8 +3,7 @@ import { openSettings } from "expo-linking";
 import type { ReactNode } from "react";
 import { performanceNotification } from "@/lib/system/performance-notification";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
-import { Card } from "@/src/components/layout/Card";
-import { Section } from "@/src/components/layout/Section";
+import { RowSection } from "@/src/components/layout/RowSection";
 import { showToast } from "@/src/components/overlays/toast";
 import { useSystemSettings } from "./use-system-settings";
 
@@ -26,16 +25,14 @@ export function NotificationSettings(): ReactNode {
 
   if (!performanceNotification) return null;
   return (
-    <Section title={t`Lock screen and watch`}>
-      <Card>
-        <SwitchRow
-          icon="watch-variant"
-          title={t`Performance notification`}
-          subtitle={t`Shows the current item with Next and Previous, also on a paired watch`}
-          value={showsPerformanceNotification}
-          onChange={(isEnabled) => void setNotificationEnabled(isEnabled)}
-        />
-      </Card>
-    </Section>
+    <RowSection title={t`Lock screen and watch`}>
+      <SwitchRow
+        icon="watch-variant"
+        title={t`Performance notification`}
+        subtitle={t`Shows the current item with Next and Previous, also on a paired watch`}
+        value={showsPerformanceNotification}
+        onChange={(isEnabled) => void setNotificationEnabled(isEnabled)}
+      />
+    </RowSection>
   );
 }

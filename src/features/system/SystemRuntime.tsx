@@ -1,19 +1,6 @@
-import { Component, type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect } from "react";
 import { subscribeToIncomingFiles } from "@/lib/system/incoming-files";
 import { PhoneIntegrations } from "./PhoneIntegrations";
-
-/** Unmounts `children` when they throw, so that a widget or watch fault cannot end a service. */
-class IntegrationBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
-  state = { hasFailed: false };
-
-  static getDerivedStateFromError(): { hasFailed: boolean } {
-    return { hasFailed: true };
-  }
-
-  render(): ReactNode {
-    return this.state.hasFailed ? null : this.props.children;
-  }
-}
 
 /** Connects the app to the operating system, whichever screen is open. */
 export function SystemRuntime(): ReactNode {
@@ -25,9 +12,5 @@ export function SystemRuntime(): ReactNode {
       }),
     [],
   );
-  return (
-    <IntegrationBoundary>
-      <PhoneIntegrations />
-    </IntegrationBoundary>
-  );
+  return <PhoneIntegrations />;
 }

@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react";
+import { keepPreviousData } from "@tanstack/react-query";
 import type { TimelineEntry } from "@worship/core/system/widget-timeline";
 import { useEffect, useState } from "react";
 import { DOWNLOAD_TABLES } from "@/lib/bible/download-repository";
@@ -32,6 +33,7 @@ export function useWidgetUpdates(): readonly TimelineEntry[] | undefined {
     queryKey: ["verse-widget", today, locale, translationId],
     tables: DOWNLOAD_TABLES,
     load: updateVerseWidget,
+    placeholderData: keepPreviousData,
     // Parsing Bible books could make the auto-scroll stutter.
     enabled: hasLaunched && !isPerforming,
   }).data;
