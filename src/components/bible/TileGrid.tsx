@@ -57,7 +57,12 @@ export function TileGrid({ tiles, columnCount }: TileGridProps): ReactNode {
               onPress={onPress}
               style={[styles.tile, isCurrent && styles.current]}
             >
-              <Text variant="button" color={isCurrent ? "accent" : "text"} style={styles.label}>
+              <Text
+                variant="button"
+                maxFontSizeMultiplier={1.5}
+                color={isCurrent ? "accent" : "text"}
+                style={styles.label}
+              >
                 {label}
               </Text>
             </Touchable>
