@@ -17,6 +17,7 @@ export const STAGE_ERROR_MESSAGES: Record<StageErrorCode, MessageDescriptor> = {
   "no-sockets": msg`A browser cannot reach mixers or cameras. Use the phone app for them.`,
   "no-keyboard": msg`No keyboard is connected. Choose a MIDI output in Stage.`,
   "no-display": msg`No audience display is connected.`,
+  "band-member": msg`The leader chooses the slide while this device is in a band.`,
   "missing-slide": msg`This item has no such slide.`,
   "missing-video": msg`The video is not on this device. Choose it again.`,
 };

@@ -12,6 +12,7 @@ export type StageErrorCode =
   | "no-sockets"
   | "no-keyboard"
   | "no-display"
+  | "band-member"
   | "missing-slide"
   | "missing-video";
 

@@ -11,6 +11,7 @@ import type { PlannedItem } from "@/lib/sets/service-plan";
 import { getVideoUri } from "@/lib/stage/video-files";
 import type { Database } from "@/lib/storage/database";
 import { playAudienceVideo, setAudienceBlack } from "@/src/features/audience";
+import { useBandSession } from "@/src/features/band";
 import { hasAudienceDisplay, showItemSlide } from "@/src/features/performance";
 import { getCameraSession } from "../cameras/camera-sessions";
 import { recallKeyboardPreset } from "../keyboards/recall-keyboard-preset";
@@ -76,6 +77,9 @@ async function executeAudienceAction(
   { database, item }: ActionContext,
 ): Promise<void> {
   if (action.type === "black") setAudienceBlack(true);
+  // Showing a slide makes this device a leader, which would end its membership.
+  if (action.type === "slide" && useBandSession.getState().membership)
+    throw new StageError("band-member");
   if (action.type === "slide" && !(await showItemSlide(database, item, action.slideNumber - 1)))
     throw new StageError("missing-slide");
   if (action.type === "video") {

@@ -4,11 +4,12 @@ import {
   type FeedbackMonitor,
 } from "@worship/core/stage/feedback/feedback-monitor";
 import type { MixerSession } from "@worship/core/stage/mixer/mixer-session";
-import { router, useIsFocused } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { create } from "zustand";
 import { type MicrophoneState, useMicrophone } from "@/lib/audio/use-microphone";
 import { playHaptic } from "@/lib/device/haptics";
+import { openRoute } from "@/src/components/layout/open-route";
 import { showToast } from "@/src/components/overlays/toast";
 import { useActiveMixer } from "../mixer/active-mixer";
 import { VALUE_FORMATTERS } from "../mixer/mixer-labels";
@@ -59,7 +60,7 @@ export function FeedbackListener(): ReactNode {
     if (!isFocused)
       showToast(t`Feedback at ${frequency}`, {
         label: t`Stage`,
-        onPress: () => router.navigate("/stage"),
+        onPress: () => openRoute("/stage"),
       });
   });
   useEffect(() => {
