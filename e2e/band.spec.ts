@@ -8,6 +8,8 @@ import {
   toggleSwitch,
 } from "./support/live";
 import { expect, test } from "./support/multi-device-test";
+import { chooseVerseAction, openTab, tapButtons } from "./support/navigation";
+import { addCueAction } from "./support/stage";
 
 // Only one host at a time can hold the discovery port on loopback.
 test.describe.configure({ mode: "default" });
@@ -65,6 +67,29 @@ test("a member rejoins by itself after the host's app is killed", async ({ page 
   await page.goto("/");
   await getButton(page, "Next item").click();
   await expectItem(member, "धन्यवाद येशू");
+});
+
+test("a slide cue on a member's device leaves it in the band", async ({ page }) => {
+  await joinRoom();
+  await tapButtons(member, "Band sync", /^Keep a copy of this set/, "Back");
+  await openTab(member, "Setlists");
+  await tapButtons(
+    member,
+    /Morning.*2 items/,
+    "More actions",
+    "Cue list",
+    "Add cue to Amazing Grace",
+  );
+  await addCueAction(member, "Audience slide");
+  await tapButtons(member, "Save", "Unlock", /^Go: /);
+  await expect(member.getByTestId("cue")).toContainText("The leader chooses the slide");
+  await expectBadge(page, "1 joined");
+});
+
+test("a verse sent before any room exists shows the new room's code", async () => {
+  await member.goto("/bible");
+  await chooseVerseAction(member, 1, "Send to the band");
+  await expect(member.getByTestId("room-code")).toBeVisible();
 });
 
 test("a wrong code is reported beside its field", async () => {

@@ -2,6 +2,7 @@ import type { MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { BREAKPOINTS, MAX_WIDTHS, SPACING } from "@worship/tokens";
+import { useLocalSearchParams } from "expo-router";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -32,6 +33,8 @@ interface Tool {
   readonly isLeaderOnly?: boolean;
 }
 
+const BAND_TOOL: Tool = { icon: "account-group-outline", title: msg`Band sync`, Panel: BandPanel };
+
 const TOOLS: readonly Tool[] = [
   { icon: "magnify", title: msg`Jump to`, Panel: JumpPanel },
   {
@@ -40,7 +43,7 @@ const TOOLS: readonly Tool[] = [
     Panel: AudiencePanel,
     isLeaderOnly: true,
   },
-  { icon: "account-group-outline", title: msg`Band sync`, Panel: BandPanel },
+  BAND_TOOL,
   { icon: "tune-variant", title: msg`Key and view`, Panel: OptionsPanel },
 ];
 
@@ -57,7 +60,8 @@ export function MusicianView(): ReactNode {
   const live = useLiveItem();
   const role = useSession((session) => session.role);
   const isProjecting = useAudienceOutput((output) => output.isOn);
-  const [openTool, setOpenTool] = useState<Tool | null>(null);
+  const { panel } = useLocalSearchParams<{ panel?: string }>();
+  const [openTool, setOpenTool] = useState(panel === "band" ? BAND_TOOL : null);
   const { width, height } = useWindowDimensions();
   const isShort = height < BREAKPOINTS.tablet;
   const hasSidebar = width > height && (isShort || isProjecting || openTool !== null);

@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { usePassage } from "@/lib/bible/use-passage";
 import { ListRow } from "@/src/components/layout/ListRow";
@@ -26,20 +26,21 @@ export function PassageActions({
       ? t`In the ${abbreviation}, which is on this device`
       : undefined;
 
-  function performPassage(): void {
+  function performPassage(route: Href): void {
     closeMenu();
     showPassage(reference, translation?.id ?? translationId);
-    router.push("/perform");
+    router.push(route);
   }
 
   function projectPassage(): void {
     if (!hasAudienceDisplay()) openAudienceWindow();
-    performPassage();
+    performPassage("/perform");
     showAudienceLyrics();
   }
 
   function sendPassage(): void {
-    performPassage();
+    // A new room has no members, so its code is shown first.
+    performPassage(hosting ? "/perform" : "/perform?panel=band");
     if (!hosting && preferredTransport) setTransportHosted(preferredTransport, true);
   }
 
