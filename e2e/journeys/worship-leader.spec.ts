@@ -33,11 +33,14 @@ test("a worship leader moves in, plans, leads with a projector and changes phone
 }) => {
   await page.goto("/");
 
-  await test.step("import files and a photo", async () => {
+  await test.step("import ChordPro files, a PDF and a photo", async () => {
+    const printer = await openDevice();
+    await printer.setContent("<h1>Silent Night</h1><pre>G      D7\nSilent night, holy night</pre>");
     await tapButtons(page, "Import songs");
     await chooseImportFiles(page, [
       createTextFile("grace.cho", AMAZING_GRACE),
       createTextFile("dhanyabad.cho", DHANYABAD),
+      { name: "night.pdf", mimeType: "application/pdf", buffer: await printer.pdf() },
       { name: "page.jpg", mimeType: "image/jpeg", buffer: createSamplePhoto(1, 4).jpegBytes },
     ]);
     await expect(getButton(page, /Needs a check.*page\.jpg|page\.jpg.*Needs a check/)).toBeVisible({
@@ -45,7 +48,12 @@ test("a worship leader moves in, plans, leads with a projector and changes phone
     });
     await saveAllDrafts(page);
     await tapButtons(page, "Open the Library");
-    await expect(getVisibleByTestId(page, "song-row")).toHaveCount(3);
+    await expect(getVisibleByTestId(page, "song-row")).toHaveCount(4);
+  });
+
+  await test.step("export the library", async () => {
+    await tapButtons(page, "Add songs");
+    expect((await downloadFile(page, /^Export all songs/)).name).toMatch(/\.zip$/);
   });
 
   await test.step("give a hymn its Nepali words", async () => {
@@ -73,6 +81,11 @@ test("a worship leader moves in, plans, leads with a projector and changes phone
     await tapButtons(page, "More actions", "Share or print");
     const { buffer } = await downloadFile(page, /^Plain text/);
     expect(buffer.toString()).toMatch(/Sermon[^]*wretch[^]*महिमा[^]*Yahweh is my shepherd/);
+  });
+
+  await test.step("print the set", async () => {
+    await tapButtons(page, "More actions", "Share or print", "Print");
+    await expect(page.frameLocator("iframe").locator("h1")).toHaveCount(4);
   });
 
   await test.step("lead with the projector", async () => {
@@ -117,7 +130,7 @@ test("a worship leader moves in, plans, leads with a projector and changes phone
     await chooseBackupFile(newPhone, backup);
     await tapButtons(newPhone, "Restore", "Done");
     await goBack(newPhone, 2);
-    await expect(getVisibleByTestId(newPhone, "song-row")).toHaveCount(3);
+    await expect(getVisibleByTestId(newPhone, "song-row")).toHaveCount(4);
 
     await goBack(page);
     await tapButtons(page, /^Delete my data/, "Delete everything", "Delete");
