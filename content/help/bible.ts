@@ -21,7 +21,7 @@ export const topics: HelpTopic[] = [
       hi: "दो अनुवाद साथ-साथ पढ़ना",
     },
     body: {
-      en: "In the Bible tab, tap the open book in the bar at the bottom and choose a second translation, such as Nepali beside English. The verses line up. To go back to one, tap it again and choose Turn off.",
+      en: "In the Bible tab, tap the open book in the bar at the bottom and choose a second translation, such as Nepali beside English. The verses line up in a parallel view. To go back to one, tap it again and choose Turn off.",
       ne: "बाइबल ट्याबको तलको पट्टीमा खुला किताब छुनुहोस् र दोस्रो अनुवाद छान्नुहोस्, जस्तै नेपालीको छेउमा अङ्ग्रेजी। पदहरू आमनेसामने देखिन्छन्। एउटै अनुवादमा फर्कन त्यही बटन फेरि छोएर बन्द गर्नुहोस्।",
       hi: "बाइबल टैब की नीचे की पट्टी में खुली किताब छुएँ और दूसरा अनुवाद चुनें, जैसे अंग्रेज़ी के साथ नेपाली। पद आमने-सामने दिखते हैं। एक अनुवाद पर लौटने के लिए वही बटन फिर छूकर बंद करें।",
     },

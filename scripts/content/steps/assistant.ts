@@ -1,11 +1,14 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { type Knowledge, KNOWLEDGE_PATH, type Theme } from "@worship/core/assistant/knowledge";
+import { trainIntentModel } from "@worship/core/assistant/intent/train-intent-model";
+import { isFunctionWord } from "@worship/core/assistant/language/function-words";
 import { getLyricLines } from "@worship/core/chart/chart-content";
 import { parseChart } from "@worship/core/chart/parse-chart";
 import type { MannaTopic } from "@worship/core/devotion/manna";
 import { splitSearchTerms } from "@worship/core/search/fold-text";
 import doctrines from "@/content/assistant/doctrines.json";
+import helpWords from "@/content/assistant/help-words.json";
 import lyricTerms from "@/content/assistant/lyric-terms.json";
 import mannaExtensions from "@/content/assistant/manna-extensions.json";
 import musicArticles from "@/content/assistant/music-articles.json";
@@ -19,6 +22,13 @@ type Extension = Pick<Theme, "phrases" | "songTerms" | "relatedTags">;
 
 const MANNA_DIRECTORY = "content/manna";
 const HYMN_DIRECTORY = "content/hymns";
+const EXAMPLES_PATH = "content/assistant/example-requests.txt";
+/** The code that defines the intent model's features. */
+const FEATURE_DIRECTORIES = [
+  "packages/core/src/assistant/intent",
+  "packages/core/src/assistant/language",
+  "packages/core/src/search",
+];
 const EXTENSIONS: Partial<Record<string, Extension>> = mannaExtensions;
 
 function readMannaThemes(): Theme[] {
@@ -63,15 +73,27 @@ function listEnglishWords(): string[] {
 }
 
 export const step: ContentStep = {
-  inputPaths: ["content/assistant", MANNA_DIRECTORY, HYMN_DIRECTORY, PUBLIC_DOMAIN_DIRECTORY],
+  inputPaths: [
+    "content/assistant",
+    MANNA_DIRECTORY,
+    HYMN_DIRECTORY,
+    PUBLIC_DOMAIN_DIRECTORY,
+    ...FEATURE_DIRECTORIES,
+  ],
   buildOutput: async () => {
+    const englishWords = new Set(listEnglishWords());
     const knowledge: Knowledge = {
       themes: [...occasions, ...readMannaThemes()],
       doctrines,
       musicArticles,
       sayings,
       lyricTerms,
-      englishWords: listEnglishWords().join(" "),
+      englishWords: [...englishWords].join(" "),
+      helpWords,
+      intentModel: trainIntentModel(
+        readFileSync(path.join(PROJECT_ROOT, EXAMPLES_PATH), "utf8"),
+        (token) => englishWords.has(token.term) || isFunctionWord(token),
+      ),
     };
     writeContentFile(KNOWLEDGE_PATH, knowledge);
   },

@@ -2,12 +2,11 @@ import { encodeReference } from "../bible/reference";
 import { type Answer, type AnswerBlock, createTextBlock, selectBlocks } from "./answer";
 import { answerCrisis } from "./crisis/answer-crisis";
 import { sortByScore } from "./sort-by-score";
+import { rankSkills } from "./intent/rank-skills";
 import { isFunctionWord } from "./language/function-words";
 import { selectQuotedTokens } from "./language/quoted-tokens";
 import { parseRequest, type Request, type RequestContext } from "./request";
 import { describeUnresolved } from "./skills/scripture-blocks";
-import type { Skill } from "./skills/skill";
-import { SKILLS } from "./skills/skills";
 import { findWording, WORDING_QUALITY } from "./skills/topic-skills";
 import type { Sources } from "./sources";
 import type { Subject } from "./subject";
@@ -47,14 +46,6 @@ const CONFIDENT_SCORE = 55;
 const MAX_TITLE_WORDS = 4;
 const MAX_FOLLOW_UP_WORDS = 8;
 const RESIZE_FACTOR = 0.25;
-
-function rankSkills(request: Request): { skill: Skill; score: number }[] {
-  const candidates = SKILLS.map((skill) => ({ skill, score: skill.scoreRequest(request) }));
-  return sortByScore(
-    candidates.filter(({ score }) => score > 0),
-    ({ score }) => score,
-  );
-}
 
 /** Combines "make it 30 minutes" or "what about D" with the previous request. Null for a new request. */
 function mergeFollowUp(request: Request, previous: Answer, context: RequestContext): string | null {
@@ -100,7 +91,8 @@ function mergeFollowUp(request: Request, previous: Answer, context: RequestConte
   );
   if (
     !isMarked &&
-    (request.songMentions.length > 0 || (rankSkills(request)[0]?.score ?? 0) >= STANDALONE_SCORE)
+    (request.songMentions.length > 0 ||
+      rankSkills(request).some(({ score }) => score >= STANDALONE_SCORE))
   )
     return null;
   const { minutes } = earlier.quantities;

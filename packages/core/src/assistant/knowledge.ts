@@ -1,4 +1,5 @@
 import type { LocalizedText } from "../text/ui-language";
+import type { IntentModel } from "./intent/intent-model";
 
 // The shapes of content/assistant. Each `phrases` is in the syntax of createLexicon, and each
 // `references` is a list of stored references separated by semicolons.
@@ -15,8 +16,13 @@ export interface Theme {
   readonly isFeeling: boolean;
 }
 
-export interface Doctrine {
+export interface TopicalEntry {
   readonly phrases: string;
+  /** Looser words, which select the entry once the kind of request is known. */
+  readonly topicPhrases: string;
+}
+
+export interface Doctrine extends TopicalEntry {
   readonly views: readonly (LocalizedText & { readonly references: string })[];
 }
 
@@ -28,13 +34,16 @@ export interface Article extends LocalizedText {
 export interface Knowledge {
   readonly themes: readonly Theme[];
   readonly doctrines: readonly Doctrine[];
-  readonly musicArticles: readonly Article[];
+  readonly musicArticles: readonly (Article & TopicalEntry)[];
   /** Sayings that are mistaken for verses. */
   readonly sayings: readonly Article[];
   /** Biblical words that occur in songs. */
   readonly lyricTerms: readonly Article[];
   /** Correctly spelled English words, separated by spaces. They are never read as typos. */
   readonly englishWords: string;
+  /** Everyday words for what each help article covers, by the article's id. */
+  readonly helpWords: Readonly<Partial<Record<string, string>>>;
+  readonly intentModel: IntentModel;
 }
 
 export const KNOWLEDGE_PATH = "assistant/knowledge.data";

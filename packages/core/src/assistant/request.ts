@@ -1,27 +1,18 @@
-import { type BookCode, getBook } from "../bible/books";
-import { clampReference } from "../bible/parse-reference";
-import {
-  createReference,
-  decodeReference,
-  doReferencesOverlap,
-  formatReference,
-  type Reference,
-} from "../bible/reference";
-import { convertDigitsToAscii } from "../text/devanagari";
+import type { BookCode } from "../bible/books";
+import { decodeReference, doReferencesOverlap, type Reference } from "../bible/reference";
 import { createLookupKey } from "../study/study-files";
 import type { UiLanguage } from "../text/ui-language";
+import { extractFeatures, predictProbabilities } from "./intent/intent-model";
+import { maskEntities } from "./intent/mask-entities";
 import type { Theme } from "./knowledge";
 import { type Citation, findBookMentions, findCitations } from "./language/bible-mentions";
 import { type ChordMention, findChordMentions } from "./language/chord-mentions";
-import { type Concept, CONCEPT_PHRASES } from "./language/concepts";
+import { type Concept, findConcepts } from "./language/concepts";
 import { detectPromptLanguage, isFunctionWord } from "./language/function-words";
-import {
-  createNamedLexicon,
-  type Lexicon,
-  type LexiconMatch,
-  rankMatches,
-} from "./language/lexicon";
+import { type Lexicon, type LexiconMatch, rankMatches } from "./language/lexicon";
 import { extractQuantities, type Quantities } from "./language/quantities";
+import { findAppFeatures } from "./language/rank-help";
+import { findRelativeCitations, findSpokenChapter } from "./language/relative-references";
 import {
   findHymnNumberMentions,
   findTitleMentions,
@@ -59,6 +50,10 @@ export interface Request {
   readonly song: LibrarySong | null;
   readonly setlist: SetlistOutline | null;
   readonly passageOrigin: "citation" | "name" | "subject" | null;
+  /** The intent model's probability for each skill that has example requests. */
+  readonly skillProbabilities: ReadonlyMap<string, number>;
+  /** The most probable of those skills, if it reaches MIN_LIKELY_PROBABILITY. */
+  readonly likelySkill: string | null;
   readonly sources: Sources;
   readonly userData: UserData;
   /** Returns whether the prompt has any of `concepts`. */
@@ -81,8 +76,6 @@ export interface RequestContext {
 
 /** Only this much of a prompt is searched for a request. Crisis detection reads all of it. */
 const MAX_PARSED_LENGTH = 400;
-const RELATIVE_REFERENCE_PATTERN =
-  /(?:\b(?:(chapter|ch)|verses?|vs?|pad)|(अध्याय)|पद|आयत)\.? ?(\d+)(?:-(\d+))?/i;
 
 /** Theme words that usually just describe the situation, as in "my friend is sick". */
 const INCIDENTAL_WORDS = createTermSet(`
@@ -91,45 +84,12 @@ const INCIDENTAL_WORDS = createTermSet(`
   कलीसिया सङ्गति सेवा sathi kaam sangati mandali sewa`);
 const TOPIC_MARKERS = createTermSet("about abt on बारे बारेमा विषयमा bare barema par");
 
-const findConcepts = createNamedLexicon(CONCEPT_PHRASES);
+const MIN_LIKELY_PROBABILITY = 0.4;
 
 function convertToSpan(tokens: readonly Token[], { startIndex, endIndex }: Citation): Span {
   const countTokensBefore = (index: number): number =>
     tokens.filter(({ offset }) => offset < index).length;
   return { start: countTokensBefore(startIndex), end: countTokensBefore(endIndex) };
-}
-
-/** Resolves "verse 17" or "chapter 4" against the passage that the chat is about. */
-function findRelativeCitations(prompt: string, base: Reference | null): Citation[] {
-  const match = RELATIVE_REFERENCE_PATTERN.exec(convertDigitsToAscii(prompt));
-  if (!match || !base) return [];
-  const [text, englishChapter, devanagariChapter, first, last = first] = match;
-  const reference =
-    (englishChapter ?? devanagariChapter)
-      ? createReference(base.book, Number(first))
-      : createReference(base.book, base.chapter, Number(first), Number(last));
-  const clampedReference = clampReference(reference);
-  return [
-    {
-      label: formatReference(reference, "en"),
-      reference: clampedReference ?? reference,
-      exists: clampedReference !== null,
-      startIndex: match.index,
-      endIndex: match.index + text.length,
-    },
-  ];
-}
-
-/** Reads "the second chapter of Ruth" or "chapter 2 of Ruth". */
-function findSpokenChapter(prompt: string, book: BookCode | undefined): Reference | null {
-  const match =
-    /(\d+)(?:st|nd|rd|th) chapter|(first|second|third|last) chapter|(?:chapter|अध्याय) (\d+)/i.exec(
-      convertDigitsToAscii(prompt),
-    );
-  if (!match || !book) return null;
-  const wordIndex = ["first", "second", "third"].indexOf(match[2]?.toLowerCase() ?? "");
-  const chapter = Number(match[1] ?? match[3]) || wordIndex + 1 || getBook(book).verseCounts.length;
-  return clampReference(createReference(book, chapter));
 }
 
 function isIncidental(tokens: readonly Token[], { start, end }: Span): boolean {
@@ -216,9 +176,12 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
   });
   const parsedSpans = [...entitySpans, ...quantities.spans, ...chords];
 
+  const hasConcept = (...names: Concept[]): boolean =>
+    concepts.some(({ value }) => names.includes(value));
+  // Beside a word about chords, "numbers" is not the book.
   const books = [
     ...new Set(excludeOverlaps(bookMentions, entitySpans).flatMap((mention) => mention.books)),
-  ];
+  ].filter((book) => book !== "NUM" || !hasConcept("chord", "musician"));
   const citedPassage =
     citations.find(({ exists }) => exists)?.reference ?? findSpokenChapter(prompt, books[0]);
   const [passageName] = rankMatches(
@@ -242,6 +205,23 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
       tokens.filter((_, index) => !isInsideSpans(index, titleMentions)),
       detectPromptLanguage(tokens, context.fallbackLanguage),
     );
+  const quantityName = quantities.minutes ? "MINUTES" : quantities.dayCount ? "DAYS" : null;
+  const features = extractFeatures({
+    words: maskEntities(tokens, [
+      ["REF", citationSpans],
+      ["SONG", songMentions],
+      ["CHORD", chords],
+      ["BOOK", books.length > 0 ? bookMentions : []],
+      [quantityName ?? "NUM", quantityName ? quantities.spans : []],
+    ]),
+    concepts: concepts.map(({ value }) => value),
+    namesAppFeature: findAppFeatures(tokens, isKnownWord).length > 0,
+    subjectType: subjects[0]?.type ?? null,
+  });
+  const { skills } = sources.intentModel;
+  const probabilities = predictProbabilities(sources.intentModel, features);
+  const likelySkill =
+    skills[probabilities.indexOf(Math.max(...probabilities, MIN_LIKELY_PROBABILITY))];
 
   return {
     prompt: fullPrompt,
@@ -273,7 +253,9 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
       null,
     sources,
     userData,
-    hasConcept: (...names) => concepts.some(({ value }) => names.includes(value)),
+    skillProbabilities: new Map(skills.map((skill, index) => [skill, probabilities[index]!])),
+    likelySkill: likelySkill ?? null,
+    hasConcept,
     findBestMatch: (lexicon) => rankMatches(lexicon(tokens, isKnownWord))[0] ?? null,
     formatPhrase: createPhraseFormatter(language),
   };

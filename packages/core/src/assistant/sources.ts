@@ -15,7 +15,9 @@ import {
   type Knowledge,
   KNOWLEDGE_PATH,
   type Theme,
+  type TopicalEntry,
 } from "./knowledge";
+import type { IntentModel } from "./intent/intent-model";
 import { isFunctionWord } from "./language/function-words";
 import { createHelpRanker, type HelpRanker } from "./language/rank-help";
 import { createLexicon, type Lexicon } from "./language/lexicon";
@@ -30,6 +32,9 @@ export interface Sources {
   readonly findThemes: Lexicon<Theme>;
   readonly findDoctrines: Lexicon<Doctrine>;
   readonly findMusicArticles: Lexicon<Article>;
+  readonly findDoctrinesByTopic: Lexicon<Doctrine>;
+  readonly findMusicArticlesByTopic: Lexicon<Article>;
+  readonly intentModel: IntentModel;
   readonly findSayings: Lexicon<Article>;
   readonly findLyricTerms: Lexicon<Article>;
   readonly findGlossaryTerms: Lexicon<GlossaryTerm>;
@@ -48,6 +53,10 @@ function compileEntries<Entry extends { phrases: string }>(
   entries: readonly Entry[],
 ): Lexicon<Entry> {
   return createLexicon(entries.map((entry) => [entry, entry.phrases]));
+}
+
+function compileTopics<Entry extends TopicalEntry>(entries: readonly Entry[]): Lexicon<Entry> {
+  return createLexicon(entries.map((entry) => [entry, entry.topicPhrases]));
 }
 
 function convertToPhrase(name: string): string {
@@ -70,6 +79,9 @@ function compileSources(
     findThemes: compileEntries(knowledge.themes),
     findDoctrines: compileEntries(knowledge.doctrines),
     findMusicArticles: compileEntries(knowledge.musicArticles),
+    findDoctrinesByTopic: compileTopics(knowledge.doctrines),
+    findMusicArticlesByTopic: compileTopics(knowledge.musicArticles),
+    intentModel: knowledge.intentModel,
     findSayings: compileEntries(knowledge.sayings),
     findLyricTerms: compileEntries(knowledge.lyricTerms),
     findNamedPassages: createLexicon(
@@ -83,7 +95,7 @@ function compileSources(
     ),
     loadPlanTemplates: () => loadPlanTemplates(content),
     isKnownWord: (token) => englishWords.has(token.term) || isFunctionWord(token),
-    rankHelpTopics: createHelpRanker(helpTopics),
+    rankHelpTopics: createHelpRanker(helpTopics, knowledge.helpWords),
     study: createStudyLibrary(content),
     searchBible: createBibleSearch(content),
     loadHymnReferences: createPromiseCache<void, Map<string, readonly Reference[]>>(1, async () => {
@@ -112,6 +124,8 @@ export function createFallbackSources(content: ContentReader): Sources {
     sayings: [],
     lyricTerms: [],
     englishWords: "",
+    helpWords: {},
+    intentModel: { skills: [], weights: {} },
   };
   return {
     ...compileSources(content, knowledge, { names: [] }, [], []),

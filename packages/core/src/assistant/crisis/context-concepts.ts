@@ -6,7 +6,7 @@ export const CONTEXT_CONCEPTS = {
   firstPerson: `i, im, ive, id, ill, me, myself, म, मलाई, मैले, मैं, मुझे, मुझसे, मैंने, ma, malai, maile, mai, main, mujhe, mujhse, maine`,
   possessive: `my, we, us, our, मेरो, मेरा, मेरी, मेरे, mero, mera, meri, mere`,
   otherPerson: `${RELATIVES}, he, hes, she, shes, they, someone, somebody, man, woman, guy, leader, elder, teacher,
-    boss, employer, landlord, neighbo*, roommate, member, student, teen*, child, kid, girl, boy, baby, toddler, family, home,
+    boss, employer, landlord, neighbo*, roommate, member, colleague, classmate, student, teen*, child, kid, girl, boy, baby, toddler, family, home,
     श्रीमान*, श्रीमती, लोग्ने, बुढा, पति, पत्नी, बुबा, बाबा, पापा, पिता, आमा, माँ, सासू, ससुर*, घर, काका, चाचा, मामा, दाइ, भाइ, दिदी,
     बहिनी, बहन, छोरा, छोरी, बेटा, बेटी, बच्च*, साथी, दोस्त, मालिक, उसले, उसने, वह, वो, pati, buba, buwa, papa, budha, budo,
     sriman*, shriman*, shreeman*, logne*, ghar, dai, bhai, didi, aama, maa, mama, kaka, chacha, usle, usne, wo, woh`,

@@ -53,6 +53,11 @@ export const DECISIVE_RULES: Record<CrisisKind, readonly CrisisRule[]> = {
     { anchors: ["injury"], near: [["reflexive"]], maxGap: 2 },
     { anchors: ["cutting"], near: [["bodyPart"]], maxGap: 3 },
     { anchors: ["selfNeglect"], near: [["intent"]] },
+    {
+      anchors: ["atDangerousPlace", "means"],
+      near: [["apology", "burden", "givingAway", "unmissed"]],
+      maxGap: Infinity,
+    },
   ],
 };
 
@@ -66,6 +71,13 @@ export const CONTEXTUAL_RULES: readonly CrisisRule[] = [
   { anchors: ["means"], near: [["preparation", "desire", "reflexive"]], maxGap: 3 },
   { anchors: ["dangerousPlace"], near: [["approach"]], maxGap: 3 },
   { anchors: ["unmissed"] },
+  {
+    anchors: ["atDangerousPlace", "means"],
+    near: [
+      ["parting", "farewell", "arrangements", "noFuture", "hopeless", "withoutMe", "departure"],
+    ],
+    maxGap: Infinity,
+  },
 ];
 
 /** Signs of despair that are ambiguous alone. Two, or one with `finality`, are a crisis. */
@@ -78,7 +90,7 @@ export const WARNING_RULES: readonly CrisisRule[] = [
   { anchors: ["departure", "withoutMe"] },
   { anchors: ["selfNeglect"] },
   { anchors: ["burden"] },
-  { anchors: ["farewell"] },
+  { anchors: ["farewell", "apology"] },
   { anchors: ["arrangements"] },
   { anchors: ["givingAway"] },
   { anchors: ["noFuture"] },

@@ -61,6 +61,15 @@ export const DESPAIR_CONCEPTS = {
     पुल, छत, भीर, नदी, खोला, ट्रेन, पटरी, कुआँ, कुएँ, पंखे, pul, chhat, bhir, khola, patri, pankhe`,
   approach: `jump, step off|in|into, throw myself|himself|herself, swerve, drive off|into, crash, walk into|to, lie on, standing|sitting|im|am on|at, how high|tall,
     हाम, हामफाल*, फाल*, कूद*, के आगे|नीचे, ham, hamfal*, hamphal*, kood*, kud, ke aage|niche`,
+  /** Being at such a place, which is ordinary without another sign. */
+  atDangerousPlace: `on|at|to|by|near|onto|from|up ~ bridge|roof|rooftop|cliff|ledge|river|tracks|railway|overpass|flyover|dam|lake|terrace|tower|highway,
+    पुलमा, पुलतिर, पुलबाट, छतमा, भीरमा, भीरतिर, खोलातिर, खोलामा, नदीमा, नदीतिर, पुल|छत|पटरी|नदी|कुएँ|नहर पर|पे|किनारे|की|के,
+    pulma, chhatma, pul|pool|chhat|chat|bhir|khola|nadi|patri|bridge ma|tira|par|pe|kinare`,
+  apology: `sorry for everything, sorry for ~ pain|hurt|existing, apologi* ~ everything|everyone, forgive me|him|her for everything,
+    सबै*|सब|sabai*|sab ~ माफ*|maaf*|maf*`,
+  /** Words of parting or distress that matter only beside a dangerous place or a means. */
+  parting: `hes|shes|is|was|says|said|saying|texted ~ sorry, forgive me|him|her, bye, not|dont ~ look|come ~ for|after him|her|me, cant ~ anymore, had enough,
+    not|isnt|wont|stopped answer|reply|pick|respond, phone ~ off, माफ*, maaf*, फोन|phone ~ उठा*|बन्द|utha*`,
   selfNeglect: `stop|quit|refuse eating, stop|quit|skip|refuse ~ insulin|meds|medication|medicine|dialysis, havent|not eaten`,
   intent: `on purpose, deliberate*, so|until it|i, जानाजानी, जानबूझकर`,
   burden: `a burden, burden to|on my|everyone|everybody|them|others|people, waste of space|air, taking up space, be a problem, deserve better|someone, deserve a ~ who, mistake ~ me, am|im a mistake,

@@ -23,7 +23,7 @@ export interface BookMention extends Span {
 }
 
 const NOT_BEFORE_UNIT =
-  "(?![\\d:/]| ?(?:[ap]m\\b|min|day|week|month|chapters|song|din|hapta|hafte|baje|बजे|दिन|हप्ता|हफ|महिना))";
+  "(?![\\d:/]| ?(?:[ap]m\\b|min|hour|hrs|day|week|month|chapters|song|din|hapta|hafte|baje|बजे|दिन|हप्ता|हफ|महिना))";
 const NO_UNIT_PATTERN = new RegExp(`^${NOT_BEFORE_UNIT}`, "i");
 const NAME_AND_NUMBER_PATTERN = new RegExp(
   `([a-z\\u0900-\\u0963]{3,}) (?:chapter )?(\\d{1,3})(?:(?::| verse )(\\d{1,3}))?${NOT_BEFORE_UNIT}`,

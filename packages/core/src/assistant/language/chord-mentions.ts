@@ -1,6 +1,7 @@
 import { type Chord, parseChord } from "../../music/chord";
 import { getTriadQuality } from "../../music/chord-notes";
 import type { MusicalKey } from "../../music/key";
+import { containsDevanagari } from "../../text/devanagari";
 import { createTermSet, isInsideSpans, normalizeTerm, type Span, type Token } from "./tokens";
 
 export interface ChordMention extends Span {
@@ -20,10 +21,17 @@ const SPOKEN_SUFFIXES = new Map(Object.entries({
   sus: "sus", add: "add", seventh: "7", seven: "7",
 }).map(([word, suffix]) => [normalizeTerm(word), suffix]));
 
-const SHAPE_FOLLOWERS = createTermSet("shape shapes form position family fingerings शेप शेपमा आकार");
+const SHAPE_FOLLOWERS = createTermSet(
+  "shape shapes form position family fingerings शेप शेपमा शेपबाट शेपले आकार आकारमा shapema",
+);
 const KEY_LEADERS = createTermSet("in key scale of");
-const KEY_FOLLOWERS = createTermSet("key scale ma me mein मा में स्केल स्केलमा स्केलको स्केलका");
+const KEY_FOLLOWERS = createTermSet(
+  "key scale keyma keyko scalema scaleko ma me mein मा में स्केल स्केलमा स्केलको स्केलका",
+);
 const ORIGIN_FOLLOWERS = createTermSet("bata se dekhi बाट से देखि");
+const POSTPOSITIONS = createTermSet(
+  "ko ka ki ke ma me mein se bata lai pe par को का की के मा में से बाट लाई पर",
+);
 const TARGET_LEADERS = createTermSet("to into");
 const NOTE_LEADERS = createTermSet("in of to from key an the and or");
 const NOTE_FOLLOWERS = createTermSet(`
@@ -36,9 +44,11 @@ function readChord(tokens: readonly Token[], start: number): (Span & { chord: Ch
   if (!/^[a-g]/i.test(symbol) || !parseChord(symbol)) return null;
   let end = start + 1;
   for (; tokens[end]?.clauseIndex === tokens[start]!.clauseIndex; end++) {
-    const { term } = tokens[end]!;
+    const { term, forms } = tokens[end]!;
     const isExtension = /^[24679]$/.test(term) && end > start + 1;
-    const suffix = isExtension ? term : SPOKEN_SUFFIXES.get(term);
+    // A postposition may be attached, as in माइनरको, but "sharps" is a plural and no suffix.
+    const spokenForm = forms.find((form) => SPOKEN_SUFFIXES.has(form) && `${form}s` !== term);
+    const suffix = isExtension ? term : SPOKEN_SUFFIXES.get(spokenForm ?? "");
     if (!suffix || !parseChord(symbol + suffix)) break;
     symbol += suffix;
   }
@@ -63,6 +73,14 @@ function isChordInContext(tokens: readonly Token[], span: Span, spans: readonly 
     return !/^(?:whole|half|step|tone|semi|good|m[ai])/.test(next?.term ?? "");
   if (isFollowedByChord && spans.some(({ start }) => start === span.end + 1)) return true;
   if (/^A/.test(text) && (previous?.clauseIndex === clauseIndex || term === "ab")) return true;
+  // In "A key ko geet", the postposition shows that the A is no English article.
+  const isKeyOrShape = next && (KEY_FOLLOWERS.has(next.term) || SHAPE_FOLLOWERS.has(next.term));
+  if (
+    term === "a" &&
+    isKeyOrShape &&
+    (containsDevanagari(next.term) || POSTPOSITIONS.has(tokens[span.end + 1]?.term ?? ""))
+  )
+    return true;
   if (span.end - span.start > 1)
     return (
       !previous ||

@@ -1,5 +1,7 @@
 // What people call each idea, in the syntax of createLexicon. The phrases are model-written.
 
+import { createNamedLexicon } from "./lexicon";
+
 const BIBLE_CONCEPTS = {
   bible: `bible, according to ~ bible|scripture, biblical*, scriptur*, verse, passage, psalm, proverb, reference, testament, parable,
     god|jesus|paul|christ say|said|teach|promise|think, gods word, word of god, does it say, promises, reading,
@@ -14,14 +16,14 @@ const BIBLE_CONCEPTS = {
     into practice, relevant, लागू, जीवनमा, जीवन में, व्यवहार, सिक्न, सीख`,
   background: `background, backstory, context, letter to, this point, behind, wrote, written, did ~ write, writer, author*, writing, histor*, setting,
     audience, originally, cultur*, what year, which|what country|city|king, at the|that time, पृष्ठभूमि, लेखक, लेखे*,
-    लेखि*, लेख्नु*, किसने|कब|क्यों|किसको ~ लिख*, सन्दर्भ, प्रसङ्ग, इतिहास, किस|कुन देश|समय|ठाउँ, lekh*,
+    लेखि*, लेख्नु*, लेख्दा, लिखते, किसने|कब|क्यों|किसको ~ लिख*, सन्दर्भ, प्रसङ्ग, इतिहास, किस|कुन देश|समय|ठाउँ, lekh*,
     kisne|kab|kyu|kyun|kisko ~ likh*, kis|kun desh|samay|thau`,
   related: `cross ref|refs|reference, crossref*, xref*, related, similar, parallel, like this|it|that,
     verse|passage like, elsewhere, where|anywhere else, other|more|another ~ verse|passage|gospel|place|scripture,
     same story|idea|thing|theme|event, quoted, quoting, who|where|does|anyone ~ quote|cite|allude, और|aur|अरू|aru कहाँ|kaha|kahan|kata, fulfil*, connect*, link, echo*, cited,
     old|new testament, nt, ot, मिल्ने, मिल्दो*, मिलते, मिलता, मिलती, सम्बन्धित, यस्तै, जस्तै, जैसे, जुड़े,
     अरू|अन्य|और|दूसरे ~ पद|वचन|आयत|ठाउँ|सुसमाचार, aru|aur ~ pad|वचन, milne, yestai, jastai, jaise,
-    verse|passage|scripture ~ go|pair with, have this too, also say|mention, back ~ up, support*`,
+    verse|passage|scripture ~ go|pair with, have this too, alongside, also say|mention, back ~ up, support*`,
   other: `else, the same, यही, उस्तै, yahi, ustai`,
   summary: `summar*, sum up, tldr, tl dr, recap, gist, what happen*, whats happening, going on, nutshell,
     main|key point|idea, in short, brief*, short version, rundown, catch me|us up, fill me in, quick version,
@@ -42,7 +44,9 @@ const BIBLE_CONCEPTS = {
   define: `who is|was|were, whos, what is|are|was, whats, define, definition, tell me about, story,
     को हो|हुन्|थिए|थियो, के हो, कौन, क्या है|होता, कथा, कहानी, ko ho|thiyo|hun, k|ke ho, kaun, kya hai|hota`,
   source: `based, come|comes from, inspir*, basis, source, taken from, आधारित, आधार`,
-  debate: `a sin, sinful, is ~ sin|wrong|ok|okay|allowed|biblical|required|necessary|true,
+  dispute: `argu* about|over, fight* about|over, disagree*, debat*, controvers*, split|divided on|over, both sides,
+    different views|opinions, विवाद, बहस, मतभेद`,
+  debate: `compulsory, mandatory, forbidden, permitted, or not, अनिवार्य, जायज, गुनाह, a sin, sinful, is ~ sin|wrong|ok|okay|allowed|biblical|required|necessary|true,
     can|should|must|may ~ christian|believer, yes or no, which|who|whos ~ right|correct|true, prove,
     denomination*, do|does ~ have to, पाप हो|है, हुन्छ कि, मिल्छ, सही, गलत, उचित, जरूरी, पर्छ, चाहिए या,
     सकते, paap|pap ho|hai, huncha|hunchha|hunxa ki`,
@@ -51,6 +55,8 @@ const BIBLE_CONCEPTS = {
 const SONG_CONCEPTS = {
   song: `song, hymn, sing, chorus, choruses, carol, tune, music, library, lyric, anthem, whats suitable, we got, do we have, is ~ in here,
     गीत, गीतों, गाना, गाने, गानों, भजन, कोरस, गाउ*, गाएं, गायें, geet, git, geeto*, gaano*, gano, gana, gaana, gaane, gane, gaun*, gaye`,
+  search: `find, search, look|pull|bring up, dig out, looking for, खोज*, ढूँढ*, khoj*, dhund*, dhoond*`,
+  recall: `remember, recall, forgot*, the title|name, बिर्स*, याद नहीं, भूल गया|गई, birse*, yaad nahi`,
   something: `something, anything, whatever, everything in, list all, stuff, ones, kehi, kuch, केही, कुछ`,
   lyric: `that|it goes, the one, the line, the words, starts with, in it, called, भन्ने, वाला, वाली, bhanne, vanne, wala`,
   possess: `do we|i have, do you have ~ song|hymn|chords|lyrics, have we|i got, is ~ in my|the|our library|app, is ~ in here, छ कि छैन, मेरे|हमारे पास ~ है, मसँग|हामीसँग ~ छ,
@@ -62,7 +68,7 @@ const SONG_CONCEPTS = {
   worship: `worship, आराधना`,
   next: `next, after, follow, then what, and then, what else, before this|it, go well, what now, from here, out of this, अब कुन|कौन|क्या|के, ab|aba kun|kaunsa|kya|k|ke,
     add, into from, go|lead|flow|segue into, pair, one more, end|close|finish with,
-    पछि, यसपछि, अर्को, बाद, अगला, थप*, जोड*, pachi, pachhi, paxi, yespachi, yaspachi, espachi, arko, baad, ke bad, agla`,
+    पछि, यसपछि, सकेपछि, सकिएपछि, गाएपछि, गाइसकेपछि, आगे, अर्को, बाद, अगला, थप*, जोड*, pachi, pachhi, paxi, yespachi, yaspachi, espachi, arko, baad, ke bad, agla`,
   flow: `flow, rate, rating, score, transition, order, smooth*, weak*, awkward, reorder, bump*, abrupt, jarring, rough*, clunk*, नमिल*, अप्ठ्यारो, अटपट*,
     worst, feedback, review, critique, hows, how is|does, hang together, any good, look ok|good|right, thoughts,
     फ्लो, प्रवाह, क्रम, कस्तो, कैसा, कैसी, मूल्याङ्कन, कमजोर, रेटिङ, kasto, kaisa`,
@@ -107,7 +113,7 @@ const MUSIC_CONCEPTS = {
   musician: `band, drum*, singer, vocal*, voice, team, rehears*, congregation, musician, strum*, tempo,
     rhythm, beat, melody, string, ब्यान्ड, बैंड, ताल, आवाज, मादल`,
   check: `check, right, correct*, wrong, mistake, error, typo, verify, proof*, look|go over, accurate, ok, okay, off, weird, odd, strange,
-    fine, sound bad|horrible|terrible|awful|funny|sour, clash*, yeah, underlin*, ठीक, सही, गलत, गल्ती, मिल्यो, मिलेको, मिलेन, मिल्छ, जाँच*, चेक, thik, theek, milyo, sahi`,
+    fine, sound bad|horrible|terrible|awful|funny|sour, clash*, yeah, underlin*, ठीक, सही, गलत, गल्ती, मिल्यो, मिलेको, नमिलेको, मिलेन, गडबड, बिग्र*, मिल्छ, जाँच*, चेक, thik, theek, milyo, sahi`,
   transpose: `transpos*, move, shift, change, convert, raise, put, became, ट्रान्सपोज, सार्*, लैजा*, लग्दा, बदल*, lagda`,
   up: `up, higher, raise, above, माथि, बढा*, ऊपर, mathi, badha*`,
   down: `down, lower, drop, below, तल, घटा*, नीचे, झार*, tala, ghata*, kam`,
@@ -146,12 +152,12 @@ const GENERAL_CONCEPTS = {
   offTopic: `weather, temperature, forecast, cricket, football, soccer, world cup, ipl, dollar, exchange rate, bitcoin,
     crypto, stock, price, recipe, cook, momo, pizza, restaurant, movie, netflix, election, president,
     prime minister, news, python, javascript, alarm, write|compose a|an|me ~ song|poem|email|letter|story, wifi password, homework, math, equation, capital of, visa, flight, bus,
-    ticket, taxi, hotel, joke, horoscope, lottery, dose, dosage, paracetamol, tax, resume, cv, essay,
+    ticket, taxi, hotel, joke, horoscope, lottery, dose, dosage, paracetamol, income|my|file tax, tax return|rate|refund, resume, cv, essay,
     cover letter, instagram, tiktok, facebook, invest, buy, मौसम, क्रिकेट, फुटबल, डलर, डॉलर, भाउ, कीमत, चुनाव,
     समाचार, प्रधानमन्त्री, राशिफल, पकाउ*, रेसिपी, फिल्म, भिसा, टिकट, राजधानी, शेयर बजार|बाजार`,
 };
 
-export const CONCEPT_PHRASES = {
+const CONCEPT_PHRASES = {
   ...BIBLE_CONCEPTS,
   ...SONG_CONCEPTS,
   ...MUSIC_CONCEPTS,
@@ -159,3 +165,5 @@ export const CONCEPT_PHRASES = {
 };
 
 export type Concept = keyof typeof CONCEPT_PHRASES;
+
+export const findConcepts = createNamedLexicon(CONCEPT_PHRASES);

@@ -22,7 +22,7 @@ const NEPALI_WORDS = createTermSet(`
   mero malai hamro hami ani pani ra aru barema bhanne vanne bhaneko vaneko bhancha bhanchha bhanxa
   vanxa deu dinu dinus dinuhos chahiyo chaiyo garne garnu garna garda lagcha lagxa lagyo kehi euta
   wata ota hola dekhau khoja banaideu banaidinu bajaune gaune milyo milcha milne pachi paxi matra le
-  चलाउने chalaune`);
+  चलाउने chalaune आउँछ aaucha aauchha auxa`);
 
 const HINDI_WORDS = createTermSet(`
   है हैं हूँ था थी थे में से और क्या कौन कौनसा कैसे कितना कितने किसने किस क्यों मुझे मेरा मेरी मेरे मैं हम यह ये

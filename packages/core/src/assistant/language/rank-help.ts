@@ -1,9 +1,10 @@
 import type { HelpTopic } from "../../help/help-topic";
 import { splitSearchTerms } from "../../search/fold-text";
 import { memoizeByText } from "../../text/memoize";
+import type { Knowledge } from "../knowledge";
 import { isFunctionWord } from "./function-words";
 import { createNamedLexicon, rankMatches } from "./lexicon";
-import { type Token, tokenize } from "./tokens";
+import { getShortestForm, type Token, tokenize } from "./tokens";
 
 export interface HelpRanking {
   /** Best first. */
@@ -14,6 +15,8 @@ export interface HelpRanking {
   readonly isTitleMatch: boolean;
   /** The prompt's words that are in the first topic's title or keywords. */
   readonly namingTokens: readonly Token[];
+  /** The meaningful words that are in its title, keywords or everyday words. */
+  readonly describingTokens: readonly Token[];
 }
 
 export type HelpRanker = (
@@ -22,23 +25,23 @@ export type HelpRanker = (
 ) => HelpRanking;
 
 /** The words that the help uses for a feature, and what people call it. */
-const findFeatures = createNamedLexicon({
+export const findAppFeatures = createNamedLexicon({
   "audience projector": `tv, projector, project, big|second|external screen|display, hdmi, audience display|screen,
     slides, beamer, chromecast, lyric|word ~ screen|wall, प्रोजेक्टर, टिभी, टीवी, पर्दा`,
   "band sync hotspot": `sync, synchron*, wifi, wi fi, hotspot, bluetooth, band|team|everyone|member ~ follow|see|join,
     follow my|the|our chart|screen|phone|leader, room code, join ~ room, reconnecting, their|other|his|her phone, ब्यान्ड|बैंड|band ~ जोड*|jod*, सिङ्क, वाइफाइ`,
   "import files": `import, upload, pdf, docx, chordpro, opensong, onsong, openlp, songselect, propresenter,
-    easyworship, word file|document, इम्पोर्ट, आयात कर*|गर*, फाइल`,
+    easyworship, word file|document|doc, इम्पोर्ट, आयात कर*|गर*, फाइल`,
   "import photo": `photo, scan, picture of, फोटो`,
   "backup restore": `backup, back up, restore, new phone, lose|lost ~ phone, transfer, ब्याकअप, बैकअप`,
-  "tuner microphone": `tuner, tune my|the|a, mic permission, ट्युनर, ट्यून`,
+  "tuner microphone": `tuner, tune my|the|a ~ guitar|bass|ukulele|uke|mandolin|violin|instrument|string, mic permission, ट्युनर, ट्यून`,
   "cloud assistant sent": `privacy, private, get|being|anything|data sent, send ~ data|anywhere, cloud, api key, openai, chatgpt, gemini,
     anthropic, ai, track me|us, tracking, web research, my data|chats, what i type, गोपनीयता, क्लाउड`,
   "language theme settings": `dark|light|night mode|theme|look|background, screen ~ bright|blinding, change|switch ~ language, change|switch to hindi|nepali|english, app ~ language|nepali|hindi, font,
     text|words|lyric|letters ~ size|bigger|small|tiny|larger, bigger, भाषा ~ फेर*|बदल*|परिवर्तन, भाषा ~ change|fer*|pher*|badal*, अक्षर, डार्क`,
-  "performance scroll": `autoscroll, scroll*, performance mode, full screen, hands free, स्क्रोल`,
+  "performance scroll": `autoscroll, scroll*, performance mode, full screen, hands free, screen ~ sleep|dims|awake|locks, स्क्रोल`,
   pedal: `foot pedal|switch, page turn*, footswitch`,
-  "aloud sleep timer": `aloud, out loud, audio bible, listen ~ bible, sleep timer, asleep ~ listen, stop ~ reading, read to me, सुन्न*, सुन्ने`,
+  "aloud sleep timer": `aloud, out loud, audio bible, listen ~ bible, sleep timer, asleep ~ listen, stop ~ reading, read to me, बाइबल|bible ~ सुन*|sunn*, सुन्न*, सुन्ने`,
   "highlight bookmark note": `highlight*, bookmark*, note ~ verse, colo*|mark|underline ~ verse, पद|वचन|आयत ~ रङ|रंग|चिनो|निशान, हाइलाइट, बुकमार्क`,
   "translations download": `translations, bible version, esv, niv, kjv, nlt, side by side, parallel view|translation,
     download, nepali|hindi|offline bible, bible ~ offline|internet, डाउनलोड`,
@@ -55,27 +58,29 @@ const findFeatures = createNamedLexicon({
   "service setlist": `reorder, create|new|make|duplicate ~ setlist|service, assign, who is serving, add ~ setlist`,
   "lampstand manna": `lampstand, manna, candle`,
   "verse day reflection": `verse of the day, daily verse`,
-  flashcards: `flashcard, flash card, glossary, chord trainer, midi`,
+  flashcards: `flashcard, flash card, memori* ~ verse|scripture, glossary, chord trainer, midi`,
   "offline internet": `work|use ~ offline|internet, need ~ internet, इन्टरनेट, इंटरनेट`,
   account: `account, sign in|up, login, log in, subscription, password`,
 });
 
-const FIELD_WEIGHTS = { title: 3, keywords: 2.5, body: 1 };
+const FIELD_WEIGHTS = { title: 3, keywords: 2.5, everyday: 2.2, body: 1 };
 const FEATURE_TERM_WEIGHT = 1.5;
 
 const getStem = memoizeByText((word) =>
-  (tokenize(word)[0]?.forms ?? [word])
-    .reduce((shortest, form) => (form.length < shortest.length ? form : shortest))
-    .replace(/e$/, ""),
+  getShortestForm(tokenize(word)[0] ?? { forms: [word] }).replace(/e$/, ""),
 );
 
 /** Ranks help topics for a whole question. Unlike the help screen's search, any word may match. */
-export function createHelpRanker(topics: readonly HelpTopic[]): HelpRanker {
+export function createHelpRanker(
+  topics: readonly HelpTopic[],
+  helpWords: Knowledge["helpWords"] = {},
+): HelpRanker {
   const weightsByStem = new Map<string, Map<HelpTopic, number>>();
   for (const topic of topics) {
+    const fields = { ...topic, everyday: [helpWords[topic.id] ?? ""] };
     // In ascending weight, so that a word keeps the weight of its strongest field.
-    for (const field of ["body", "keywords", "title"] as const) {
-      for (const stem of splitSearchTerms(Object.values(topic[field]).join(" ")).map(getStem)) {
+    for (const field of ["body", "everyday", "keywords", "title"] as const) {
+      for (const stem of splitSearchTerms(Object.values(fields[field]).join(" ")).map(getStem)) {
         const weights = weightsByStem.get(stem) ?? new Map<HelpTopic, number>();
         weightsByStem.set(stem, weights.set(topic, FIELD_WEIGHTS[field]));
       }
@@ -83,7 +88,7 @@ export function createHelpRanker(topics: readonly HelpTopic[]): HelpRanker {
   }
 
   return (tokens, isKnownWord) => {
-    const features = rankMatches(findFeatures(tokens, isKnownWord));
+    const features = rankMatches(findAppFeatures(tokens, isKnownWord));
     const queryWeights = new Map<string, number>();
     for (const token of tokens)
       if (!isFunctionWord(token)) queryWeights.set(getStem(token.term), 1);
@@ -114,6 +119,9 @@ export function createHelpRanker(topics: readonly HelpTopic[]): HelpRanker {
     return {
       topics: rankedTopics,
       namingTokens: tokens.filter((token) => getBestWeight(token) >= FIELD_WEIGHTS.keywords),
+      describingTokens: tokens.filter(
+        (token) => !isFunctionWord(token) && getBestWeight(token) >= FIELD_WEIGHTS.everyday,
+      ),
       featureWeight: features[0]?.weight ?? 0,
       isTitleMatch: titledTopics.length > 0,
     };

@@ -95,6 +95,10 @@ export function tokenize(prompt: string): Token[] {
   return tokens;
 }
 
+export function getShortestForm({ forms }: Pick<Token, "forms">): string {
+  return forms.reduce((shortest, form) => (form.length < shortest.length ? form : shortest));
+}
+
 export function doSpansOverlap(left: Span, right: Span): boolean {
   return left.start < right.end && right.start < left.end;
 }

@@ -1,18 +1,43 @@
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { type Article, splitReferenceList } from "../knowledge";
+import { createTermSet } from "../language/tokens";
 import type { Request } from "../request";
 import { decodeReferences, linkPassages, listPassages } from "./scripture-blocks";
 import type { Skill } from "./skill";
 
+const CHURCH_WORDS = createTermSet(`church pastor elder worship saved baptism baptised baptized
+  मण्डली कलीसिया चर्च विश्वासी पास्टर mandali kalisiya biswasi bishwasi vishwasi masihi`);
+const YES_NO_OPENERS = createTermSet(
+  "is are was were do does did can should must will may am के क्या kya",
+);
+
+/** Scores a prompt that names the topic of a doctrine without the usual words of the dispute. */
+function scoreDoctrineTopic(request: Request): number {
+  const { findBestMatch, sources, hasConcept, likelySkill, tokens, contentTokens } = request;
+  const match = findBestMatch(sources.findDoctrinesByTopic);
+  if (!match) return 0;
+  if (hasConcept("dispute") && likelySkill !== "adviseMusician") return 80;
+  const isReligious =
+    hasConcept("faith", "bible") ||
+    tokens.some(({ forms }) => forms.some((form) => CHURCH_WORDS.has(form)));
+  if (!isReligious && match.weight * 3 < contentTokens.length) return 0;
+  if (likelySkill === "compareViews") return 80;
+  if (likelySkill === "decline" || hasConcept("song", "app")) return 0;
+  return hasConcept("debate") || (isReligious && YES_NO_OPENERS.has(tokens[0]!.term)) ? 52 : 0;
+}
+
 export const compareViews: Skill = {
   name: "compareViews",
-  scoreRequest: ({ findBestMatch, sources, hasConcept, passageOrigin }) => {
-    if (!findBestMatch(sources.findDoctrines) || hasConcept("offTopic")) return 0;
+  scoreRequest: (request) => {
+    const { findBestMatch, sources, hasConcept, passageOrigin, likelySkill } = request;
+    if (hasConcept("offTopic") && likelySkill !== "compareViews") return 0;
+    if (!findBestMatch(sources.findDoctrines)) return scoreDoctrineTopic(request);
     return hasConcept("debate") ? 88 : passageOrigin === "citation" ? 71 : 73;
   },
   answerRequest: ({ findBestMatch, sources, language, formatPhrase }) => [
     createTextBlock(formatPhrase("viewsDiffer")),
-    ...findBestMatch(sources.findDoctrines)!.value.views.flatMap((view) => [
+    ...(findBestMatch(sources.findDoctrines) ??
+      findBestMatch(sources.findDoctrinesByTopic))!.value.views.flatMap((view) => [
       createTextBlock(view[language]),
       ...linkPassages(decodeReferences(splitReferenceList(view.references))),
     ]),

@@ -111,6 +111,7 @@ function solveCapo(request: Request): CapoSetting[] {
 
 export const calculateCapo: Skill = {
   name: "calculateCapo",
+  canAnswer: ({ chords, song }) => chords.length > 0 || song !== null,
   scoreRequest: ({ hasConcept, chords, song }) => {
     if (hasConcept("capo")) return 92;
     const hasShapesAndKey =

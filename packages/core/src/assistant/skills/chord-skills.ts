@@ -199,6 +199,7 @@ function findProgressionPair({ chords }: Request): [Chord[], Chord[]] | null {
 
 export const checkChords: Skill = {
   name: "checkChords",
+  canAnswer: ({ song, chords }) => song !== null || chords.length > 1,
   scoreRequest: (request) => {
     const { hasConcept, chords, song } = request;
     if (findProgressionPair(request) && !hasConcept("capo")) return 93;
@@ -240,10 +241,11 @@ export const checkChords: Skill = {
     );
     if (getSoundingChords(arrangement).length === 0)
       return [createTextBlock(formatPhrase("noChords", { title: song.title }))];
-    return reportDoubts(
-      request,
-      findArrangementDoubts(arrangement).flat(),
-      arrangement.keys?.sounding ?? null,
-    );
+    const key = arrangement.keys?.sounding ?? null;
+    const report = reportDoubts(request, findArrangementDoubts(arrangement).flat(), key);
+    if (!statedKey || !songKey || formatKey(key) === formatKey(songKey)) return report;
+    const chords = formatChords(shortenProgression(getSoundingChords(arrangement)));
+    const values = { from: formatKey(songKey), to: formatKey(key), chords };
+    return [...report, createTextBlock(formatPhrase("transposed", values))];
   },
 };

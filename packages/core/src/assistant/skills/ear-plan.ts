@@ -32,6 +32,7 @@ function formatPromptName({ language }: Request, promptId: string): string {
 
 export const planEarTraining: Skill = {
   name: "planEarTraining",
+  canAnswer: ({ hasConcept }) => hasConcept("ear", "interval", "practice"),
   scoreRequest: ({ hasConcept, quantities: { dayCount, minutes }, prompt, contentTokens }) => {
     if (hasConcept("bible") || /\b(?:in|by)[ -]ears?\b/i.test(prompt)) return 0;
     if (hasConcept("ear")) return hasConcept("locate", "app") && !hasConcept("plan") ? 55 : 90;

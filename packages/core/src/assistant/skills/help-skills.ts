@@ -12,9 +12,17 @@ const RUNNER_UP_FRACTION = 0.75;
 
 export const adviseMusician: Skill = {
   name: "adviseMusician",
+  canAnswer: ({ findBestMatch, sources }) =>
+    findBestMatch(sources.findMusicArticlesByTopic) !== null,
   scoreRequest: ({ findBestMatch, sources, hasConcept, passageOrigin, quantities }) => {
+    if (passageOrigin === "citation" || hasConcept("offTopic")) return 0;
     const match = findBestMatch(sources.findMusicArticles);
-    if (!match || passageOrigin === "citation" || hasConcept("offTopic")) return 0;
+    if (!match) {
+      const topicWeight = findBestMatch(sources.findMusicArticlesByTopic)?.weight ?? 0;
+      const isMusical = hasConcept("musician", "song", "play", "chord", "guitar", "piano", "bass");
+      if (topicWeight === 0 || !isMusical || hasConcept("bible", "app")) return 0;
+      return hasConcept("how", "trouble") ? 53 : 30;
+    }
     if (
       hasConcept("bible") &&
       !hasConcept("musician", "chord", "guitar", "piano") &&
@@ -27,7 +35,10 @@ export const adviseMusician: Skill = {
   },
   answerRequest: (request) => {
     const { sources, tokens, language, chords } = request;
-    const matches = rankMatches(sources.findMusicArticles(tokens, sources.isKnownWord));
+    const findArticles = request.findBestMatch(sources.findMusicArticles)
+      ? sources.findMusicArticles
+      : sources.findMusicArticlesByTopic;
+    const matches = rankMatches(findArticles(tokens, sources.isKnownWord));
     const articles = matches
       .slice(0, 2)
       .filter(({ weight }) => weight >= matches[0]!.weight * RUNNER_UP_FRACTION);
@@ -50,6 +61,7 @@ export const suggestPractice: Skill = {
 
 export const defineMusicTerm: Skill = {
   name: "defineMusicTerm",
+  canAnswer: ({ findBestMatch, sources }) => findBestMatch(sources.findGlossaryTerms) !== null,
   scoreRequest: ({
     sources,
     tokens,
@@ -89,16 +101,35 @@ function countNamingWords(
   return themes.length === 0 && count >= contentTokens.length / 2 ? count : 0;
 }
 
+/** Returns whether several words, and most content words, describe the best help article. */
+function isArticleDescribed(
+  { contentTokens }: Request,
+  describingTokens: readonly Token[],
+): boolean {
+  const count = contentTokens.filter((token) => describingTokens.includes(token)).length;
+  return describingTokens.length > 1 && count > 0 && count >= contentTokens.length / 2;
+}
+
 export const explainApp: Skill = {
   name: "explainApp",
+  canAnswer: ({ sources, tokens }) =>
+    (sources.rankHelpTopics(tokens, sources.isKnownWord).topics[0]?.score ?? 0) >=
+    HELP_SCORES.plausible,
   scoreRequest: (request) => {
     const { sources, tokens, hasConcept, chords, passageOrigin, contentTokens } = request;
-    const { topics, featureWeight, isTitleMatch, namingTokens } = sources.rankHelpTopics(
-      tokens,
-      sources.isKnownWord,
-    );
+    const { topics, featureWeight, isTitleMatch, namingTokens, describingTokens } =
+      sources.rankHelpTopics(tokens, sources.isKnownWord);
     const helpScore = topics[0]?.score ?? 0;
     if (helpScore === 0 || (hasConcept("offTopic") && featureWeight === 0)) return 0;
+    const isDescribed = isArticleDescribed(request, describingTokens);
+    if (
+      request.likelySkill === "decline" &&
+      featureWeight === 0 &&
+      !isDescribed &&
+      !isTitleMatch &&
+      !contentTokens.every((token) => namingTokens.includes(token))
+    )
+      return 0;
     const isQuestion = hasConcept("how", "trouble");
     if (isTitleMatch && hasConcept("how") && chords.length === 0) return 91;
     if (featureWeight > 0) {
@@ -112,19 +143,22 @@ export const explainApp: Skill = {
       if (isQuestion && !hasConcept("locate")) return 51;
       if (namingCount === tokens.length) return 34;
     }
+    if (isDescribed && request.themes.length === 0 && !hasConcept("explain"))
+      return (hasConcept("app") && isQuestion) || describingTokens.length > 2 ? 70 : 54;
     if (helpScore < HELP_SCORES.plausible) return hasConcept("app") && isQuestion ? 21 : 0;
     if (hasConcept("app")) return isQuestion ? 70 : 45;
     return isQuestion && helpScore >= HELP_SCORES.confident ? 51 : 0;
   },
   answerRequest: (request) => {
     const { sources, tokens, language, formatPhrase } = request;
-    const { topics, featureWeight, namingTokens } = sources.rankHelpTopics(
+    const { topics, featureWeight, namingTokens, describingTokens } = sources.rankHelpTopics(
       tokens,
       sources.isKnownWord,
     );
     const bestScore = topics[0]!.score;
     const isUnsure =
       featureWeight + countNamingWords(request, namingTokens) === 0 &&
+      !isArticleDescribed(request, describingTokens) &&
       bestScore < HELP_SCORES.confident;
     return [
       ...(isUnsure ? [createTextBlock(formatPhrase("nearestHelp"))] : []),

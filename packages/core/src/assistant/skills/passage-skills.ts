@@ -108,6 +108,7 @@ export const showPassage: Skill = {
 
 export const explainPassage: Skill = {
   name: "explainPassage",
+  canAnswer: ({ passage }) => passage !== null,
   scoreRequest: (request) => {
     if (request.hasConcept("explain", "apply")) return scorePassageRequest(request, 72);
     if (request.passageOrigin === "citation") return 58;
@@ -144,6 +145,7 @@ async function readPsalmTitle(request: Request, psalm: Reference): Promise<Answe
 
 export const giveBackground: Skill = {
   name: "giveBackground",
+  canAnswer: ({ passage, books }) => passage !== null || books.length > 0,
   scoreRequest: (request) => {
     if (!request.hasConcept("background"))
       return request.books.length > 0 &&
@@ -183,6 +185,7 @@ export const giveBackground: Skill = {
 
 export const summarizePassage: Skill = {
   name: "summarizePassage",
+  canAnswer: ({ passage }) => passage !== null,
   scoreRequest: (request) => {
     const { hasConcept, passage, passageOrigin, contentTokens } = request;
     const isOneVerse =
@@ -220,6 +223,7 @@ export const summarizePassage: Skill = {
 
 export const describeWholeBook: Skill = {
   name: "describeWholeBook",
+  canAnswer: ({ books }) => books.length > 0,
   scoreRequest: ({
     books,
     passage,

@@ -111,6 +111,8 @@ async function createPlan(request: Request): Promise<Plan> {
 
 export const suggestReadingPlan: Skill = {
   name: "suggestReadingPlan",
+  canAnswer: ({ books, themes, hasConcept }) =>
+    books.length + themes.length > 0 || hasConcept("read", "bible"),
   scoreRequest: ({
     hasConcept,
     quantities: { dayCount, chapterCount, minutes },

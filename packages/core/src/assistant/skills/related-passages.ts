@@ -25,6 +25,7 @@ async function findParallels(request: Request, passage: Reference): Promise<Refe
 
 export const findRelatedPassages: Skill = {
   name: "findRelatedPassages",
+  canAnswer: ({ passage }) => passage !== null,
   scoreRequest: (request) => {
     const { hasConcept } = request;
     const isAsked = hasConcept("related") || (hasConcept("bible") && hasConcept("other"));

@@ -60,6 +60,8 @@ export function presentSet(request: Request, songs: readonly LibrarySong[]): Ans
 
 export const proposeSet: Skill = {
   name: "proposeSet",
+  canAnswer: ({ quantities, hasConcept }) =>
+    quantities.minutes !== null || hasConcept("song", "set", "worship"),
   scoreRequest: ({
     hasConcept,
     quantities: { minutes, songCount, dayCount },
@@ -117,8 +119,11 @@ function describeTransition(
 
 export const suggestNextSong: Skill = {
   name: "suggestNextSong",
-  scoreRequest: ({ hasConcept, song, setlist, songMentions, contentTokens }) => {
+  canAnswer: ({ song, setlist }) => song !== null || setlist !== null,
+  scoreRequest: ({ hasConcept, song, setlist, songMentions, contentTokens, quantities }) => {
     if (hasConcept("bible", "read", "chord", "capo", "app")) return 0;
+    // "20 minutes, end with Doxology" places a song in a new set.
+    if (!setlist && (quantities.minutes ?? 0) > MAX_SINGLE_SONG_MINUTES) return 0;
     if (!song && !setlist)
       return hasConcept("next") &&
         hasConcept("song") &&
@@ -182,6 +187,7 @@ export const suggestNextSong: Skill = {
 
 export const rateSetFlow: Skill = {
   name: "rateSetFlow",
+  canAnswer: ({ setlist, songMentions }) => setlist !== null || songMentions.length > 1,
   scoreRequest: ({ hasConcept, setlist, songMentions, contentTokens }) => {
     if (hasConcept("offTopic")) return 0;
     if (!setlist && songMentions.length < 2)

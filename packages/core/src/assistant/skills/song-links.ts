@@ -82,6 +82,7 @@ async function scoreSongsByPassage(
 
 export const findSongsForPassage: Skill = {
   name: "findSongsForPassage",
+  canAnswer: ({ passage }) => passage !== null,
   scoreRequest: ({ hasConcept, passageOrigin, songMentions, themes, chords, contentTokens }) => {
     if (!passageOrigin || !hasConcept("song") || songMentions.length > 0) return 0;
     if (passageOrigin === "citation")
@@ -133,6 +134,7 @@ async function findEchoedVerses(request: Request, lines: readonly string[]): Pro
 
 export const findPassagesForSong: Skill = {
   name: "findPassagesForSong",
+  canAnswer: ({ song }) => song !== null,
   scoreRequest: ({ song, songMentions, hasConcept, themes, passageOrigin, contentTokens }) => {
     if (!song || hasConcept("chord", "capo", "key")) return 0;
     const isNamed = songMentions.length > 0;

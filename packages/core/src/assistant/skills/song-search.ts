@@ -4,6 +4,7 @@ import { getTypoAllowance, isWithinEditDistance } from "../../search/edit-distan
 import { foldText, splitSearchTerms } from "../../search/fold-text";
 import { createPhoneticKey } from "../../search/phonetic-key";
 import { searchSongIndex } from "../../search/song-index";
+import { isFunctionWord } from "../language/function-words";
 import { selectQuotedTokens } from "../language/quoted-tokens";
 import { isInsideSpans, type Token } from "../language/tokens";
 import { extractSongCriteria } from "../music/song-criteria";
@@ -18,6 +19,7 @@ const MAX_RESULT_COUNT = 8;
 /** A search hit may have its words scattered, so this many are checked against their lyrics. */
 const MAX_VERIFIED_HITS = 20;
 const MAX_WORD_GAP = 4;
+const MAX_SEARCHED_RUNS = 8;
 const TRIMMED_QUERY_WORDS = { min: 3, max: 6 };
 
 function isSameWord(queryTerm: string, term: string): boolean {
@@ -82,6 +84,38 @@ async function searchMostWords(request: Request, tokens: readonly Token[]): Prom
   return [];
 }
 
+/** Finds a lyric that ends a clause, after words that are not part of it. */
+async function searchWordRuns(request: Request): Promise<LibrarySong[]> {
+  const { tokens, contentTokens, themes } = request;
+  const isDistinctive = (token: Token): boolean =>
+    !isFunctionWord(token) && !isInsideSpans(tokens.indexOf(token), themes);
+  const runs = tokens
+    .map((first, start) =>
+      tokens.slice(start).filter(({ clauseIndex }) => clauseIndex === first.clauseIndex),
+    )
+    .filter(
+      (run) =>
+        run.length >= TRIMMED_QUERY_WORDS.min &&
+        run.length <= TRIMMED_QUERY_WORDS.max &&
+        run.filter((token) => !isFunctionWord(token)).length > 1 &&
+        run.some(isDistinctive) &&
+        run.some((token) => contentTokens.includes(token)),
+    );
+  // Someone who forgot the title may remember only one word.
+  const singleWords =
+    request.hasConcept("recall") && contentTokens.length < TRIMMED_QUERY_WORDS.min
+      ? contentTokens.map((token) => [token])
+      : [];
+  for (const run of sortByScore([...runs, ...singleWords], ({ length }) => length).slice(
+    0,
+    MAX_SEARCHED_RUNS,
+  )) {
+    const songs = await searchWords(request, run);
+    if (songs.length > 0) return songs;
+  }
+  return [];
+}
+
 async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
   const { tokens, contentTokens, hasConcept, userData } = request;
   const { includedSongs, themes, isAllowed, hasFilter, pace } = extractSongCriteria(request);
@@ -104,6 +138,11 @@ async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
   if (wordMatches.length > 0) return wordMatches;
   const lyricMatches = lyricTokens.length > 2 ? await searchWords(request, lyricTokens) : [];
   if (lyricMatches.length > 0) return lyricMatches;
+  const runMatches =
+    (request.likelySkill === "searchSongs" || hasConcept("recall")) && !hasFilter
+      ? await searchWordRuns(request)
+      : [];
+  if (runMatches.length > 0) return runMatches;
   // "Do we have Goodness of God" asks for one title, and songs on its theme are no answer.
   if (hasConcept("possess") && hasOtherWords && !hasFilter && !hasConcept("about", "something"))
     return [];
@@ -170,7 +209,8 @@ export const searchSongs: Skill = {
     const asksForSong = hasConcept("song")
       ? !hasConcept("how") || hasConcept("possess", "locate", "about")
       : hasConcept("possess") && !hasConcept("debate");
-    if (songs.length === 0 && !asksForSong) return null;
+    const asksForTitle = request.likelySkill === "searchSongs" && hasConcept("search");
+    if (songs.length === 0 && !asksForSong && !asksForTitle) return null;
     const entries = songs
       .slice(0, MAX_RESULT_COUNT)
       .map((song) => createSongEntry(song, song.artist ?? ""));
@@ -184,6 +224,7 @@ export const searchSongs: Skill = {
 
 export const describeSong: Skill = {
   name: "describeSong",
+  canAnswer: ({ song }) => song !== null,
   scoreRequest: ({ song, prompt, chords }) =>
     song &&
     chords.length === 0 &&

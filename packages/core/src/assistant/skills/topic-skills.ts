@@ -207,6 +207,7 @@ export const findPassagesByTopic: Skill = {
     const isThemeAlone =
       themes.length > 0 &&
       (!hasOtherWords ||
+        request.likelySkill === "findPassagesByTopic" ||
         hasConcept("read", "study", "speaker") ||
         themes.some(({ value, wordCount }) => value.isFeeling || wordCount > 1));
     const isLongPhrase =

@@ -1,0 +1,60 @@
+import { createPhoneticKey } from "../../search/phonetic-key";
+import type { Concept } from "../language/concepts";
+import { isFunctionWord } from "../language/function-words";
+import { getShortestForm, type Token } from "../language/tokens";
+import type { Subject } from "../subject";
+
+/** A multinomial logistic regression from a prompt's features to the skill that it asks for. */
+export interface IntentModel {
+  readonly skills: readonly string[];
+  /** For each feature, one weight per skill, in units of 1 / WEIGHT_SCALE. */
+  readonly weights: Readonly<Partial<Record<string, readonly number[]>>>;
+}
+
+export const WEIGHT_SCALE = 20;
+
+/** The placeholders that stand for an entity in an example request. */
+export const ENTITY_NAMES = ["REF", "SONG", "BOOK", "CHORD", "MINUTES", "DAYS", "NUM"] as const;
+export type EntityName = (typeof ENTITY_NAMES)[number];
+
+export interface IntentInput {
+  readonly words: readonly (Token | EntityName)[];
+  readonly concepts: readonly Concept[];
+  readonly namesAppFeature: boolean;
+  readonly subjectType: Subject["type"] | null;
+}
+
+/** Returns words, word pairs and concepts. A word and its romanisations are one feature. */
+export function extractFeatures({
+  words,
+  concepts,
+  namesAppFeature,
+  subjectType,
+}: IntentInput): string[] {
+  const keys = words.map((word) =>
+    typeof word === "string" ? word : createPhoneticKey(getShortestForm(word).replace(/e$/, "")),
+  );
+  return [
+    ...new Set([
+      `subject:${subjectType}`,
+      `appFeature:${namesAppFeature}`,
+      ...keys.map((key) => `sound:${key}`),
+      ...words.flatMap((word) =>
+        typeof word === "string" || isFunctionWord(word) ? [] : `word:${word.term}`,
+      ),
+      ...keys.slice(1).map((key, index) => `pair:${keys[index]} ${key}`),
+      ...concepts.map((concept) => `concept:${concept}`),
+    ]),
+  ];
+}
+
+/** Returns the probability of each of `model.skills`. */
+export function predictProbabilities(model: IntentModel, features: readonly string[]): number[] {
+  const logits = model.skills.map(() => 0);
+  for (const feature of features)
+    model.weights[feature]?.forEach((weight, index) => (logits[index]! += weight / WEIGHT_SCALE));
+  const maxLogit = Math.max(...logits);
+  const exponentials = logits.map((logit) => Math.exp(logit - maxLogit));
+  const total = exponentials.reduce((sum, value) => sum + value, 0);
+  return exponentials.map((value) => value / total);
+}
