@@ -1,3 +1,4 @@
+import { waitForTimeout } from "@worship/core/async/timers";
 import { createPacketStream, MAX_PACKET_BYTES } from "@worship/core/band/packet-stream";
 import type { Dialer } from "@worship/core/band/room-member";
 import type { TcpConnection, TcpHandlers } from "@worship/core/network/sockets";
@@ -30,7 +31,7 @@ async function findNearestHostId(): Promise<string> {
     await getBleManager().scan({ scanMode: getBleLibrary().BleScanMode.LowLatency });
     for (let elapsedMs = 0; elapsedMs < MAX_SCAN_DURATION_MS; elapsedMs += SCAN_SETTLE_MS) {
       const hadHost = hosts.length > 0;
-      await new Promise((resolve) => setTimeout(resolve, SCAN_SETTLE_MS));
+      await waitForTimeout(SCAN_SETTLE_MS);
       if (hadHost) break;
     }
     await getBleManager().stopScan();

@@ -1,3 +1,4 @@
+import { waitForTimeout } from "@worship/core/async/timers";
 import { createPacketServer } from "@worship/core/band/packet-stream";
 import type { TcpServerHandlers } from "@worship/core/network/sockets";
 // eslint-disable-next-line import/no-nodejs-modules -- The npm package, which the library's API requires.
@@ -47,7 +48,7 @@ export async function listenOverBluetooth(handlers: TcpServerHandlers): Promise<
     await peripheral
       .sendNotification(BAND_SERVICE_UUID, PACKET_CHARACTERISTIC_UUID, Buffer.from(packet))
       .catch(() => undefined);
-    await new Promise((resolve) => setTimeout(resolve, NOTIFICATION_INTERVAL_MS));
+    await waitForTimeout(NOTIFICATION_INTERVAL_MS);
   }
 
   const server = createPacketServer(

@@ -1,5 +1,6 @@
 import { type Permission, PermissionsAndroid, Platform } from "react-native";
 import type { BleState } from "react-native-ble-manager";
+import { waitForTimeout } from "@worship/core/async/timers";
 import { getBleLibrary, getBleManager } from "./ble-library";
 import { BluetoothError } from "./bluetooth-error";
 
@@ -21,7 +22,7 @@ async function waitForStableState(): Promise<BleState> {
   const deadlineMs = Date.now() + STATE_TIMEOUT_MS;
   let state = await getBleManager().checkState();
   while (transientStates.includes(state) && Date.now() < deadlineMs) {
-    await new Promise((resolve) => setTimeout(resolve, STATE_POLL_INTERVAL_MS));
+    await waitForTimeout(STATE_POLL_INTERVAL_MS);
     state = await getBleManager().checkState();
   }
   return state;

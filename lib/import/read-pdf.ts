@@ -1,4 +1,5 @@
 import "./pdf-polyfills";
+import { yieldToEventLoop } from "@worship/core/async/timers";
 import { ImportError } from "@worship/core/import/import-errors";
 import type { ExtractedText } from "@worship/core/import/import-readers";
 import { convertPagesToText, type PageWords } from "@worship/core/import/layout/page-text";
@@ -12,7 +13,6 @@ import {
   MAX_PDF_PAGE_COUNT,
   MAX_SCANNED_PAGE_COUNT,
 } from "@worship/core/import/pdf/page-limits";
-import { yieldToEventLoop } from "@worship/core/import/yield-to-event-loop";
 import { getDocumentProxy } from "unpdf";
 import type { PDFDocumentProxy, PDFPageProxy } from "unpdf/pdfjs";
 

@@ -1,3 +1,4 @@
+import { waitForTimeout } from "@worship/core/async/timers";
 import {
   type Announcement,
   announcementSchema,
@@ -35,7 +36,7 @@ export async function publishRoom({ name, codePrefix, port }: Announcement): Pro
 export async function browseRooms(): Promise<NearbyRoom[]> {
   if (!zeroconf) return [];
   zeroconf.scan(SERVICE);
-  await new Promise((resolve) => setTimeout(resolve, DISCOVERY_DURATION_MS));
+  await waitForTimeout(DISCOVERY_DURATION_MS);
   const services = Object.values(zeroconf.getServices());
   zeroconf.stop();
   // A service that was found but not yet resolved has only a name.

@@ -1,3 +1,4 @@
+import { waitForTimeout } from "@worship/core/async/timers";
 import type { Sockets, TcpServer, TcpServerHandlers } from "@worship/core/network/sockets";
 
 const PORT_RELEASE_DELAY_MS = 300;
@@ -11,7 +12,7 @@ export async function listenOnPort(
   try {
     return await sockets.listenTcp(preferredPort, handlers);
   } catch {
-    await new Promise((resolve) => setTimeout(resolve, PORT_RELEASE_DELAY_MS));
+    await waitForTimeout(PORT_RELEASE_DELAY_MS);
     return sockets.listenTcp(preferredPort, handlers).catch(() => sockets.listenTcp(0, handlers));
   }
 }

@@ -1,6 +1,7 @@
 import { concatBytes } from "@noble/ciphers/utils.js";
 import { Gzip, gunzipSync, strFromU8, strToU8 } from "fflate";
 import * as v from "valibot";
+import { yieldToEventLoop } from "../async/timers";
 import { type BackupEncryption, decodeContainer, encodeContainer } from "./backup-container";
 import { BackupError } from "./backup-error";
 import { MAX_BACKUP_MEGABYTES } from "./backup-files";
@@ -39,7 +40,7 @@ async function compressBytes(bytes: Uint8Array): Promise<Uint8Array> {
     const endOffset = offset + COMPRESSION_CHUNK_BYTES;
     gzip.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
     if (Date.now() - lastYieldMs < MAX_BLOCKING_MS) continue;
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToEventLoop();
     lastYieldMs = Date.now();
   }
   return concatBytes(...chunks);

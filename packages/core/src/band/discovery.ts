@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { waitForTimeout } from "../async/timers";
 import type { SocketAddress, Sockets, UdpSocket } from "../network/sockets";
 import { createMessageReader, encodeMessage } from "./framing";
 import { MAX_NAME_LENGTH } from "./messages";
@@ -72,7 +73,7 @@ export async function probeForRooms(sockets: Sockets): Promise<NearbyRoom[]> {
   );
   const probe = encodeMessage(PROBE);
   for (const host of listProbeHosts(localHost)) socket.send(probe, { host, port: ROOM_PORT });
-  await new Promise((resolve) => setTimeout(resolve, DISCOVERY_DURATION_MS));
+  await waitForTimeout(DISCOVERY_DURATION_MS);
   socket.close();
   return [...rooms.values()];
 }

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from "../async/timers";
 import { applyCorrections, type ImportCorrection } from "./cleanup/apply-corrections";
 import { ImportError, wrapError } from "./import-errors";
 import {
@@ -11,7 +12,6 @@ import type { ImportReaders } from "./import-readers";
 import type { FileSource, ImportOutcome, ImportResult, ImportSource } from "./import-result";
 import type { ZipArchive } from "./parsers/zip";
 import { createFailure, type FileContent, readBytes, readText } from "./read-source";
-import { yieldToEventLoop } from "./yield-to-event-loop";
 
 export interface ImportOptions {
   readonly readers: ImportReaders;

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { yieldToEventLoop } from "../../async/timers";
 import type { BookListing, Verse } from "../bible";
 import { type ChapterLocation, isBookCode } from "../books";
 import { createVerseIndexBuilder } from "../search/build-verse-index";
@@ -89,7 +90,7 @@ async function convertBooks(
       if (chapters.length % CHAPTERS_PER_TASK !== 0) continue;
       onProgress(TRANSFER_FRACTION + ((1 - TRANSFER_FRACTION) * chapters.length) / chapterCount);
       // Yields to the event loop, so that the interface stays responsive.
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
       if (signal?.aborted)
         throw new BibleServiceError("broken-download", "The download was aborted");
     }

@@ -1,8 +1,8 @@
+import { yieldToEventLoop } from "../../async/timers";
 import { containsDevanagari } from "../../text/devanagari";
 import { repairChord } from "../cleanup/scan-errors";
 import { type PositionedWord, splitIntoWords } from "../layout/positioned-word";
 import { getSum } from "../layout/statistics";
-import { yieldToEventLoop } from "../yield-to-event-loop";
 import { findComponents } from "./connected-components";
 import { createInkMap } from "./ink-map";
 import { getWidth } from "./page-geometry";
