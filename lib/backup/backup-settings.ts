@@ -10,6 +10,7 @@ const DEVICE_STORE_NAMES = new Set([
   "band-session",
   "audience-output",
   "assistant",
+  "system",
   "stage",
 ]);
 
