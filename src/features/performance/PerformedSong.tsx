@@ -2,7 +2,10 @@ import { useLingui } from "@lingui/react/macro";
 import { parseChart } from "@worship/core/chart/parse-chart";
 import { hasPlayableLines } from "@worship/core/chart/section-order";
 import type { LiveItem } from "@worship/core/performance/live-set";
-import { getPerformanceOrder } from "@worship/core/performance/performance-order";
+import {
+  getPerformanceOrder,
+  listOmittedSections,
+} from "@worship/core/performance/performance-order";
 import { removeChords } from "@worship/core/performance/remove-chords";
 import type { Song } from "@worship/core/songs/song";
 import { SPACING } from "@worship/tokens";
@@ -36,11 +39,18 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
   const { isReady, arrangement, preferences, updatePreferences } = useLiveSong(item);
   const [isScrolling, setIsScrolling] = useState(false);
   const [showsMetronome, setShowsMetronome] = useState(false);
-  const sectionOrder = useMemo(() => getPerformanceOrder(parseChart(song.body)), [song.body]);
+  const chart = useMemo(() => parseChart(song.body), [song.body]);
   const sections = useMemo(() => {
-    const sungSections = sectionOrder.map((index) => arrangement.sections[index]!);
-    return isLyricsOnly ? sungSections.map(removeChords) : sungSections;
-  }, [sectionOrder, arrangement, isLyricsOnly]);
+    const omittedIndexes = listOmittedSections(chart);
+    const omissionNote = { type: "comment", text: t`Not in the sung order` } as const;
+    return getPerformanceOrder(chart).map((index) => {
+      const arranged = arrangement.sections[index]!;
+      const section = isLyricsOnly ? removeChords(arranged) : arranged;
+      return omittedIndexes.includes(index)
+        ? { ...section, lines: [omissionNote, ...section.lines] }
+        : section;
+    });
+  }, [chart, arrangement, isLyricsOnly, t]);
   const renderedSections = useProgressiveSections(sections);
   // A member's own auto-scroll would leave the leader's position again at once.
   useEffect(
