@@ -1,5 +1,6 @@
 import { parseSectionHeading } from "../../chart/section-labels";
 import { getRowChords } from "./chord-placement";
+import { findMaxBy } from "./statistics";
 import { createRow, splitRow, type TextRow } from "./text-rows";
 
 export interface PageHeader {
@@ -10,6 +11,7 @@ export interface PageHeader {
   readonly rowCount: number;
 }
 
+export const MIN_TITLE_SIZE_RATIO = 1.15;
 const MAX_HEADER_ROW_COUNT = 6;
 const MIN_PHRASE_GAP_EMS = 2;
 const MIN_HEADER_GAP_EMS = 2;
@@ -17,7 +19,7 @@ const MIN_HEADER_GAP_EMS = 2;
 /** Recognised text has no exact font size, so a nearly as large phrase further up wins. */
 const RECOGNIZED_SIZE_TOLERANCE = 0.8;
 
-function isSongContent(row: TextRow, isRecognized: boolean): boolean {
+export function isSongContent(row: TextRow, isRecognized: boolean): boolean {
   return (
     /\[[A-G]/.test(row.text) ||
     parseSectionHeading(splitRow(row, MIN_PHRASE_GAP_EMS)[0]!.text.split(":")[0]!) !== null ||
@@ -41,16 +43,39 @@ function moveNumberToFront(title: TextRow): TextRow {
     : title;
 }
 
-/** Finds the title, which is the largest phrase above the song, and the rows around it. */
+/** Returns the lines of a title that wraps at the coordinate `maxRight`. */
+function listTitleLines(
+  firstLine: TextRow,
+  phrases: readonly TextRow[],
+  maxRight: number,
+): TextRow[] {
+  const lines = [firstLine];
+  for (const phrase of phrases.slice(phrases.indexOf(firstLine) + 1)) {
+    const { right, baseline, fontSize } = lines[lines.length - 1]!;
+    const firstWordWidth = phrase.words[0]!.right - phrase.left;
+    const isNextLine =
+      phrase.baseline > baseline && phrase.baseline - baseline < MIN_HEADER_GAP_EMS * fontSize;
+    const isLineFull = right + firstWordWidth + MIN_PHRASE_GAP_EMS * fontSize > maxRight;
+    if (phrase.fontSize === fontSize && isNextLine && isLineFull) lines.push(phrase);
+  }
+  return lines;
+}
+
+/**
+ * Finds the title, which is the largest phrase above the song, and the rows around it. A header
+ * inside one of `columnCount` columns wraps to that many times the rows.
+ */
 export function findHeader(
   rows: readonly TextRow[],
   bodyFontSize: number,
   isRecognized: boolean,
+  columnCount: number,
 ): PageHeader | null {
-  const topRows = rows.slice(0, MAX_HEADER_ROW_COUNT + 1);
+  const maxRowCount = MAX_HEADER_ROW_COUNT * columnCount;
+  const topRows = rows.slice(0, maxRowCount + 1);
   const contentIndex = topRows.findIndex((row) => isSongContent(row, isRecognized));
   const phrases = topRows
-    .slice(0, contentIndex < 0 ? MAX_HEADER_ROW_COUNT : contentIndex)
+    .slice(0, contentIndex < 0 ? maxRowCount : contentIndex)
     .flatMap((row, rowIndex) =>
       splitRow(row, MIN_PHRASE_GAP_EMS).map((phrase) => ({ ...phrase, rowIndex })),
     );
@@ -72,13 +97,24 @@ export function findHeader(
       ? contentIndex
       : [gapIndex, contentIndex].find((index) => index >= 0);
   const rowCount = endIndex ?? title.rowIndex + 1;
-  const details = phrases
-    .filter(
-      (phrase) => phrase !== title && phrase.rowIndex < rowCount && !isRunningHead(phrase, title),
-    )
+  const headerPhrases = phrases.filter(({ rowIndex }) => rowIndex < rowCount);
+  const maxTitleRight = Math.min(
+    findMaxBy(rows, ({ right }) => right)!.right,
+    ...headerPhrases.map(({ left }) => left).filter((left) => left > title.right),
+  );
+  const titleLines =
+    title.fontSize >= MIN_TITLE_SIZE_RATIO * bodyFontSize && !isRecognized
+      ? listTitleLines(title, headerPhrases, maxTitleRight)
+      : [title];
+  const details = headerPhrases
+    .filter((phrase) => !titleLines.includes(phrase) && !isRunningHead(phrase, title))
     .sort(
       (first, second) =>
         Number(first.rowIndex < title.rowIndex) - Number(second.rowIndex < title.rowIndex),
     );
-  return { title: moveNumberToFront(title), details: details.map(({ text }) => text), rowCount };
+  return {
+    title: moveNumberToFront(createRow(titleLines.flatMap(({ words }) => words))),
+    details: details.map(({ text }) => text),
+    rowCount,
+  };
 }

@@ -81,3 +81,48 @@ test("no lyric word is lost, wherever the words lie", () => {
     }),
   );
 });
+
+test("a raised Nashville number before a chord is dropped", () => {
+  const words = [...createLines(["G    C", "Holy Lord"]), ...createRun("4", 22, 57, 6)];
+  expect(convertBody(words)).toBe("[G]Holy [C]Lord");
+});
+
+test("a chord that touches the lyric below it stays a chord", () => {
+  const words = [...createRun("G", 0, 60), ...createRun("Holy Lord", 0, 65)];
+  expect(convertBody(words)).toBe("[G]Holy Lord");
+});
+
+test("aligned lines make a column beside a narrow gutter", () => {
+  const leftLines = Array(6).fill("left column line");
+  const rightLines = Array(6).fill("right column line");
+  const words = [...createLines(leftLines), ...createLines(rightLines, 83, 66)];
+  expect(convertBody(words).split("\n")).toEqual([...leftLines, "", ...rightLines]);
+});
+
+test("a column that starts beside the title follows the first column", () => {
+  const words = [
+    ...createLines(["Verse 1", "first line here", "second line here"]),
+    ...createLines(["Chorus", "third line here", "fourth line here"], 200, 8),
+  ];
+  expect(convertBody(words)).toBe(
+    "Verse 1\nfirst line here\nsecond line here\n\nChorus\nthird line here\nfourth line here",
+  );
+});
+
+test("a wrapped title is one line", () => {
+  const words = [
+    ...createRun("My Soul", 0, 40, 18),
+    ...createLines(["G", "When peace like a river attendeth"]),
+  ];
+  const { text } = convertPagesToText([createPage(words, "It Is Well With")]);
+  expect(text.split("\n")[0]).toBe("It Is Well With My Soul");
+});
+
+test("a footer is not divided where one of its spaces meets the gutter", () => {
+  const words = [
+    ...createLines(Array(6).fill("left column line")),
+    ...createLines(Array(6).fill("right column line"), 200),
+    ...createRun("Public Domain", 167, 200),
+  ];
+  expect(convertBody(words)).toMatch(/\nPublic Domain$/);
+});

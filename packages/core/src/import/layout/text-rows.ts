@@ -9,6 +9,10 @@ export interface TextRow extends Omit<PositionedWord, "endsWithSpace"> {
 /** In ems. A raised chord suffix stays below this offset, and a chord row exceeds it. */
 const MAX_BASELINE_OFFSET = 0.58;
 const MIN_SPACE_WIDTH = 0.13;
+/** In ems, in both directions. A superscript stands beside its word, so it overlaps less. */
+const MIN_STACKING_DISTANCE = 0.3;
+/** Bounds the quadratic search for stacked words. */
+const MAX_ROW_WORD_COUNT = 200;
 
 export function createRow(words: readonly PositionedWord[]): TextRow {
   return {
@@ -52,6 +56,18 @@ function joinWordParts(parts: readonly PositionedWord[]): PositionedWord[] {
   return words;
 }
 
+/** Returns whether `word` lies above one of `rowWords`, as a tightly set chord does above its lyric. */
+function isStackedAbove(word: PositionedWord, rowWords: readonly PositionedWord[]): boolean {
+  const minDistance = MIN_STACKING_DISTANCE * word.fontSize;
+  return rowWords
+    .slice(0, MAX_ROW_WORD_COUNT)
+    .some(
+      ({ baseline, left, right }) =>
+        baseline - word.baseline > minDistance &&
+        Math.min(right, word.right) - Math.max(left, word.left) > minDistance,
+    );
+}
+
 /** Groups words into rows, from top to bottom. */
 export function groupIntoRows(words: readonly PositionedWord[]): TextRow[] {
   const groups: PositionedWord[][] = [];
@@ -61,6 +77,13 @@ export function groupIntoRows(words: readonly PositionedWord[]): TextRow[] {
     const maxOffset = (MAX_BASELINE_OFFSET * (word.fontSize + (anchor?.fontSize ?? 0))) / 2;
     if (!anchor || anchor.baseline - word.baseline > maxOffset) {
       groups.push([]);
+      anchor = word;
+    } else if (isStackedAbove(word, groups[groups.length - 1]!)) {
+      const rowWords = groups.pop()!;
+      groups.push(
+        rowWords.filter(({ baseline }) => baseline > word.baseline),
+        rowWords.filter(({ baseline }) => baseline === word.baseline),
+      );
       anchor = word;
     }
     groups[groups.length - 1]!.push(word);
