@@ -178,3 +178,35 @@ test("a decomposed accent takes no column", async () => {
   const draft = await importDraft("G     C\nKönig Jesus".normalize("NFD"));
   expect(getDraftLines(draft)).toEqual(["[G]König [C]Jesus"]);
 });
+
+test.each(["Praise Him all creatures Em here below", "Praise Him all creatures 4C here below"])(
+  "warns of the chord among the words of %j",
+  async (line) => {
+    const { warnings } = await importDraft(`{title: Song}\n[G]Praise God\n${line}`);
+    expect(warnings).toEqual([{ code: "unknown-chord", lineNumber: 2 }]);
+  },
+);
+
+test.each(["A mighty fortress", "The great I Am", "Em nome de Jesus", "Es ist ein Ros"])(
+  "%j holds no stray chord",
+  async (line) => {
+    const { warnings } = await importDraft(`{title: Song}\n[G]Praise God\n${line}`);
+    expect(warnings).toEqual([]);
+  },
+);
+
+test.each([
+  [
+    "a Bible reading",
+    "Psalm 150\n1 Praise the Lord\n2 Praise Him for His acts\n3 Praise Him with harp",
+  ],
+  ["a heading of another column", "Praise Him all creatures here below Verse 2:"],
+])("warns of %s among the lyrics", async (_, text) => {
+  const { warnings } = await importDraft(`{title: Song}\n${CHORDED_VERSE}\n\n${text}`);
+  expect(warnings).toEqual([{ code: "unlikely-song", lineNumber: 0 }]);
+});
+
+test("a line that names the singers is a comment", async () => {
+  const { fields } = await importDraft(`{title: Song}\n(Men + Women)\n${VERSE}`);
+  expect(fields.body).toBe(`{comment: Men + Women}\n${VERSE}`);
+});

@@ -8,6 +8,7 @@ import type { SongFields } from "../songs/song";
 import { convertChartToSong } from "../songs/song-chart";
 import { splitLines } from "../text/lines";
 import {
+  hasUnsungText,
   isKeyMismatch,
   isSongCollection,
   isUnlikelySong,
@@ -22,6 +23,7 @@ import { createSourceChart, printSourceSections, repairBrackets } from "./cleanu
 import { ImportError } from "./import-errors";
 import { assertSongLength } from "./import-limits";
 import { removeCcliFooter } from "./sheet/page-furniture";
+import { convertVoiceCues } from "./sheet/performance-cues";
 import { isServiceTitle } from "./sheet/service-sheet";
 import { splitArtist, splitTitleSettings } from "./sheet/sheet-title";
 import type { DraftWarning, GuessedField, SongDraft } from "./song-draft";
@@ -123,7 +125,12 @@ function completeSong(sourceChart: Chart, fileStem: string): CompletedSong {
   const isNote =
     !hasSongStructure &&
     (isUntitledLine || isServiceTitle(lyricLines[0] ?? "") || isUnlikelySong(lyricLines));
-  if (isNote || isServiceTitle(fields.title) || isSongCollection(chart, lyricLines))
+  if (
+    isNote ||
+    isServiceTitle(fields.title) ||
+    isSongCollection(chart, lyricLines) ||
+    hasUnsungText(lyricLines)
+  )
     warnings.push({ code: "unlikely-song", lineNumber: 0 });
   return { fields, guessedFields, warnings };
 }
@@ -155,7 +162,7 @@ export function createDraft(song: SourceSong, formatName: string, fileStem: stri
     label,
     text: removeCcliFooter(splitLines(text), { metadata, changes }).join("\n"),
   }));
-  const text = printSourceSections(sections);
+  const text = convertVoiceCues(printSourceSections(sections));
   const isPreeti = isPreetiText(text);
   let chart = createSourceChart(metadata, text);
   // In Preeti, brackets are vowel signs.

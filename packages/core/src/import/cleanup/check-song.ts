@@ -1,10 +1,10 @@
 import type { Chart } from "../../chart/chart";
-import { getLyricLines } from "../../chart/chart-content";
+import { getChartChords, getLyricLines } from "../../chart/chart-content";
 import { parseChart } from "../../chart/parse-chart";
 import { parseSectionHeading } from "../../chart/section-labels";
 import { type Chord, parseChord } from "../../music/chord";
 import { getTriadQuality } from "../../music/chord-notes";
-import { splitChordText } from "../../music/chord-text";
+import { extractChords, splitChordText } from "../../music/chord-text";
 import { convertToMode, type MusicalKey } from "../../music/key";
 import { getPitchClass, wrapPitchClass } from "../../music/note";
 import { splitSearchTerms } from "../../search/fold-text";
@@ -30,6 +30,15 @@ const MAX_MEMO_LINE_COUNT = 12;
 /** A bracket without spaces that starts like a chord and is not a word: "[Camj7]", "[Bbs]". */
 const CHORD_LIKE_PATTERN =
   /\[(\(?[A-H](?:[a-z]|b[a-z]{1,2}|[^\s[\]]{0,24}[\d#/][^\s[\]]{0,24}))\]/g;
+
+/** A capitalised word, perhaps after a Nashville number, that ends in a space or in rhythm dots. */
+const STRAY_CHORD_PATTERN = /(?:^| )[1-7]?([A-G][a-z\d#]*(?:\/[A-G][#b]?)?(?:\.\.|(?= |$)))/g;
+/** Chord names that are also words: "A", "Am", "Go", Portuguese "E" and German "Es". */
+const CHORD_HOMOGRAPH_PATTERN = /^(?:A[mbs]?|Es?|[A-G](?:[ie]s|o))\.*$/;
+/** A tempo, or a heading after other words, which is left when a page's columns are read across. */
+const LAYOUT_RESIDUE_PATTERN = /\d BPM\b|[a-z,.'’] (?:Verse|Chorus|Bridge) \d:$/;
+const SCRIPTURE_REFERENCE_PATTERN = /^(?:Ps(?:alm)? \d|(?:[1-3] )?\S{2,14} \d{1,3}:\d)/;
+const MIN_SCRIPTURE_VERSE_COUNT = 3;
 
 /** Returns the share of `chords` that are triads of `key`. */
 export function measureKeyFit(chords: readonly Chord[], key: MusicalKey): number {
@@ -76,6 +85,21 @@ export function isUnlikelySong(lyricLines: readonly string[]): boolean {
   );
 }
 
+/** Returns whether `lyricLines` hold a numbered Bible reading or parts of the page's layout. */
+export function hasUnsungText(lyricLines: readonly string[]): boolean {
+  const hasReading =
+    lyricLines.some((line) => SCRIPTURE_REFERENCE_PATTERN.test(line)) &&
+    lyricLines.filter((line) => /^\d{1,3} /.test(line)).length >= MIN_SCRIPTURE_VERSE_COUNT;
+  return hasReading || lyricLines.some((line) => LAYOUT_RESIDUE_PATTERN.test(line));
+}
+
+/** Returns whether a chord stands among the words of `lyric`. A Portuguese line may start with "Em". */
+function hasStrayChord(lyric: string): boolean {
+  return [...lyric.replace(/^Em /, "").matchAll(STRAY_CHORD_PATTERN)].some(
+    ([, word = ""]) => !CHORD_HOMOGRAPH_PATTERN.test(word) && extractChords(word).length > 0,
+  );
+}
+
 /** Returns whether at least half the words of `lyric` are chords, as in a chord row full of cues. */
 function isUnreadChordRow(lyric: string): boolean {
   const words = lyric.trim().split(/[ |]+/);
@@ -95,7 +119,12 @@ function findUnknownChordIndex(chart: Chart, body: string): number {
     .flatMap(({ lines }) => lines)
     .flatMap((line) => (line.type === "lyric" && line.segments.length === 1 ? line.segments : []))
     .find(({ lyric }) => isUnreadChordRow(lyric));
-  return row ? body.indexOf(row.lyric.trim()) : -1;
+  if (row) return body.indexOf(row.lyric.trim());
+  if (!getLyricLines(chart).some(hasStrayChord) || getChartChords(chart).length === 0) return -1;
+  const strayLine = body
+    .split("\n")
+    .find((line) => !/^[#{]/.test(line) && hasStrayChord(line.replace(/\[[^[\]]*\]/g, "")));
+  return strayLine ? body.indexOf(strayLine) : -1;
 }
 
 function getLineNumber(text: string, index: number): number {

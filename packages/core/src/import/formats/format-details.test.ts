@@ -8,6 +8,8 @@ import {
   VERSE,
 } from "@/dev/import/text-fixtures";
 import { convertRtfToText } from "../parsers/rtf";
+import { convertNotesToSections } from "../parsers/score-lyrics";
+import { convertSlideGroup } from "../parsers/slide-groups";
 
 test.each(["songselect-text", "songselect-text-2023", "songselect-usr"])(
   "%s keeps the copyright and the song number",
@@ -162,4 +164,26 @@ test("the chords of a ChordPro intro comment can be transposed", async () => {
     "[G] [C]",
     "[G]Sing",
   ]);
+});
+
+test("a site's heading gives way to the song that the page's title names", async () => {
+  const { fields } = await importDraft(
+    `<html><head><title>Amazing Grace | Our Church</title></head><body><h1>Song Sheets</h1><pre>Amazing Grace\n\n${CHORDED_VERSE}</pre></body></html>`,
+  );
+  expect(fields.title).toBe("Amazing Grace");
+});
+
+test("a slide's line of punctuation is dropped", () => {
+  expect(convertSlideGroup("Verse 1", [{ label: "", text: `.\n${VERSE}` }])).toEqual([
+    { label: "Verse 1", text: VERSE },
+  ]);
+});
+
+test("a German noun does not start a line of a score's lyrics", () => {
+  const lines = ["Nun danket alle unserem guten Gott,", "mit Herzen und mit Mund und Händen"];
+  const notes = lines
+    .join(" ")
+    .split(" ")
+    .map((word) => ({ chords: "", syllables: [`${word} `] }));
+  expect(convertNotesToSections(notes)[0].text).toBe(lines.join("\n"));
 });

@@ -12,6 +12,7 @@ import {
 import { mergeTableRows } from "../sheet/document-text";
 import { readSheet } from "../sheet/read-sheet";
 import { hasChords } from "../sheet/sheet-lines";
+import { getPhrase } from "../sheet/sheet-title";
 import type { SongFormat } from "../song-format";
 
 const ROOT_NAME_PATTERN = /^(?:html|head|body|meta|title|div|pre|p|h[1-6]|table|article|section)$/;
@@ -63,11 +64,24 @@ function restoreChordRow(line: string): string {
   return line.replace(/\[[^[\]]*\]/g, "").trim() ? line : line.replace(/[[\]]/g, "");
 }
 
+/** Returns whether the page's title names the first line of `block`, and its heading names the site. */
+function holdsPageTitle(block: XmlElement, page: XmlElement): boolean {
+  const pageTitle = getPhrase(findText(page, "title"));
+  const firstLine = getPhrase(printNode(block).trim().split("\n", 1)[0]!);
+  return (
+    firstLine.trim() !== "" &&
+    pageTitle.startsWith(firstLine) &&
+    !pageTitle.startsWith(getPhrase(findText(page, "h1")))
+  );
+}
+
 /** On a saved chord site, the song is the heading and the preformatted text; the rest is navigation. */
 function selectContent(page: XmlElement): XmlElement[] {
   const chordBlocks = findElements(page, "pre").filter((block) =>
     printNode(block).split("\n").some(hasChords),
   );
+  if (chordBlocks[0] && findElement(page, "h1") && holdsPageTitle(chordBlocks[0], page))
+    return findElements(page, "pre");
   const isSitePage = chordBlocks.length > 0 && findElements(page, "a").length > 5;
   if (isSitePage) return [...findElements(page, "h1").slice(0, 1), ...findElements(page, "pre")];
   return [findElement(page, "main") ?? page];

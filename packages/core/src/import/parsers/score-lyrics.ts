@@ -12,6 +12,7 @@ export const MAX_VERSE_COUNT = 30;
 const MIN_LINE_LENGTH = 26;
 const LONG_LINE_LENGTH = 36;
 const MAX_LINE_LENGTH = 64;
+const BRACKET_PATTERN = /\[[^[\]]*\]/g;
 const CHORDS_PER_LINE_PATTERN = /(?:\[[^\]]*\]){1,8}/g;
 /** Fewer syllables under one verse alone are an uneven verse, and not a refrain. */
 const MIN_REFRAIN_SYLLABLE_COUNT = 12;
@@ -20,21 +21,26 @@ const MIN_REFRAIN_SYLLABLE_COUNT = 12;
 const CAPITALISED_WORD_PATTERN =
   /^(?:I|God|Lord|Jesus|Christ|King|Father|Son|Spirit|Holy|Ghost|Savior|Saviour|Lamb|Word|He|Him|His|Thee|Thou|Thy|Thine|You|Your)\b/;
 
-function startsPoeticLine(lineText: string, word: string): boolean {
+/** German capitalises every noun, so there a capital letter does not mark a line. */
+const GERMAN_WORD_PATTERN = / (?:und|ist|nicht|ich|wir) /;
+
+function startsPoeticLine(lineText: string, word: string, isGerman: boolean): boolean {
   const followsPunctuation = /[,.;:!?।]["'’”]? $/.test(lineText);
   if (lineText.length > (followsPunctuation ? LONG_LINE_LENGTH : MAX_LINE_LENGTH)) return true;
+  if (isGerman) return followsPunctuation && lineText.length > MIN_LINE_LENGTH;
   if (lineText.length <= MIN_LINE_LENGTH || !/^["'‘’“]?[A-Z]/.test(word)) return false;
   return followsPunctuation || !CAPITALISED_WORD_PATTERN.test(word);
 }
 
 /** Staves do not end where lines of verse do, so lines are found by capitals and punctuation. */
 function breakIntoLines(text: string): string {
+  const isGerman = GERMAN_WORD_PATTERN.test(text.replace(BRACKET_PATTERN, ""));
   let lineText = "";
   return text
     .split(/\s+/)
     .map((token) => {
-      const word = token.replace(/\[[^[\]]*\]/g, "");
-      const startsLine = startsPoeticLine(lineText, word);
+      const word = token.replace(BRACKET_PATTERN, "");
+      const startsLine = startsPoeticLine(lineText, word, isGerman);
       lineText = `${startsLine ? "" : lineText}${word} `;
       return (startsLine ? "\n" : " ") + token;
     })

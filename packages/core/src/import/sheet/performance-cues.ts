@@ -1,9 +1,14 @@
 import { parseChord } from "../../music/chord";
 
 const CUE_WORD_PATTERN =
-  /^(?:repeat|bars|chords|verses?|chorus|bridge|intro|outro|interlude|instrumental|v\d|guitars?|drums|piano|a?cap+el+a|strum(?:ming)?|downbeats|modulate)$/i;
+  /^(?:repeat|bars|chords|verses?|chorus|bridge|intro|outro|interlude|instrumental|v\d|vocals?|guitars?|drums|piano|a?cap+el+a|strum(?:ming)?|downbeats|modulate)$/i;
 const CUE_MODIFIER_PATTERN =
   /^(?:x?\d{0,2}x?|\d(?:st|nd|rd|th)|soft(?:ly)?|loud|quiet|slow|hold|build|enters?|only|just|half|full|first|last|twice|lines?|times?|end|pre|no|go|back|to|then|with|after|and|in|on)$/i;
+const VOICE_NAME = "(?:Leader|Echo|Men|Women|Ladies|Solo|Choir|Congregation|Unison|Descant|All)";
+const VOICE_CUE_PATTERN = new RegExp(
+  `^ {0,8}\\((${VOICE_NAME}(?: ?(?:[+&/,]|and) ?${VOICE_NAME}){0,3})\\) *$`,
+  "gim",
+);
 const MAX_CUE_LENGTH = 60;
 
 /** Returns whether `text` is only an instruction to the band, such as "Hold G x 8 bars". */
@@ -19,4 +24,9 @@ export function isPerformanceCue(text: string): boolean {
     // Several chords are a chord row, which must transpose.
     words.filter((word) => parseChord(word)).length < 2
   );
+}
+
+/** Turns each line of `text` that only names who sings, such as "(Men)", into a comment. */
+export function convertVoiceCues(text: string): string {
+  return text.replace(VOICE_CUE_PATTERN, "{comment: $1}");
 }

@@ -18,6 +18,8 @@ function importPages(text, isRecognized = false) {
 test.each([
   ["Key - G | Tempo - 72 | Time - 3/4", { key: "G", tempo: 72, timeSig: "3/4" }],
   ["Key of Em · 84 BPM · Bhajan 397", { key: "Em", tempo: 84, hymnNumber: "Bhajan 397" }],
+  ["72 BPM in 3/4", { artist: null, tempo: 72, timeSig: "3/4" }],
+  ["John Newton - Key of G", { artist: "John Newton", key: "G" }],
   ["Scale: D   Beat: 6/8", { key: "D", timeSig: "6/8" }],
   ["Capo on 2nd fret", { body: `{capo: 2}\n\n${VERSE}` }],
   ["Capo II", { body: `{capo: 2}\n\n${VERSE}` }],
@@ -160,4 +162,15 @@ test.each(["Amazing Grace By: John Newton", "Amazing Grace      John Newton"])(
 test("joins a capital W that a PDF sets apart from its word", async () => {
   const [draft] = await importPages("Verse 1\nW hen I survey the wondrous cross");
   expect(getDraftLines(draft)).toEqual(["When I survey the wondrous cross"]);
+});
+
+test("chords beside the title become the first chord row", async () => {
+  const draft = await importDraft(`AMAZING GRACE    G C D\n\nVerse 1\n${CHORDED_VERSE}`);
+  expect(draft.fields.title).toBe("AMAZING GRACE");
+  expect(getDraftLines(draft)[0]).toBe("[G] [C] [D]");
+});
+
+test("an artist on the second line leaves the title", async () => {
+  const { fields } = await importDraft(`Amazing Grace - John Newton\nJohn Newton\n\n${VERSE}`);
+  expect(fields).toMatchObject({ title: "Amazing Grace", artist: "John Newton" });
 });

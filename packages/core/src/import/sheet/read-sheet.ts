@@ -26,7 +26,7 @@ import {
   splitParagraphs,
   splitSheetLines,
 } from "./sheet-lines";
-import { findSheetTitle, type TitleOptions } from "./sheet-title";
+import { findSheetTitle, splitTitleChords, type TitleOptions } from "./sheet-title";
 import { isSameTitle, splitSongs } from "./split-songs";
 
 export interface SheetOptions extends TitleOptions {
@@ -128,7 +128,7 @@ export function readSheetSong(pages: readonly string[], options: SheetOptions): 
   }
 
   function readFirstPage(pageLines: string[]): string[] {
-    const lines = hideCustomFields(removeRunningOrder(pageLines, findings));
+    const lines = hideCustomFields(splitTitleChords(removeRunningOrder(pageLines, findings)));
     const hasTitleField =
       findings.metadata.title ||
       lines.some((line) => line.includes(":") && parseFieldLine(getFieldText(line))?.title);

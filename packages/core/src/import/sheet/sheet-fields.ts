@@ -37,7 +37,7 @@ const SETTING_NAME =
   "key|scale|tonart|स्केल|tempo|bpm|time(?: signature)?|beat|meter|ताल|capo|duration";
 const SETTING_PATTERN = new RegExp(`^(${SETTING_NAME})?(?: of| on)? ?[-–:=]? ?(.*)$`, "i");
 const SETTING_SEPARATOR_PATTERN = new RegExp(
-  `[|,;•·]| (?=(?:${SETTING_NAME}) ?[-–:= ] ?[\\dA-G])`,
+  `[|,;•·]| in (?=\\d+/\\d)| (?=(?:${SETTING_NAME}) ?[-–:= ] ?[\\dA-G])`,
   "i",
 );
 

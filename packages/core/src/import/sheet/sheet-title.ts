@@ -86,6 +86,23 @@ function splitAtGap(
   return credit?.artist && isNameList(credit.artist) && credit.artist.includes(" ") ? credit : null;
 }
 
+function removeArtistSuffix(title: string, artist: string): string {
+  const [, bareTitle, suffix] = /^(.+) (?:by|[-–]) (.+)$/.exec(title) ?? [];
+  return bareTitle && suffix === artist ? bareTitle : title;
+}
+
+/** Moves a chord progression that stands beside the title, after a gap, to a line of its own. */
+export function splitTitleChords(lines: readonly string[]): string[] {
+  const titleIndex = lines.findIndex(Boolean);
+  return lines.flatMap((line, index) => {
+    if (index !== titleIndex || !getFieldText(line)) return [line];
+    const [, title = "", chordRow = ""] = /^ *(\S.*?) {2,}(\S.*)$/.exec(line) ?? [];
+    const isTitle = isTitleCase(title) && !isSongContent(title) && !title.includes(":");
+    const chordCount = isTitle ? (parseChordLine(chordRow)?.length ?? 0) : 0;
+    return chordCount > 1 ? [title, "", chordRow, ""] : [line];
+  });
+}
+
 export function isCapitals(text: string): boolean {
   return /[A-Z]{2}/.test(text) && !/[a-z]/.test(text);
 }
@@ -158,8 +175,13 @@ export function findSheetTitle(
   if (!endsHeader(nextText) && !hasArtistLine && !standsOutFromLyrics && !headerEndIndex)
     return null;
 
+  const { title: artist, ...artistSettings } = splitTitleSettings(nextText);
   const credit = hasArtistLine
-    ? { artist: nextText.replace(/^\((.*)\)$/, "$1") }
+    ? {
+        ...artistSettings,
+        title: removeArtistSuffix(title, artist),
+        artist: artist.replace(/^\((.*)\)$/, "$1"),
+      }
     : (splitAtGap(lines[startIndex]!, title, laterLines) ?? splitArtist(title, laterLines));
   return {
     metadata: { title, ...settings, ...credit },
