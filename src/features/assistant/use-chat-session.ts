@@ -1,7 +1,7 @@
 import type { Subject } from "@worship/core/assistant/subject";
 import { randomUUID } from "expo-crypto";
-import { type Href, router } from "expo-router";
 import { create } from "zustand";
+import { openRoute } from "@/src/components/layout/open-route";
 
 /** Outlives the sheet, so that closing it loses neither the chat nor unsent text. */
 interface ChatSession {
@@ -44,5 +44,5 @@ export function closeAssistant(): void {
 
 export function openRouteFromChat(route: string): void {
   closeAssistant();
-  router.navigate(route as Href);
+  openRoute(route);
 }
