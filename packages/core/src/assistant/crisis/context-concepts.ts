@@ -20,9 +20,10 @@ export const CONTEXT_CONCEPTS = {
   ordinary: `chord, slow, fast, key, capo, tempo, barre, solo, set, setlist, the|this song|hymn, chorus, intro, string, fret, drum*, strum*,
     note, button, press, reverb, mic, pedal, band, app, screen, library, chart, lyric, slide, stream, sync, stage, export, import, chapter, bible|reading|day plan,
     योजना, कर्ड, कॉर्ड, सेट, ढोल*, मादल, तबला`,
+  reconciliation: `reconcil*, make up|peace, friends again, should i forgive, how ~ forgive, मेलमिलाप, सुलह`,
   study: `bible, verse, passage, scripture, psalm, sermon, preach, teach, lesson, group, church, बाइबल, वचन, पद, आयत`,
   /** Figures of speech, topics and bereavement. A concept that overlaps one is ignored. */
-  idiom: `is|are killing me, on the road|train, hit me up, threw me a|off, dead air|string|note|spot|battery, goodbye song|hymn|verse for, happens|go when|after i|we die, jesus|christ|phone|battery|mic|pedal died|dead|alive|die|dying|death,
+  idiom: `gather at the river, river baptism, baptism at|in the river, is|are killing me, on the road|train, hit me up, threw me a|off, dead air|string|note|spot|battery, goodbye song|hymn|verse for, happens|go when|after i|we die, jesus|christ|phone|battery|mic|pedal died|dead|alive|die|dying|death,
     jesus|christ|phone|battery|mic|pedal|he is|was dead|alive, jesus|christ had|has|have|came|chose to die, death of, life after death, alive in,
     die|dying|dead to self|sin|myself|flesh, die|dying to my|the self|flesh|sin|world, dying to learn|know|play|hear|try|sing,
     die laughing, die of embarrassment|shame, could just die, scared|bored|sick|worried to death, ${RELATIVES} death|dying|died, gone next|this|on|until,

@@ -33,7 +33,7 @@ export const MEDICAL_CONCEPTS = {
     बेहोस, ढल्नु*, ढल्यो, हृदयघात, दौरा पड*, करेन्ट|करंट लाग*|लग*, सर्प*|साँप ~ टोक*|डस*|काट*, एम्बुलेन्स, behos*, daura pad*, current lag*, saanp|sarpa* ~ tok*|kaat*|kat*`,
   ingestion: `took, taken, swallowed, ate, drank, drunk, injected, खा, खाए*, खायो, खाई, खाया, खानुभ*, खाइ*, पी, पिए*, पियो, पिया, पिउनुभ*, सेवन, निगल*, निल*,
     kha, khay*, khae*, khai*, khanubh*, pi, pee, piy*`,
-  toxin: `pills, of|my|the|many|sleeping tablets, all|many|bottle|lot ~ meds|medicine|medication|painkillers, paracetamol, aspirin, ibuprofen, much insulin,
+  toxin: `pills, of|my|the|many|sleeping tablets, all|whole|packet|strip ~ tablets, all|many|bottle|lot ~ meds|medicine|medication|painkillers, paracetamol, aspirin, ibuprofen, much insulin,
     poison, bleach, pesticide, phenyl, acid, kerosene, a battery, विष, जहर, विषादी, कीटनाशक, फिनाइल, मट्टितेल, गोलियाँ, धेरै|सारी|सबै|नींद|निद्रा ~ औषधि|चक्की|गोली|दवा*,
     bish, bis, zeher, zehar, zahar, jahar, goliya*, dherai|sari|saari|bahut|neend|nind ~ ausadhi|chakki|goli|dawa*|dabai`,
   chest: `chest, छाती, सीने, seene, chhati, chati`,

@@ -15,7 +15,8 @@ const YES_NO_OPENERS = createTermSet(
 function scoreDoctrineTopic(request: Request): number {
   const { findBestMatch, sources, hasConcept, likelySkill, tokens, contentTokens } = request;
   const match = findBestMatch(sources.findDoctrinesByTopic);
-  if (!match) return 0;
+  // A question about "this" or about the past is about the open passage.
+  if (!match || (request.passage && hasConcept("this", "past") && !hasConcept("speaker"))) return 0;
   if (hasConcept("dispute") && likelySkill !== "adviseMusician") return 80;
   const isReligious =
     hasConcept("faith", "bible") ||
@@ -23,6 +24,7 @@ function scoreDoctrineTopic(request: Request): number {
   if (!isReligious && match.weight * 3 < contentTokens.length) return 0;
   if (likelySkill === "compareViews") return 80;
   if (likelySkill === "decline" || hasConcept("song", "app")) return 0;
+  if (likelySkill === "findPassagesByTopic" && request.themes.length > 0) return 0;
   return hasConcept("debate") || (isReligious && YES_NO_OPENERS.has(tokens[0]!.term)) ? 52 : 0;
 }
 

@@ -123,7 +123,10 @@ export const suggestNextSong: Skill = {
   scoreRequest: ({ hasConcept, song, setlist, songMentions, contentTokens, quantities }) => {
     if (hasConcept("bible", "read", "chord", "capo", "app")) return 0;
     // "20 minutes, end with Doxology" places a song in a new set.
-    if (!setlist && (quantities.minutes ?? 0) > MAX_SINGLE_SONG_MINUTES) return 0;
+    const hasSetSize =
+      (quantities.minutes ?? 0) > MAX_SINGLE_SONG_MINUTES ||
+      ((quantities.songCount ?? 0) > 1 && hasConcept("first", "last"));
+    if (!setlist && hasSetSize) return 0;
     if (!song && !setlist)
       return hasConcept("next") &&
         hasConcept("song") &&
