@@ -2,7 +2,7 @@ import path from "node:path";
 import { listModules } from "@/scripts/list-modules";
 
 /** The exports of `dev/servers/<name>.ts`. A server listens on loopback until the process exits. */
-export interface StandInServerModule {
+interface StandInServerModule {
   /** Resolves with one line per address to print. */
   readonly startServer: () => Promise<string[]>;
 }

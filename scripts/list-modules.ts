@@ -2,7 +2,7 @@ import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 
-export interface ModuleFile<Exports> {
+interface ModuleFile<Exports> {
   /** The file name without its extension. */
   readonly name: string;
   readonly load: () => Promise<Exports>;

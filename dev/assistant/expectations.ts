@@ -12,7 +12,7 @@ import { foldText } from "@worship/core/search/fold-text";
 import type { AskResult } from "./ask-prompts";
 import type { FixtureSong, PromptItem } from "./prompt-file";
 
-export interface Observation {
+interface Observation {
   readonly item: PromptItem;
   readonly result: AskResult;
   readonly songs: readonly FixtureSong[];

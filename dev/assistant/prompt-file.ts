@@ -45,7 +45,7 @@ export interface PromptItem {
   readonly expect?: Readonly<Record<string, unknown>>;
 }
 
-export interface PromptFile {
+interface PromptFile {
   readonly fixture: Fixture;
   readonly items: readonly PromptItem[];
 }

@@ -3,7 +3,7 @@ import path from "node:path";
 import type { Subject } from "@worship/core/assistant/subject";
 import { decodeReference } from "@worship/core/bible/reference";
 
-export interface PromptCase {
+interface PromptCase {
   readonly skill: string;
   readonly prompt: string;
   readonly subject: Subject | null;

@@ -8,7 +8,7 @@ import { PROJECT_ROOT } from "../../scripts/tools";
 import { generateSongs } from "../testing/sample-songs";
 import { createRandom, pickRandom } from "../testing/seeded-random";
 
-export interface SamplePhoto {
+interface SamplePhoto {
   readonly jpegBytes: Buffer;
   readonly expectedChords: readonly string[];
 }

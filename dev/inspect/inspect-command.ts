@@ -1,4 +1,4 @@
-export interface InspectResult {
+interface InspectResult {
   /** Printed as JSON. */
   readonly output: unknown;
   /** Makes the process exit with code 1. */

@@ -2,7 +2,7 @@ import initSqlJs, { type Database as SqlJsDatabase } from "sql.js";
 import type { Database, SqlConnection, SqlValue } from "@/lib/storage/database";
 import { migrateDatabase } from "@/lib/storage/migrate-database";
 
-export interface MemoryConnection extends SqlConnection {
+interface MemoryConnection extends SqlConnection {
   /** The database file at each call of saveSnapshot. */
   readonly snapshots: Uint8Array[];
 }

@@ -22,7 +22,7 @@ export async function listLocalTranslations(reader: SqlReader): Promise<Translat
 }
 
 /** Returns the one Bible object of a bundled translation. It needs no database. */
-export function getBundledBible(translationId: string): Bible {
+function getBundledBible(translationId: string): Bible {
   if (!biblesById.has(translationId))
     biblesById.set(translationId, createBundledBible(bundledContent, translationId));
   return biblesById.get(translationId)!;

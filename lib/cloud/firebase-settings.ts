@@ -1,4 +1,4 @@
-export interface FirebaseEmulators {
+interface FirebaseEmulators {
   readonly host: string;
   readonly authPort: number;
   readonly firestorePort: number;

@@ -21,7 +21,7 @@ export interface FirestoreClient {
   readonly uid: string;
 }
 
-export interface RemoteRoom {
+interface RemoteRoom {
   readonly code: string;
   writePosition(position: Position): Promise<void>;
   deleteRoom(): Promise<void>;

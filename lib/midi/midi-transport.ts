@@ -1,7 +1,7 @@
 import type { MidiMessage } from "@worship/core/midi/midi-parser";
 import { BluetoothError, type BluetoothErrorKind } from "../bluetooth/bluetooth-error";
 
-export type MidiTransportKind = "web" | "usb" | "bluetooth";
+type MidiTransportKind = "web" | "usb" | "bluetooth";
 /** From the app's side: an input delivers messages and an output accepts them. */
 export type MidiDirection = "input" | "output";
 

@@ -13,7 +13,7 @@ interface PortList {
   readonly errorKind: MidiErrorKind | null;
 }
 
-export interface MidiPorts extends PortList {
+interface MidiPorts extends PortList {
   readonly isScanningBluetooth: boolean;
   /** Requests the Bluetooth permissions and scans until unmount. Null in a browser. */
   readonly scanBluetooth: (() => void) | null;

@@ -25,7 +25,7 @@ interface NetServer {
 }
 
 /** The subset of Node's `dgram.Socket` that react-native-udp also implements. */
-export interface DatagramSocket {
+interface DatagramSocket {
   on(
     event: "message",
     listener: (bytes: Uint8Array, sender: { address: string; port: number }) => void,
@@ -46,7 +46,7 @@ export interface DatagramSocket {
 }
 
 /** Node's `net` and `dgram`, or the React Native libraries that copy their shape. */
-export interface NodeStyleNetwork extends Pick<Sockets, "getLocalHost"> {
+interface NodeStyleNetwork extends Pick<Sockets, "getLocalHost"> {
   readonly listenHost: string;
   createConnection(
     options: SocketAddress & { connectTimeout: number },

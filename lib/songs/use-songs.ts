@@ -32,7 +32,7 @@ export function useSongSummaries(): UseQueryResult<SongSummary[]> {
   });
 }
 
-export function useSongIndex(enabled: boolean = true): UseQueryResult<SongIndex> {
+function useSongIndex(enabled: boolean = true): UseQueryResult<SongIndex> {
   return useDatabaseQuery({
     ...LIBRARY_QUERY_OPTIONS,
     queryKey: ["song-index"],

@@ -17,7 +17,7 @@ export interface Transaction extends SqlReader {
   run(sql: string, parameters?: SqlValue[]): Promise<void>;
 }
 
-export type ChangeListener = (changedTables: readonly string[]) => void;
+type ChangeListener = (changedTables: readonly string[]) => void;
 
 export interface Database extends SqlReader, Pick<SqlConnection, "saveSnapshot"> {
   /**

@@ -12,7 +12,7 @@ export interface PitchContent extends TunerContent {
   readonly isLocked: boolean;
 }
 
-export interface PitchSession {
+interface PitchSession {
   readonly update: (content: PitchContent) => void;
   readonly stop: () => void;
 }

@@ -12,7 +12,7 @@ export interface PinnedSource {
   readonly sha256ByPath: Readonly<Record<string, string>>;
 }
 
-export interface SourceLocations {
+interface SourceLocations {
   readonly mirrorDirectory: string;
   readonly cacheDirectory: string;
   /** Null forbids downloads. */

@@ -11,7 +11,7 @@ import {
 import type { Parameter, ParameterMap } from "@worship/core/stage/mixer/parameter-map";
 import type { WireValue } from "@worship/core/stage/mixer/scales";
 
-export interface ReceivedWrite {
+interface ReceivedWrite {
   readonly key: ParameterKey;
   readonly value: ParameterValue;
   /** Milliseconds since the epoch, with a fraction. */

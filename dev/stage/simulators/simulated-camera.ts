@@ -16,7 +16,7 @@ interface CameraState {
   readonly recalledPresets: number[];
 }
 
-export interface SimulatedCamera extends Omit<LoopbackServer<unknown>, "listHandlers"> {
+interface SimulatedCamera extends Omit<LoopbackServer<unknown>, "listHandlers"> {
   readonly state: Readonly<CameraState>;
 }
 

@@ -1,7 +1,7 @@
 import { encodeReference } from "@worship/core/bible/reference";
 import { parseOsisReference } from "./osis-reference";
 
-export interface VotedRow {
+interface VotedRow {
   /** A topic name, or the OSIS reference of the verse that a cross-reference starts from. */
   readonly subject: string;
   readonly reference: string;

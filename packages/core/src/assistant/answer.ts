@@ -9,7 +9,7 @@ export interface SongEntry {
   readonly detail: string;
 }
 
-export interface RouteLink {
+interface RouteLink {
   readonly label: string;
   readonly route: string;
 }

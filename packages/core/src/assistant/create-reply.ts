@@ -19,7 +19,7 @@ export type CloudModel = (
 /** Resolves with null when the device has no language model ready. */
 export type SystemModel = (messages: readonly ModelMessage[]) => Promise<string | null>;
 
-export interface Engines {
+interface Engines {
   /** Resolves with null when the cloud is off or the user withholds consent. */
   readonly requestCloud: () => Promise<CloudModel | null>;
   readonly systemModel: SystemModel;

@@ -28,7 +28,7 @@ interface GuessRecord {
   readonly blockedUntilMs: number;
 }
 
-export interface HostState {
+interface HostState {
   readonly code: string;
   readonly updates: { readonly [Entry in Update as Entry["topic"]]?: Entry };
   readonly peers: readonly Peer[];
@@ -44,11 +44,11 @@ export type HostEvent =
   | { readonly type: "published"; readonly topics: RoomTopics }
   | { readonly type: "tick" };
 
-export type HostEffect =
+type HostEffect =
   | { readonly type: "send"; readonly peerId: number; readonly message: HostMessage }
   | { readonly type: "close"; readonly peerId: number };
 
-export interface HostTransition {
+interface HostTransition {
   readonly state: HostState;
   readonly effects: readonly HostEffect[];
 }

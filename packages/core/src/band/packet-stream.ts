@@ -19,9 +19,9 @@ const ACK_TIMEOUT_MS = 250;
 const MAX_RETRY_COUNT = 40;
 
 /** A rejection counts as a lost packet. */
-export type PacketSender = (packet: Uint8Array) => Promise<void>;
+type PacketSender = (packet: Uint8Array) => Promise<void>;
 
-export interface PacketStream extends TcpConnection {
+interface PacketStream extends TcpConnection {
   receivePacket(packet: Uint8Array): void;
 }
 

@@ -12,7 +12,7 @@ interface PositionWriterOptions {
   readonly onConnectionChange: (isConnected: boolean) => void;
 }
 
-export interface PositionWriter {
+interface PositionWriter {
   publish(position: Position): void;
   stop(): void;
 }

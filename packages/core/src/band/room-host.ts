@@ -18,7 +18,7 @@ export interface RoomHost extends TcpServerHandlers {
   close(): void;
 }
 
-export type MembersListener = (members: readonly Member[], dialedHost: string | null) => void;
+type MembersListener = (members: readonly Member[], dialedHost: string | null) => void;
 
 const TICK_INTERVAL_MS = 1000;
 

@@ -12,7 +12,7 @@ const ENGLISH_DETAILS = {
   licenceUrl: "",
 } as const;
 
-export const BUNDLED_TRANSLATIONS: readonly Translation[] = [
+const BUNDLED_TRANSLATIONS: readonly Translation[] = [
   { ...ENGLISH_DETAILS, id: "WEB", abbreviation: "WEB", name: "World English Bible" },
   { ...ENGLISH_DETAILS, id: "KJV", abbreviation: "KJV", name: "King James Version" },
   { ...ENGLISH_DETAILS, id: "ASV", abbreviation: "ASV", name: "American Standard Version" },

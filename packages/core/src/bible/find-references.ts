@@ -9,7 +9,7 @@ import {
 } from "./parse-reference";
 import type { Reference } from "./reference";
 
-export interface FoundReference {
+interface FoundReference {
   readonly reference: Reference;
   /** False for a real book with a chapter or verse that it lacks, such as "John 30:1". */
   readonly exists: boolean;

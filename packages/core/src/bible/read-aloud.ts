@@ -22,7 +22,7 @@ export interface SpeechEngine {
   stopSpeech(): void;
 }
 
-export interface ReadAloudPlayer {
+interface ReadAloudPlayer {
   start(bible: Bible, position: VerseLocation): void;
   pause(): void;
   /** Reads the current verse from its start, because Android cannot pause within one. */

@@ -7,7 +7,7 @@ export interface ChordRow {
 }
 
 /** Returns whether the code unit at `index` takes a column of its own. */
-export type ColumnRule = (lyric: string, index: number) => boolean;
+type ColumnRule = (lyric: string, index: number) => boolean;
 
 const ZERO_WIDTH_PATTERN = /[\u0900-\u0902]|[\u0941-\u0948]|\u093C|\u094D|\u200C|\u200D/;
 

@@ -1,6 +1,6 @@
 import type { ChartSegment, ChartWarning } from "./chart";
 
-export interface ParsedLyricLine {
+interface ParsedLyricLine {
   readonly segments: ChartSegment[];
   readonly warningCode: ChartWarning["code"] | null;
 }

@@ -4,7 +4,7 @@ import { addTerms, createTermIndex, scoreDocuments } from "../search/term-index"
 import type { LocalizedText } from "../text/ui-language";
 
 export const MANNA_GROUPS = ["hardship", "promises", "living", "worship"] as const;
-export type MannaGroup = (typeof MANNA_GROUPS)[number];
+type MannaGroup = (typeof MANNA_GROUPS)[number];
 
 export interface MannaTopic {
   readonly id: string;

@@ -11,7 +11,7 @@ export interface DuplicateMatch<Entry> {
   readonly isIdentical: boolean;
 }
 
-export interface DuplicateIndex<Entry> {
+interface DuplicateIndex<Entry> {
   readonly add: (song: Entry) => void;
   readonly find: (fields: SongFields) => DuplicateMatch<Entry> | null;
 }

@@ -27,7 +27,7 @@ export interface Flashcard {
   readonly schedule: CardSchedule | null;
 }
 
-export interface DeckSources {
+interface DeckSources {
   readonly storedCards: readonly Flashcard[];
   readonly termIds: readonly string[];
   readonly instrument: Instrument;

@@ -7,7 +7,7 @@ import type { Instrument } from "../music/instruments";
 import { isBlackKey } from "../music/pitch";
 import { findVoicings } from "../music/voicings";
 
-export interface ChordChange {
+interface ChordChange {
   readonly from: Chord;
   readonly to: Chord;
   readonly occurrenceCount: number;

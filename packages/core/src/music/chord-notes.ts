@@ -3,7 +3,7 @@ import { memoizeByText } from "../text/memoize";
 import type { Chord } from "./chord";
 import { transposeNote } from "./note";
 
-export type TriadQuality = "major" | "minor" | "diminished" | "augmented";
+type TriadQuality = "major" | "minor" | "diminished" | "augmented";
 
 export function getTriadQuality(suffix: string): TriadQuality {
   if (/^(dim|[°ºøo])/i.test(suffix) || /^(m|min|-)7\(?[b-]5/.test(suffix)) return "diminished";

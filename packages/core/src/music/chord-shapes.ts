@@ -7,7 +7,7 @@ import { MIDDLE_C } from "./pitch";
 import { findFullVoicings, getVoicingNotes } from "./voicings";
 
 /** One way to play a chord. */
-export interface ChordShape {
+interface ChordShape {
   /** The MIDI notes that sound. */
   readonly notes: readonly number[];
   /** Null on the piano. */

@@ -2,7 +2,7 @@ import { memoizeByText } from "../text/memoize";
 import { type Chord, parseChord } from "./chord";
 
 /** A chord, or the literal text between chords. */
-export type ChordTextPart = Chord | string;
+type ChordTextPart = Chord | string;
 
 const SEPARATOR_PATTERN = /(\s+|[|:]+)/;
 const MARK_PATTERN =

@@ -7,7 +7,7 @@ const CHROMATIC_DEGREES = ["1", "b2", "2", "b3", "3", "4", "#4", "5", "b6", "6",
 const ALTERED_DEGREES = new Set(["#1", "b2", "#2", "b3", "#4", "b5", "#5", "b6", "b7"]);
 
 /** Returns the degree of `note` in the major scale on the key's tonic. Bb in D is `"b6"`. */
-export function formatScaleDegree(note: string, key: MusicalKey): string {
+function formatScaleDegree(note: string, key: MusicalKey): string {
   const { step, alt, chroma } = Interval.get(Interval.distance(key.tonic, note));
   const degree = (alt > 0 ? "#" : "b").repeat(Math.abs(alt)) + String(step + 1);
   return ALTERED_DEGREES.has(degree) ? degree : CHROMATIC_DEGREES[chroma]!;

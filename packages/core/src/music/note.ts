@@ -13,7 +13,7 @@ export function getPitchClass(note: string): number {
 }
 
 /** Respells a note that has a double accidental. `"F##"` becomes `"G"`; `"E#"` is unchanged. */
-export function removeDoubleAccidental(note: string): string {
+function removeDoubleAccidental(note: string): string {
   return note.length > 2 ? Note.simplify(note) : note;
 }
 

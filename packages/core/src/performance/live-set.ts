@@ -63,7 +63,7 @@ export type Position = v.InferOutput<typeof positionSchema>;
 
 export const START_POSITION: Position = { currentItemId: "", scrollPos: 0, transposeSemis: 0 };
 
-export type UnplannedTarget =
+type UnplannedTarget =
   | { readonly type: "song"; readonly songId: string }
   | { readonly type: "verse"; readonly translationId: string; readonly verseRef: string };
 

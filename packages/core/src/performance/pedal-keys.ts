@@ -10,7 +10,7 @@ export const PEDAL_ACTIONS = [
 export type PedalAction = (typeof PEDAL_ACTIONS)[number];
 
 /** Maps a key code, such as `"PageDown"`, to its action. */
-export type PedalBindings = Readonly<Record<string, PedalAction>>;
+type PedalBindings = Readonly<Record<string, PedalAction>>;
 
 /** Covers the modes that page-turner pedals and presentation remotes ship with. */
 export const DEFAULT_PEDAL_BINDINGS: PedalBindings = {

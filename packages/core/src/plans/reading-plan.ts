@@ -16,7 +16,7 @@ export interface ReadingPlan {
   readonly completedDays: readonly number[];
 }
 
-export interface PlanProgress {
+interface PlanProgress {
   /** Today's day, or the first unread day once the last date has passed. Null when all are read. */
   readonly currentDayIndex: number | null;
   /** The number of unread days before today. */

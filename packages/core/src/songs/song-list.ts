@@ -71,7 +71,7 @@ export function filterSongs(
   );
 }
 
-export interface FacetValue {
+interface FacetValue {
   readonly value: string;
   songCount: number;
 }

@@ -32,7 +32,7 @@ export interface PassageList {
   readonly references: readonly string[];
 }
 
-export interface KeyTerm {
+interface KeyTerm {
   readonly source: StudySource;
   readonly language: UiLanguage;
   readonly term: string;

@@ -3,7 +3,7 @@ import { getDirectiveValue, getLyricText } from "../chart/chart-content";
 import { parseChart } from "../chart/parse-chart";
 import { printChart } from "../chart/print-chart";
 
-export interface TranslatedLine {
+interface TranslatedLine {
   readonly original: string;
   /** Empty when the line has no translation. */
   readonly translation: string;

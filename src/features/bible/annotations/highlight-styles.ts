@@ -2,7 +2,7 @@ import type { MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 import { HIGHLIGHT_COLORS } from "@worship/tokens";
 
-export interface HighlightStyle {
+interface HighlightStyle {
   /** The value of an annotation's `color`. */
   readonly color: string;
   readonly name: MessageDescriptor;

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { connectMidiPort } from "@/lib/midi/connect-midi-port";
 import type { MidiPort } from "@/lib/midi/midi-transport";
 
-export type InputStatus = "connecting" | "connected" | "disconnected";
+type InputStatus = "connecting" | "connected" | "disconnected";
 
 export interface MidiInputListener {
   readonly onMessage: (message: MidiMessage) => void;

@@ -17,7 +17,7 @@ export const WEIGHT_SCALE = 20;
 export const ENTITY_NAMES = ["REF", "SONG", "BOOK", "CHORD", "MINUTES", "DAYS", "NUM"] as const;
 export type EntityName = (typeof ENTITY_NAMES)[number];
 
-export interface IntentInput {
+interface IntentInput {
   readonly words: readonly (Token | EntityName)[];
   readonly concepts: readonly Concept[];
   readonly namesAppFeature: boolean;

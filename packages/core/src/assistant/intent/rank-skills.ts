@@ -3,7 +3,7 @@ import type { Skill } from "../skills/skill";
 import { SKILLS } from "../skills/skills";
 import { sortByScore } from "../sort-by-score";
 
-export interface RankedSkill {
+interface RankedSkill {
   readonly skill: Skill;
   /** The score of the skill's own rules, without the intent model's bonus. */
   readonly score: number;

@@ -18,7 +18,7 @@ export interface Citation {
   readonly endIndex: number;
 }
 
-export interface BookMention extends Span {
+interface BookMention extends Span {
   readonly books: readonly BookCode[];
 }
 

@@ -6,7 +6,7 @@ import { isFunctionWord } from "./function-words";
 import { createNamedLexicon, rankMatches } from "./lexicon";
 import { getShortestForm, type Token, tokenize } from "./tokens";
 
-export interface HelpRanking {
+interface HelpRanking {
   /** Best first. */
   readonly topics: readonly { readonly topic: HelpTopic; readonly score: number }[];
   /** The lexicon weight of the feature that the prompt names most clearly, or 0. */

@@ -1,13 +1,13 @@
 import { convertToMode, getKeyDistance, parseKey } from "../../music/key";
 import { memoizeByText } from "../../text/memoize";
 
-export interface FlowSong {
+interface FlowSong {
   readonly title: string;
   readonly key: string;
   readonly tempo: number | null;
 }
 
-export type KeyRelation = "same" | "close" | "step" | "distant" | "unknown";
+type KeyRelation = "same" | "close" | "step" | "distant" | "unknown";
 
 export interface Transition {
   readonly from: FlowSong;
@@ -18,7 +18,7 @@ export interface Transition {
   readonly score: number;
 }
 
-export interface FlowRating {
+interface FlowRating {
   /** A whole number from 1 to 10. */
   readonly score: number;
   readonly transitions: readonly Transition[];

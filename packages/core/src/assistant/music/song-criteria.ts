@@ -8,7 +8,7 @@ import type { LibrarySong } from "../user-data";
 import { TEMPO_BOUNDS } from "./rate-flow";
 import { scoreSongsByThemes, THEME_SCORES } from "./theme-scores";
 
-export type Pace = "fast" | "slow";
+type Pace = "fast" | "slow";
 
 /** What a request asks of songs. */
 export interface SongCriteria {

@@ -8,7 +8,7 @@ import {
   splitVerseTerms,
 } from "./verse-index";
 
-export interface VerseIndexBuilder {
+interface VerseIndexBuilder {
   /** Chapters must be added in canonical order. */
   addChapter(location: ChapterLocation, verses: readonly Verse[]): void;
   serialize(): Uint8Array;

@@ -1,6 +1,6 @@
 import { convertDigitsToAscii } from "../../text/devanagari";
 
-export interface NumberedTitle {
+interface NumberedTitle {
   /** Empty when the text is only a number. */
   readonly title: string;
   readonly hymnNumber: string;

@@ -1,7 +1,7 @@
 import { BLOCK_SHIFT, type InkMap } from "./ink-map";
 
 /** Adjacent ink pixels of one image row. `endX` is exclusive. */
-export interface PixelRun {
+interface PixelRun {
   readonly y: number;
   readonly startX: number;
   readonly endX: number;

@@ -10,7 +10,7 @@ import {
 import type { RasterImage } from "./recognition-engine";
 import type { Fragment } from "./text-fragments";
 
-export interface LineImage extends RasterImage {
+interface LineImage extends RasterImage {
   /** The page's x coordinate at pixel column 0. */
   readonly pageLeft: number;
   /** Pixels of this image per pixel of the page. */

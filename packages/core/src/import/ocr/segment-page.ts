@@ -14,7 +14,7 @@ import {
 import { splitTouchingRows } from "./split-touching-rows";
 import { type Fragment, groupIntoFragments } from "./text-fragments";
 
-export interface PageSegments {
+interface PageSegments {
   readonly skew: Skew;
   readonly fragments: readonly Fragment[];
 }

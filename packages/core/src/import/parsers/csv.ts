@@ -3,7 +3,7 @@ import Papa from "papaparse";
 const SAMPLE_LENGTH = 20_000;
 const DELIMITERS = [",", ";", "\t", "|"];
 
-export interface CsvTable {
+interface CsvTable {
   readonly rows: string[][];
   /** Whether the text ends inside a quoted field. That row is not in `rows`. */
   readonly isTruncated: boolean;

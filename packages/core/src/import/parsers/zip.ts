@@ -7,7 +7,7 @@ import { ByteReader, decodeBytes } from "./bytes";
 // fflate's own ZIP readers expose neither the encryption flag nor the checksum, and cannot go on
 // after a corrupt entry. So the central directory is read here, and fflate only inflates.
 
-export interface ZipEntry {
+interface ZipEntry {
   readonly path: string;
   /** The unpacked size. */
   readonly byteCount: number;

@@ -29,7 +29,7 @@ import {
 import { findSheetTitle, splitTitleChords, type TitleOptions } from "./sheet-title";
 import { isSameTitle, splitSongs } from "./split-songs";
 
-export interface SheetOptions extends TitleOptions {
+interface SheetOptions extends TitleOptions {
   readonly isRecognized?: boolean;
   /** Values that the format states outside the text. */
   readonly metadata?: SongMetadata;

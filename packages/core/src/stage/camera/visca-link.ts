@@ -21,7 +21,7 @@ export interface CameraAddress extends SocketAddress {
   readonly protocol: CameraProtocol;
 }
 
-export interface ViscaLink {
+interface ViscaLink {
   /**
    * Queues `payload`, and resolves when the camera accepts it. It is sent again after a timeout,
    * unless `isObsolete` returns true.

@@ -2,7 +2,7 @@ import type { SetItem } from "../../sets/setlist";
 import type { Cue } from "./cue";
 
 /** The operator's position in a cue list. It names a cue, so it survives reordering. */
-export interface CueCursor {
+interface CueCursor {
   readonly cueId: string;
   /** False when the operator chose `cueId` as the next cue. */
   readonly hasFired: boolean;

@@ -4,7 +4,7 @@ import type { WireValue } from "../mixer/scales";
 
 type OscArgument = WireValue | Uint8Array;
 
-export interface OscMessage {
+interface OscMessage {
   readonly address: string;
   readonly args: readonly OscArgument[];
 }

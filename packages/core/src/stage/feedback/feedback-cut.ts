@@ -16,7 +16,7 @@ const FLAT_GAIN_DB = 0.3;
 const SAME_CUT_OCTAVES = 1 / 12;
 const BAND_PARAMETERS = ["eqType", "eqFrequency", "eqQ", "eqGain", "eqBandOn"] as const;
 
-export interface FeedbackCut {
+interface FeedbackCut {
   readonly changes: readonly ParameterChange[];
   /** Restores the values that `changes` replaces. */
   readonly undoChanges: readonly ParameterChange[];

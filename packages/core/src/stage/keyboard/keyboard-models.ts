@@ -5,7 +5,7 @@ export type SoundFieldName =
   "bank" | "page" | "slot" | "scene" | "setList" | keyof ProgramSelection;
 
 /** One of the numbers by which a keyboard's own panel names a sound. A `bank` of 1 is bank A. */
-export interface SoundField extends NumberRange {
+interface SoundField extends NumberRange {
   readonly name: SoundFieldName;
 }
 

@@ -40,7 +40,7 @@ export const CONTROL_FACTS: Record<NumericParameterName, ControlFacts> = {
 const NUDGE_TRAVEL = 0.025;
 
 /** How a numeric parameter moves along an on-screen control. Positions run from 0 to 1. */
-export interface ControlTravel {
+interface ControlTravel {
   readonly getPosition: (value: number) => number;
   /** Returns the value that lies `distance` along the travel from `value`. */
   readonly moveValue: (value: number, distance: number) => number;

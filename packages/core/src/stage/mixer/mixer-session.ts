@@ -46,7 +46,7 @@ export interface MixerSession extends Pick<
   readonly close: () => void;
 }
 
-export interface MixerSessionOptions {
+interface MixerSessionOptions {
   readonly sockets: Sockets;
   readonly address: SocketAddress;
   readonly driver: MixerDriver;
