@@ -70,4 +70,16 @@ test.describe("with the service worker", () => {
     await page.reload();
     await expect(page.getByTestId("song-row")).toHaveCount(1);
   });
+
+  test("an update waits without reloading the open page", async ({ page }) => {
+    await page.goto("/song/new");
+    await page.getByLabel("Title", { exact: true }).fill("Unsaved song");
+    await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 90_000 });
+    // A different script URL installs as an update of the same registration.
+    const registration = await page.evaluateHandle(() =>
+      navigator.serviceWorker.register("/service-worker.js?version=2"),
+    );
+    await page.waitForFunction(({ waiting }) => waiting?.state === "installed", registration);
+    await expect(page.getByLabel("Title", { exact: true })).toHaveValue("Unsaved song");
+  });
 });
