@@ -152,39 +152,43 @@ test("a song shows the verse linked to it", async ({ page }) => {
   await expect(page.getByTestId("passage")).toContainText("You were made alive");
 });
 
-test("a downloaded translation is searched without the service", async ({ page }) => {
-  await page.goto("/translations");
-  await getButton(page, "Download Two Gospels sample").click();
-  await getButton(page, /Two Gospels sample Works offline/).click();
-  await page.route("**/api/**", (route) => route.abort());
-  await getButton(page, "Read now").click();
-  await searchBible(page, "only begotten son");
-  await expect(page.getByText(/verses in GSP/)).toBeVisible();
-  await page.goto("/translations");
-  await expect(page.getByRole("alert")).toContainText("Needs connection");
-});
+test.describe("online translations", () => {
+  test.use({ allowsOtherOrigins: true });
 
-test("a Hindi interface offers a Hindi Bible", async ({ page }) => {
-  await presetSettings(page, { uiLang: "hi" });
-  await page.goto("/bible");
-  await getButton(page, "हिन्दी बाइबल डाउनलोड करें").click();
-  await expect(page.getByTestId("translation-row")).toHaveText([/हिन्दी नमूना/]);
-});
-
-for (const [key, expectedText] of [
-  ["dev-esv-key", "In the beginning was the Word"],
-  ["wrong-key", "The ESV key was refused"],
-]) {
-  test(`the ESV with the key ${key} shows "${expectedText}"`, async ({ page }) => {
-    await page.goto("/bible");
-    await getButton(page, "Settings").click();
-    await getButton(page, /^ESV key/).click();
-    await page.getByLabel("Your key").fill(key);
-    await getButton(page, "Save").click();
-    await getButton(page, "Back").click();
-    const response = page.waitForResponse("**/v3/passage/text/**");
-    await chooseTranslation(page, /English Standard/);
-    await response;
-    await expect(page.getByText(expectedText)).toBeVisible();
+  test("a downloaded translation is searched without the service", async ({ page }) => {
+    await page.goto("/translations");
+    await getButton(page, "Download Two Gospels sample").click();
+    await getButton(page, /Two Gospels sample Works offline/).click();
+    await page.route("**/api/**", (route) => route.abort());
+    await getButton(page, "Read now").click();
+    await searchBible(page, "only begotten son");
+    await expect(page.getByText(/verses in GSP/)).toBeVisible();
+    await page.goto("/translations");
+    await expect(page.getByRole("alert")).toContainText("Needs connection");
   });
-}
+
+  test("a Hindi interface offers a Hindi Bible", async ({ page }) => {
+    await presetSettings(page, { uiLang: "hi" });
+    await page.goto("/bible");
+    await getButton(page, "हिन्दी बाइबल डाउनलोड करें").click();
+    await expect(page.getByTestId("translation-row")).toHaveText([/हिन्दी नमूना/]);
+  });
+
+  for (const [key, expectedText] of [
+    ["dev-esv-key", "In the beginning was the Word"],
+    ["wrong-key", "The ESV key was refused"],
+  ]) {
+    test(`the ESV with the key ${key} shows "${expectedText}"`, async ({ page }) => {
+      await page.goto("/bible");
+      await getButton(page, "Settings").click();
+      await getButton(page, /^ESV key/).click();
+      await page.getByLabel("Your key").fill(key);
+      await getButton(page, "Save").click();
+      await getButton(page, "Back").click();
+      const response = page.waitForResponse("**/v3/passage/text/**");
+      await chooseTranslation(page, /English Standard/);
+      await response;
+      await expect(page.getByText(expectedText)).toBeVisible();
+    });
+  }
+});

@@ -3,6 +3,8 @@ import { AMAZING_GRACE, getButton, importCharts, openSong } from "../support/app
 import { enableCloud, getLatestReply, openAssistant, sendMessage } from "../support/assistant";
 import { expect, test } from "../support/test";
 
+test.use({ allowsOtherOrigins: true });
+
 async function askCloud(page, prompt) {
   await openAssistant(page);
   await sendMessage(page, prompt);

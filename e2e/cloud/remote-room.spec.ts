@@ -9,6 +9,8 @@ import {
 } from "../support/live";
 import { expect, test } from "../support/multi-device-test";
 
+test.use({ allowsOtherOrigins: true });
+
 let member;
 
 test.beforeEach(async ({ page, openDevice }) => {
