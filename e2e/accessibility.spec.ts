@@ -7,7 +7,8 @@ import { expect, test } from "./support/stage-test";
 
 const ROUTE_GROUP_COUNT = 4;
 
-test.use({ contextOptions: { reducedMotion: "reduce" } });
+// The /translations route lists the online catalogue.
+test.use({ contextOptions: { reducedMotion: "reduce" }, allowsOtherOrigins: true });
 
 async function expectAccessibleScreen(page, screenName) {
   await page.getByRole("button").first().waitFor();

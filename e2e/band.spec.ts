@@ -97,22 +97,24 @@ test("a wrong code is reported beside its field", async () => {
   await expect(member.getByText("No room has this code")).toBeVisible();
 });
 
-test("without the internet, a remote room needs connection and the local one is still found", async ({
-  page,
-}) => {
-  await page.route("**/accounts:signUp*", (route) => route.abort());
-  await toggleSwitch(page, "Band sync", "Host over the internet");
-  await expect(page.getByText("Needs connection")).toBeVisible();
-  await submitInvitation(member, { code: invitation.code });
-  await expectItem(member, "Amazing Grace");
-});
+test.describe("without the internet", () => {
+  test.use({ allowsOtherOrigins: true });
 
-test("a room that could not open offers no code", async ({ page }) => {
-  await page.route("**/accounts:signUp*", (route) => route.abort());
-  await toggleSwitch(page, "Band sync", "Host over the internet");
-  await page.getByRole("switch", { name: "Host on Wi-Fi or hotspot" }).click();
-  await expectBadge(page, "Needs connection");
-  await expect(page.getByTestId("room-code")).toBeHidden();
+  test("a remote room needs connection and the local one is still found", async ({ page }) => {
+    await page.route("**/accounts:signUp*", (route) => route.abort());
+    await toggleSwitch(page, "Band sync", "Host over the internet");
+    await expect(page.getByText("Needs connection")).toBeVisible();
+    await submitInvitation(member, { code: invitation.code });
+    await expectItem(member, "Amazing Grace");
+  });
+
+  test("a room that could not open offers no code", async ({ page }) => {
+    await page.route("**/accounts:signUp*", (route) => route.abort());
+    await toggleSwitch(page, "Band sync", "Host over the internet");
+    await page.getByRole("switch", { name: "Host on Wi-Fi or hotspot" }).click();
+    await expectBadge(page, "Needs connection");
+    await expect(page.getByTestId("room-code")).toBeHidden();
+  });
 });
 
 test("a joined display shows the words, and holds them when the host is lost", async ({ page }) => {
