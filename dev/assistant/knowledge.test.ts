@@ -28,7 +28,7 @@ test("every disputed question has at least two views", () => {
 
 test("every heading of the example requests names a skill", () => {
   const skillNames = ["decline", ...SKILLS.map(({ name }) => name)];
-  expect(skillNames).toEqual(expect.arrayContaining(intentModel.skills));
+  expect(skillNames).toEqual(expect.arrayContaining(intentModel.labels));
 });
 
 test("every entry of the help words names a help article", async () => {

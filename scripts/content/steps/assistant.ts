@@ -23,8 +23,9 @@ type Extension = Pick<Theme, "phrases" | "songTerms" | "relatedTags">;
 const MANNA_DIRECTORY = "content/manna";
 const HYMN_DIRECTORY = "content/hymns";
 const EXAMPLES_PATH = "content/assistant/example-requests.txt";
-/** The code that defines the intent model's features. */
+/** The code that trains the intent model and defines its features. */
 const FEATURE_DIRECTORIES = [
+  "packages/core/src/assistant/classifier",
   "packages/core/src/assistant/intent",
   "packages/core/src/assistant/language",
   "packages/core/src/search",

@@ -1,5 +1,5 @@
 import type { LocalizedText } from "../text/ui-language";
-import type { IntentModel } from "./intent/intent-model";
+import type { LinearClassifier } from "./classifier/linear-classifier";
 
 // The shapes of content/assistant. Each `phrases` is in the syntax of createLexicon, and each
 // `references` is a list of stored references separated by semicolons.
@@ -43,7 +43,7 @@ export interface Knowledge {
   readonly englishWords: string;
   /** Everyday words for what each help article covers, by the article's id. */
   readonly helpWords: Readonly<Partial<Record<string, string>>>;
-  readonly intentModel: IntentModel;
+  readonly intentModel: LinearClassifier;
 }
 
 export const KNOWLEDGE_PATH = "assistant/knowledge.data";

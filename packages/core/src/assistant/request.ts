@@ -2,7 +2,8 @@ import type { BookCode } from "../bible/books";
 import { decodeReference, doReferencesOverlap, type Reference } from "../bible/reference";
 import { createLookupKey } from "../study/study-files";
 import type { UiLanguage } from "../text/ui-language";
-import { extractFeatures, predictProbabilities } from "./intent/intent-model";
+import { predictProbabilities } from "./classifier/linear-classifier";
+import { extractFeatures } from "./intent/intent-model";
 import { maskEntities } from "./intent/mask-entities";
 import type { Theme } from "./knowledge";
 import { type Citation, findBookMentions, findCitations } from "./language/bible-mentions";
@@ -218,7 +219,7 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
     namesAppFeature: findAppFeatures(tokens, isKnownWord).length > 0,
     subjectType: subjects[0]?.type ?? null,
   });
-  const { skills } = sources.intentModel;
+  const skills = sources.intentModel.labels;
   const probabilities = predictProbabilities(sources.intentModel, features);
   const likelySkill =
     skills[probabilities.indexOf(Math.max(...probabilities, MIN_LIKELY_PROBABILITY))];

@@ -17,7 +17,7 @@ import {
   type Theme,
   type TopicalEntry,
 } from "./knowledge";
-import type { IntentModel } from "./intent/intent-model";
+import type { LinearClassifier } from "./classifier/linear-classifier";
 import { isFunctionWord } from "./language/function-words";
 import { createHelpRanker, type HelpRanker } from "./language/rank-help";
 import { createLexicon, type Lexicon } from "./language/lexicon";
@@ -34,7 +34,7 @@ export interface Sources {
   readonly findMusicArticles: Lexicon<Article>;
   readonly findDoctrinesByTopic: Lexicon<Doctrine>;
   readonly findMusicArticlesByTopic: Lexicon<Article>;
-  readonly intentModel: IntentModel;
+  readonly intentModel: LinearClassifier;
   readonly findSayings: Lexicon<Article>;
   readonly findLyricTerms: Lexicon<Article>;
   readonly findGlossaryTerms: Lexicon<GlossaryTerm>;
@@ -125,7 +125,7 @@ export function createFallbackSources(content: ContentReader): Sources {
     lyricTerms: [],
     englishWords: "",
     helpWords: {},
-    intentModel: { skills: [], weights: {} },
+    intentModel: { labels: [], weights: {} },
   };
   return {
     ...compileSources(content, knowledge, { names: [] }, [], []),

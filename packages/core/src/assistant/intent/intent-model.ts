@@ -4,15 +4,6 @@ import { isFunctionWord } from "../language/function-words";
 import { getShortestForm, type Token } from "../language/tokens";
 import type { Subject } from "../subject";
 
-/** A multinomial logistic regression from a prompt's features to the skill that it asks for. */
-export interface IntentModel {
-  readonly skills: readonly string[];
-  /** For each feature, one weight per skill, in units of 1 / WEIGHT_SCALE. */
-  readonly weights: Readonly<Partial<Record<string, readonly number[]>>>;
-}
-
-export const WEIGHT_SCALE = 20;
-
 /** The placeholders that stand for an entity in an example request. */
 export const ENTITY_NAMES = ["REF", "SONG", "BOOK", "CHORD", "MINUTES", "DAYS", "NUM"] as const;
 export type EntityName = (typeof ENTITY_NAMES)[number];
@@ -46,15 +37,4 @@ export function extractFeatures({
       ...concepts.map((concept) => `concept:${concept}`),
     ]),
   ];
-}
-
-/** Returns the probability of each of `model.skills`. */
-export function predictProbabilities(model: IntentModel, features: readonly string[]): number[] {
-  const logits = model.skills.map(() => 0);
-  for (const feature of features)
-    model.weights[feature]?.forEach((weight, index) => (logits[index]! += weight / WEIGHT_SCALE));
-  const maxLogit = Math.max(...logits);
-  const exponentials = logits.map((logit) => Math.exp(logit - maxLogit));
-  const total = exponentials.reduce((sum, value) => sum + value, 0);
-  return exponentials.map((value) => value / total);
 }

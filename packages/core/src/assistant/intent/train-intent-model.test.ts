@@ -1,13 +1,14 @@
 import { expect, test } from "vitest";
+import { predictProbabilities } from "../classifier/linear-classifier";
 import { tokenize } from "../language/tokens";
-import { extractFeatures, predictProbabilities } from "./intent-model";
+import { extractFeatures } from "./intent-model";
 import { trainIntentModel } from "./train-intent-model";
 
 function predictSkill(examples, prompt, subjectType = null) {
   const model = trainIntentModel(examples, () => true);
   const features = extractFeatures({ words: tokenize(prompt), concepts: [], subjectType });
   const probabilities = predictProbabilities(model, features);
-  return model.skills[probabilities.indexOf(Math.max(...probabilities))];
+  return model.labels[probabilities.indexOf(Math.max(...probabilities))];
 }
 
 test.each([
