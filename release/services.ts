@@ -1,3 +1,6 @@
+import { hasMicrophonePermission, startMicrophone } from "@/lib/audio/microphone";
+import { openLockScreenSession } from "@/lib/audio/open-lock-screen-session";
+import { playClip } from "@/lib/audio/play-clip";
 import { PUBLIC_BIBLE_ENDPOINTS } from "@/lib/bible/bible-endpoints";
 import type { FirebaseSettings } from "@/lib/cloud/firebase-settings";
 import { deviceSockets } from "@/lib/network/device-sockets";
@@ -14,6 +17,7 @@ function readFirebaseSettings(): FirebaseSettings | null {
 
 export const releaseServices: Services = {
   openConnection: openSqliteConnection,
+  audio: { playClip, hasMicrophonePermission, startMicrophone, openLockScreenSession },
   sockets: deviceSockets,
   bibleEndpoints: PUBLIC_BIBLE_ENDPOINTS,
   mediaStores: releaseMediaStores,

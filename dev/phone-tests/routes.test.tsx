@@ -6,11 +6,12 @@ import { act, cleanup, render, screen, waitFor } from "@testing-library/react-na
 import { router } from "expo-router";
 import { Linking } from "react-native";
 import { openMemoryConnection } from "@/dev/testing/memory-database";
+import { silentAudio } from "@/dev/testing/silent-audio";
+import { PUBLIC_BIBLE_ENDPOINTS } from "@/lib/bible/bible-endpoints";
 import { adaptNodeSockets } from "@/lib/network/adapt-node-sockets";
 import { queryClient } from "@/lib/storage/use-database";
 import { readTimeline } from "@/lib/system/timeline-storage";
 import { Root } from "@/release/Root";
-import { releaseServices } from "@/release/services";
 import { ErrorState } from "@/src/components/states/ErrorState";
 import { Skeleton } from "@/src/components/states/Skeleton";
 import { useRunningPerformance } from "@/src/features/performance";
@@ -24,10 +25,6 @@ jest.mock("@/lib/translation/module-translator", () => ({
 }));
 jest.mock("expo-sqlite", () => ({}));
 jest.mock("expo-video", () => ({}));
-jest.mock("expo-audio", () => ({
-  getRecordingPermissionsAsync: async () => ({ granted: false }),
-  requestRecordingPermissionsAsync: async () => ({ granted: false }),
-}));
 
 const DATABASE_BYTES = gunzipSync(readFileSync("lib/backup/fixtures/database-7.sqlite.gz"));
 const LOAD_TIMEOUT_MS = 30_000;
@@ -42,6 +39,15 @@ const OFFLINE_SOCKETS = adaptNodeSockets({
   createDatagramSocket: throwNetworkError,
   getLocalHost: async () => null,
 });
+
+const SERVICES = {
+  openConnection: () => openMemoryConnection(DATABASE_BYTES),
+  audio: silentAudio,
+  sockets: OFFLINE_SOCKETS,
+  bibleEndpoints: PUBLIC_BIBLE_ENDPOINTS,
+  mediaStores: [],
+  firebase: null,
+};
 
 /** The value of a route's dynamic segment, by the segment before it. */
 const PARAMETERS = {
@@ -89,10 +95,6 @@ async function waitUntilLoaded() {
   );
 }
 
-function openConnection() {
-  return openMemoryConnection(DATABASE_BYTES);
-}
-
 async function openLink(url) {
   const [, onUrl] = Linking.addEventListener.mock.lastCall;
   await act(async () => onUrl({ url }));
@@ -101,7 +103,7 @@ async function openLink(url) {
 
 beforeAll(async () => {
   i18n.loadAndActivate({ locale: "en", messages: {} });
-  render(<Root services={{ ...releaseServices, openConnection, sockets: OFFLINE_SOCKETS }} />);
+  render(<Root services={SERVICES} />);
   await screen.findAllByRole("button", {}, { timeout: LOAD_TIMEOUT_MS });
   await waitUntilLoaded();
   expect(listLoggedErrors()).toEqual([]);

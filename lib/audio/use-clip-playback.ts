@@ -1,6 +1,6 @@
 import type { AudioClip } from "@worship/core/audio/audio-clip";
 import { useCallback, useEffect, useEffectEvent, useRef } from "react";
-import { playClip } from "./play-clip";
+import { useServices } from "../services/services";
 import type { Playback, PlaybackOptions } from "./playback";
 
 /** Plays `clip` until it changes or the component unmounts. Returns a getter of the position. */
@@ -8,6 +8,7 @@ export function useClipPlayback(
   clip: AudioClip | null,
   { isLooping, onEnd, onError }: PlaybackOptions & { readonly onError: () => void },
 ): Playback["getPositionSec"] {
+  const { playClip } = useServices().audio;
   const playbackRef = useRef<Playback>(null);
   const handleEnd = useEffectEvent(() => onEnd?.());
   const handleError = useEffectEvent(onError);
@@ -19,6 +20,6 @@ export function useClipPlayback(
       () => handleError(),
     );
     return () => void pendingPlayback.then((playback) => playback?.stop());
-  }, [clip, isLooping]);
+  }, [clip, isLooping, playClip]);
   return useCallback(() => playbackRef.current?.getPositionSec() ?? 0, []);
 }

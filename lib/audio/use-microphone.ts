@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { AppState, type AppStateStatus } from "react-native";
-import { hasMicrophonePermission, startMicrophone } from "./microphone";
+import { useServices } from "../services/services";
 import { MicrophoneError, type MicrophoneErrorKind, type SampleHandler } from "./microphone-stream";
 
 interface MicrophoneOptions {
@@ -25,6 +25,7 @@ export function useMicrophone({
   runsInBackground = false,
   onSamples,
 }: MicrophoneOptions): MicrophoneState {
+  const { hasMicrophonePermission, startMicrophone } = useServices().audio;
   const [isListening, setIsListening] = useState(false);
   const [isInBackground, setIsInBackground] = useState(false);
   const [errorKind, setErrorKind] = useState<MicrophoneErrorKind | null>(null);
@@ -55,7 +56,7 @@ export function useMicrophone({
       setIsListening(false);
       previousStreamStopped = Promise.allSettled([pendingStream.then((stream) => stream?.stop())]);
     };
-  }, [shouldCapture]);
+  }, [shouldCapture, startMicrophone]);
 
   // Android's permission dialog also backgrounds the app, so only a running stream is suspended,
   // and an error is cleared only when clearing it cannot open that dialog again.

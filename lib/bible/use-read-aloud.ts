@@ -10,8 +10,8 @@ import {
   type VerseLocation,
 } from "@worship/core/bible/reference";
 import { create } from "zustand";
-import type { LockScreenSession } from "./lock-screen-session";
-import { openLockScreenSession } from "./open-lock-screen-session";
+import type { AudioService } from "../audio/audio-service";
+import type { LockScreenSession } from "../audio/lock-screen-session";
 import { getActiveVoice, loadVoices, speechEngine } from "./speech";
 
 export const useReadAloud = create<ReadAloudState>(() => STOPPED_STATE);
@@ -36,15 +36,21 @@ export const readAloudPlayer = createReadAloudPlayer(speechEngine, (state) => {
 });
 
 /** Resolves with false, and does not start, when the device has no voice for the language. */
-export async function startReadAloud(bible: Bible, position: VerseLocation): Promise<boolean> {
+export async function startReadAloud(
+  audio: AudioService,
+  bible: Bible,
+  position: VerseLocation,
+): Promise<boolean> {
   await loadVoices();
   if (!getActiveVoice(bible.translation.lang)) return false;
   // Speech still works on an unlocked screen when the session cannot be opened.
-  sessionPromise ??= openLockScreenSession({
-    onPlayingChange: (isPlaying) =>
-      isPlaying ? readAloudPlayer.resume() : readAloudPlayer.pause(),
-    onTick: readAloudPlayer.enforceDeadline,
-  }).catch(() => null);
+  sessionPromise ??= audio
+    .openLockScreenSession({
+      onPlayingChange: (isPlaying) =>
+        isPlaying ? readAloudPlayer.resume() : readAloudPlayer.pause(),
+      onTick: readAloudPlayer.enforceDeadline,
+    })
+    .catch(() => null);
   await sessionPromise;
   readAloudPlayer.start(bible, position);
   return true;

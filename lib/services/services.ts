@@ -1,5 +1,6 @@
 import type { Sockets } from "@worship/core/network/sockets";
 import { createContext, use } from "react";
+import type { AudioService } from "../audio/audio-service";
 import type { BibleEndpoints } from "../bible/bible-endpoints";
 import type { FirebaseSettings } from "../cloud/firebase-settings";
 import type { MediaStoreProvider } from "../media/media-store";
@@ -8,6 +9,7 @@ import type { SqlConnection } from "../storage/database";
 /** What an entry point hands to the app. */
 export interface Services {
   readonly openConnection: () => Promise<SqlConnection>;
+  readonly audio: AudioService;
   /** Null where the platform has no raw sockets. */
   readonly sockets: Sockets | null;
   readonly bibleEndpoints: BibleEndpoints;

@@ -18,6 +18,7 @@ import type { BibleLibrary } from "@/lib/bible/use-bible-library";
 import { useBibleSettings } from "@/lib/bible/use-bible-settings";
 import { startReadAloud } from "@/lib/bible/use-read-aloud";
 import { playHaptic } from "@/lib/device/haptics";
+import { useServices } from "@/lib/services/services";
 import { ChapterPicker } from "@/src/components/bible/ChapterPicker";
 import { useReferenceLanguage } from "@/src/components/bible/use-reference-language";
 import { Sheet } from "@/src/components/overlays/Sheet";
@@ -57,6 +58,7 @@ export type ReaderSheet = "chapter" | "translation" | "parallel" | "search" | "t
 
 export function Reader({ library, isTab, request }: ReaderProps): ReactNode {
   const { t } = useLingui();
+  const { audio } = useServices();
   const requestedReference = request.ref
     ? (decodeReference(request.ref) ?? parseReference(request.ref))
     : null;
@@ -97,7 +99,7 @@ export function Reader({ library, isTab, request }: ReaderProps): ReactNode {
   };
   const chapterTurns = { onPrevious: createChapterTurn(-1), onNext: createChapterTurn(1) };
   const readAloudFrom = (position: VerseLocation): void =>
-    void startReadAloud(bible, position).then((hasVoice) => {
+    void startReadAloud(audio, bible, position).then((hasVoice) => {
       if (!hasVoice) setOpenSheet("listening");
     });
   const startAutoplay = useEffectEvent(() => readAloudFrom(getTopVerse()));

@@ -1,7 +1,7 @@
 import { encodeWav } from "@worship/core/audio/audio-clip";
 import { createAudioPlayer } from "expo-audio";
 import { File, Paths } from "expo-file-system";
-import { joinAudioSession } from "../audio/audio-session";
+import { joinAudioSession } from "./audio-session";
 import type { LockScreenHandlers, LockScreenSession } from "./lock-screen-session";
 
 const SILENCE_SAMPLE_RATE = 8000;

@@ -1,5 +1,5 @@
 import { beforeEach, expect, it, vi } from "vitest";
-import { beginCapture } from "../audio/audio-session";
+import { beginCapture } from "./audio-session";
 import { openLockScreenSession } from "./open-lock-screen-session";
 
 let player, statusListener, onPlayingChange, session;
