@@ -51,7 +51,7 @@ async function runDev(): Promise<void> {
   const hostArgument = process.argv.includes("--lan") ? "--lan" : "--localhost";
   const expo = startChild(
     process.execPath,
-    [require.resolve("expo/bin/cli"), "start", "--dev-client", hostArgument],
+    [require.resolve("expo/bin/cli"), "start", hostArgument],
     __dirname,
   );
   expo.on("exit", (exitCode) => void stopChildren(exitCode ?? 1));
