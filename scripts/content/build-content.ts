@@ -15,9 +15,16 @@ import { type ContentStep, GENERATED_DIRECTORY } from "./content-step";
 import { downloadMissingFiles, isSourceAvailable, type PinnedSource } from "./pinned-sources";
 
 const STEPS_DIRECTORY = path.join(__dirname, "steps");
+const MANIFESTS_DIRECTORY = "scripts/content/sources";
+
+/** Both files are written to a step's output directory when it succeeds. */
+const INPUTS_FILE_NAME = ".inputs";
+const FINGERPRINT_FILE_NAME = ".fingerprint";
 
 /** Files up to this size are compared by content, so that a git checkout does not force a rebuild. */
 const MAX_HASHED_FILE_BYTES = 64 * 1024;
+
+type StepInputs = Required<Pick<ContentStep, "inputPaths" | "pinnedSources">>;
 
 function listFiles(inputPath: string): string[] {
   if (!existsSync(inputPath)) return [];
@@ -27,11 +34,8 @@ function listFiles(inputPath: string): string[] {
     .flatMap((name) => listFiles(path.join(inputPath, name)));
 }
 
-function computeFingerprint(
-  inputPaths: readonly string[],
-  sources: readonly PinnedSource[],
-): string {
-  const availableSources = sources.filter((source) => isSourceAvailable(source));
+function computeFingerprint({ inputPaths, pinnedSources }: StepInputs): string {
+  const availableSources = pinnedSources.filter((source) => isSourceAvailable(source));
   const hash = createHash("sha256").update(JSON.stringify(availableSources));
   for (const filePath of inputPaths.flatMap((inputPath) =>
     listFiles(path.resolve(PROJECT_ROOT, inputPath)),
@@ -44,21 +48,43 @@ function computeFingerprint(
   return hash.digest("hex");
 }
 
+function readStateFile(stepName: string, fileName: string): string | null {
+  const filePath = path.join(GENERATED_DIRECTORY, stepName, fileName);
+  return existsSync(filePath) ? readFileSync(filePath, "utf8") : null;
+}
+
+/** Checks the inputs saved by the last build, because importing a step takes longer than this. */
+function isCompleteAndUnchanged(stepName: string): boolean {
+  const savedInputs = readStateFile(stepName, INPUTS_FILE_NAME);
+  if (!savedInputs) return false;
+  const inputs: StepInputs = JSON.parse(savedInputs);
+  return (
+    inputs.pinnedSources.every((source) => isSourceAvailable(source)) &&
+    readStateFile(stepName, FINGERPRINT_FILE_NAME) === computeFingerprint(inputs)
+  );
+}
+
+function getStepInputs(name: string, { inputPaths, pinnedSources = [] }: ContentStep): StepInputs {
+  const manifestPaths = pinnedSources.length > 0 ? [MANIFESTS_DIRECTORY] : [];
+  return {
+    inputPaths: [`scripts/content/steps/${name}.ts`, ...manifestPaths, ...inputPaths],
+    pinnedSources,
+  };
+}
+
 async function runStep(name: string, step: ContentStep): Promise<void> {
   const outputDirectory = path.join(GENERATED_DIRECTORY, name);
-  const fingerprintPath = path.join(outputDirectory, ".fingerprint");
-  const fingerprint = computeFingerprint(
-    [path.join(STEPS_DIRECTORY, `${name}.ts`), ...step.inputPaths],
-    step.pinnedSources ?? [],
-  );
-  if (existsSync(fingerprintPath) && readFileSync(fingerprintPath, "utf8") === fingerprint) return;
-
-  // Progress goes to stderr, because `inspect` prints its JSON on stdout.
-  console.error(`Building content: ${name}`);
-  rmSync(outputDirectory, { recursive: true, force: true });
-  mkdirSync(outputDirectory, { recursive: true });
-  await step.buildOutput();
-  writeFileSync(fingerprintPath, fingerprint);
+  const inputs = getStepInputs(name, step);
+  const fingerprint = computeFingerprint(inputs);
+  if (readStateFile(name, FINGERPRINT_FILE_NAME) !== fingerprint) {
+    // Progress goes to stderr, because `inspect` prints its JSON on stdout.
+    console.error(`Building content: ${name}`);
+    rmSync(outputDirectory, { recursive: true, force: true });
+    mkdirSync(outputDirectory, { recursive: true });
+    await step.buildOutput();
+    writeFileSync(path.join(outputDirectory, FINGERPRINT_FILE_NAME), fingerprint);
+  }
+  writeFileSync(path.join(outputDirectory, INPUTS_FILE_NAME), JSON.stringify(inputs));
 }
 
 function printDownloadProgress(
@@ -89,8 +115,11 @@ async function prepareSources(sources: readonly PinnedSource[]): Promise<boolean
 
 /** With `--strict`, which a store build uses, a missing source fails the build. */
 async function buildContent(): Promise<void> {
+  const stepFiles = listModules<{ step: ContentStep }>(STEPS_DIRECTORY);
+  if (stepFiles.every(({ name }) => isCompleteAndUnchanged(name))) return;
+
   const steps = await Promise.all(
-    listModules<{ step: ContentStep }>(STEPS_DIRECTORY).map(async ({ name, load }) => ({
+    stepFiles.map(async ({ name, load }) => ({
       name,
       step: (await load()).step,
     })),
