@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import type { Annotation } from "@worship/core/bible/annotations";
 import { formatReferenceCode } from "@worship/core/bible/reference";
-import { RADII, SPACING } from "@worship/tokens";
+import { SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { formatDate } from "@/lib/i18n/format-date";
@@ -14,6 +14,7 @@ import { Text } from "@/src/components/text/Text";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
 import { PassageLink } from "../PassageLink";
 import { getHighlightStyle } from "./highlight-styles";
+import { HighlightBadge } from "./HighlightBadge";
 
 interface AnnotationCardProps {
   readonly annotation: Annotation;
@@ -53,12 +54,7 @@ export function AnnotationCard({ annotation, onEditNote }: AnnotationCardProps):
     <Card testID="annotation" style={styles.card}>
       <View style={styles.caption}>
         {highlight ? (
-          <View
-            style={[
-              styles.swatch,
-              { backgroundColor: highlight.fill, borderColor: highlight.ring },
-            ]}
-          />
+          <HighlightBadge highlight={highlight} size={22} />
         ) : (
           <Icon
             name={kind === "note" ? "note-text-outline" : "bookmark"}
@@ -89,7 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
   card: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs, paddingBottom: SPACING.sm },
   caption: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   captionText: { flex: 1 },
-  swatch: { width: 16, height: 16, borderRadius: RADII.pill, borderWidth: 1 },
   note: {
     marginBottom: SPACING.sm,
     paddingLeft: SPACING.md,

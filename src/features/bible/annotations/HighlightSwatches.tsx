@@ -1,11 +1,12 @@
 import { useLingui } from "@lingui/react/macro";
-import { PRESSED_SCALES, RADII, SIZES } from "@worship/tokens";
+import { PRESSED_SCALES, SIZES } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { Touchable } from "@/src/components/controls/Touchable";
 import { useColors } from "@/src/components/theme/use-theme";
 import { HIGHLIGHT_STYLES } from "./highlight-styles";
+import { HighlightBadge } from "./HighlightBadge";
 import type { PassageActions } from "./use-passage-actions";
 
 /** The five highlight colours, and an eraser when the selection has a highlight. */
@@ -14,24 +15,26 @@ export function HighlightSwatches({ actions }: { actions: PassageActions }): Rea
   const colors = useColors();
   return (
     <View style={styles.row}>
-      {HIGHLIGHT_STYLES.map(({ color, name, fill, ring }) => (
-        <Touchable
-          key={color}
-          aria-label={t(name)}
-          accessibilityState={{ selected: color === actions.highlightColor }}
-          pressedScale={PRESSED_SCALES.icon}
-          onPress={() => actions.setHighlight(color)}
-          style={styles.target}
-        >
-          <View
-            style={[
-              styles.swatch,
-              { backgroundColor: fill, borderColor: ring },
-              color === actions.highlightColor && { borderWidth: 3, borderColor: colors.primary },
-            ]}
-          />
-        </Touchable>
-      ))}
+      {HIGHLIGHT_STYLES.map((highlight) => {
+        const isCurrent = highlight.color === actions.highlightColor;
+        return (
+          <Touchable
+            key={highlight.color}
+            aria-label={t(highlight.name)}
+            aria-current={isCurrent}
+            accessibilityState={{ selected: isCurrent }}
+            pressedScale={PRESSED_SCALES.icon}
+            onPress={() => actions.setHighlight(highlight.color)}
+            style={styles.target}
+          >
+            <HighlightBadge
+              highlight={highlight}
+              size={32}
+              style={isCurrent && { borderWidth: 3, borderColor: colors.primary }}
+            />
+          </Touchable>
+        );
+      })}
       <IconButton
         icon="eraser"
         label={t`Remove highlight`}
@@ -50,5 +53,4 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  swatch: { width: 30, height: 30, borderRadius: RADII.pill, borderWidth: 1.5 },
 });

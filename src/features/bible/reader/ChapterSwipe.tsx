@@ -28,8 +28,8 @@ export function ChapterSwipe({
     .runOnJS(true)
     .activeOffsetX([-SPACING.xl, SPACING.xl])
     .failOffsetY([-SPACING.lg, SPACING.lg])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) < TURN_DISTANCE) return;
+    .onEnd(({ translationX }, isCompleted) => {
+      if (!isCompleted || Math.abs(translationX) < TURN_DISTANCE) return;
       const isForward = direction === "rtl" ? translationX > 0 : translationX < 0;
       (isForward ? onNext : onPrevious)?.();
     });

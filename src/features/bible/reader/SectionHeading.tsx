@@ -27,7 +27,7 @@ export function SectionHeading({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openParallel = (reference: string): void => {
     setIsSheetOpen(false);
-    openPassage(reference);
+    openPassage(reference, { translationId: translation.id });
   };
   return (
     <View style={styles.row}>
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
     alignItems: "center",
-    paddingLeft: SPACING.md,
+    paddingLeft: SPACING.lg,
   },
   heading: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { Icon } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
 import { createThemedStyles, useColors } from "@/src/components/theme/use-theme";
 import { getHighlightStyle } from "../annotations/highlight-styles";
+import { HighlightBadge } from "../annotations/HighlightBadge";
 import { SectionHeading } from "./SectionHeading";
 import type { ChapterContent } from "./use-chapter";
 import { VerseCell } from "./VerseCell";
@@ -80,9 +81,6 @@ export const VerseRow = memo(function VerseRow({
         role="checkbox"
         aria-checked={isSelected}
         aria-current={isSpoken}
-        accessibilityHint={[highlight && t(highlight.name), isBookmarked && t`Bookmark`]
-          .filter(Boolean)
-          .join(", ")}
         delayLongPress={LONG_PRESS_DELAY_MS}
         pressedScale={0.99}
         onPress={() => onPress(reference)}
@@ -103,8 +101,13 @@ export const VerseRow = memo(function VerseRow({
             />
           </View>
         ))}
+        {highlight && (
+          <View role="img" aria-label={t(highlight.name)} style={styles.highlightBadge}>
+            <HighlightBadge highlight={highlight} size={18} />
+          </View>
+        )}
         {isBookmarked && (
-          <View testID="bookmark" style={styles.bookmark}>
+          <View testID="bookmark" role="img" aria-label={t`Bookmark`} style={styles.bookmark}>
             <Icon name="bookmark" size={16} color={textColor ? "outline" : "accent"} />
           </View>
         )}
@@ -132,7 +135,8 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 44,
     justifyContent: "center",
     marginVertical: 1,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.row,
   },
@@ -154,7 +158,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.gold,
   },
   spokenMarker: { backgroundColor: colors.primary },
-  bookmark: { position: "absolute", top: 0, right: -2 },
+  highlightBadge: { position: "absolute", top: 9, left: -5 },
+  bookmark: { position: "absolute", top: 0, right: -3 },
   note: {
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
