@@ -9,11 +9,17 @@ const LampstandScreen = createLazyComponent(
 );
 
 export default function LampstandRoute(): ReactNode {
-  const params = useLocalSearchParams<{ ref?: string; topic?: string; pray?: string }>();
+  const params = useLocalSearchParams<{
+    ref?: string;
+    topic?: string;
+    translation?: string;
+    pray?: string;
+  }>();
   return (
     <LampstandScreen
       referenceCode={params.ref}
       topicId={params.topic}
+      translationId={params.translation}
       startsWithPrayer={params.pray === "1"}
     />
   );

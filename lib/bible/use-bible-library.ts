@@ -1,4 +1,4 @@
-import type { Bible, Translation } from "@worship/core/bible/bible";
+import { type Bible, isLocalTranslation, type Translation } from "@worship/core/bible/bible";
 import { createEsvBible } from "@worship/core/bible/online/esv-api";
 import { createOnlineBible } from "@worship/core/bible/online/free-use-api";
 import { useMemo } from "react";
@@ -44,6 +44,20 @@ export function findBible(
   translationId: string | null | undefined,
 ): Bible | undefined {
   return bibles.find(({ translation }) => translation.id === translationId);
+}
+
+export function listLocalBibles({ bibles }: BibleLibrary): Bible[] {
+  return bibles.filter(({ translation }) => isLocalTranslation(translation));
+}
+
+/** Returns `bible` when it is on the device, else one in its language that is, else the default. */
+export function findClosestLocalBible(library: BibleLibrary, bible: Bible): Bible {
+  if (isLocalTranslation(bible.translation)) return bible;
+  return (
+    listLocalBibles(library).find(
+      ({ translation }) => translation.lang === bible.translation.lang,
+    ) ?? library.defaultBible
+  );
 }
 
 /** Lists the user's Bibles without a network request. */

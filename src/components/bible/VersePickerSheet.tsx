@@ -30,23 +30,28 @@ import { VerseText } from "./VerseText";
 
 interface VersePickerSheetProps {
   readonly title: string;
-  /** The sheet closes after this call. */
-  readonly onPick: (reference: Reference) => void;
+  /**
+   * `translationId` is set when the search matched a translation other than the default. The sheet
+   * closes after this call.
+   */
+  readonly onPick: (reference: Reference, translationId?: string) => void;
   readonly onClose: () => void;
 }
 
 function VerseRangeList({
   selection,
+  translationId,
   onChange,
 }: {
   selection: Reference;
+  translationId: string | undefined;
   onChange: (selection: Reference) => void;
 }): ReactNode {
   const colors = useColors();
   const [initialVerse] = useState(selection.verse ?? 1);
   const wholeChapter = createReference(selection.book, selection.chapter);
   return (
-    <QueryView query={usePassage(encodeReference(wholeChapter))}>
+    <QueryView query={usePassage(encodeReference(wholeChapter), translationId)}>
       {(passage) =>
         passage && (
           <VirtualList
@@ -91,11 +96,12 @@ export function VersePickerSheet({ title, onPick, onClose }: VersePickerSheetPro
   const libraryQuery = useBibleLibrary();
   const [query, setQuery] = useState("");
   const [selection, setSelection] = useState<Reference | null>(null);
+  const [translationId, setTranslationId] = useState<string>();
   const reference = selection ?? parseReference(query);
   const passageName = reference && formatReference(reference, uiLang);
   const confirmPick = (): void => {
     if (!reference) return;
-    onPick(reference);
+    onPick(reference, translationId);
     onClose();
   };
 
@@ -112,12 +118,19 @@ export function VersePickerSheet({ title, onPick, onClose }: VersePickerSheetPro
         <>
           <PickerStepHeader
             title={formatReference(createReference(selection.book, selection.chapter), uiLang)}
-            onBack={() => setSelection(null)}
+            onBack={() => {
+              setSelection(null);
+              setTranslationId(undefined);
+            }}
           />
           <Text variant="supporting" color="textMuted" style={styles.hint}>
             {t`Tap the first and the last verse, or add the whole chapter.`}
           </Text>
-          <VerseRangeList selection={selection} onChange={setSelection} />
+          <VerseRangeList
+            selection={selection}
+            translationId={translationId}
+            onChange={setSelection}
+          />
         </>
       ) : (
         <>
@@ -136,7 +149,10 @@ export function VersePickerSheet({ title, onPick, onClose }: VersePickerSheetPro
                   bible={defaultBible}
                   fallbackBibles={bibles}
                   query={query}
-                  onPick={(picked) => setSelection(picked)}
+                  onPick={(picked, bible) => {
+                    setSelection(picked);
+                    if (bible !== defaultBible) setTranslationId(bible.translation.id);
+                  }}
                 />
               )}
             </QueryView>

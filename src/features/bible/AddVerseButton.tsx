@@ -13,9 +13,9 @@ export function AddVerseButton({ plan }: { plan: ServicePlan }): ReactNode {
   const { t, i18n } = useLingui();
   const database = useDatabase();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const addVerse = (reference: Reference): void =>
+  const addVerse = (reference: Reference, translationId?: string): void =>
     void appendSetItems(database, plan.setlist.id, [
-      createVerseItemFields(reference, i18n.locale),
+      createVerseItemFields(reference, i18n.locale, translationId),
     ]).catch(reportWriteFailure);
   return (
     <>

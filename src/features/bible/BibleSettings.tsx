@@ -1,7 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
-import { isLocalTranslation } from "@worship/core/bible/bible";
 import { type ReactNode, useState } from "react";
-import { useBibleLibrary } from "@/lib/bible/use-bible-library";
+import { listLocalBibles, useBibleLibrary } from "@/lib/bible/use-bible-library";
 import { useBibleSettings } from "@/lib/bible/use-bible-settings";
 import { SecretRow } from "@/src/components/forms/SecretRow";
 import { LinkRow } from "@/src/components/layout/LinkRow";
@@ -38,10 +37,10 @@ export function BibleSettings(): ReactNode {
       {isChoiceOpen && library && (
         <ChoiceSheet
           label={t`Default translation`}
-          options={library.bibles
-            .map(({ translation }) => translation)
-            .filter(isLocalTranslation)
-            .map(({ id, name }) => ({ value: id, label: name }))}
+          options={listLocalBibles(library).map(({ translation: { id, name } }) => ({
+            value: id,
+            label: name,
+          }))}
           value={library.defaultBible.translation.id}
           onChange={(defaultTranslationId) =>
             useBibleSettings.setState({ defaultTranslationId, readerTranslationId: null })

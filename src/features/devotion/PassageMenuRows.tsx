@@ -3,7 +3,11 @@ import type { ReactNode } from "react";
 import { LinkRow } from "@/src/components/layout/LinkRow";
 import type { SlotProps } from "@/src/components/slots/FeatureSlot";
 
-export function PassageMenuRows({ reference, closeMenu }: SlotProps["passageMenu"]): ReactNode {
+export function PassageMenuRows({
+  reference,
+  translationId,
+  closeMenu,
+}: SlotProps["passageMenu"]): ReactNode {
   const { t } = useLingui();
   return (
     <>
@@ -16,7 +20,7 @@ export function PassageMenuRows({ reference, closeMenu }: SlotProps["passageMenu
       <LinkRow
         icon="candle"
         title={t`Open in Lampstand`}
-        href={{ pathname: "/lampstand", params: { ref: reference } }}
+        href={{ pathname: "/lampstand", params: { ref: reference, translation: translationId } }}
         closeMenu={closeMenu}
       />
     </>

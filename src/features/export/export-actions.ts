@@ -1,4 +1,5 @@
 import type { I18n } from "@lingui/core";
+import { getVerseItemTranslationId } from "@worship/core/bible/verse-set-item";
 import { createLibraryArchive } from "@worship/core/export/library-archive";
 import type { PrintablePage } from "@worship/core/export/printable-document";
 import { renderChordPro } from "@worship/core/export/render-chordpro";
@@ -42,7 +43,8 @@ async function loadServicePages(
   for (const item of plan.items) {
     const song = arrangeItem(item);
     if (song) pages.push(createChartPage(i18n, song));
-    const passage = item.verseRef && (await loadPassage(reader, item.verseRef));
+    const passage =
+      item.verseRef && (await loadPassage(reader, item.verseRef, getVerseItemTranslationId(item)));
     if (passage) pages.push(createReadingPage(passage));
   }
   return pages;

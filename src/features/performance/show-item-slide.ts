@@ -1,3 +1,4 @@
+import { getVerseItemTranslationId } from "@worship/core/bible/verse-set-item";
 import { buildSongSlides, buildVerseSlides } from "@worship/core/slides/build-slides";
 import type { PlannedItem } from "@/lib/sets/service-plan";
 import type { SqlReader } from "@/lib/storage/database";
@@ -11,7 +12,9 @@ export async function showItemSlide(
   item: PlannedItem,
   slideIndex: number,
 ): Promise<boolean> {
-  const passage = item.verseRef ? await loadLivePassage(reader, item.verseRef) : null;
+  const passage = item.verseRef
+    ? await loadLivePassage(reader, item.verseRef, getVerseItemTranslationId(item))
+    : null;
   const slides = item.song ? buildSongSlides(item.song) : buildVerseSlides(passage?.verses ?? []);
   const slide = slides[slideIndex];
   if (!slide) return false;

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { getVerseItemTranslationId } from "@worship/core/bible/verse-set-item";
 import { type LiveItem, parseUnplannedId } from "@worship/core/performance/live-set";
 import { type LivePassage, pairPassages } from "@worship/core/performance/pair-passages";
 import { loadPassage } from "@/lib/bible/local-bibles";
@@ -14,25 +15,27 @@ type LivePassageResult = Pick<UseQueryResult<LivePassage | null>, "data" | "erro
 export async function loadLivePassage(
   reader: SqlReader,
   verseRef: string,
+  translationId: string | undefined,
 ): Promise<LivePassage | null> {
   const { secondTranslationId } = usePerformanceSettings.getState();
-  const passage = await loadPassage(reader, verseRef);
+  const passage = await loadPassage(reader, verseRef, translationId);
   const secondPassage = secondTranslationId
     ? await loadPassage(reader, verseRef, secondTranslationId)
     : null;
   return passage && pairPassages(passage, secondPassage);
 }
 
+function getTranslationId(item: LiveItem | null): string | undefined {
+  if (!item?.verseRef) return undefined;
+  const target = parseUnplannedId(item.id);
+  return target?.type === "verse" ? target.translationId : getVerseItemTranslationId(item);
+}
+
 /** Reads a verse item from the Bibles on this device, so that no licensed text is shown or sent. */
 export function useLivePassage(item: LiveItem | null): LivePassageResult {
   const verseRef = item?.verseRef ?? "";
-  const target = parseUnplannedId(item?.id ?? "");
   const secondTranslationId = usePerformanceSettings((settings) => settings.secondTranslationId);
-  const {
-    data: passage,
-    error,
-    refetch,
-  } = usePassage(verseRef, target?.type === "verse" ? target.translationId : undefined);
+  const { data: passage, error, refetch } = usePassage(verseRef, getTranslationId(item));
   const { data: secondPassage = null, isPending } = usePassage(
     secondTranslationId ? verseRef : "",
     secondTranslationId ?? undefined,

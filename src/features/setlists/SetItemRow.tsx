@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import { getVerseItemTranslationId } from "@worship/core/bible/verse-set-item";
 import type { SetItemType } from "@worship/core/sets/setlist";
 import { formatDuration } from "@worship/core/text/duration";
 import { RADII, SHADOWS, SIZES, SPACING } from "@worship/tokens";
@@ -6,6 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Sortable from "react-native-sortables";
 import type { PlannedItem } from "@/lib/sets/service-plan";
+import { TranslationBadge } from "@/src/components/bible/TranslationBadge";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { Touchable } from "@/src/components/controls/Touchable";
 import { KeyBadge } from "@/src/components/songs/KeyBadge";
@@ -45,6 +47,12 @@ export function SetItemRow({
     item.isDurationEstimated ? t`about ${duration}` : duration,
     item.servingPeople.join(", "),
   ];
+  const badge =
+    item.type === "verse" ? (
+      <TranslationBadge translationId={getVerseItemTranslationId(item)} />
+    ) : (
+      <KeyBadge keyName={item.keyOverride ?? item.song?.key ?? ""} />
+    );
   return (
     <View style={styles.card}>
       <Touchable testID="set-item" onPress={onPress} style={styles.summary}>
@@ -71,7 +79,7 @@ export function SetItemRow({
             </Text>
           ) : null}
         </View>
-        {!showsMoveButtons && <KeyBadge keyName={item.keyOverride ?? item.song?.key ?? ""} />}
+        {!showsMoveButtons && badge}
       </Touchable>
       {showsMoveButtons ? (
         <>

@@ -8,6 +8,7 @@ import type { Song } from "@worship/core/songs/song";
 import { formatDuration } from "@worship/core/text/duration";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
+import { TranslationField } from "@/src/components/bible/TranslationField";
 import { Button } from "@/src/components/controls/Button";
 import { FieldRow } from "@/src/components/forms/FieldRow";
 import { FormSheet } from "@/src/components/forms/FormSheet";
@@ -91,6 +92,13 @@ export function SetItemSheet({
           />
         )}
       </FieldRow>
+      {fields.type === "verse" && (
+        <Controller
+          control={control}
+          name="keyOverride"
+          render={({ field }) => <TranslationField value={field.value} onChange={field.onChange} />}
+        />
+      )}
       <FormTextField
         control={control}
         name="servingPeople"

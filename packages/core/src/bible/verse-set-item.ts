@@ -11,13 +11,28 @@ function countVerses({ book, chapter, verse, endChapter, endVerse }: Reference):
   return earlierVerseCount + (endVerse ?? counts.at(-1) ?? 0) - (verse ?? 1) + 1;
 }
 
-/** Creates a set item that holds only the reference, with an estimate of the time to read it. */
-export function createVerseItemFields(reference: Reference, language: string): SetItemFields {
+/**
+ * Creates a set item that holds no verse text, with an estimate of the time to read it. Without
+ * `translationId`, each device shows the item in its default translation.
+ */
+export function createVerseItemFields(
+  reference: Reference,
+  language: string,
+  translationId?: string,
+): SetItemFields {
   return createSetItemFields({
     type: "verse",
     verseRef: encodeReference(reference),
     label: formatReference(reference, language),
     durationSec: Math.max(MIN_DURATION_SEC, countVerses(reference) * SECONDS_PER_VERSE),
     isDurationEstimated: true,
+    keyOverride: translationId ?? null,
   });
+}
+
+/** Returns the `translationId` of a verse item. */
+export function getVerseItemTranslationId({
+  keyOverride,
+}: Pick<SetItemFields, "keyOverride">): string | undefined {
+  return keyOverride ?? undefined;
 }

@@ -21,6 +21,7 @@ export interface SetItemFields {
   readonly durationSec: number;
   /** True until the user or the chart states the duration. */
   readonly isDurationEstimated: boolean;
+  /** Replaces the item's default: the key of a song, or the translation id of a verse. */
   readonly keyOverride: string | null;
   readonly notes: string;
   readonly servingPeople: readonly string[];

@@ -12,6 +12,7 @@ import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { createAnnotation } from "@/lib/bible/annotation-repository";
+import { type BibleLibrary, findClosestLocalBible } from "@/lib/bible/use-bible-library";
 import { useReferenceLanguage } from "@/src/components/bible/use-reference-language";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { ListRow } from "@/src/components/layout/ListRow";
@@ -26,6 +27,7 @@ import { NoteSheet } from "./NoteSheet";
 import { usePassageActions } from "./use-passage-actions";
 
 interface SelectionActionsProps {
+  readonly library: BibleLibrary;
   readonly bible: Bible;
   readonly selection: Reference;
   readonly isMenuOpen: boolean;
@@ -36,6 +38,7 @@ interface SelectionActionsProps {
 
 /** The bar and the menu for the selected verses. */
 export function SelectionActions({
+  library,
   bible,
   selection,
   isMenuOpen,
@@ -53,6 +56,7 @@ export function SelectionActions({
   };
   const actions = usePassageActions(bible, selection, finishAction);
   const translationId = bible.translation.id;
+  const localTranslationId = findClosestLocalBible(library, bible).translation.id;
   const referenceCode = encodeReference(selection);
   const passageName = formatReference(selection, language);
   const bookmark = actions.isBookmarked
@@ -125,7 +129,7 @@ export function SelectionActions({
       {newNote && <NoteSheet note={newNote} onClose={finishAction} />}
       {isSetlistSheetOpen && (
         <AddToSetlistSheet
-          getItems={async () => [createVerseItemFields(selection, language)]}
+          getItems={async () => [createVerseItemFields(selection, language, localTranslationId)]}
           onClose={finishAction}
         />
       )}

@@ -156,6 +156,7 @@ export function Reader({ library, isTab, request }: ReaderProps): ReactNode {
         <View style={styles.bars}>
           {selection ? (
             <SelectionActions
+              library={library}
               bible={bible}
               selection={selection}
               isMenuOpen={isMenuOpen}

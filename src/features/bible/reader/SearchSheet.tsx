@@ -1,11 +1,15 @@
 import { useLingui } from "@lingui/react/macro";
-import { type Bible, isLocalTranslation } from "@worship/core/bible/bible";
+import type { Bible } from "@worship/core/bible/bible";
 import { parseReferenceList } from "@worship/core/bible/parse-reference";
 import type { Reference } from "@worship/core/bible/reference";
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import type { BibleLibrary } from "@/lib/bible/use-bible-library";
+import {
+  type BibleLibrary,
+  findClosestLocalBible,
+  listLocalBibles,
+} from "@/lib/bible/use-bible-library";
 import { SearchResults } from "@/src/components/bible/SearchResults";
 import { Chip } from "@/src/components/controls/Chip";
 import { SearchField } from "@/src/components/forms/SearchField";
@@ -30,12 +34,9 @@ export function SearchSheet({
   onClose,
 }: SearchSheetProps): ReactNode {
   const { t } = useLingui();
-  const localBibles = library.bibles.filter(({ translation }) => isLocalTranslation(translation));
-  // An online translation has no index, so one on the device is searched in its place.
-  const initialBible =
-    localBibles.find((bible) => bible === readerBible) ??
-    localBibles.find(({ translation }) => translation.lang === readerBible.translation.lang) ??
-    library.defaultBible;
+  const localBibles = listLocalBibles(library);
+  // An online translation has no index, so one on the device is searched instead.
+  const initialBible = findClosestLocalBible(library, readerBible);
   const [bible, setBible] = useState(initialBible);
   const [query, setQuery] = useState(initialQuery);
   const examples = [t`John 3:16`, t`Psalm 23`, t`prodigal son`, t`eternal life`, t`Lord's Prayer`];

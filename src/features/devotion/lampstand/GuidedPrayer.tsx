@@ -41,9 +41,11 @@ const PRAYER_STEPS = [
 /** A short prayer around one verse. The user sets the pace. */
 export function GuidedPrayer({
   referenceCode,
+  translationId,
   onFinish,
 }: {
   referenceCode: string;
+  translationId: string | undefined;
   onFinish: () => void;
 }): ReactNode {
   const { t } = useLingui();
@@ -78,7 +80,9 @@ export function GuidedPrayer({
       <Text variant="quote" scale={step.showsVerse ? 1 : PROMPT_SCALE} style={styles.centered}>
         {prompt}
       </Text>
-      {step.showsVerse && <LampstandVerse referenceCode={referenceCode} />}
+      {step.showsVerse && (
+        <LampstandVerse referenceCode={referenceCode} translationId={translationId} />
+      )}
       {stepIndex === PRAYER_STEPS.length - 1 && (
         <Button label={t`Amen`} style={styles.finishButton} onPress={onFinish} />
       )}

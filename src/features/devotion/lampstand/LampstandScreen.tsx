@@ -26,6 +26,8 @@ interface LampstandScreenProps {
   readonly referenceCode?: string;
   /** A Manna topic whose verses are the pages. */
   readonly topicId?: string;
+  /** Without it, the default translation. */
+  readonly translationId?: string;
   readonly startsWithPrayer: boolean;
 }
 
@@ -41,6 +43,7 @@ async function loadPageCodes(referenceCode?: string, topicId?: string): Promise<
 function LampstandPages({
   pageCodes,
   referenceCode = "",
+  translationId,
   startsWithPrayer,
 }: LampstandScreenProps & { pageCodes: readonly string[] }): ReactNode {
   const { t } = useLingui();
@@ -54,6 +57,7 @@ function LampstandPages({
         <AppBar />
         <GuidedPrayer
           referenceCode={pageCode}
+          translationId={translationId}
           onFinish={startsWithPrayer ? navigateBack : () => setIsPraying(false)}
         />
       </>
@@ -69,7 +73,7 @@ function LampstandPages({
         <IconButton
           icon="book-open-variant"
           label={t`Read the chapter`}
-          onPress={() => openPassage(pageCode)}
+          onPress={() => openPassage(pageCode, { translationId })}
         />
       </AppBar>
       <LampstandPage
@@ -82,7 +86,7 @@ function LampstandPages({
           />
         }
       >
-        <LampstandVerse key={replayCount} referenceCode={pageCode} />
+        <LampstandVerse key={replayCount} referenceCode={pageCode} translationId={translationId} />
       </LampstandPage>
     </>
   );

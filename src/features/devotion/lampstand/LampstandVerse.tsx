@@ -5,11 +5,17 @@ import { Notice } from "@/src/components/states/Notice";
 import { QueryView } from "@/src/components/states/QueryView";
 import { RevealedPassage } from "./RevealedPassage";
 
-/** Loads a passage in the user's translation, and reveals it afresh whenever it changes. */
-export function LampstandVerse({ referenceCode }: { referenceCode: string }): ReactNode {
+/** Loads a passage, and reveals it afresh whenever it changes. */
+export function LampstandVerse({
+  referenceCode,
+  translationId,
+}: {
+  referenceCode: string;
+  translationId: string | undefined;
+}): ReactNode {
   const { t } = useLingui();
   return (
-    <QueryView query={usePassage(referenceCode)}>
+    <QueryView query={usePassage(referenceCode, translationId)}>
       {(passage) =>
         passage ? (
           <RevealedPassage key={referenceCode} passage={passage} />
