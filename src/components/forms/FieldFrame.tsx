@@ -2,6 +2,7 @@ import { RADII, SIZES, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "../text/Text";
+import { VoiceOverAnnouncement } from "../text/VoiceOverAnnouncement";
 import { createThemedStyles } from "../theme/use-theme";
 
 export interface FieldFrameProps {
@@ -30,9 +31,12 @@ export function FieldFrame({
         {children}
       </View>
       {error ? (
-        <Text role="alert" variant="supporting" color="error">
-          {error}
-        </Text>
+        <View role="alert" aria-live="polite">
+          <Text variant="supporting" color="error">
+            {error}
+          </Text>
+          <VoiceOverAnnouncement speaksOnMount text={`${label}: ${error}`} />
+        </View>
       ) : null}
       {hint && !error ? (
         <Text variant="supporting" color="textMuted">

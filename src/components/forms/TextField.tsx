@@ -12,6 +12,7 @@ export function TextField({
   hint,
   error,
   style,
+  onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -22,7 +23,10 @@ export function TextField({
         {...inputProps}
         aria-label={label}
         style={[styles.input, inputProps.multiline && styles.multiline, style]}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

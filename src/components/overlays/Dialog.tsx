@@ -37,7 +37,7 @@ export function Dialog({
   const styles = useStyles();
   return (
     <Overlay label={title} alignment="center" surfaceStyle={styles.dialog} onClose={onCancel}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.badge}>
           <Icon name={icon} color={isDestructive ? "error" : "primary"} />
         </View>

@@ -26,6 +26,7 @@ export const SongRow = memo(function SongRow({
   return (
     <Touchable
       testID="song-row"
+      accessibilityState={{ selected: isSelected }}
       onPressIn={() => prefetchSong(database, song.id)}
       onPress={() => onPress(song.id)}
       style={[styles.row, isSelected && styles.selected]}

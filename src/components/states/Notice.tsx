@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, type IconName } from "../text/Icon";
 import { Text } from "../text/Text";
+import { VoiceOverAnnouncement } from "../text/VoiceOverAnnouncement";
 import { createThemedStyles } from "../theme/use-theme";
 
 type NoticeTone = "info" | "success" | "warning" | "error";
@@ -21,16 +22,22 @@ const TONE_ICONS: Record<NoticeTone, { name: IconName; color: ColorRole }> = {
   error: { name: "alert-circle-outline", color: "error" },
 };
 
-/** A message that stays in the flow of a screen. */
+/** A message that stays in the flow of a screen. Screen readers announce an error or a success. */
 export function Notice({ tone = "info", message, children }: NoticeProps): ReactNode {
   const styles = useStyles();
+  const isAnnounced = tone === "error" || tone === "success";
   return (
-    <View role={tone === "error" ? "alert" : undefined} style={styles.notice}>
+    <View
+      role={tone === "error" ? "alert" : undefined}
+      aria-live={isAnnounced ? "polite" : undefined}
+      style={styles.notice}
+    >
       <Icon {...TONE_ICONS[tone]} size={20} />
       <View style={styles.content}>
         <Text variant="supporting">{message}</Text>
         {children}
       </View>
+      {isAnnounced && <VoiceOverAnnouncement speaksOnMount text={message} />}
     </View>
   );
 }

@@ -29,7 +29,11 @@ export function SetlistRow({ setlist, isSelected, onPress }: SetlistRowProps): R
     formatMinutes(i18n, setlist.totalDurationSec),
   ];
   return (
-    <Touchable onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
+    <Touchable
+      accessibilityState={{ selected: isSelected }}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selected]}
+    >
       <View style={styles.dateTile}>
         {date ? (
           <>
