@@ -13,7 +13,7 @@ async function runInspect([commandName, ...args]: string[]): Promise<void> {
   }
   const { command } = await commandFile.load();
   if (command.needsContent)
-    runTool(process.execPath, ["--import", "tsx", "scripts/content/build-content.ts"]);
+    runTool(process.execPath, ["--require", "tsx/cjs", "scripts/content/build-content.ts"]);
   const { output, hasFailure } = await command.run(args);
   console.log(JSON.stringify(output, null, 2));
   if (hasFailure) process.exitCode = 1;

@@ -118,6 +118,8 @@ async function buildContent(): Promise<void> {
   const stepFiles = listModules<{ step: ContentStep }>(STEPS_DIRECTORY);
   if (stepFiles.every(({ name }) => isCompleteAndUnchanged(name))) return;
 
+  // The ES module hooks take a worker thread to start, so only a run that imports steps registers them.
+  (await import("tsx/esm/api")).register();
   const steps = await Promise.all(
     stepFiles.map(async ({ name, load }) => ({
       name,
