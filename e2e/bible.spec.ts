@@ -141,6 +141,19 @@ test("a typed reference becomes a verse item of a service", async ({ page }) => 
   await expect(page.getByTestId("set-item")).toContainText("Psalm 23:1-3");
 });
 
+test("a verse item is performed in the translation it was added from", async ({ page }) => {
+  await createService(page, "Saturday");
+  const serviceUrl = page.url();
+  await page.goto("/bible?ref=PSA 23&translation=KJV");
+  await getVerse(page, 1).click();
+  await getButton(page, "Add to setlist").click();
+  await getButton(page.getByRole("dialog"), /^Saturday/).click();
+  await expect(page.getByRole("status")).toContainText("Saturday");
+  await page.goto(serviceUrl);
+  await getButton(page, "Perform").click();
+  await expect(page.getByText("I shall not want")).toBeVisible();
+});
+
 test("a song shows the verse linked to it", async ({ page }) => {
   await importCharts(page, [AMAZING_GRACE]);
   await openSong(page, "Amazing Grace");
@@ -165,6 +178,17 @@ test.describe("online translations", () => {
     await expect(page.getByText(/verses in GSP/)).toBeVisible();
     await page.goto("/translations");
     await expect(page.getByRole("alert")).toContainText("Needs connection");
+  });
+
+  test("a link opens the same psalm in a translation with Septuagint numbering", async ({
+    page,
+  }) => {
+    await page.goto("/translations");
+    await page.getByRole("searchbox").fill("septuagint");
+    await getButton(page, /SEP Septuagint/).click();
+    await getButton(page, "Read online").click();
+    await page.goto("/bible?ref=PSA 121");
+    await expect(getVerse(page, 1)).toContainText(/\(120:1\)\s+I will lift up mine eyes/);
   });
 
   test("a Hindi interface offers a Hindi Bible", async ({ page }) => {

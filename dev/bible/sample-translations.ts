@@ -33,6 +33,14 @@ function createPsalm117(bookName: string, texts: readonly string[]): SampleText 
   };
 }
 
+/** Psalms 117 to 146 of `source`, which the Septuagint numbers 116 to 145. */
+function createSeptuagintPsalms(source: Bible): SampleText {
+  return {
+    listBooks: async () => [{ code: "PSA", name: "Psalms", firstChapter: 116, lastChapter: 145 }],
+    readChapter: ({ book, chapter }) => source.readChapter({ book, chapter: chapter + 1 }),
+  };
+}
+
 export function createSampleTranslations(): SampleTranslation[] {
   const asv = createBundledBible(nodeContent, "ASV");
   const gospels: SampleText = {
@@ -43,6 +51,13 @@ export function createSampleTranslations(): SampleTranslation[] {
   return [
     { ...ENGLISH, id: "eng_whole", shortName: "WHL", name: "Whole sample (ASV text)", text: asv },
     { ...ENGLISH, id: "eng_gospels", shortName: "GSP", name: "Two Gospels sample", text: gospels },
+    {
+      ...ENGLISH,
+      id: "eng_septuagint",
+      shortName: "SEP",
+      name: "Septuagint numbering sample",
+      text: createSeptuagintPsalms(asv),
+    },
     {
       ...ENGLISH,
       id: "eng_html",

@@ -4,6 +4,7 @@ import {
   FALLBACK_TRANSLATION_ID,
   listBundledTranslations,
 } from "@worship/core/bible/bundled-bible";
+import { renumberBible } from "@worship/core/bible/numbering/renumber-bible";
 import { findPassage, type Passage } from "@worship/core/bible/passage";
 import { decodeReference } from "@worship/core/bible/reference";
 import { bundledContent } from "../content/bundled-content";
@@ -32,7 +33,7 @@ function getBundledBible(translationId: string): Bible {
 export function getLocalBible(reader: SqlReader, translation: Translation): Bible {
   if (translation.storage === "bundled") return getBundledBible(translation.id);
   if (!biblesById.has(translation.id))
-    biblesById.set(translation.id, createDownloadedBible(reader, translation));
+    biblesById.set(translation.id, renumberBible(createDownloadedBible(reader, translation)));
   return biblesById.get(translation.id)!;
 }
 

@@ -1,4 +1,5 @@
 import { type Bible, isLocalTranslation, type Translation } from "@worship/core/bible/bible";
+import { renumberBible } from "@worship/core/bible/numbering/renumber-bible";
 import { createEsvBible } from "@worship/core/bible/online/esv-api";
 import { createOnlineBible } from "@worship/core/bible/online/free-use-api";
 import { useMemo } from "react";
@@ -29,7 +30,7 @@ let esvSession: { readonly key: string; readonly bible: Bible } | null = null;
 
 function getOnlineBible({ freeUseApi }: BibleEndpoints, translation: Translation): Bible {
   if (!onlineBiblesById.has(translation.id))
-    onlineBiblesById.set(translation.id, createOnlineBible(freeUseApi, translation));
+    onlineBiblesById.set(translation.id, renumberBible(createOnlineBible(freeUseApi, translation)));
   return onlineBiblesById.get(translation.id)!;
 }
 

@@ -66,7 +66,11 @@ function ResultList({
   const { passages, verseIds, isApproximate, findMatchRanges } = result;
   const { abbreviation } = bible.translation;
   const verseCount = verseIds.length;
-  const visibleVerseIds = useMemo(() => verseIds.slice(0, visibleCount), [verseIds, visibleCount]);
+  // A renumbered translation can match one standard verse in each of its printed verses.
+  const visibleVerseIds = useMemo(
+    () => [...new Set(verseIds.slice(0, visibleCount))],
+    [verseIds, visibleCount],
+  );
   const pickReference = (reference: Reference): void => onPick(reference, bible);
   const header = (
     <>

@@ -60,6 +60,11 @@ export async function readAlignedChapter(
   return rows;
 }
 
+/** Returns whether the translation at `columnIndex` prints any verse under another number. */
+export function hasRenumberedVerses(rows: readonly AlignedRow[], columnIndex: number): boolean {
+  return rows.some(({ cells }) => cells[columnIndex]?.some(({ printedNumber }) => printedNumber));
+}
+
 /** Returns whether the translations end the chapter at different verses that no table relates. */
 export function hasUnmappedNumbering(rows: readonly AlignedRow[]): boolean {
   return (

@@ -3,8 +3,11 @@ import { COUNTERPART_VERSE_IDS } from "./versification";
 
 export type AnnotationKind = "highlight" | "bookmark" | "note";
 
+/** The `translationId` of an annotation on verses that the open translation numbers in its own way. */
+export const STANDARD_NUMBERING_ID = "standard";
+
 export interface AnnotationFields {
-  /** The translation that was open, whose numbering `ref` follows. */
+  /** The translation that was open, whose own numbering `ref` follows, or STANDARD_NUMBERING_ID. */
   readonly translationId: string;
   /** A stored reference. A highlight covers one verse. */
   readonly ref: string;

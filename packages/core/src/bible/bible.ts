@@ -1,4 +1,5 @@
 import { type BookCode, BOOKS, type ChapterLocation, getBook, getBookName } from "./books";
+import type { VerseLocation } from "./reference";
 
 export interface Translation {
   readonly id: string;
@@ -18,6 +19,8 @@ export interface Verse {
   readonly verse: number;
   /** Set when the translation joins several verses into one. */
   readonly endVerse?: number;
+  /** The translation's own number, such as `"22:1"`, when `verse` is not that. */
+  readonly printedNumber?: string;
   /** Plain text, never empty. A line feed separates lines of poetry. */
   readonly text: string;
   /** Start and end offsets in `text` of the words that the translators supplied. */
@@ -51,6 +54,8 @@ export interface Bible {
   readChapter(location: ChapterLocation): Promise<readonly Verse[]>;
   /** Absent when the text is not on the device. */
   readSearchIndex?(): Promise<Uint8Array>;
+  /** Converts the translation's own verse number. Absent when no verse is renumbered. */
+  findStandardVerse?(printed: VerseLocation): Promise<VerseLocation>;
 }
 
 export function isLocalTranslation({ storage }: Translation): boolean {

@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import type { Annotation } from "@worship/core/bible/annotations";
+import { type Annotation, STANDARD_NUMBERING_ID } from "@worship/core/bible/annotations";
 import type { Bible } from "@worship/core/bible/bible";
 import {
   encodeReference,
@@ -22,14 +22,19 @@ import { Text } from "@/src/components/text/Text";
 import { AddToSetlistSheet } from "@/src/features/setlists";
 import { TileButtons } from "@/src/components/controls/TileButtons";
 import { FloatingBar } from "../reader/FloatingBar";
+import { ComparisonSheet } from "./ComparisonSheet";
 import { HighlightSwatches } from "./HighlightSwatches";
 import { NoteSheet } from "./NoteSheet";
 import { usePassageActions } from "./use-passage-actions";
+
+type ActionSheet = "setlist" | "comparison";
 
 interface SelectionActionsProps {
   readonly library: BibleLibrary;
   readonly bible: Bible;
   readonly selection: Reference;
+  /** Whether `bible` prints verses of this chapter under other numbers. */
+  readonly isRenumbered: boolean;
   readonly isMenuOpen: boolean;
   readonly onMenuOpenChange: (isOpen: boolean) => void;
   readonly onReadAloud: (position: VerseLocation) => void;
@@ -41,6 +46,7 @@ export function SelectionActions({
   library,
   bible,
   selection,
+  isRenumbered,
   isMenuOpen,
   onMenuOpenChange,
   onReadAloud,
@@ -49,13 +55,14 @@ export function SelectionActions({
   const { t } = useLingui();
   const language = useReferenceLanguage(bible.translation);
   const [newNote, setNewNote] = useState<Annotation | null>(null);
-  const [isSetlistSheetOpen, setIsSetlistSheetOpen] = useState(false);
+  const [activeSheet, setActiveSheet] = useState<ActionSheet | null>(null);
   const finishAction = (): void => {
     onMenuOpenChange(false);
     onClear();
   };
-  const actions = usePassageActions(bible, selection, finishAction);
   const translationId = bible.translation.id;
+  const numberingId = isRenumbered ? STANDARD_NUMBERING_ID : translationId;
+  const actions = usePassageActions(bible, selection, numberingId, finishAction);
   const localTranslationId = findClosestLocalBible(library, bible).translation.id;
   const referenceCode = encodeReference(selection);
   const passageName = formatReference(selection, language);
@@ -65,12 +72,13 @@ export function SelectionActions({
 
   const openNoteSheet = (): void => {
     onMenuOpenChange(false);
-    setNewNote(createAnnotation({ translationId, ref: referenceCode, kind: "note" }));
+    setNewNote(createAnnotation({ translationId: numberingId, ref: referenceCode, kind: "note" }));
   };
-  const openSetlistSheet = (): void => {
+  const openSheet = (sheet: ActionSheet): void => {
     onMenuOpenChange(false);
-    setIsSetlistSheetOpen(true);
+    setActiveSheet(sheet);
   };
+  const openSetlistSheet = (): void => openSheet("setlist");
   const readFromSelection = (): void => {
     finishAction();
     onReadAloud({ book: selection.book, chapter: selection.chapter, verse: selection.verse ?? 1 });
@@ -114,6 +122,11 @@ export function SelectionActions({
               />
             </View>
             <ListRow icon="playlist-plus" title={t`Add to setlist`} onPress={openSetlistSheet} />
+            <ListRow
+              icon="translate"
+              title={t`Compare translations`}
+              onPress={() => openSheet("comparison")}
+            />
             <FeatureSlot
               name="passageMenu"
               props={{ reference: referenceCode, translationId, closeMenu: finishAction }}
@@ -127,7 +140,15 @@ export function SelectionActions({
         </Sheet>
       )}
       {newNote && <NoteSheet note={newNote} onClose={finishAction} />}
-      {isSetlistSheetOpen && (
+      {activeSheet === "comparison" && (
+        <ComparisonSheet
+          title={passageName}
+          library={library}
+          referenceCode={referenceCode}
+          onClose={finishAction}
+        />
+      )}
+      {activeSheet === "setlist" && (
         <AddToSetlistSheet
           getItems={async () => [createVerseItemFields(selection, language, localTranslationId)]}
           onClose={finishAction}

@@ -1,19 +1,18 @@
 import { useLingui } from "@lingui/react/macro";
 import { type Annotation, createAnnotationLookup } from "@worship/core/bible/annotations";
 import type { Bible } from "@worship/core/bible/bible";
-import { formatCitation, readPassage } from "@worship/core/bible/passage";
+import { findPassage, type Passage } from "@worship/core/bible/passage";
 import {
   createVerseReference,
   encodeReference,
   getVerseIdRange,
   type Reference,
 } from "@worship/core/bible/reference";
-import { setStringAsync } from "expo-clipboard";
-import { Share } from "react-native";
 import { createAnnotation, replaceAnnotations } from "@/lib/bible/annotation-repository";
 import { useAnnotations } from "@/lib/bible/use-annotations";
 import { useDatabase } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
+import { useQuotationActions } from "@/src/components/bible/use-quotation-actions";
 import { showToast } from "@/src/components/overlays/toast";
 
 export interface PassageActions {
@@ -26,16 +25,19 @@ export interface PassageActions {
   readonly shareText: () => void;
 }
 
-/** The immediate actions on verses of one chapter. Each ends with `onDone`. */
+/**
+ * The immediate actions on verses of one chapter. New annotations are stored with `translationId`.
+ * Each action ends with `onDone`.
+ */
 export function usePassageActions(
   bible: Bible,
   selection: Reference,
+  translationId: string,
   onDone: () => void,
 ): PassageActions {
   const { t } = useLingui();
   const database = useDatabase();
-  const { translation } = bible;
-  const translationId = translation.id;
+  const { copyPassage, sharePassage } = useQuotationActions();
   const { data: bookAnnotations = [] } = useAnnotations(selection.book);
   const annotations = createAnnotationLookup(bookAnnotations, translationId)(selection);
   const highlights = annotations.filter(({ kind }) => kind === "highlight");
@@ -56,23 +58,14 @@ export function usePassageActions(
       }),
     );
   };
-  const readQuotation = async (): Promise<string> => {
-    const verses = await readPassage(bible, selection);
-    return `${verses.map(({ text }) => text).join(" ")}\n${formatCitation({ reference: selection, translation })}`;
-  };
-  const copyQuotation = async (): Promise<void> => {
-    const isCopied = await readQuotation()
-      .then(setStringAsync)
-      .catch(() => false);
-    showToast(isCopied ? t`Copied` : t`The text could not be copied.`);
-  };
-  const shareQuotation = async (): Promise<void> => {
-    try {
-      await Share.share({ message: await readQuotation() });
-    } catch (error) {
-      // A browser rejects when the user cancels, and also when it has no share sheet.
-      if (!(error instanceof Error && error.name === "AbortError")) await copyQuotation();
-    }
+  const quoteSelection = async (
+    sendPassage: (passage: Passage) => Promise<void>,
+  ): Promise<void> => {
+    const passage = await findPassage([bible], selection).catch(() => null);
+    if (passage) await sendPassage(passage);
+    else showToast(t`The text could not be copied.`);
+    // iOS dismisses the share sheet together with the menu that presented it, so the menu closes last.
+    onDone();
   };
 
   return {
@@ -92,8 +85,7 @@ export function usePassageActions(
               }),
             ],
       ),
-    copyText: () => void copyQuotation().then(onDone),
-    // iOS dismisses the share sheet together with the menu that presented it, so the menu closes last.
-    shareText: () => void shareQuotation().then(onDone),
+    copyText: () => void quoteSelection(copyPassage),
+    shareText: () => void quoteSelection(sharePassage),
   };
 }

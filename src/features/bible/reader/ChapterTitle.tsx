@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { hasUnmappedNumbering } from "@worship/core/bible/align-chapter";
+import { hasRenumberedVerses, hasUnmappedNumbering } from "@worship/core/bible/align-chapter";
 import { createReference, formatReference } from "@worship/core/bible/reference";
 import { UI_LANGUAGES } from "@worship/core/text/ui-language";
 import { SPACING } from "@worship/tokens";
@@ -43,6 +43,13 @@ export function ChapterTitle({
       </Text>
       {uiLang !== "en" && <DownloadOffer language={uiLang} />}
       {notice}
+      {translations
+        .filter((_, index) => hasRenumberedVerses(rows, index))
+        .map(({ id, abbreviation }) => (
+          <Text key={id} variant="supporting" color="textMuted" style={styles.centered}>
+            {t`${abbreviation} numbers these verses differently. Its own numbers are in brackets.`}
+          </Text>
+        ))}
       {hasUnmappedNumbering(rows) && (
         <Notice
           message={t`These translations number this chapter differently, so some verses may not line up.`}

@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import { hasRenumberedVerses } from "@worship/core/bible/align-chapter";
 import { findAdjacentChapter, listAllBooks } from "@worship/core/bible/bible";
 import { type ChapterLocation, isSameChapter } from "@worship/core/bible/books";
 import { parseReference } from "@worship/core/bible/parse-reference";
@@ -159,9 +160,10 @@ export function Reader({ library, isTab, request }: ReaderProps): ReactNode {
               library={library}
               bible={bible}
               selection={selection}
+              isRenumbered={hasRenumberedVerses(content?.rows ?? [], 0)}
               isMenuOpen={isMenuOpen}
               onMenuOpenChange={setIsMenuOpen}
-              onReadAloud={(position) => readAloudFrom(position)}
+              onReadAloud={readAloudFrom}
               onClear={() => setSelection(null)}
             />
           ) : (

@@ -20,8 +20,9 @@ interface VerseCellProps {
   readonly color: string | undefined;
 }
 
-function formatVerseLabel({ otherChapter, verse, endVerse }: AlignedVerse): string {
-  return `${otherChapter ? `${otherChapter}:` : ""}${verse}${endVerse ? `-${endVerse}` : ""}`;
+function formatVerseLabel({ otherChapter, verse, endVerse, printedNumber }: AlignedVerse): string {
+  const label = `${otherChapter ? `${otherChapter}:` : ""}${verse}${endVerse ? `-${endVerse}` : ""}`;
+  return printedNumber ? `${label}\u00A0(${printedNumber})` : label;
 }
 
 /** One translation's part of a row, with its psalm title and translator's note. */

@@ -8,6 +8,9 @@ import {
   type Translation,
 } from "@worship/core/bible/bible";
 import type { ChapterLocation } from "@worship/core/bible/books";
+import { useEffect } from "react";
+import { renumberAnnotations } from "@/lib/bible/renumber-annotations";
+import { useDatabase } from "@/lib/storage/use-database";
 
 /** Everything that the reader draws for one chapter, so a title never shows above other verses. */
 export interface ChapterContent extends ChapterLocation {
@@ -82,5 +85,11 @@ export function useChapter(
   );
   const mainQuery = useChapterQuery(bible, isParallelOnline ? [] : parallelBibles, location, true);
   const onlineParallelQuery = useChapterQuery(bible, parallelBibles, location, isParallelOnline);
+  const database = useDatabase();
+  const loadedBook = mainQuery.data?.book;
+  useEffect(() => {
+    // A failure changes nothing, and the next visit to the book retries.
+    if (loadedBook) renumberAnnotations(database, bible, loadedBook).catch(() => undefined);
+  }, [database, bible, loadedBook]);
   return { content: onlineParallelQuery.data ?? mainQuery.data, mainQuery, onlineParallelQuery };
 }

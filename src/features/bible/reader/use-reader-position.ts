@@ -10,7 +10,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { useReadingPosition } from "@/lib/bible/use-bible-settings";
 import { useReadAloud } from "@/lib/bible/use-read-aloud";
 
-/** A place that the reader was sent to. Each navigation creates a new one. */
+/** A navigation target of the reader. Each navigation creates a new one. */
 export interface ReaderTarget {
   readonly reference: Reference;
   /** Marks the verses of `reference`, as after a search or a link. */

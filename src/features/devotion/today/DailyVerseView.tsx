@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { usePassage } from "@/lib/bible/use-passage";
 import { useSettings } from "@/lib/settings/use-settings";
 import { openPassage } from "@/src/components/bible/open-passage";
+import { useQuotationActions } from "@/src/components/bible/use-quotation-actions";
 import { getDirectionStyle } from "@/src/components/bible/VerseText";
 import { Button } from "@/src/components/controls/Button";
 import { QueryView } from "@/src/components/states/QueryView";
@@ -68,6 +69,7 @@ export function DailyVerseView({ reference, reflection }: DailyVerse): ReactNode
   const { t } = useLingui();
   const language = useSettings((settings) => settings.uiLang);
   const passageQuery = usePassage(reference);
+  const { sharePassage } = useQuotationActions();
   return (
     <View style={styles.column}>
       <QueryView query={passageQuery}>
@@ -91,6 +93,14 @@ export function DailyVerseView({ reference, reflection }: DailyVerse): ReactNode
           label={t`Lampstand`}
           style={styles.action}
           onPress={() => router.push({ pathname: "/lampstand", params: { ref: reference } })}
+        />
+        <Button
+          variant="tonal"
+          icon="share-variant-outline"
+          label={t`Share`}
+          style={styles.action}
+          disabled={!passageQuery.data}
+          onPress={() => passageQuery.data && void sharePassage(passageQuery.data)}
         />
       </View>
       <PrayerFlame
