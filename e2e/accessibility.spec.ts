@@ -1,4 +1,4 @@
-import { findAccessibilityProblems } from "./support/accessibility";
+import { findAccessibilityProblems, findOverlappedElements } from "./support/accessibility";
 import { AMAZING_GRACE, chooseImportFiles, createTextFile, getButton } from "./support/app";
 import { FULL_BACKUP, restoreBackup } from "./support/backup";
 import { listRouteUrls } from "./support/routes";
@@ -6,15 +6,24 @@ import { addMixer, getSlider, selectRadio } from "./support/stage";
 import { expect, test } from "./support/stage-test";
 
 const ROUTE_GROUP_COUNT = 4;
+const NO_BUBBLE_URL_PATTERN = /\/(perform|audience|lampstand|\+not-found)$/;
 
 // The /translations route lists the online catalogue.
 test.use({ contextOptions: { reducedMotion: "reduce" }, allowsOtherOrigins: true });
+
+async function expectBubbleClearOfControls(page, screenName) {
+  const bubble = getButton(page, "Open the assistant");
+  const hasBubble = !NO_BUBBLE_URL_PATTERN.test(new URL(page.url()).pathname);
+  await expect(bubble, screenName).toHaveCount(hasBubble ? 1 : 0);
+  if (hasBubble) expect.soft(await findOverlappedElements(bubble), screenName).toEqual([]);
+}
 
 async function expectAccessibleScreen(page, screenName) {
   await page.getByRole("button").first().waitFor();
   await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
   await expect(page.getByText("This could not be opened"), screenName).toHaveCount(0);
   expect.soft(await findAccessibilityProblems(page), screenName).toEqual([]);
+  await expectBubbleClearOfControls(page, screenName);
 }
 
 for (let groupIndex = 0; groupIndex < ROUTE_GROUP_COUNT; groupIndex++) {

@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = ["button", "checkbox", "link", "radio", "slider", "switch", "tab"];
@@ -63,4 +63,29 @@ export async function findAccessibilityProblems(page: Page): Promise<string[]> {
     ...(await findSmallTargets(page)),
     ...(await findHorizontalOverflow(page)),
   ];
+}
+
+/** Names the controls beneath `target`, and the scroll views that could move a control there. */
+export function findOverlappedElements(target: Locator): Promise<string[]> {
+  return target.evaluate((targetElement, controlSelector) => {
+    const { left, top, width, height } = targetElement.getBoundingClientRect();
+    const samplePoints = [
+      [0.5, 0.5],
+      [0.05, 0.5],
+      [0.95, 0.5],
+      [0.5, 0.05],
+      [0.5, 0.95],
+    ] as const;
+    const elementsBeneath = samplePoints.flatMap(([x, y]) => {
+      const stack = document.elementsFromPoint(left + x * width, top + y * height);
+      return stack.slice(stack.indexOf(targetElement) + 1);
+    });
+    return [...new Set(elementsBeneath)]
+      .filter(
+        (element) =>
+          element.matches(controlSelector) ||
+          /auto|scroll/.test(getComputedStyle(element).overflow),
+      )
+      .map(({ ariaLabel, textContent }) => ariaLabel ?? textContent);
+  }, CONTROL_SELECTOR.join());
 }

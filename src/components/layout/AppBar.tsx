@@ -1,9 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
 import { SIZES, SPACING } from "@worship/tokens";
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../controls/IconButton";
+import { FeatureSlot } from "../slots/FeatureSlot";
 import { Text } from "../text/Text";
+import { HasAppBarBubbleContext } from "./app-bar-bubble-context";
 import { navigateBack } from "./navigate-back";
 import { useHasLargeText } from "../text/use-has-large-text";
 
@@ -18,38 +20,47 @@ interface AppBarProps {
 export function AppBar({ title, hasBackButton = true, children }: AppBarProps): ReactNode {
   const { t } = useLingui();
   const hasLargeText = useHasLargeText();
+  const hasBubble = use(HasAppBarBubbleContext);
   return (
     <View style={styles.bar}>
-      {hasBackButton && <IconButton icon="arrow-left" label={t`Back`} onPress={navigateBack} />}
-      <View style={[styles.title, Boolean(title) && hasLargeText && styles.largeTitle]}>
-        {title ? (
-          <Text
-            role="heading"
-            variant="title"
-            color="textStrong"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
-          >
-            {title}
-          </Text>
-        ) : null}
+      <View style={styles.content}>
+        {hasBackButton && <IconButton icon="arrow-left" label={t`Back`} onPress={navigateBack} />}
+        <View style={[styles.title, Boolean(title) && hasLargeText && styles.largeTitle]}>
+          {title ? (
+            <Text
+              role="heading"
+              variant="title"
+              color="textStrong"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        {children}
       </View>
-      {children}
+      {hasBubble && (
+        <View style={styles.bubble}>
+          <FeatureSlot name="bubble" props={{}} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  bar: { flexDirection: "row", paddingLeft: SPACING.xs, paddingRight: SPACING.md },
+  content: {
+    flex: 1,
     minHeight: SIZES.appBar,
     flexDirection: "row",
     flexWrap: "wrap",
     alignContent: "center",
     justifyContent: "flex-end",
     alignItems: "center",
-    paddingLeft: SPACING.xs,
-    paddingRight: SPACING.md,
   },
+  bubble: { height: SIZES.appBar, justifyContent: "center", marginLeft: SPACING.sm },
   title: { flex: 1, paddingHorizontal: SPACING.sm },
   largeTitle: { minWidth: 120 },
 });

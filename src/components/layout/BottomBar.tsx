@@ -6,7 +6,7 @@ import { create } from "zustand";
 /** The total height of the bars on the focused screen, without the safe-area inset. */
 export const useBottomBarsHeight = create<number>(() => 0);
 
-/** Wraps controls fixed to the bottom of a screen, so that floating buttons stay above them. */
+/** Wraps controls fixed to the bottom of a screen, so that toasts stay above them. */
 export function BottomBar(props: Omit<ViewProps, "onLayout">): ReactNode {
   const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);

@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useScreenAwake } from "@/lib/device/use-screen-awake";
 import { ThemeContext } from "../theme/use-theme";
+import { HasAppBarBubbleContext } from "./app-bar-bubble-context";
 import { Screen } from "./Screen";
 
 /** A full-screen page in the night theme that keeps the display on. */
@@ -10,7 +11,9 @@ export function NightScreen({ children }: { children: ReactNode }): ReactNode {
   return (
     <ThemeContext value="night">
       <StatusBar hidden style="light" />
-      <Screen>{children}</Screen>
+      <HasAppBarBubbleContext value={false}>
+        <Screen>{children}</Screen>
+      </HasAppBarBubbleContext>
     </ThemeContext>
   );
 }

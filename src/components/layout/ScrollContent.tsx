@@ -1,10 +1,7 @@
-import { MAX_WIDTHS, SIZES, SPACING } from "@worship/tokens";
+import { MAX_WIDTHS, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-
-/** Bottom padding that lets the end of any list scroll clear of a floating button. */
-export const FLOATING_BUTTON_CLEARANCE = SIZES.fab + SPACING.xxl;
 
 interface ScrollContentProps {
   readonly maxWidth?: number;
@@ -35,6 +32,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+    paddingBottom: SPACING.xl,
   },
 });

@@ -9,8 +9,8 @@ import { Text } from "../text/Text";
 import { createThemedStyles } from "../theme/use-theme";
 import { hideToast, type ToastAction } from "./toast";
 
-/** Clears a sheet's footer, or the assistant's button above a screen's bottom bars. */
-const BOTTOM_CLEARANCE = 80;
+/** Clears a sheet's footer, and the controls of a performance. */
+const MIN_BOTTOM_OFFSET = 80;
 
 function Snackbar({
   text1,
@@ -49,7 +49,7 @@ export function ToastHost(): ReactNode {
       config={TOAST_CONFIG}
       type="snackbar"
       position="bottom"
-      bottomOffset={insets.bottom + barsHeight + BOTTOM_CLEARANCE}
+      bottomOffset={insets.bottom + Math.max(barsHeight + SPACING.xl, MIN_BOTTOM_OFFSET)}
     />
   );
 }

@@ -6,8 +6,10 @@ import { ContributionBoundary } from "./ContributionBoundary";
 
 /** The places where one feature adds to another's screen, and the props that each passes. */
 export interface SlotProps {
-  /** Mounted once above the navigator: floating controls and background work. */
+  /** Mounted once above the navigator: sheets and background work. */
   appOverlay: object;
+  /** A round button in the room reserved for it at the end of the tab bar, rail or app bar. */
+  bubble: object;
   /** Buttons of the empty library. */
   libraryEmptyActions: object;
   /** Rows of the library's Add menu. */

@@ -1,8 +1,8 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import type { SongSummary } from "@worship/core/songs/song";
+import { SPACING } from "@worship/tokens";
 import { type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
-import { FLOATING_BUTTON_CLEARANCE } from "../layout/ScrollContent";
 import { VirtualList } from "../layout/VirtualList";
 import { SongRow } from "./SongRow";
 
@@ -39,4 +39,4 @@ export function SongList({
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: FLOATING_BUTTON_CLEARANCE } });
+const styles = StyleSheet.create({ content: { paddingBottom: SPACING.xl } });

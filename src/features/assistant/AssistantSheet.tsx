@@ -7,7 +7,7 @@ import { Sheet } from "@/src/components/overlays/Sheet";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { Skeleton } from "@/src/components/states/Skeleton";
 import { useAssistantSettings } from "./use-assistant-settings";
-import { closeAssistant, openRouteFromChat } from "./use-chat-session";
+import { closeAssistant, openRouteFromChat, useChatSession } from "./use-chat-session";
 
 async function loadAssistant(): Promise<{
   Panel: (props: { sources: Sources }) => ReactNode;
@@ -18,7 +18,7 @@ async function loadAssistant(): Promise<{
 }
 
 /** Loads the engine and the chat on first use, or explains why there is no assistant. */
-export function AssistantSheet(): ReactNode {
+function AssistantSheet(): ReactNode {
   const { t } = useLingui();
   const isEnabled = useAssistantSettings(({ onDevice, cloudAI }) => onDevice || cloudAI);
   const isCloudEnabled = useAssistantSettings(({ cloudAI }) => cloudAI);
@@ -54,4 +54,8 @@ export function AssistantSheet(): ReactNode {
       )}
     </Sheet>
   );
+}
+
+export function AssistantSheetHost(): ReactNode {
+  return useChatSession((session) => session.isOpen) && <AssistantSheet />;
 }

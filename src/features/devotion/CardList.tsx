@@ -1,7 +1,6 @@
 import { MAX_WIDTHS, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 
 interface CardListProps<Item> {
@@ -26,7 +25,7 @@ export function CardList<Item>({ header, items, renderCard }: CardListProps<Item
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { paddingBottom: SPACING.xl },
   header: { gap: SPACING.sm, paddingBottom: SPACING.lg },
   row: {
     width: "100%",

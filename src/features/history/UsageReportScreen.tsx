@@ -17,7 +17,6 @@ import { FieldRow } from "@/src/components/forms/FieldRow";
 import { AppBar } from "@/src/components/layout/AppBar";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Screen } from "@/src/components/layout/Screen";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { QueryView } from "@/src/components/states/QueryView";
@@ -119,5 +118,5 @@ export function UsageReportScreen(): ReactNode {
 const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", maxWidth: MAX_WIDTHS.content, alignSelf: "center" },
   range: { padding: SPACING.lg },
-  list: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
 });

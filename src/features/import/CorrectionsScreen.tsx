@@ -10,7 +10,6 @@ import { IconButton } from "@/src/components/controls/IconButton";
 import { AppBar } from "@/src/components/layout/AppBar";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Screen } from "@/src/components/layout/Screen";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 import { useUndoableDelete } from "@/src/components/overlays/use-undoable-delete";
 import { EmptyState } from "@/src/components/states/EmptyState";
@@ -90,5 +89,5 @@ export function CorrectionsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", maxWidth: MAX_WIDTHS.content, alignSelf: "center" },
-  list: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
 });

@@ -7,7 +7,6 @@ import { type JobCategory, type JobCounts, listJobs } from "@/lib/import/job-rep
 import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { ChoiceChips } from "@/src/components/controls/ChoiceChips";
 import { Card } from "@/src/components/layout/Card";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 import { QueryView } from "@/src/components/states/QueryView";
 import { Text } from "@/src/components/text/Text";
@@ -99,7 +98,7 @@ export function ImportJobList({
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },
   totals: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, paddingVertical: SPACING.md },
   total: { flexGrow: 1, alignItems: "center" },

@@ -10,7 +10,6 @@ import { IconButton } from "@/src/components/controls/IconButton";
 import { AppBar } from "@/src/components/layout/AppBar";
 import { navigateBack } from "@/src/components/layout/navigate-back";
 import { Screen } from "@/src/components/layout/Screen";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 import { useUndoableDelete } from "@/src/components/overlays/use-undoable-delete";
 import { RecordView } from "@/src/components/states/RecordView";
@@ -75,5 +74,5 @@ const styles = StyleSheet.create({
   headingFrame: { flexGrow: 0, maxHeight: "55%" },
   heading: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   days: { flex: 1 },
-  dayList: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  dayList: { paddingBottom: SPACING.xl },
 });

@@ -11,7 +11,6 @@ import { Button } from "@/src/components/controls/Button";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { AppBar } from "@/src/components/layout/AppBar";
 import { navigateBack } from "@/src/components/layout/navigate-back";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { createLazyComponent } from "@/src/components/states/create-lazy-component";
 import { RecordView } from "@/src/components/states/RecordView";
@@ -98,6 +97,6 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+    paddingBottom: SPACING.xl,
   },
 });

@@ -6,7 +6,6 @@ import { SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { SetlistSummary } from "@/lib/sets/setlist-repository";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 import { Text } from "@/src/components/text/Text";
 import { SetlistRow } from "./SetlistRow";
@@ -61,6 +60,6 @@ export function SetlistList({ setlists, selectedId, onPressSetlist }: SetlistLis
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { paddingBottom: SPACING.xl },
   heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
 });

@@ -6,6 +6,7 @@ import type { Database } from "@/lib/storage/database";
 import { openDatabase } from "@/lib/storage/open-database";
 import { requestPersistentStorage, restartApp } from "@/lib/storage/platform-storage";
 import { DatabaseContext, invalidateTables } from "@/lib/storage/use-database";
+import { HasAppBarBubbleContext } from "@/src/components/layout/app-bar-bubble-context";
 import { Screen } from "@/src/components/layout/Screen";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { DatabaseErrorState } from "./DatabaseErrorState";
@@ -38,7 +39,9 @@ export function DatabaseLayout(): ReactNode {
     );
   return (
     <DatabaseContext value={database}>
-      <Stack screenOptions={SCREEN_OPTIONS} />
+      <HasAppBarBubbleContext value>
+        <Stack screenOptions={SCREEN_OPTIONS} />
+      </HasAppBarBubbleContext>
       <FeatureSlot name="appOverlay" props={{}} />
     </DatabaseContext>
   );

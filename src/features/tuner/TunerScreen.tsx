@@ -15,7 +15,6 @@ import { AppBar } from "@/src/components/layout/AppBar";
 import { BottomBar } from "@/src/components/layout/BottomBar";
 import { Screen } from "@/src/components/layout/Screen";
 import { ThemeContext } from "@/src/components/theme/use-theme";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { ChordDisplay } from "./ChordDisplay";
 import { MicrophoneNotice } from "./MicrophoneNotice";
 import { NoteDisplay } from "./NoteDisplay";
@@ -141,7 +140,7 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE - SPACING.lg,
+    paddingBottom: SPACING.sm,
   },
   setup: {
     flexDirection: "row",

@@ -12,7 +12,6 @@ import { Chip } from "@/src/components/controls/Chip";
 import { SearchField } from "@/src/components/forms/SearchField";
 import { AppBar } from "@/src/components/layout/AppBar";
 import { Screen } from "@/src/components/layout/Screen";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { QueryView } from "@/src/components/states/QueryView";
@@ -109,5 +108,5 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", maxWidth: MAX_WIDTHS.content, alignSelf: "center" },
   filters: { paddingHorizontal: SPACING.lg },
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
-  list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingBottom: SPACING.xl },
 });

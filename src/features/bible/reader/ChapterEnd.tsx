@@ -1,7 +1,6 @@
 import { SIZES, SPACING } from "@worship/tokens";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { TranslationNotice } from "../translations/TranslationNotice";
 import type { ChapterContent } from "./use-chapter";
@@ -28,6 +27,6 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.xl,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE + 2 * SIZES.row,
+    paddingBottom: SPACING.xxxl + 2 * SIZES.row,
   },
 });

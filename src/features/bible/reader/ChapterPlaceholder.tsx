@@ -55,4 +55,4 @@ export function ChapterPlaceholder({ query, onOpenSheet }: ChapterPlaceholderPro
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, paddingBottom: SIZES.fab } });
+const styles = StyleSheet.create({ frame: { flex: 1, paddingBottom: SIZES.appBar } });

@@ -10,6 +10,7 @@ import { useReferenceLanguage } from "@/src/components/bible/use-reference-langu
 import { IconButton } from "@/src/components/controls/IconButton";
 import { Touchable } from "@/src/components/controls/Touchable";
 import { navigateBack } from "@/src/components/layout/navigate-back";
+import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { Icon } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
@@ -110,12 +111,14 @@ export function ReaderHeader({
           label={t`Search the Bible`}
           onPress={() => onOpenSheet("search")}
         />
-        {isTab && (
+        {isTab ? (
           <IconButton
             icon="cog-outline"
             label={t`Settings`}
             onPress={() => router.push("/settings")}
           />
+        ) : (
+          <FeatureSlot name="bubble" props={{}} />
         )}
       </View>
       {isTab && <TabLinks />}

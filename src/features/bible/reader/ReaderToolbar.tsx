@@ -36,7 +36,7 @@ export function ReaderToolbar({
       />
     );
   return (
-    <FloatingBar isShort>
+    <FloatingBar>
       <IconButton
         icon="chevron-left"
         label={t`Previous chapter`}

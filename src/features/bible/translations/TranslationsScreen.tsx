@@ -18,7 +18,6 @@ import { Chip } from "@/src/components/controls/Chip";
 import { SearchField } from "@/src/components/forms/SearchField";
 import { AppBar } from "@/src/components/layout/AppBar";
 import { Screen } from "@/src/components/layout/Screen";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { Section } from "@/src/components/layout/Section";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 import { Notice } from "@/src/components/states/Notice";
@@ -170,5 +169,5 @@ const styles = StyleSheet.create({
   filters: { paddingHorizontal: SPACING.lg },
   chips: { flexDirection: "row" },
   heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingBottom: SPACING.xl },
 });

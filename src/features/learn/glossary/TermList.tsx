@@ -12,7 +12,6 @@ import { StyleSheet, View } from "react-native";
 import { useSettings } from "@/lib/settings/use-settings";
 import { Touchable } from "@/src/components/controls/Touchable";
 import { SearchField } from "@/src/components/forms/SearchField";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { Text } from "@/src/components/text/Text";
@@ -86,6 +85,6 @@ export function TermList({ terms, onOpenTerm }: TermListProps): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
-  list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingBottom: SPACING.xl },
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -14,7 +14,6 @@ import { saveCues } from "@/lib/stage/cue-repository";
 import { useDatabase } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { Button } from "@/src/components/controls/Button";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 import { Text } from "@/src/components/text/Text";
 import { useStageSettings } from "../use-stage-settings";
@@ -151,7 +150,7 @@ export function CueList({ plan, cues, devices }: CueListProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, width: "100%", maxWidth: MAX_WIDTHS.content, alignSelf: "center" },
-  list: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
   heading: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.md },
   itemLabel: { flex: 1 },
 });

@@ -6,7 +6,6 @@ import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "@/src/components/controls/Chip";
 import type { ChoiceOption } from "@/src/components/controls/choice";
-import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/layout/ScrollContent";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 import { ChoiceSheet } from "@/src/components/overlays/ChoiceSheet";
 import { Skeleton } from "@/src/components/states/Skeleton";
@@ -89,5 +88,5 @@ export function MixerConsole({
 
 const styles = StyleSheet.create({
   console: { flex: 1 },
-  list: { paddingHorizontal: SPACING.md, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xl },
 });
