@@ -1,4 +1,4 @@
-import { decodeBackup } from "@worship/core/backup/backup-content";
+import { decodeBackup } from "@worship/core/backup/decode-backup";
 import { getButton } from "./support/app";
 import { chooseBackupFile, downloadBackup, FULL_BACKUP, restoreBackup } from "./support/backup";
 import { expect, test } from "./support/test";

@@ -1,4 +1,5 @@
-import { type BackupContent, encodeBackup } from "@worship/core/backup/backup-content";
+import type { BackupContent } from "@worship/core/backup/backup-content";
+import { encodeBackup } from "@worship/core/backup/encode-backup";
 import { generateSongs } from "./sample-songs";
 
 export const LARGE_BACKUP_SERVICE = { name: "Generated service", itemCount: 8 };

@@ -1,24 +1,7 @@
+import { ROW_SCHEMAS } from "@worship/core/backup/row-schemas";
+
 /** The tables that hold what the user made, parents before children. */
-export const BACKUP_TABLES: readonly string[] = [
-  "songs",
-  "songPreferences",
-  "setlists",
-  "setItems",
-  "setFileReceipts",
-  "annotations",
-  "readingPlans",
-  "importCorrections",
-  "earTrainingResults",
-  "flashcards",
-  "chats",
-  "messages",
-  "mixerProfiles",
-  "cameras",
-  "cameraPresets",
-  "keyboardPresets",
-  "songKeyboardPresets",
-  "cues",
-];
+export const BACKUP_TABLES: readonly string[] = Object.keys(ROW_SCHEMAS);
 
 /** Unsaved imports of files that the user still has, and Bibles that can be downloaded again. */
 export const EXCLUDED_TABLES: readonly string[] = [

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { gunzipSync } from "node:zlib";
-import { decodeBackup } from "@worship/core/backup/backup-content";
+import { decodeBackup } from "@worship/core/backup/decode-backup";
 import { beforeEach, describe, expect, test } from "vitest";
 import { createMemoryDatabase, openMemoryConnection } from "@/dev/testing/memory-database";
 import { getSong, listSongSummaries, saveSongs } from "../songs/song-repository";

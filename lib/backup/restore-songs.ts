@@ -6,7 +6,7 @@ import type { Transaction } from "../storage/database";
 
 const SONGS_PER_BATCH = 500;
 
-/** The table's constraints reject a row that is not a song, which rolls the restore back. */
+/** `row` has passed ROW_SCHEMAS.songs. */
 function convertRowToSong(row: BackupRow): Song {
   return { ...row, tags: JSON.parse(String(row.tags)) } as Song;
 }

@@ -32,10 +32,12 @@ async function restoreTable(
   const localRows = new Map(
     (mergeRows ? await readTableRows(transaction, name) : []).map((row) => [row.id, row]),
   );
-  const mergedRows = rows.flatMap<BackupRow>((row) => {
+  const mergedRows: BackupRow[] = [];
+  for (const row of rows) {
     const localRow = localRows.get(row.id);
-    return (localRow && mergeRows?.(row, localRow)) ?? [];
-  });
+    const mergedRow = localRow && (await mergeRows?.(row, localRow));
+    if (mergedRow) mergedRows.push(mergedRow);
+  }
   await insertMissingRows(transaction, { name, columns }, [...rows, ...mergedRows]);
   await upsertRows(
     transaction,

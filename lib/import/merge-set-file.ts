@@ -29,6 +29,12 @@ const RECEIPTS_TABLE: TableDefinition<Receipt> = {
   columns: ["recordId", "contentHash", "exportedAt"],
 };
 
+async function hashRecords(records: readonly { id: string }[]): Promise<Map<string, string>> {
+  const hashesById = new Map<string, string>();
+  for (const record of records) hashesById.set(record.id, await hashRecordContent(record));
+  return hashesById;
+}
+
 /** Compares three ways against the receipts, and stores a receipt for each accepted record. */
 async function mergeRecords<Entry extends { readonly id: string }>(
   transaction: Transaction,
@@ -36,7 +42,8 @@ async function mergeRecords<Entry extends { readonly id: string }>(
   localRecords: readonly Entry[],
   exportedAt: string,
 ): Promise<RecordMerge<Entry>> {
-  const localHashes = new Map(localRecords.map((record) => [record.id, hashRecordContent(record)]));
+  const localHashes = await hashRecords(localRecords);
+  const incomingHashes = await hashRecords(incomingRecords);
   const receipts = await transaction.query<Receipt>(
     "SELECT * FROM setFileReceipts WHERE exportedAt <= ? AND recordId IN (SELECT value FROM json_each(?))",
     [exportedAt, JSON.stringify([...localHashes.keys()])],
@@ -53,7 +60,7 @@ async function mergeRecords<Entry extends { readonly id: string }>(
     RECEIPTS_TABLE,
     accepted.map((record) => ({
       recordId: record.id,
-      contentHash: hashRecordContent(record),
+      contentHash: incomingHashes.get(record.id)!,
       exportedAt,
     })),
   );
@@ -61,7 +68,8 @@ async function mergeRecords<Entry extends { readonly id: string }>(
   return {
     accepted,
     rejected: incomingRecords.filter(
-      (record) => !isAccepted(record) && localHashes.get(record.id) !== hashRecordContent(record),
+      (record) =>
+        !isAccepted(record) && localHashes.get(record.id) !== incomingHashes.get(record.id),
     ),
     removed: localRecords.filter(({ id }) => replaceableIds.has(id) && !incomingIds.has(id)),
   };

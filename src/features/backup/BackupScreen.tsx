@@ -25,7 +25,13 @@ export function BackupScreen(): ReactNode {
           <RestoreCard />
         </Section>
       </ScrollContent>
-      {file && <RestoreSheet file={file} onClose={() => useRestoreFile.setState({ file: null })} />}
+      {file && (
+        <RestoreSheet
+          key={file.name}
+          file={file}
+          onClose={() => useRestoreFile.setState({ file: null })}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,23 +1,19 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { useMutation } from "@tanstack/react-query";
-import type { BackupContent } from "@worship/core/backup/backup-content";
 import { BackupError } from "@worship/core/backup/backup-error";
-import { type ReactNode, useEffect, useState } from "react";
-import { restoreBackupSettings } from "@/lib/backup/backup-settings";
-import { restoreBackupTables } from "@/lib/backup/restore-tables";
+import { type ReactNode, useState } from "react";
 import type { PickedFile } from "@/lib/device/pick-files";
 import { useSongSummaries } from "@/lib/songs/use-songs";
-import { useDatabase } from "@/lib/storage/use-database";
-import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { Button } from "@/src/components/controls/Button";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
 import { TextField } from "@/src/components/forms/TextField";
 import { Sheet } from "@/src/components/overlays/Sheet";
 import { Notice } from "@/src/components/states/Notice";
 import { Skeleton } from "@/src/components/states/Skeleton";
+import { Text } from "@/src/components/text/Text";
 import { describeBackupError } from "./backup-error-messages";
 import { BackupSummary } from "./BackupSummary";
+import { useOpenBackup, useRestoreBackup } from "./use-restore";
 
 /** Shows what is inside `file`, and merges it into the library when the user confirms. */
 export function RestoreSheet({
@@ -28,36 +24,21 @@ export function RestoreSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useLingui();
-  const database = useDatabase();
   const summariesQuery = useSongSummaries();
   const [passphrase, setPassphrase] = useState("");
   const [settingsChoice, setSettingsChoice] = useState<boolean>();
   const includesSettings = settingsChoice ?? summariesQuery.data?.length === 0;
   const copyTag = t`From backup`;
-  const {
-    mutate: openBackup,
-    data: content,
-    error: openError,
-    isPending: isOpening,
-  } = useMutation({
-    gcTime: 0,
-    mutationFn: async (enteredPassphrase: string | null) =>
-      (await import("@/lib/backup/backup-file")).readBackupFile(file, enteredPassphrase),
-  });
-  const restore = useMutation({
-    gcTime: 0,
-    mutationFn: async (backup: BackupContent) => {
-      const keptCopyCount = await restoreBackupTables(database, backup, copyTag);
-      if (includesSettings) await restoreBackupSettings(backup.settings).catch(reportWriteFailure);
-      return keptCopyCount;
-    },
-  });
-  useEffect(() => openBackup(null), [openBackup, file]);
+  const opening = useOpenBackup(file);
+  const restore = useRestoreBackup({ includesSettings, copyTag });
+  // Every state returns the same Sheet element, so that the sheet stays open between them.
   const sheetProps = { title: t`Restore`, onClose };
 
-  if (isOpening || summariesQuery.isPending || restore.isPending)
+  if (opening.isIdle || opening.isPending || summariesQuery.isPending || restore.isPending)
     return (
-      <Sheet {...sheetProps}>
+      // A running restore cannot be stopped, and closing would hide its result.
+      <Sheet {...sheetProps} onClose={restore.isPending ? () => undefined : onClose}>
+        <Text aria-live="polite">{restore.isPending ? t`Restoring…` : t`Opening the backup…`}</Text>
         <Skeleton />
       </Sheet>
     );
@@ -74,51 +55,56 @@ export function RestoreSheet({
       </Sheet>
     );
   }
-  if (content) {
+  if (opening.isSuccess) {
+    const backup = opening.data;
+    const { invalidRecordCount } = backup;
     return (
       <Sheet
         {...sheetProps}
-        footer={<Button label={t`Restore`} onPress={() => restore.mutate(content)} />}
+        footer={<Button label={t`Restore`} onPress={() => restore.mutate(backup)} />}
       >
-        <BackupSummary content={content} />
+        {restore.error && <Notice tone="error" message={t(describeBackupError(restore.error))} />}
+        {invalidRecordCount > 0 && (
+          <Notice
+            tone="error"
+            message={t`${plural(invalidRecordCount, { one: "# item in this backup is damaged and will be left out.", other: "# items in this backup are damaged and will be left out." })} The rest can be restored.`}
+          />
+        )}
+        <BackupSummary content={backup} />
         <SwitchRow
           title={t`Use its settings too`}
           value={includesSettings}
           onChange={setSettingsChoice}
         />
-        {restore.error ? (
-          <Notice tone="error" message={t(describeBackupError(restore.error))} />
-        ) : (
-          <Notice message={t`Restoring adds what is missing here. It deletes nothing.`} />
-        )}
+        <Notice message={t`Restoring adds what is missing here. It deletes nothing.`} />
       </Sheet>
     );
   }
-  const errorCode = openError instanceof BackupError ? openError.code : null;
-  const needsPassphrase = errorCode === "passphrase-required" || errorCode === "wrong-passphrase";
+  const errorCode = opening.error instanceof BackupError ? opening.error.code : null;
+  const errorMessage = t(describeBackupError(opening.error));
+  if (errorCode !== "passphrase-required" && errorCode !== "wrong-passphrase")
+    return (
+      <Sheet {...sheetProps}>
+        <Notice tone="error" message={errorMessage} />
+      </Sheet>
+    );
+  const submitPassphrase = (): void => opening.mutate(passphrase);
   return (
     <Sheet
       {...sheetProps}
-      footer={
-        needsPassphrase && <Button label={t`Open backup`} onPress={() => openBackup(passphrase)} />
-      }
+      footer={<Button label={t`Open backup`} disabled={!passphrase} onPress={submitPassphrase} />}
     >
-      {openError && (
-        <Notice
-          tone={errorCode === "passphrase-required" ? "info" : "error"}
-          message={t(describeBackupError(openError))}
-        />
-      )}
-      {needsPassphrase && (
-        <TextField
-          secureTextEntry
-          label={t`Passphrase`}
-          autoCapitalize="none"
-          value={passphrase}
-          onChangeText={setPassphrase}
-          onSubmitEditing={() => openBackup(passphrase)}
-        />
-      )}
+      {errorCode === "passphrase-required" && <Notice message={errorMessage} />}
+      <TextField
+        autoFocus
+        secureTextEntry
+        label={t`Passphrase`}
+        error={errorCode === "wrong-passphrase" ? errorMessage : undefined}
+        autoCapitalize="none"
+        value={passphrase}
+        onChangeText={setPassphrase}
+        onSubmitEditing={submitPassphrase}
+      />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { createBackupFileName, listExpiredBackups } from "@worship/core/backup/backup-files";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { randomUUID } from "expo-crypto";
+import { Platform } from "react-native";
 import { shareFile } from "@/lib/device/share-file";
 import type { MediaStore, MediaStoreProvider } from "@/lib/media/media-store";
 import { readSecret } from "@/lib/settings/secret-storage";
@@ -17,14 +18,18 @@ interface BackupOptions {
 
 const DEVICE_ID_LENGTH = 6;
 
+/** About 2,000 songs. A phone has no JIT, and would keep the user waiting while it compressed more. */
+const MAX_FOREGROUND_COMPRESSION_BYTES = Platform.OS === "web" ? Infinity : 4 * 1024 * 1024;
+
 export async function runBackup(
   database: Database,
   { store, passphrase, deviceId }: BackupOptions,
 ): Promise<void> {
-  const { createBackupBytes, storeBackup } = await import("@/lib/backup/backup-file");
+  const { createBackupBytes, storeBackup } = await import("@/lib/backup/backup-commands");
   const now = new Date();
   const name = createBackupFileName(now, deviceId ?? null);
-  const bytes = await createBackupBytes(database, passphrase);
+  const maxCompressedByteCount = deviceId ? Infinity : MAX_FOREGROUND_COMPRESSION_BYTES;
+  const bytes = await createBackupBytes(database, passphrase, maxCompressedByteCount);
   if (store) await storeBackup(store, name, bytes);
   else await shareFile({ name, mimeType: "application/octet-stream", bytes });
   useBackupSettings.setState({ lastBackupAt: now.toISOString(), hasDailyBackupFailed: false });

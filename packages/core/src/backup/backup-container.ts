@@ -1,7 +1,6 @@
-import { xchacha20poly1305 } from "@noble/ciphers/chacha.js";
-import { concatBytes, equalBytes } from "@noble/ciphers/utils.js";
-import { scryptAsync } from "@noble/hashes/scrypt.js";
-import { sha256 } from "@noble/hashes/sha2.js";
+import type { Cipher } from "@noble/ciphers/utils.js";
+import { bytesToHex, concatBytes } from "@noble/hashes/utils.js";
+import type { HashFunction } from "../crypto/sha256";
 import { BackupError } from "./backup-error";
 import { BACKUP_SIGNATURE, hasBackupSignature } from "./backup-files";
 
@@ -20,10 +19,8 @@ const CHECKSUM_LENGTH = 32;
 /** The scrypt paper's interactive setting, because Hermes runs this without a JIT. */
 const SCRYPT_OPTIONS = { N: 2 ** 14, r: 8, p: 1, dkLen: 32 };
 
-async function createCipher(
-  passphrase: string,
-  saltAndNonce: Uint8Array,
-): Promise<ReturnType<typeof xchacha20poly1305>> {
+async function createCipher(passphrase: string, saltAndNonce: Uint8Array): Promise<Cipher> {
+  const { scryptAsync, xchacha20poly1305 } = await import("../crypto/primitives");
   const key = await scryptAsync(
     passphrase.normalize("NFC"),
     saltAndNonce.subarray(0, SALT_LENGTH),
@@ -59,6 +56,7 @@ async function decryptPayload(body: Uint8Array, passphrase: string | null): Prom
 export async function encodeContainer(
   payload: Uint8Array,
   encryption: BackupEncryption | null,
+  computeChecksum: HashFunction,
 ): Promise<Uint8Array> {
   const body = encryption ? await encryptPayload(payload, encryption) : payload;
   const content = concatBytes(
@@ -66,18 +64,20 @@ export async function encodeContainer(
     Uint8Array.of(FORMAT_VERSION, encryption ? 1 : 0),
     body,
   );
-  return concatBytes(content, sha256(content));
+  return concatBytes(content, await computeChecksum(content));
 }
 
 /** Verifies the file `bytes` and returns its payload. Throws a BackupError. */
 export async function decodeContainer(
   bytes: Uint8Array,
   passphrase: string | null,
+  computeChecksum: HashFunction,
 ): Promise<Uint8Array> {
   if (!hasBackupSignature(bytes))
     throw new BackupError("not-a-backup", "bytes do not start with BACKUP_SIGNATURE");
   const content = bytes.subarray(0, -CHECKSUM_LENGTH);
-  if (!equalBytes(sha256(content), bytes.subarray(-CHECKSUM_LENGTH))) {
+  const checksum = bytes.subarray(-CHECKSUM_LENGTH);
+  if (bytesToHex(await computeChecksum(content)) !== bytesToHex(checksum)) {
     throw new BackupError(
       "damaged",
       `The SHA-256 checksum of ${bytes.length} bytes does not match`,

@@ -1,19 +1,18 @@
-import { sha256 } from "@noble/hashes/sha2.js";
-import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import { hashText } from "../crypto/sha256";
 import type { BackupRow } from "./backup-content";
 
 /** Returns the row to save when a backup and the device both have a row with one id. */
-export type RowMerger = (backupRow: BackupRow, localRow: BackupRow) => BackupRow | null;
+export type RowMerger = (backupRow: BackupRow, localRow: BackupRow) => Promise<BackupRow | null>;
 
 /** Keeps a note whose text differs as a second note, with an id derived from that text. */
-export const mergeAnnotationRows: RowMerger = (backupRow, localRow) => {
+export const mergeAnnotationRows: RowMerger = async (backupRow, localRow) => {
   if (!backupRow.text || backupRow.text === localRow.text) return null;
-  const textHash = bytesToHex(sha256(utf8ToBytes(String(backupRow.text))));
+  const textHash = await hashText(String(backupRow.text));
   return { ...backupRow, id: `${backupRow.id}-${textHash.slice(0, 12)}` };
 };
 
 /** A day counts as read when either side has read it. */
-export const mergeReadingPlanRows: RowMerger = (backupRow, localRow) => {
+export const mergeReadingPlanRows: RowMerger = async (backupRow, localRow) => {
   const days = [backupRow, localRow].flatMap(({ completedDays }): number[] =>
     JSON.parse(String(completedDays)),
   );

@@ -1,8 +1,10 @@
 import { concatBytes } from "@noble/hashes/utils.js";
-import { strToU8, Zip, ZipDeflate } from "fflate";
 import type { SongFields } from "../songs/song";
 import { printSong } from "../songs/song-chart";
 import { sanitizeFileName } from "../text/file-name";
+
+/** The smallest hash table, since each entry allocates its own and a song is short. */
+const DEFLATE_OPTIONS = { mem: 0 } as const;
 
 /** Returns an entry name that is unique in `usedNames`, ignoring case, and records it there. */
 function reserveEntryName(title: string, usedNames: Set<string>): string {
@@ -18,6 +20,7 @@ function reserveEntryName(title: string, usedNames: Set<string>): string {
 export async function createLibraryArchive(
   loadPage: (pageIndex: number) => Promise<readonly SongFields[]>,
 ): Promise<Uint8Array> {
+  const { strToU8, Zip, ZipDeflate } = await import("fflate");
   const pageBuffers: Uint8Array[] = [];
   const chunks: Uint8Array[] = [];
   const usedNames = new Set<string>();
@@ -31,7 +34,7 @@ export async function createLibraryArchive(
     songs = await loadPage(pageBuffers.length)
   ) {
     for (const song of songs) {
-      const entry = new ZipDeflate(reserveEntryName(song.title, usedNames));
+      const entry = new ZipDeflate(reserveEntryName(song.title, usedNames), DEFLATE_OPTIONS);
       archive.add(entry);
       entry.push(strToU8(printSong(song)), true);
     }

@@ -2,11 +2,11 @@ import type { ChartLine, ChartSegment } from "../../chart/chart";
 import { getLyricText } from "../../chart/chart-content";
 import { parseChart } from "../../chart/parse-chart";
 import { printChart } from "../../chart/print-chart";
+import type { CORRECTION_FIELDS } from "../correction-fields";
 import { type DraftChange, OWN_FORMAT_NAME, type SongDraft } from "../song-draft";
 
 export interface ImportCorrection {
-  /** A `line` correction removes a header or footer, so its `after` is empty. */
-  readonly field: "artist" | "hymnSeries" | "label" | "chord" | "word" | "line";
+  readonly field: (typeof CORRECTION_FIELDS)[number];
   readonly before: string;
   readonly after: string;
 }

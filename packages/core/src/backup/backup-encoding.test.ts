@@ -1,8 +1,11 @@
 import { createHash, randomBytes } from "node:crypto";
+import { gunzipSync } from "node:zlib";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { decodeBackup, encodeBackup } from "./backup-content";
+import { createLargeBackupContent } from "@/dev/testing/large-backup";
 import { BACKUP_SIGNATURE, createBackupFileName, listExpiredBackups } from "./backup-files";
+import { decodeBackup } from "./decode-backup";
+import { encodeBackup } from "./encode-backup";
 
 const CONTENT = {
   createdAt: "2027-01-08T10:00:00.000Z",
@@ -21,6 +24,32 @@ test("any text survives encoding and decoding", async () => {
     fc.asyncProperty(fc.string({ unit: "binary" }), async (title) => {
       const content = { ...CONTENT, tables: { songs: [{ title }] } };
       expect(await decodeBackup(await encodeBackup(content, null), null)).toEqual(content);
+    }),
+  );
+});
+
+test.each([0, Infinity])(
+  "the payload is standard gzip when maxCompressedByteCount is %d",
+  async (maxCompressedByteCount) => {
+    const content = createLargeBackupContent(300);
+    const bytes = await encodeBackup(content, null, { maxCompressedByteCount });
+    const payload = bytes.subarray(BACKUP_SIGNATURE.length + 2, -32);
+    expect(JSON.parse(gunzipSync(payload))).toEqual(content);
+  },
+);
+
+test("an uncompressed backup of any length decodes", async () => {
+  const lengthsAtChunkEdges = fc
+    .tuple(fc.integer({ min: 1, max: 8 }), fc.integer({ min: -3, max: 3 }))
+    .map(([chunkCount, offset]) => chunkCount * 32 * 1024 + offset);
+  await fc.assert(
+    fc.asyncProperty(lengthsAtChunkEdges, async (jsonLength) => {
+      const createContent = (general) => ({ ...CONTENT, tables: {}, settings: { general } });
+      const content = createContent(
+        "x".repeat(jsonLength - JSON.stringify(createContent("")).length),
+      );
+      const bytes = await encodeBackup(content, null, { maxCompressedByteCount: 0 });
+      expect(await decodeBackup(bytes, null)).toEqual(content);
     }),
   );
 });
