@@ -1,14 +1,20 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
+import * as v from "valibot";
 import { FormSheet } from "@/src/components/forms/FormSheet";
 import { FormTextField } from "@/src/components/forms/FormTextField";
 import { selectSources } from "./start-import";
 
 export function PasteSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useLingui();
-  const form = useForm({ defaultValues: { text: "" } });
+  // Not v.trim, because leading spaces position the first row's chords.
+  const schema = v.object({
+    text: v.pipe(v.string(), v.regex(/\S/, t`Paste or type a song first.`)),
+  });
+  const form = useForm({ resolver: valibotResolver(schema), defaultValues: { text: "" } });
   return (
     <FormSheet
       title={t`Paste text`}

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from "../async/timers";
+import { createTimeSlicer } from "../async/time-slicer";
 import { applyCorrections, type ImportCorrection } from "./cleanup/apply-corrections";
 import { ImportError, wrapError } from "./import-errors";
 import {
@@ -26,9 +26,6 @@ interface SourceScope extends ImportOptions {
   /** Shared by a selected archive and all the archives inside it. */
   readonly totals: { entryCount: number; byteCount: number };
 }
-
-/** The longest run of work before timers, touches and rendering get a turn. */
-const TIME_SLICE_MILLISECONDS = 30;
 
 /** Directories, and the hidden files that operating systems and version control add. */
 const SYSTEM_ENTRY_PATTERN =
@@ -84,7 +81,7 @@ function enterArchive(archive: ZipArchive, archiveName: string, scope: SourceSco
     .map((entry) => ({
       name: `${archiveName}/${entry.path}`,
       byteCount: entry.byteCount,
-      readBytes: async () => entry.readBytes(),
+      readBytes: () => entry.readBytes(),
     }));
   if (siblings.length === 0) throw new ImportError("empty-file", "archive has no files");
   return { ...scope, siblings, depth };
@@ -117,7 +114,7 @@ export async function* importBatch(
   options: ImportOptions,
 ): AsyncGenerator<ImportResult> {
   const { corrections = [], signal } = options;
-  let sliceStartTime = Date.now();
+  const yieldIfDue = createTimeSlicer();
   for (const [sourceIndex, source] of sources.entries()) {
     if (signal?.aborted) return;
     const scope = {
@@ -131,10 +128,7 @@ export async function* importBatch(
       yield outcome.type === "draft"
         ? { ...outcome, sourceIndex, draft: applyCorrections(outcome.draft, corrections) }
         : { ...outcome, sourceIndex };
-      if (Date.now() - sliceStartTime >= TIME_SLICE_MILLISECONDS) {
-        await yieldToEventLoop();
-        sliceStartTime = Date.now();
-      }
+      await yieldIfDue();
       if (signal?.aborted) return;
     }
   }

@@ -48,13 +48,25 @@ function* convertEntries(
   }
 }
 
+async function findFormat<Input>(
+  formats: readonly SongFormat<Input>[],
+  input: Input,
+): Promise<SongFormat<Input> | null> {
+  for (const format of formats) {
+    const match = format.matchesContent(input);
+    // Most formats answer false at once, and an await for each of them would slow a large batch.
+    if (match !== false && (await match)) return format;
+  }
+  return null;
+}
+
 /** Reads `input` with the first of `formats` that matches it. Returns null when none does. */
 async function readWithFormats<Input>(
   formats: readonly SongFormat<Input>[],
   input: Input,
   context: FormatContext,
 ): Promise<FileContent | null> {
-  const format = formats.find(({ matchesContent }) => matchesContent(input));
+  const format = await findFormat(formats, input);
   if (!format) return null;
   try {
     const entries = await format.readSongs(input, context);
@@ -86,7 +98,7 @@ export async function readBytes(bytes: Uint8Array, context: FormatContext): Prom
   if (/^PK(?:\x03\x04|\x05\x06)/.test(readSignature(bytes, 4))) {
     const archive = openZip(bytes);
     const content = await readWithFormats(PACKAGE_FORMATS, archive, context);
-    if (!content) assertSupportedPackage(archive);
+    if (!content) await assertSupportedPackage(archive);
     return content ?? { archive };
   }
   if (isSqliteFile(bytes)) {

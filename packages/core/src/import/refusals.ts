@@ -64,8 +64,8 @@ export function assertSupportedBytes(bytes: Uint8Array): void {
 }
 
 /** Throws when `archive` is one document of another program, and not a collection of song files. */
-export function assertSupportedPackage(archive: ZipArchive): void {
-  const lines = [readZipText(archive, "mimetype"), ...archive.map(({ path }) => path)];
+export async function assertSupportedPackage(archive: ZipArchive): Promise<void> {
+  const lines = [await readZipText(archive, "mimetype"), ...archive.map(({ path }) => path)];
   throwMatchingRefusal(PACKAGE_REFUSALS, lines.join("\n"));
 }
 

@@ -57,7 +57,7 @@ export type FormatEntry = SourceSong | ImportError | "companion";
 /** One row of the format table. Formats are detected by content, never by file extension. */
 export interface SongFormat<Input> {
   readonly name: string;
-  readonly matchesContent: (input: Input) => boolean;
+  readonly matchesContent: (input: Input) => boolean | Promise<boolean>;
   /** Collections return a generator, so that their songs are converted one at a time. */
   readonly readSongs: (
     input: Input,

@@ -1,5 +1,6 @@
-import { findElement, findElements, getNodeText, parseXml, type XmlElement } from "../parsers/xml";
-import { findZipEntry, readZipText, type ZipArchive } from "../parsers/zip";
+import { mapInTimeSlices } from "../../async/time-slicer";
+import { findElement, findElements, getNodeText, type XmlElement } from "../parsers/xml";
+import { findZipEntry, readZipXml, type ZipArchive } from "../parsers/zip";
 import {
   convertDocumentToText,
   type DocumentParagraph,
@@ -8,14 +9,15 @@ import {
 import { getFieldText } from "../sheet/page-furniture";
 import { readSheet } from "../sheet/read-sheet";
 import { parseFieldLine } from "../sheet/sheet-fields";
-import { splitSheetLines } from "../sheet/sheet-lines";
-import { findSheetTitle } from "../sheet/sheet-title";
+import { findPageTitle } from "../sheet/split-songs";
 import type { SongFormat } from "../song-format";
 
 interface DocumentStyles {
   readonly stylesById: ReadonlyMap<string | undefined, XmlElement>;
   readonly defaults: XmlElement | undefined;
 }
+
+const BLOCK_NAMES = ["w:p", "w:tbl"];
 
 /** Properties, tracked deletions, field codes and the second copy of a text box. */
 const HIDDEN_ELEMENTS = new Set([
@@ -74,22 +76,27 @@ function readTable(table: XmlElement, styles: DocumentStyles): DocumentParagraph
   const paragraphs: DocumentParagraph[][] = [];
   for (let index = 0; index < rows.length; index++) {
     const text = mergeTableRows(rows[index]!.map(readText), rows[index + 1]?.map(readText) ?? []);
-    paragraphs.push(text ? [{ text }] : rows[index]!.flatMap((cell) => readBlocks(cell, styles)));
+    paragraphs.push(
+      text
+        ? [{ text }]
+        : rows[index]!.flatMap((cell) =>
+            findElements(cell, ...BLOCK_NAMES).flatMap((block) => readBlock(block, styles)),
+          ),
+    );
     if (text) index++;
   }
   return paragraphs.flat();
 }
 
-function readBlocks(parent: XmlElement, styles: DocumentStyles): DocumentParagraph[] {
-  return findElements(parent, "w:p", "w:tbl").flatMap((block) =>
-    block.name === "w:p" ? [readParagraph(block, styles)] : readTable(block, styles),
-  );
+function readBlock(block: XmlElement, styles: DocumentStyles): DocumentParagraph[] {
+  return block.name === "w:p" ? [readParagraph(block, styles)] : readTable(block, styles);
 }
 
-function readMarginLines(archive: ZipArchive, pathPattern: RegExp): string[] {
-  const lines = archive
-    .filter(({ path }) => pathPattern.test(path))
-    .flatMap(({ path }) => findElements(parseXml(readZipText(archive, path)), "w:p"))
+async function readMarginLines(archive: ZipArchive, pathPattern: RegExp): Promise<string[]> {
+  const entries = archive.filter(({ path }) => pathPattern.test(path));
+  const parts = await mapInTimeSlices(entries, ({ path }) => readZipXml(archive, path));
+  const lines = parts
+    .flatMap((part) => findElements(part, "w:p"))
     .flatMap((paragraph) =>
       readText(paragraph)
         .split(/[\t\n]/)
@@ -98,26 +105,29 @@ function readMarginLines(archive: ZipArchive, pathPattern: RegExp): string[] {
   return [...new Set(lines)].filter(Boolean);
 }
 
-function readDocumentText(archive: ZipArchive): string {
-  const styleSheet = parseXml(readZipText(archive, "word/styles.xml"));
+async function readDocumentText(archive: ZipArchive): Promise<string> {
+  const styleSheet = await readZipXml(archive, "word/styles.xml");
   const styles = {
     stylesById: new Map(
       findElements(styleSheet, "w:style").map((style) => [style.attributes["w:styleid"], style]),
     ),
     defaults: findElement(styleSheet, "w:docdefaults"),
   };
-  const body = convertDocumentToText(
-    readBlocks(parseXml(readZipText(archive, "word/document.xml")), styles),
-  );
+  const blocks = findElements(await readZipXml(archive, "word/document.xml"), ...BLOCK_NAMES);
+  const paragraphs = await mapInTimeSlices(blocks, (block) => readBlock(block, styles));
+  const body = await convertDocumentToText(paragraphs.flat());
   // The page header counts only when it holds the title, and the footer only for its credits.
-  const hasTitle = findSheetTitle(splitSheetLines(body.trimStart()), { fileStem: "" }) !== null;
-  const headerLines = hasTitle ? [] : readMarginLines(archive, /^word\/header\d\.xml$/);
-  const creditLines = readMarginLines(archive, /^word\/footer\d\.xml$/).filter(parseFieldLine);
+  const hasTitle = findPageTitle(body.trimStart(), { fileStem: "" }) !== null;
+  const headerLines = hasTitle ? [] : await readMarginLines(archive, /^word\/header\d\.xml$/);
+  const creditLines = (await readMarginLines(archive, /^word\/footer\d\.xml$/)).filter(
+    parseFieldLine,
+  );
   return [...headerLines, "", body, "", ...creditLines].join("\n");
 }
 
 export const docxFormat: SongFormat<ZipArchive> = {
   name: "Word",
   matchesContent: (archive) => findZipEntry(archive, "word/document.xml") !== undefined,
-  readSongs: (archive, { fileStem }) => readSheet(readDocumentText(archive), { fileStem }),
+  readSongs: async (archive, { fileStem }) =>
+    readSheet(await readDocumentText(archive), { fileStem }),
 };

@@ -1,7 +1,9 @@
-import { mapRecords } from "../import-errors";
+import { mapInTimeSlices } from "../../async/time-slicer";
+import { decompressBytes } from "../../compression/decompress-bytes";
+import { wrapError } from "../import-errors";
+import { assertSongLength, assertTextSize } from "../import-limits";
 import { ByteReader, decodeBytes, readSignature } from "../parsers/bytes";
 import { convertRtfToText } from "../parsers/rtf";
-import { inflateBytes } from "../parsers/zip";
 import { createTextSong, type SongFormat, type SourceSong } from "../song-format";
 
 const SIGNATURE_PATTERN = /^EasyWorship Schedule File Version +([\d.]+)/;
@@ -31,23 +33,27 @@ function* listSongEntries(bytes: Uint8Array): Generator<ByteReader> {
   }
 }
 
-function readSong(entry: ByteReader, bytes: Uint8Array): SourceSong {
+async function readSong(entry: ByteReader, bytes: Uint8Array): Promise<SourceSong> {
   const reader = new ByteReader(bytes, entry.seekTo(ENTRY_OFFSETS.content).readUnsigned(4));
   const content = reader.readBytes(reader.readUnsigned(4));
   const unpackedLength = reader
     .seekTo(reader.offset - UNPACKED_LENGTH_OFFSET_FROM_END)
     .readUnsigned(4);
-  const rtfBytes = inflateBytes(
+  assertTextSize(unpackedLength);
+  const rtfBytes = await decompressBytes(
+    "deflate-raw",
     content.subarray(ZLIB_HEADER_LENGTH, -TRAILER_LENGTH),
     unpackedLength,
   );
+  const text = convertRtfToText(decodeBytes(rtfBytes));
+  assertSongLength(text.length);
   return createTextSong(
     {
       title: entry.seekTo(ENTRY_OFFSETS.title).readPaddedText(50),
       artist: entry.seekTo(ENTRY_OFFSETS.author).readPaddedText(50),
       copyright: entry.seekTo(ENTRY_OFFSETS.copyright).readPaddedText(100),
     },
-    convertRtfToText(decodeBytes(rtfBytes)),
+    text,
   );
 }
 
@@ -55,5 +61,8 @@ function readSong(entry: ByteReader, bytes: Uint8Array): SourceSong {
 export const easyWorshipScheduleFormat: SongFormat<Uint8Array> = {
   name: "EasyWorship 2009 schedule",
   matchesContent: (bytes) => SIGNATURE_PATTERN.test(readSignature(bytes)),
-  readSongs: (bytes) => mapRecords(listSongEntries(bytes), (entry) => readSong(entry, bytes)),
+  readSongs: (bytes) =>
+    mapInTimeSlices(listSongEntries(bytes), (entry) =>
+      readSong(entry, bytes).catch((error: unknown) => wrapError(error, "damaged-file")),
+    ),
 };

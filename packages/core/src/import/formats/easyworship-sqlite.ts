@@ -79,8 +79,8 @@ export const easyWorshipWordsFormat: SongFormat<SongDatabase> = {
 export const easyWorshipPackageFormat: SongFormat<ZipArchive> = {
   name: "EasyWorship 6 schedule",
   matchesContent: (archive) => findZipEntry(archive, "main.db") !== undefined,
-  readSongs: (archive, { readers }) => {
-    const bytes = findZipEntry(archive, "main.db")!.readBytes({ ignoreChecksum: true });
+  readSongs: async (archive, { readers }) => {
+    const bytes = await findZipEntry(archive, "main.db")!.readBytes({ ignoreChecksum: true });
     return readDatabase(bytes, readers, async (database) => {
       assertTables(database, ["presentation", "slide", "element", "resource_text"]);
       return joinSongWords(

@@ -5,7 +5,7 @@ import {
   findText,
   getNodeText,
   getRootName,
-  parseHtml,
+  parseDocument,
   type XmlElement,
   type XmlNode,
 } from "../parsers/xml";
@@ -91,8 +91,8 @@ export const htmlFormat: SongFormat<string> = {
   name: "HTML",
   matchesContent: (text) =>
     /^\s*<!doctype html/i.test(text) || ROOT_NAME_PATTERN.test(getRootName(text)),
-  readSongs: (html, { fileStem }) => {
-    const page = parseHtml(html);
+  readSongs: async (html, { fileStem }) => {
+    const page = await parseDocument(html, "html");
     const lines = selectContent(page)
       .map(printNode)
       .join("")

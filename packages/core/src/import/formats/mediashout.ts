@@ -86,11 +86,11 @@ function readCue(cue: unknown): SourceSong {
 export const mediaShoutScriptFormat: SongFormat<Uint8Array> = {
   name: "MediaShout script",
   matchesContent: (bytes) => readSignature(bytes, 4) === "sc7x",
-  readSongs: (bytes) => {
+  readSongs: async (bytes) => {
     const archive = openZip(
       bytes.subarray(new ByteReader(bytes, ZIP_POINTER_OFFSET).readUnsigned(4)),
     );
-    const cues = getList(JSON.parse(readZipText(archive, "scriptModel.json")), "Cues");
+    const cues = getList(JSON.parse(await readZipText(archive, "scriptModel.json")), "Cues");
     return mapRecords(
       cues.filter((cue) => getText(cue, "Properties", "Type", "$value") === LYRIC_CUE_TYPE),
       readCue,

@@ -8,10 +8,10 @@ import {
   findText,
   findTexts,
   getRootName,
-  parseXml,
+  parseDocument,
   type XmlElement,
 } from "../parsers/xml";
-import { readZipText, type ZipArchive } from "../parsers/zip";
+import { readZipXml, type ZipArchive } from "../parsers/zip";
 import { joinValues, type SongFormat, type SourceSong } from "../song-format";
 
 /** Tonics in fifths, from the major key with seven flats to the minor key with seven sharps. */
@@ -93,8 +93,7 @@ function readKey(score: XmlElement, notes: readonly ScoreNote[]): string | undef
   return isMinor ? minorKey : TONICS[C_MAJOR_INDEX + fifths];
 }
 
-function readScore(text: string): SourceSong {
-  const score = parseXml(text);
+function readScore(score: XmlElement): SourceSong {
   const parts = findElements(score, "part");
   const notes = readNotes(
     parts.find((part) => findElement(part, "lyric")) ??
@@ -121,16 +120,18 @@ function readScore(text: string): SourceSong {
 export const musicXmlFormat: SongFormat<string> = {
   name: "MusicXML",
   matchesContent: (text) => getRootName(text) === "score-partwise",
-  readSongs: (text) => [readScore(text)],
+  readSongs: async (text) => [readScore(await parseDocument(text, "xml"))],
 };
 
-function findScorePath(archive: ZipArchive): string {
-  const container = parseXml(readZipText(archive, "META-INF/container.xml"));
+async function findScorePath(archive: ZipArchive): Promise<string> {
+  const container = await readZipXml(archive, "META-INF/container.xml");
   return findElement(container, "rootfile")?.attributes["full-path"] ?? "";
 }
 
 export const compressedMusicXmlFormat: SongFormat<ZipArchive> = {
   name: "MusicXML (.mxl)",
-  matchesContent: (archive) => findScorePath(archive).endsWith("xml"),
-  readSongs: (archive) => [readScore(readZipText(archive, findScorePath(archive)))],
+  matchesContent: async (archive) => (await findScorePath(archive)).endsWith("xml"),
+  readSongs: async (archive) => [
+    readScore(await readZipXml(archive, await findScorePath(archive))),
+  ],
 };

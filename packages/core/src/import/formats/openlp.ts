@@ -107,8 +107,8 @@ function findServicePath(archive: ZipArchive): string | undefined {
 export const openLpServiceFormat: SongFormat<ZipArchive> = {
   name: "OpenLP service",
   matchesContent: (archive) => findServicePath(archive) !== undefined,
-  readSongs: (archive) => {
-    const songItems = getList(JSON.parse(readZipText(archive, findServicePath(archive)!)))
+  readSongs: async (archive) => {
+    const songItems = getList(JSON.parse(await readZipText(archive, findServicePath(archive)!)))
       .map((entry) => getValue(entry, "serviceitem"))
       .filter((item) => getText(item, "header", "name") === "songs");
     return mapRecords(songItems, readServiceItem);

@@ -11,7 +11,10 @@ function joinSplitCapitals(text: string): string {
   return / the /.test(text) ? text.replace(/\bW (?=[a-z])/g, "W") : text;
 }
 
-function readPages({ text, isRecognized }: ExtractedText, fileStem: string): Iterable<FormatEntry> {
+function readPages(
+  { text, isRecognized }: ExtractedText,
+  fileStem: string,
+): Promise<Iterable<FormatEntry>> {
   return readSheet(joinSplitCapitals(text), { fileStem, isRecognized, isPrinted: true });
 }
 

@@ -1,8 +1,9 @@
+import { mapInTimeSlices } from "../../async/time-slicer";
 import { parseSectionHeading } from "../../chart/section-labels";
 import { splitHymnNumber } from "../cleanup/hymn-number";
 import { ImportError, mapRecords } from "../import-errors";
-import { findElement, findElements, getNodeText, parseXml, type XmlElement } from "../parsers/xml";
-import { findZipEntry, readZipText, type ZipArchive } from "../parsers/zip";
+import { findElement, findElements, getNodeText, type XmlElement } from "../parsers/xml";
+import { findZipEntry, readZipXml, type ZipArchive } from "../parsers/zip";
 import { getFieldText } from "../sheet/page-furniture";
 import { readSheetSong } from "../sheet/read-sheet";
 import { isTitleCase, parseFieldLine } from "../sheet/sheet-fields";
@@ -20,15 +21,15 @@ const MAX_TITLE_SLIDE_LINE_COUNT = 3;
 const MAX_SLIDE_COUNT = 5000;
 
 /** The presentation lists its slides by relationship id, in an order that file names need not have. */
-function listSlidePaths(archive: ZipArchive): string[] {
+async function listSlidePaths(archive: ZipArchive): Promise<string[]> {
   const relationships = findElements(
-    parseXml(readZipText(archive, "ppt/_rels/presentation.xml.rels")),
+    await readZipXml(archive, "ppt/_rels/presentation.xml.rels"),
     "relationship",
   );
   const targetsById = new Map(
     relationships.map(({ attributes }) => [attributes.id, attributes.target]),
   );
-  const paths = findElements(parseXml(readZipText(archive, "ppt/presentation.xml")), "p:sldid")
+  const paths = findElements(await readZipXml(archive, "ppt/presentation.xml"), "p:sldid")
     .flatMap(({ attributes }) => targetsById.get(attributes["r:id"]) ?? [])
     .map((target) => (target.startsWith("/") ? target.slice(1) : `ppt/${target}`));
   if (paths.length > MAX_SLIDE_COUNT)
@@ -50,10 +51,10 @@ function readShapeLines(shape: XmlElement): string[] {
     .filter((line) => line.trim());
 }
 
-function readSlide(xml: string): Slide {
+function readSlide(slide: XmlElement): Slide {
   let heading = "";
   const lines: string[] = [];
-  for (const shape of findElements(parseXml(xml), "p:sp", "a:tbl")) {
+  for (const shape of findElements(slide, "p:sp", "a:tbl")) {
     const placeholderType = findElement(shape, "p:ph")?.attributes.type ?? "";
     const shapeLines = /^(?:sldNum|dt)$/.test(placeholderType) ? [] : readShapeLines(shape);
     if (!/^(?:title|ctrTitle)$/.test(placeholderType)) lines.push(...shapeLines);
@@ -153,10 +154,11 @@ function readSong(slides: readonly Slide[], fileStem: string): SourceSong {
 export const pptxFormat: SongFormat<ZipArchive> = {
   name: "PowerPoint",
   matchesContent: (archive) => findZipEntry(archive, "ppt/presentation.xml") !== undefined,
-  readSongs: (archive, { fileStem }) => {
-    const slides = listSlidePaths(archive)
-      .map((path) => readSlide(readZipText(archive, path)))
-      .filter(({ lines }) => lines.length > 0);
+  readSongs: async (archive, { fileStem }) => {
+    const allSlides = await mapInTimeSlices(await listSlidePaths(archive), async (path) =>
+      readSlide(await readZipXml(archive, path)),
+    );
+    const slides = allSlides.filter(({ lines }) => lines.length > 0);
     return mapRecords(splitSongs(moveFooterLabels(extractRunningHeading(slides))), (songSlides) =>
       readSong(songSlides, fileStem),
     );

@@ -12,10 +12,10 @@ function assertGroupsClosed(rtf: string): void {
 export const rtfFormat: SongFormat<string> = {
   name: "RTF",
   matchesContent: isRtf,
-  readSongs: (rtf, { fileStem }) => {
+  readSongs: async (rtf, { fileStem }) => {
     assertGroupsClosed(rtf);
     const fontName = /\\fonttbl[^;]{0,200}?([\w ]{1,40});/.exec(rtf)?.[1];
-    return readSheet(convertDocumentToText([{ text: convertRtfToText(rtf), fontName }]), {
+    return readSheet(await convertDocumentToText([{ text: convertRtfToText(rtf), fontName }]), {
       fileStem,
     });
   },

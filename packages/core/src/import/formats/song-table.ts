@@ -1,9 +1,10 @@
 import { mapRecords } from "../import-errors";
-import { findDelimiter, parseCsv } from "../parsers/csv";
+import { type CsvTable, findDelimiter, parseCsv } from "../parsers/csv";
 import { parseDotChordText } from "../parsers/dot-chords";
 import { expandSectionOrder } from "../parsers/section-codes";
 import { getPhrase } from "../sheet/sheet-title";
 import {
+  type FormatEntry,
   formatHymnNumber,
   type SongFormat,
   type SourceSection,
@@ -58,18 +59,20 @@ function readRow(columnNames: readonly string[], cells: readonly string[]): Sour
   };
 }
 
+function* readTable({ rows, isTruncated }: CsvTable): Generator<FormatEntry> {
+  const headerIndex = rows.findIndex(isHeaderRow);
+  const columnNames = rows[headerIndex]!.map(normalizeColumnName);
+  // Worship Assistant repeats the header in the middle of the file.
+  const songRows = rows.slice(headerIndex).filter((cells) => !isHeaderRow(cells));
+  yield* mapRecords(songRows, (cells) => readRow(columnNames, cells));
+  if (isTruncated) throw new Error("CSV ends inside a quoted field");
+}
+
 /** Worship Assistant's export, and any other CSV with Title and Lyrics columns in any order. */
 export const songTableFormat: SongFormat<string> = {
   name: "Worship Assistant CSV",
   matchesContent: (text) =>
-    /lyrics/i.test(text.slice(0, 2000)) && findDelimiter(text, isHeaderRow) !== undefined,
-  *readSongs(text) {
-    const { rows, isTruncated } = parseCsv(text, findDelimiter(text, isHeaderRow)!);
-    const headerIndex = rows.findIndex(isHeaderRow);
-    const columnNames = rows[headerIndex]!.map(normalizeColumnName);
-    // Worship Assistant repeats the header in the middle of the file.
-    const songRows = rows.slice(headerIndex).filter((cells) => !isHeaderRow(cells));
-    yield* mapRecords(songRows, (cells) => readRow(columnNames, cells));
-    if (isTruncated) throw new Error("CSV ends inside a quoted field");
-  },
+    /lyrics/i.test(text.slice(0, 2000)) && findDelimiter(text, isHeaderRow).then(Boolean),
+  readSongs: async (text) =>
+    readTable(await parseCsv(text, await findDelimiter(text, isHeaderRow))),
 };

@@ -47,8 +47,8 @@ function readSong(song: unknown): SourceSong {
 export const songbookProFormat: SongFormat<ZipArchive> = {
   name: "SongbookPro",
   matchesContent: (archive) => findZipEntry(archive, "dataFile.txt") !== undefined,
-  readSongs: (archive) => {
-    const text = readZipText(archive, "dataFile.txt");
+  readSongs: async (archive) => {
+    const text = await readZipText(archive, "dataFile.txt");
     const songs = getList(JSON.parse(text.slice(text.indexOf("{"))), "songs");
     return mapRecords(
       songs.filter((song) => !getValue(song, "Deleted")),

@@ -1,4 +1,5 @@
 import { Parser } from "htmlparser2";
+import { createTimeSlicer } from "../../async/time-slicer";
 
 /** Element and attribute names are in lower case and keep their namespace prefix. */
 export interface XmlElement {
@@ -11,8 +12,16 @@ export type XmlNode = XmlElement | string;
 
 /** Bounds the recursion of every function that walks a tree. */
 const MAX_ELEMENT_DEPTH = 256;
+const DOCUMENT_CHUNK_LENGTH = 16_384;
 
-function parseMarkup(text: string, xmlMode: boolean): XmlElement {
+interface TreeBuilder {
+  readonly writeText: (text: string) => void;
+  /** Returns the nameless document node. Throws when `fullText` is truncated XML. */
+  readonly finishTree: (fullText: string) => XmlElement;
+}
+
+function createTreeBuilder(language: "xml" | "html"): TreeBuilder {
+  const xmlMode = language === "xml";
   const root: XmlElement = { name: "", attributes: {}, children: [] };
   const openElements = [root];
   const appendNode = (node: XmlNode): void =>
@@ -30,22 +39,35 @@ function parseMarkup(text: string, xmlMode: boolean): XmlElement {
     },
     { xmlMode, lowerCaseTags: true, lowerCaseAttributeNames: true },
   );
-  parser.write(text);
-  // Presentation Manager omits the root's end tag, so that alone is not taken for truncation.
-  const maxOpenCount = /<\/\w+>$/.test(text.trimEnd().slice(-40)) ? 2 : 1;
-  if (xmlMode && openElements.length > maxOpenCount)
-    throw new Error(`XML ends inside <${openElements[1]!.name}>`);
-  parser.end();
-  return root;
+  return {
+    writeText: (text) => parser.write(text),
+    finishTree: (fullText) => {
+      // Presentation Manager omits the root's end tag, so that alone is not taken for truncation.
+      const maxOpenCount = /<\/\w+>$/.test(fullText.trimEnd().slice(-40)) ? 2 : 1;
+      if (xmlMode && openElements.length > maxOpenCount)
+        throw new Error(`XML ends inside <${openElements[1]!.name}>`);
+      parser.end();
+      return root;
+    },
+  };
 }
 
-/** Returns the nameless document node. Throws when the XML is truncated. */
+/** Parses the XML of one song or record. Throws when it is truncated. */
 export function parseXml(text: string): XmlElement {
-  return parseMarkup(text, true);
+  const builder = createTreeBuilder("xml");
+  builder.writeText(text);
+  return builder.finishTree(text);
 }
 
-export function parseHtml(text: string): XmlElement {
-  return parseMarkup(text, false);
+/** Parses markup that may hold a whole songbook, in time slices. Throws when XML is truncated. */
+export async function parseDocument(text: string, language: "xml" | "html"): Promise<XmlElement> {
+  const builder = createTreeBuilder(language);
+  const yieldIfDue = createTimeSlicer();
+  for (let offset = 0; offset < text.length; offset += DOCUMENT_CHUNK_LENGTH) {
+    builder.writeText(text.slice(offset, offset + DOCUMENT_CHUNK_LENGTH));
+    await yieldIfDue();
+  }
+  return builder.finishTree(text);
 }
 
 /** Returns the lower-case name of the root element, or an empty string when `text` is not markup. */

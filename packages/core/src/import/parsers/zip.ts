@@ -1,8 +1,9 @@
 import { crc32 } from "@exodus/bytes/crc.js";
-import { Inflate } from "fflate";
+import { decompressBytes } from "../../compression/decompress-bytes";
 import { ImportError } from "../import-errors";
 import { assertFileSize, assertTextSize, MAX_ARCHIVE_ENTRY_COUNT } from "../import-limits";
 import { ByteReader, decodeBytes } from "./bytes";
+import { parseDocument, type XmlElement } from "./xml";
 
 // fflate's own ZIP readers expose neither the encryption flag nor the checksum, and cannot go on
 // after a corrupt entry. So the central directory is read here, and fflate only inflates.
@@ -11,7 +12,7 @@ interface ZipEntry {
   readonly path: string;
   /** The unpacked size. */
   readonly byteCount: number;
-  readonly readBytes: (options?: { ignoreChecksum: boolean }) => Uint8Array;
+  readonly readBytes: (options?: { ignoreChecksum: boolean }) => Promise<Uint8Array>;
 }
 
 export type ZipArchive = readonly ZipEntry[];
@@ -26,24 +27,6 @@ const ZIP64_PLACEHOLDER = 0xffffffff;
 const ZIP64_FIELD_ID = 1;
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
-/** Deflate expands at most 1,032 times, so a false size is noticed within 17 MB. */
-const INFLATE_CHUNK_LENGTH = 16_384;
-
-/** Inflates raw deflate data. Throws a RangeError as soon as the output exceeds `byteCount`. */
-export function inflateBytes(compressedBytes: Uint8Array, byteCount: number): Uint8Array {
-  assertFileSize(byteCount);
-  const output = new Uint8Array(byteCount);
-  let outputLength = 0;
-  const inflater = new Inflate((chunk) => {
-    output.set(chunk, outputLength);
-    outputLength += chunk.length;
-  });
-  for (let offset = 0; offset < compressedBytes.length; offset += INFLATE_CHUNK_LENGTH) {
-    const endOffset = offset + INFLATE_CHUNK_LENGTH;
-    inflater.push(compressedBytes.subarray(offset, endOffset), endOffset >= compressedBytes.length);
-  }
-  return output.subarray(0, outputLength);
-}
 
 function findDirectory(bytes: Uint8Array): { entryCount: number; offset: number } {
   const reader = new ByteReader(bytes);
@@ -93,7 +76,8 @@ function readDirectoryEntry(directory: ByteReader, archiveBytes: Uint8Array): Zi
   const compressedCount = readSize(20);
   const localHeaderOffset = readSize(42);
 
-  const readBytes: ZipEntry["readBytes"] = (options) => {
+  const readBytes: ZipEntry["readBytes"] = async (options) => {
+    assertFileSize(byteCount);
     if (isEncrypted) throw new ImportError("password-protected", `entry "${path}" is encrypted`);
     if (method !== STORED_METHOD && method !== DEFLATE_METHOD)
       throw new ImportError("unsupported-archive", `compression method is ${method}`, "ZIPX");
@@ -101,7 +85,10 @@ function readDirectoryEntry(directory: ByteReader, archiveBytes: Uint8Array): Zi
     const nameAndExtraLength = reader.readUnsigned(2) + reader.readUnsigned(2);
     reader.offset += nameAndExtraLength;
     const storedBytes = reader.readBytes(compressedCount);
-    const bytes = method === STORED_METHOD ? storedBytes : inflateBytes(storedBytes, byteCount);
+    const bytes =
+      method === STORED_METHOD
+        ? storedBytes
+        : await decompressBytes("deflate-raw", storedBytes, byteCount);
     if (bytes.length !== byteCount || (!options?.ignoreChecksum && crc32(bytes) !== checksum))
       throw new Error(`entry "${path}" does not match its size or checksum`);
     return bytes;
@@ -127,8 +114,13 @@ export function findZipEntry(archive: ZipArchive, path: string): ZipEntry | unde
 }
 
 /** Returns the UTF-8 text of the entry at `path`, or an empty string when there is none. */
-export function readZipText(archive: ZipArchive, path: string): string {
+export async function readZipText(archive: ZipArchive, path: string): Promise<string> {
   const entry = findZipEntry(archive, path);
   assertTextSize(entry?.byteCount ?? 0);
-  return entry ? decodeBytes(entry.readBytes(), "utf-8") : "";
+  return entry ? decodeBytes(await entry.readBytes(), "utf-8") : "";
+}
+
+/** Parses the XML entry at `path`. A missing entry gives an empty document. */
+export async function readZipXml(archive: ZipArchive, path: string): Promise<XmlElement> {
+  return parseDocument(await readZipText(archive, path), "xml");
 }

@@ -1,3 +1,4 @@
+import { createTimeSlicer, mapInTimeSlices } from "../../async/time-slicer";
 import { insertChords, parseChordLine, type PositionedChord } from "../../chart/chord-line";
 import { containsDevanagari } from "../../text/devanagari";
 import { isSongContent } from "./sheet-lines";
@@ -92,13 +93,17 @@ function mergeByPosition(
 }
 
 /** Returns the chords of each row in a proportional font that has a lyric below it, by line index. */
-function findChordRows(lines: readonly DocumentParagraph[]): Map<number, PositionedChord[]> {
+async function findChordRows(
+  lines: readonly DocumentParagraph[],
+): Promise<Map<number, PositionedChord[]>> {
   const chordRows = new Map<number, PositionedChord[]>();
-  lines.forEach(({ text, fontName = "" }, index) => {
+  const yieldIfDue = createTimeSlicer();
+  for (const [index, { text, fontName = "" }] of lines.entries()) {
     const chords = MONOSPACE_FONT_PATTERN.test(fontName) ? null : parseChordLine(text);
     const lyric = lines[index + 1]?.text ?? "";
     if (chords && lyric.trim() && !isSongContent(lyric)) chordRows.set(index, chords);
-  });
+    await yieldIfDue();
+  }
   return chordRows;
 }
 
@@ -127,23 +132,24 @@ function isPossibleTitle(lines: readonly DocumentParagraph[], index: number): bo
 }
 
 /** Returns the text for readSheet, with a form feed at each page break and before each possible title. */
-export function convertDocumentToText(paragraphs: readonly DocumentParagraph[]): string {
+export async function convertDocumentToText(
+  paragraphs: readonly DocumentParagraph[],
+): Promise<string> {
   const lines = paragraphs.flatMap((paragraph) =>
     paragraph.text
       .replaceAll("\f", "\n\f\n")
       .split("\n")
       .map((text) => ({ ...paragraph, text })),
   );
-  const chordRows = findChordRows(lines);
+  const chordRows = await findChordRows(lines);
   if (!isAlignedByEye(chordRows, lines)) chordRows.clear();
-  return lines
-    .flatMap((line, index) => {
-      if (chordRows.has(index)) return [];
-      const chords = chordRows.get(index - 1);
-      if (chords) return [mergeByPosition(chords, lines[index - 1]!, line)];
-      return [isPossibleTitle(lines, index) ? `\f${line.text}` : line.text];
-    })
-    .join("\n");
+  const texts = await mapInTimeSlices(lines.entries(), ([index, line]) => {
+    if (chordRows.has(index)) return [];
+    const chords = chordRows.get(index - 1);
+    if (chords) return [mergeByPosition(chords, lines[index - 1]!, line)];
+    return [isPossibleTitle(lines, index) ? `\f${line.text}` : line.text];
+  });
+  return texts.flat().join("\n");
 }
 
 /** Joins a table row of chords to the row of syllables below it. Returns null for other rows. */

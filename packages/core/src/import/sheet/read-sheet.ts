@@ -182,6 +182,9 @@ export function readSheetSong(pages: readonly string[], options: SheetOptions): 
 }
 
 /** Reads the songs of free text in which form feeds divide pages. */
-export function readSheet(text: string, options: SheetOptions): Iterable<FormatEntry> {
-  return mapRecords(splitSongs(text, options), (pages) => readSheetSong(pages, options));
+export async function readSheet(
+  text: string,
+  options: SheetOptions,
+): Promise<Iterable<FormatEntry>> {
+  return mapRecords(await splitSongs(text, options), (pages) => readSheetSong(pages, options));
 }

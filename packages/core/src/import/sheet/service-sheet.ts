@@ -1,3 +1,4 @@
+import { createTimeSlicer } from "../../async/time-slicer";
 import { parseChordLine } from "../../chart/chord-line";
 import { getFieldText, isPageFurniture } from "./page-furniture";
 import { isPerformanceCue } from "./performance-cues";
@@ -90,23 +91,25 @@ function mayBeTitle(text: string, previousText: string): boolean {
 }
 
 /** Returns the indexes of the titles in a chord sheet whose songs follow each other without page breaks. */
-export function findSongStarts(lines: readonly string[]): number[] {
+export async function findSongStarts(lines: readonly string[]): Promise<number[]> {
   const lineTexts = lines.map(getFieldText);
   const lineIndexes = [...lineTexts.keys()].filter((index) => lineTexts[index]);
   const texts = lineTexts.filter(Boolean);
   if (!texts.some(hasChords)) return [];
   const startIndexes: number[] = [];
   let songIndex = texts.findIndex(isSongContent);
-  texts.forEach((text, index) => {
+  const yieldIfDue = createTimeSlicer();
+  for (const [index, text] of texts.entries()) {
     const lineIndex = lineIndexes[index]!;
     const isFirstTitle = index > 0 && index === songIndex - 1 && isServiceTitle(texts[0]!);
-    if (!isFirstTitle && index < songIndex + MIN_SONG_LINE_COUNT) return;
-    if (!mayBeTitle(text, isFirstTitle ? "" : lineTexts[lineIndex - 1]!)) return;
+    if (!isFirstTitle && index < songIndex + MIN_SONG_LINE_COUNT) continue;
+    if (!mayBeTitle(text, isFirstTitle ? "" : lineTexts[lineIndex - 1]!)) continue;
+    await yieldIfDue();
     const earlierTexts = texts.slice(Math.max(songIndex, index - MAX_SONG_LINE_COUNT), index);
     if (!isSongTitle(text, earlierTexts, texts.slice(index + 1, index + MAX_SONG_LINE_COUNT)))
-      return;
+      continue;
     startIndexes.push(lineIndex);
     songIndex = index;
-  });
+  }
   return startIndexes;
 }

@@ -1,3 +1,4 @@
+import { createTimeSlicer } from "../../async/time-slicer";
 import { findSongStarts, isRunningOrder } from "./service-sheet";
 import { isSongContent, splitSheetLines } from "./sheet-lines";
 import { findSheetTitle, getPhrase, type SheetTitle, type TitleOptions } from "./sheet-title";
@@ -11,46 +12,50 @@ export function isSameTitle(title: string, otherTitle: string): boolean {
   return removePageSuffix(title) === removePageSuffix(otherTitle);
 }
 
+export function findPageTitle(page: string, options: TitleOptions): SheetTitle | null {
+  return findSheetTitle(splitSheetLines(page.slice(0, TITLE_SEARCH_LENGTH)), options);
+}
+
 function isRunningOrderPage(page: string): boolean {
   const lines = splitSheetLines(page.slice(0, TITLE_SEARCH_LENGTH)).filter(Boolean);
   return !lines.some(isSongContent) && isRunningOrder(lines);
 }
 
 /** Starts a page at each title that only the songs' structure reveals, and sets that title apart. */
-function insertSongBreaks(text: string): string {
+async function insertSongBreaks(text: string): Promise<string> {
   const lines = text.replaceAll("\f", "\n\f").split("\n");
-  const startIndexes = findSongStarts(lines);
+  const startIndexes = await findSongStarts(lines);
   for (const index of startIndexes) lines[index] = `\f{new_song}\n${lines[index]!.trim()}\n`;
   return startIndexes.length > 0 ? lines.join("\n") : text;
 }
 
-/** Yields the pages of each song. A page with a new title starts another song. */
-export function* splitSongs(text: string, options: TitleOptions): Generator<string[]> {
-  const pages = insertSongBreaks(text)
-    .split("\f")
-    .filter((page) => page.trim());
+/** Returns the pages of each song. A page with a new title starts another song. */
+export async function splitSongs(text: string, options: TitleOptions): Promise<string[][]> {
+  const pages = (await insertSongBreaks(text)).split("\f").filter((page) => page.trim());
   // A running order on a page of its own joins the first song, whose rules then remove it.
   const orderPageCount = pages.length > 1 && isRunningOrderPage(pages[0]!) ? 1 : 0;
   const firstPage = pages.slice(0, orderPageCount + 1).join("\n\n");
   const laterPages = pages.slice(orderPageCount + 1);
-  const findTitle = (page: string): SheetTitle | null =>
-    findSheetTitle(splitSheetLines(page.slice(0, TITLE_SEARCH_LENGTH)), options);
   const countLines = (page: string): number => page.match(/\S.*/g)?.length ?? 0;
   let songPages = [firstPage];
-  let songTitle = laterPages.length > 0 ? (findTitle(firstPage)?.metadata.title ?? "") : "";
+  const songs = [songPages];
+  const yieldIfDue = createTimeSlicer();
+  let songTitle =
+    laterPages.length > 0 ? (findPageTitle(firstPage, options)?.metadata.title ?? "") : "";
   for (const page of laterPages) {
-    const title = findTitle(page);
+    const title = findPageTitle(page, options);
     const startsSong =
       (/^\s*title ?:/i.test(page) ||
         (title?.isDistinct && !isSameTitle(title.metadata.title, songTitle))) &&
       Math.min(countLines(page), countLines(songPages[songPages.length - 1]!)) >=
         MIN_SONG_LINE_COUNT;
     if (startsSong || /^\s*\{new_song\}/.test(page)) {
-      yield songPages;
       songPages = [];
+      songs.push(songPages);
       songTitle = title?.metadata.title ?? "";
     }
     songPages.push(page);
+    await yieldIfDue();
   }
-  yield songPages;
+  return songs;
 }
