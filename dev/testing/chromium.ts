@@ -4,7 +4,25 @@ import { findChromium } from "../../scripts/tools";
 export const PHONE_VIEWPORT = { width: 360, height: 740 };
 export const TABLET_VIEWPORT = { width: 1280, height: 800 };
 
+const DISABLED_FEATURES = [
+  // Each of these starts a renderer process that no test uses, for every browser context.
+  "SpareRendererForSitePerProcess",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+  // Chromium reads only the last --disable-features, so these repeat Playwright's defaults.
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "SuppressFullscreenFromUnfocusedView",
+];
+
 const CHROMIUM_FLAGS = [
+  `--disable-features=${DISABLED_FEATURES.join()}`,
   "--disable-gpu",
   "--disable-quic",
   "--no-first-run",
