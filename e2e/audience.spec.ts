@@ -42,16 +42,20 @@ test("Esther 8:9, projected from the Bible, splits instead of shrinking", async 
   }
 });
 
-test("a plain browser shows markup as text, and follows the slides", async ({
-  page,
-  openDevice,
-}) => {
-  await page.getByRole("switch", { name: "Any browser on this Wi-Fi" }).click();
-  const [pageUrl] = (await page.getByText(/^Open http/).innerText()).match(/http\S+/);
-  await getButton(page, "Close").click();
-  const television = await openDevice();
-  await television.goto(pageUrl);
-  await expect(television.locator("#lines")).toHaveText(FIRST_SLIDE);
-  await page.keyboard.press("PageDown");
-  await expect(television.locator("#lines")).toContainText("Stanza 2");
+test.describe("the page served on the local network", () => {
+  test.use({ allowsOtherOrigins: true });
+
+  test("a plain browser shows markup as text, and follows the slides", async ({
+    page,
+    openDevice,
+  }) => {
+    await page.getByRole("switch", { name: "Any browser on this Wi-Fi" }).click();
+    const [pageUrl] = (await page.getByText(/^Open http/).innerText()).match(/http\S+/);
+    await getButton(page, "Close").click();
+    const television = await openDevice();
+    await television.goto(pageUrl);
+    await expect(television.locator("#lines")).toHaveText(FIRST_SLIDE);
+    await page.keyboard.press("PageDown");
+    await expect(television.locator("#lines")).toContainText("Stanza 2");
+  });
 });

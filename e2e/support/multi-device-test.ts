@@ -1,20 +1,18 @@
 import type { Page } from "@playwright/test";
-import { test as base, expect } from "./test";
+import { test as base } from "./test";
 
 /** Adds `openDevice`, which opens a page with storage of its own. */
 export const test = base.extend<{ openDevice: () => Promise<Page> }>({
-  openDevice: async ({ browser }, runTest) => {
+  openDevice: async ({ browser, watchContext }, runTest) => {
     const pages = [];
-    const errors = [];
     await runTest(async () => {
       const page = await browser.newPage();
-      page.on("pageerror", (error) => errors.push(error.message));
+      watchContext(page.context());
       pages.push(page);
       return page;
     });
     await Promise.all(pages.map((page) => page.close()));
-    expect(errors).toEqual([]);
   },
 });
 
-export { expect };
+export { expect } from "./test";
