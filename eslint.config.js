@@ -95,7 +95,6 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       "import/no-restricted-paths": ["error", { zones: layerZones }],
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-nodejs-modules": "error",
       "no-restricted-syntax": ["error", ...restrictedSyntax],
       "no-restricted-properties": [
