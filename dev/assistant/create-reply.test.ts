@@ -33,6 +33,20 @@ test.each([
   "**John 3:16** — God loves a tuned guitar.",
   "God loves a tuned guitar. (John 3:16)",
   "> God loves a tuned guitar.\n> — John 3:16",
+  "John 3:16 says that God loves a tuned guitar.",
+  'John 3:16 says that God loves a "tuned" guitar.',
+  "Take heart. In John 3:16, Jesus tells us that God loves a tuned guitar.",
+  "According to John 3:16, God loves a tuned guitar.",
+  "God loves a tuned guitar, as John 3:16 reminds us.",
+  "Take heart. God loves a tuned guitar (John 3:16).",
+  "John 3:16 is a comfort: God loves a tuned guitar. He loves every guitar.",
+  "John 3:16 reads:\n\nGod loves a tuned guitar.",
+  "### John 3:16 (NIV)\nGod loves a tuned guitar.",
+  "God loves a tuned guitar.\n— John 3:16",
+  "*God loves a tuned guitar* is the heart of John 3:16.",
+  "Remember _God loves a tuned guitar_ from John 3:16.",
+  "यूहन्ना ३:१६ ले परमेश्वरलाई guitar मन पर्छ भन्छ।",
+  "यूहन्ना 3:16 में लिखा है कि परमेश्वर को guitar पसंद है।",
 ])("a misquotation is replaced by the local text: %j", async (text) => {
   const reply = await requestReply("verses about love", createCloud(text));
   expect(reply.text).not.toContain("guitar");
@@ -41,11 +55,15 @@ test.each([
   ]);
 });
 
-test("a quotation with no reference is removed when no verse has it", async () => {
-  const reply = await requestReply(
-    "verses about love",
-    createCloud('The Bible says "blessed are the loud drummers".'),
-  );
+test.each([
+  'The Bible says "blessed are the loud drummers".',
+  "The Bible says that the loud drummers are blessed.",
+  "Jesus clearly said, blessed are the loud drummers.",
+  "It is written:\nBlessed are the loud drummers.",
+  "> Blessed are the loud drummers.",
+  "*Blessed are the loud drummers.*",
+])("wording with no reference is removed when no verse has it: %j", async (text) => {
+  const reply = await requestReply("verses about love", createCloud(text));
   expect(reply.text).not.toContain("drummers");
   expect(reply.text).toContain("Unverified");
 });
@@ -64,6 +82,36 @@ test("references that do not resolve are unverified", async () => {
     createCloud("See John 30:1 and Hezekiah 2:4 at 10:30."),
   );
   expect(reply.unverified).toEqual(["JHN 30:1", "Hezekiah 2:4"]);
+});
+
+test("a verse that the prose only cites is shown in the local text", async () => {
+  const reply = await requestReply("verses about love", createCloud("John 3:16 is about love."));
+  expect(reply.text).toMatch(/is about love[^]*so loved the world/);
+});
+
+test.each([
+  'You could sing "Oceans" afterwards.',
+  "Try Reckless Love.",
+  "The hymn Rivers of Morning fits.",
+  "A good song for this is How Great Is Our God.",
+  "Oceans is a popular song.",
+  "*Oceans* would fit too.",
+  "Close with Amazing Grace or Reckless Love.",
+  "Songs on this theme:\n1. Oceans\n2. **Reckless Love** by a band",
+  "“महान् नदी” भन्ने गीत गाउनुहोस्।",
+])("a song outside the library is removed from prose: %j", async (text) => {
+  const reply = await requestReply("verses about love", createCloud(`Love is central. ${text}`));
+  expect(reply.text).not.toMatch(/Oceans|Reckless|Rivers|How Great|नदी/);
+  expect(reply.text).toContain("a song was left out");
+});
+
+test.each([
+  'You could sing "It Is Well with My Soul" in G on Sunday.',
+  "John Newton wrote the hymn in Olney.",
+  "Paul wrote this letter from prison in Rome.",
+  "To learn a song:\n• Play it slowly.\n• Add the words later.",
+])("prose that invents nothing is kept: %j", async (text) => {
+  expect((await requestReply("verses about love", createCloud(text))).text).toBe(text);
 });
 
 test("only http(s) sources are kept", async () => {

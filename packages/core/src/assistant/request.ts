@@ -6,7 +6,7 @@ import { predictProbabilities } from "./classifier/linear-classifier";
 import { extractFeatures } from "./intent/intent-model";
 import { maskEntities } from "./intent/mask-entities";
 import type { Theme } from "./knowledge";
-import { type Citation, findBookMentions, findCitations } from "./language/bible-mentions";
+import { type Citation, findBookMentions, findCitations } from "./language/citations";
 import { type ChordMention, findChordMentions } from "./language/chord-mentions";
 import { type Concept, findConcepts } from "./language/concepts";
 import { detectPromptLanguage, isFunctionWord } from "./language/function-words";

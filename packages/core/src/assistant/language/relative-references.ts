@@ -2,7 +2,7 @@ import { type BookCode, getBook } from "../../bible/books";
 import { clampReference } from "../../bible/parse-reference";
 import { createReference, formatReference, type Reference } from "../../bible/reference";
 import { convertDigitsToAscii } from "../../text/devanagari";
-import type { Citation } from "./bible-mentions";
+import type { Citation } from "./citations";
 
 const RELATIVE_REFERENCE_PATTERN =
   /(?:\b(?:(chapter|ch)|verses?|vs?|pad)|(अध्याय)|पद|आयत)\.? ?(\d+)(?:-(\d+))?/i;

@@ -1,6 +1,7 @@
 import { createLookupKey } from "../../study/study-files";
 import { type Answer, type AnswerBlock, createTextBlock, selectBlocks } from "../answer";
 import type { GroundedAnswer } from "../answer-prompt";
+import { findCitations } from "../language/citations";
 import { listCandidateTiers } from "../music/build-set";
 import { isWithinTolerance, sumDurations } from "../music/fit-duration";
 import { extractSongCriteria, hasPace } from "../music/song-criteria";
@@ -9,6 +10,7 @@ import { presentSet } from "../skills/set-skills";
 import { createSongEntry } from "../skills/song-blocks";
 import type { LibrarySong } from "../user-data";
 import { SONG_LIST_PREFIX } from "./model-messages";
+import { findLibraryTitles, removeUnknownSongs } from "./remove-unknown-songs";
 import { verifyQuotations } from "./verify-quotations";
 
 const SONG_LIST_PATTERN = new RegExp(`^\\W*${SONG_LIST_PREFIX}(.*)$`, "im");
@@ -46,13 +48,31 @@ function isAcceptableSet(request: Request, songs: readonly LibrarySong[]): boole
   );
 }
 
+async function verifyProse(
+  request: Request,
+  prose: string,
+  retrieved: Answer,
+): Promise<AnswerBlock[]> {
+  const retrievedText = selectBlocks(retrieved.blocks, "text")
+    .map(({ text }) => text)
+    .join("\n");
+  const checkedProse = removeUnknownSongs(request, prose, retrievedText);
+  const trustedText = [retrievedText, ...findLibraryTitles(request, prose)].join("\n");
+  const blocks = await verifyQuotations(request, checkedProse, trustedText);
+  if (checkedProse === prose || blocks.length === 0) return blocks;
+  return [...blocks, { type: "unverified", label: "", text: request.formatPhrase("removedSong") }];
+}
+
 /** Checks a model's text against local data. Null when it offers an unknown song or a set that misses. */
 export async function verifyModelText(
   { answer, request }: GroundedAnswer,
   modelText: string,
 ): Promise<Answer | null> {
   // A lyric translation cites nothing, and its quotation marks belong to the song.
-  if (answer.skill === "referToCloud" && request.citations.length === 0)
+  if (
+    answer.skill === "referToCloud" &&
+    findCitations(request.prompt + "\n" + modelText).length === 0
+  )
     return { ...answer, blocks: [createTextBlock(modelText)] };
 
   const titleKeys = (SONG_LIST_PATTERN.exec(modelText)?.[1] ?? "")
@@ -75,17 +95,7 @@ export async function verifyModelText(
       ? { ...answer, blocks: [createTextBlock(request.formatPhrase("foundSongs")), ...songBlocks] }
       : null;
 
-  const trustedText = [
-    ...selectBlocks(answer.blocks, "text").map(({ text }) => text),
-    ...selectBlocks([...answer.blocks, ...songBlocks], "songs").flatMap((block) =>
-      block.songs.map(({ title }) => title),
-    ),
-  ].join("\n");
-  const blocks = await verifyQuotations(
-    request,
-    modelText.replace(SONG_LIST_PATTERN, ""),
-    trustedText,
-  );
+  const blocks = await verifyProse(request, modelText.replace(SONG_LIST_PATTERN, ""), answer);
   const unverifiedLabels = selectBlocks(blocks, "unverified").map(({ label }) => label);
   const retained = answer.blocks.filter((block) =>
     block.type === "unverified"

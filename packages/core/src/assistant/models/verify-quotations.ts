@@ -1,59 +1,44 @@
-import type { Reference } from "../../bible/reference";
+import { encodeReference, type Reference } from "../../bible/reference";
 import { createLookupKey } from "../../study/study-files";
-import { type AnswerBlock, createTextBlock } from "../answer";
-import { type Citation, findCitations } from "../language/bible-mentions";
+import { type AnswerBlock, createTextBlock, selectBlocks } from "../answer";
+import { type Citation, findCitations } from "../language/citations";
 import type { Request } from "../request";
 import {
   describeUnresolved,
   linkPassages,
+  listPassages,
   quotePassage,
   removeOverlaps,
 } from "../skills/scripture-blocks";
 import { findWording, WORDING_QUALITY } from "../skills/topic-skills";
 import { sortByScore } from "../sort-by-score";
+import { findQuotations, isShortQuotation } from "./find-quotations";
+import type { Excerpt } from "./sentences";
 
-interface Quotation {
-  readonly text: string;
-  readonly startIndex: number;
-  readonly endIndex: number;
-}
-
-const QUOTATION_PATTERN =
-  /^>.+(?:\n>.*)*|["“«][^"“”«»]+["”»]|(?<=^|[\s(:])['‘](?:[^'’\n]|['’](?=\w))+['’](?!\w)/gm;
-/** The rest of the line after "John 3:16 says" or "John 3:16:", when it has no quotation marks. */
-const TRAILING_QUOTATION_PATTERN =
-  /^(?: ?\(\w+\))?(?: (?:says|reads|states|declares)[:,]?| ?[:—–]| -| (?:मा|में|ले) [^:\n]{1,20}:)\s+(?![\s"“«'‘>])(.+)/;
-/** A sentence directly before "(John 3:16)" or "— John 3:16". */
-const LEADING_QUOTATION_PATTERN = /(?:^|[\n:])[ •]*([^\n:.!?।]+[.!?।]?) ?[(—–] ?$/;
-/** Shorter quotations are terms or titles, unless a reference is right beside them. */
-const MIN_QUOTATION_WORDS = 4;
+const ITALICS_PATTERN = /(?<![*\w])([*_])(?![*\s])([^*_\n]+)\1(?![*\w])/g;
 const MAX_ADJACENT_DISTANCE = 10;
 const MAX_CITATION_DISTANCE = 80;
 
-function findQuotations(text: string, citations: readonly Citation[]): Quotation[] {
-  const quotations: Quotation[] = [];
-  const addQuotation = (quoted: string, startIndex: number): void => {
-    const endIndex = startIndex + quoted.length;
-    if (!quotations.some((other) => other.startIndex < endIndex && startIndex < other.endIndex))
-      quotations.push({ text: quoted, startIndex, endIndex });
-  };
-  for (const match of text.matchAll(QUOTATION_PATTERN)) addQuotation(match[0], match.index);
-  for (const { startIndex, endIndex } of citations) {
-    const trailing = TRAILING_QUOTATION_PATTERN.exec(text.slice(endIndex))?.[1];
-    const leading = LEADING_QUOTATION_PATTERN.exec(text.slice(0, startIndex))?.[1];
-    if (trailing) addQuotation(trailing, text.indexOf(trailing, endIndex));
-    else if (leading) addQuotation(leading, text.lastIndexOf(leading, startIndex));
-  }
-  return quotations.sort((left, right) => left.startIndex - right.startIndex);
+/** Removes Markdown. A phrase in italics gets quotation marks, since that is what they mean. */
+function convertToPlainText(markdown: string): string {
+  return markdown
+    .replace(/^ *[*-] /gm, "• ")
+    .replace(ITALICS_PATTERN, (_match, _mark, phrase: string, index: number, text: string) =>
+      isShortQuotation(phrase) || /["“]/.test(text.charAt(index - 1) + phrase)
+        ? phrase
+        : `“${phrase}”`,
+    )
+    .replace(/^#+ |[*`]/gm, "");
 }
 
 function findNearestCitation(
   text: string,
-  quotation: Quotation,
+  quotation: Excerpt,
   citations: readonly Citation[],
   maxDistance: number,
 ): Citation | undefined {
   const getDistance = ({ startIndex, endIndex }: Citation): number => {
+    if (startIndex >= quotation.startIndex && startIndex < quotation.endIndex) return -1;
     const between = text.slice(
       Math.min(endIndex, quotation.endIndex),
       Math.max(startIndex, quotation.startIndex),
@@ -76,7 +61,7 @@ export async function verifyQuotations(
   modelText: string,
   trustedText: string,
 ): Promise<AnswerBlock[]> {
-  const text = modelText.replace(/^\s*[*-] /gm, "• ").replace(/^#+ |[*`]/gm, "");
+  const text = convertToPlainText(modelText);
   const citations = findCitations(text);
   const trustedKey = createLookupKey(trustedText);
   const quotedCitations = new Set<Citation>();
@@ -85,21 +70,23 @@ export async function verifyQuotations(
 
   const appendProse = (endIndex: number): void => {
     const prose = text.slice(proseIndex, endIndex).replace(/^[\s).,;।]+|[\s•]+$/g, "");
-    if (createLookupKey(prose)) blocks.push(createTextBlock(prose));
+    if (createLookupKey(prose)) blocks.push(createTextBlock(prose.replace(/\n{3,}/g, "\n\n")));
   };
+  const isQuoted = (code: string): boolean =>
+    selectBlocks(blocks, "quote").some(({ reference }) => reference === code);
   const quoteLocally = async (
     reference: Reference | null | undefined,
     label: string,
   ): Promise<AnswerBlock[]> => {
     const quotes = reference ? await quotePassage(request, reference) : [];
     return quotes.length > 0
-      ? quotes
+      ? quotes.filter((quote) => !isQuoted(quote.reference))
       : [{ type: "unverified", label, text: request.formatPhrase("removedQuote") }];
   };
 
   for (const quotation of findQuotations(text, citations)) {
     const key = createLookupKey(quotation.text);
-    const isExempt = key.split(" ").length < MIN_QUOTATION_WORDS || trustedKey.includes(key);
+    const isExempt = isShortQuotation(key) || trustedKey.includes(key);
     const citation = findNearestCitation(
       text,
       quotation,
@@ -125,9 +112,12 @@ export async function verifyQuotations(
       blocks.push(...(await quoteLocally(citation.reference, citation.label)));
     else {
       const { quality, references } = await findWording(request, key);
+      // "Paul says that…" reports the passage under discussion.
+      const isReported = !/^\s*["“«„'‘>]/.test(quotation.text);
+      const reportedPassage = isReported ? (citation?.reference ?? request.passage) : null;
       blocks.push(
         ...(await quoteLocally(
-          quality === WORDING_QUALITY.phrase ? references[0] : null,
+          quality === WORDING_QUALITY.phrase ? references[0] : reportedPassage,
           citation?.label ?? "",
         )),
       );
@@ -136,13 +126,19 @@ export async function verifyQuotations(
   appendProse(text.length);
 
   const unquoted = citations.filter((citation) => !quotedCitations.has(citation));
+  const mentioned = removeOverlaps(
+    unquoted.flatMap(({ exists, reference }) => (exists && reference) || []),
+  );
   return [
     ...blocks,
     ...unquoted
       .filter(({ exists, reference, label }) => !exists && (reference || /^[^a-z]/.test(label)))
       .map((citation) => describeUnresolved(request, citation)),
-    ...linkPassages(
-      removeOverlaps(unquoted.flatMap(({ exists, reference }) => (exists && reference) || [])),
-    ),
+    // The text of a cited verse lets the reader judge what the prose claims about it.
+    ...(await listPassages(
+      request,
+      mentioned.filter((reference) => reference.verse && !isQuoted(encodeReference(reference))),
+    )),
+    ...linkPassages(mentioned.filter(({ verse }) => !verse)),
   ];
 }

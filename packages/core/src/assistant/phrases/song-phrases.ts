@@ -11,6 +11,11 @@ export const SONG_PHRASES = {
     ne: "तपाईंको सङ्ग्रहमा मिल्ने गीत छैन।",
     hi: "आपके संग्रह में ऐसा कोई गीत नहीं है।",
   },
+  removedSong: {
+    en: "Unverified: a song was left out because it is not in your library.",
+    ne: "अप्रमाणित: तपाईंको सङ्ग्रहमा नभएकाले एउटा गीत हटाइयो।",
+    hi: "असत्यापित: एक गीत हटा दिया गया, क्योंकि वह आपके संग्रह में नहीं है।",
+  },
   foundSongs: { en: "From your library:", ne: "तपाईंको सङ्ग्रहबाट:", hi: "आपके संग्रह से:" },
   foundManySongs: {
     en: "The first {count} of {total} matches in your library:",

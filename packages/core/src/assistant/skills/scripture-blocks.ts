@@ -11,7 +11,7 @@ import {
   type Reference,
 } from "../../bible/reference";
 import type { AnswerBlock, BlockOfType } from "../answer";
-import type { Citation } from "../language/bible-mentions";
+import type { Citation } from "../language/citations";
 import type { Request } from "../request";
 
 const MAX_QUOTED_VERSES = 6;
