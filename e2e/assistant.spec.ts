@@ -114,3 +114,14 @@ test("the assistant is unavailable when its content cannot load", async ({ page 
   await getButton(page, "Open the assistant").click();
   await expect(page.getByText(/It could not load on this device/)).toBeVisible();
 });
+
+test("with the cloud on, a chat that fails to download can be retried", async ({ page }) => {
+  await presetSettings(page, { cloudAI: true }, "assistant");
+  await page.route("**/ChatPanel-*.js", (route) => route.abort());
+  await page.goto("/");
+  await getButton(page, "Open the assistant").click();
+  await expect(page.getByText("This could not be opened")).toBeVisible();
+  await page.unroute("**/ChatPanel-*.js");
+  await getButton(page, "Try again").click();
+  await expect(page.getByLabel("Message to the assistant")).toBeVisible();
+});

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/src/components/controls/Button";
 import { Sheet } from "@/src/components/overlays/Sheet";
 import { EmptyState } from "@/src/components/states/EmptyState";
-import { Skeleton } from "@/src/components/states/Skeleton";
+import { QueryView } from "@/src/components/states/QueryView";
 import { useAssistantSettings } from "./use-assistant-settings";
 import { closeAssistant, openRouteFromChat, useChatSession } from "./use-chat-session";
 
@@ -22,7 +22,7 @@ function AssistantSheet(): ReactNode {
   const { t } = useLingui();
   const isEnabled = useAssistantSettings(({ onDevice, cloudAI }) => onDevice || cloudAI);
   const isCloudEnabled = useAssistantSettings(({ cloudAI }) => cloudAI);
-  const { data, isError, refetch } = useQuery({
+  const query = useQuery({
     queryKey: ["assistant"],
     queryFn: loadAssistant,
     enabled: isEnabled,
@@ -31,11 +31,13 @@ function AssistantSheet(): ReactNode {
     gcTime: Infinity,
     structuralSharing: false,
   });
-  const hasEngine = isCloudEnabled || data?.sources.hasKnowledge !== false;
-  const isAvailable = isEnabled && !isError && hasEngine;
+  const hasEngine = !query.isError && query.data?.sources.hasKnowledge !== false;
+  const isAvailable = isCloudEnabled || (isEnabled && hasEngine);
   return (
-    <Sheet title={t`Assistant`} hasOwnList={isAvailable} onClose={closeAssistant}>
-      {isAvailable && (data ? <data.Panel sources={data.sources} /> : <Skeleton />)}
+    <Sheet title={t`Assistant`} hasOwnList={isAvailable && !query.isError} onClose={closeAssistant}>
+      {isAvailable && (
+        <QueryView query={query}>{({ Panel, sources }) => <Panel sources={sources} />}</QueryView>
+      )}
       {!isAvailable && (
         <EmptyState
           icon="creation"
@@ -48,7 +50,7 @@ function AssistantSheet(): ReactNode {
         >
           <Button label={t`Open Settings`} onPress={() => openRouteFromChat("/settings")} />
           {isEnabled && (
-            <Button variant="text" label={t`Try again`} onPress={() => void refetch()} />
+            <Button variant="text" label={t`Try again`} onPress={() => void query.refetch()} />
           )}
         </EmptyState>
       )}

@@ -38,7 +38,9 @@ export function openAssistant(subject: Subject | null): void {
   useChatSession.setState({ isOpen: true });
 }
 
+/** Closing withholds a consent that is still being asked for. */
 export function closeAssistant(): void {
+  useChatSession.getState().resolveConsent?.(false);
   useChatSession.setState({ isOpen: false });
 }
 

@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { useMutation, usePrefetchQuery } from "@tanstack/react-query";
+import { formatAnswer } from "@worship/core/assistant/answer";
 import { createFallbackSources, loadSources, type Sources } from "@worship/core/assistant/sources";
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
@@ -12,6 +13,7 @@ import { useDatabase } from "@/lib/storage/use-database";
 import { Chip } from "@/src/components/controls/Chip";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { showToast } from "@/src/components/overlays/toast";
+import { VoiceOverAnnouncement } from "@/src/components/text/VoiceOverAnnouncement";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
 import { startNewChat, useChatSession } from "../use-chat-session";
 import { ConsentDialog } from "./ConsentDialog";
@@ -42,7 +44,7 @@ export function ChatPanel({ sources }: { sources: Sources }): ReactNode {
   const [showsSavedChats, setShowsSavedChats] = useState(false);
   // Reads the library while the user types.
   usePrefetchQuery({ queryKey: ["assistant-user-data"], queryFn: () => loadUserData(database) });
-  const { mutate: submitPrompt } = useMutation({
+  const { mutate: submitPrompt, data: newReply } = useMutation({
     mutationFn: (prompt: string) => sendPrompt({ database, sources, firebase }, prompt),
     onError: () => showToast(t`The assistant could not answer. Try again.`),
   });
@@ -82,6 +84,7 @@ export function ChatPanel({ sources }: { sources: Sources }): ReactNode {
       ) : (
         <Conversation key={chatId} chatId={chatId} onSend={submitPrompt} />
       )}
+      <VoiceOverAnnouncement text={newReply ? formatAnswer(newReply.answer) : ""} />
       {resolveConsent && <ConsentDialog subjectLabel={subjectLabel} onAnswer={resolveConsent} />}
     </>
   );

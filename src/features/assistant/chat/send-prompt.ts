@@ -44,9 +44,6 @@ async function requestCloud(
   if (!firebase) return async () => "connection";
   const webResearch = settings.webResearch && PROVIDER_INFO[provider].hasWebResearch;
   if (!(await requestConsent(JSON.stringify([chat, provider, webResearch])))) return null;
-  // The sheet can be closed, and Settings changed, before the dialog is answered.
-  const current = useAssistantSettings.getState();
-  if (!current.cloudAI || current.provider !== provider) return null;
   return async (messages) => {
     const apiKey = await readSecret("aiKey");
     if (!apiKey) return "key";
@@ -99,18 +96,15 @@ async function replyToPrompt(
 }
 
 /** Answers `prompt` in the current chat and saves both. On failure the prompt returns to the input. */
-export async function sendPrompt(services: ChatServices, prompt: string): Promise<void> {
+export async function sendPrompt(services: ChatServices, prompt: string): Promise<Reply | null> {
   const { chatId, subject, pendingPrompt } = useChatSession.getState();
-  if (pendingPrompt) return;
+  if (pendingPrompt) return null;
   const chat = { id: chatId, context: subject };
   useChatSession.setState({ pendingPrompt: { chatId, text: prompt } });
   try {
-    await saveExchange(
-      services.database,
-      chat,
-      prompt,
-      await replyToPrompt(services, chat, prompt),
-    );
+    const reply = await replyToPrompt(services, chat, prompt);
+    await saveExchange(services.database, chat, prompt, reply);
+    return reply;
   } catch (error) {
     useChatSession.setState(({ draft }) => ({ draft: `${prompt} ${draft}`.trim() }));
     throw error;
