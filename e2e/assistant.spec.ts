@@ -93,7 +93,7 @@ test("a chat is saved, reopened and deleted", async ({ page }) => {
   await openAssistant(page);
   await getButton(page, "Saved chats").click();
   await getButton(page, /^3 day plan on peace/).click();
-  await expect(getLatestReply(page)).toContainText("Peace: a 3-day plan");
+  await expect(getLatestReply(page)).toContainText("Peace: 3-day plan");
   await getButton(page, "Saved chats").click();
   await getButton(page, /^Delete the chat/).click();
   await expect(page.getByText("No saved chats")).toBeVisible();

@@ -5,6 +5,7 @@ import {
   type SetlistOutline,
   type UserData,
 } from "@worship/core/assistant/user-data";
+import { formatIsoDate } from "@worship/core/sets/service-dates";
 import { getLocalBible, listLocalTranslations, openLocalBible } from "../bible/local-bibles";
 import { useSettings } from "../settings/use-settings";
 import { getSong, getSongs, loadSongIndex } from "../songs/song-repository";
@@ -62,11 +63,12 @@ async function loadSongsById(reader: SqlReader): Promise<Map<string, LibrarySong
 function listSetlistOutlines(reader: SqlReader): Promise<SetlistOutline[]> {
   return queryJsonItems(
     reader,
-    `SELECT json_object('id', id, 'name', name, 'items', json((
-       SELECT json_group_array(json_object('songId', songId, 'keyOverride', keyOverride)) FROM (
-         SELECT songId, keyOverride FROM setItems
+    `SELECT json_object('id', id, 'name', name, 'pastDate', iif(serviceDate < ?, serviceDate, NULL), 'items', json((
+       SELECT json_group_array(json_object('songId', songId, 'keyOverride', keyOverride, 'durationSec', durationSec)) FROM (
+         SELECT songId, keyOverride, durationSec FROM setItems
          WHERE setlistId = setlists.id AND songId IS NOT NULL ORDER BY position, rowid)
      ))) AS item FROM setlists ORDER BY coalesce(serviceDate, createdAt) DESC`,
+    [formatIsoDate(new Date())],
   );
 }
 

@@ -1,13 +1,15 @@
 import { encodeReference } from "../bible/reference";
 import { type Answer, type AnswerBlock, createTextBlock, selectBlocks } from "./answer";
 import { answerCrisis } from "./crisis/answer-crisis";
+import { resolveFollowUp } from "./follow-up/resolve-follow-up";
 import { sortByScore } from "./sort-by-score";
 import { rankSkills } from "./intent/rank-skills";
+import { replaceCitation } from "./language/citations";
 import { isFunctionWord } from "./language/function-words";
 import { selectQuotedTokens } from "./language/quoted-tokens";
 import { parseRequest, type Request, type RequestContext } from "./request";
 import { describeUnresolved } from "./skills/scripture-blocks";
-import { findWording, WORDING_QUALITY } from "./skills/topic-skills";
+import { findWording, WORDING_QUALITY } from "./skills/find-wording";
 import type { Sources } from "./sources";
 import type { Subject } from "./subject";
 import { listSuggestions } from "./suggestions";
@@ -28,79 +30,9 @@ export interface GroundedAnswer {
   readonly preface?: readonly AnswerBlock[];
 }
 
-/** Skills whose request a short follow-up adds a condition to. */
-const REFINABLE_SKILLS = [
-  "proposeSet",
-  "searchSongs",
-  "suggestNextSong",
-  "suggestReadingPlan",
-  "planEarTraining",
-  "showChordDiagrams",
-  "calculateTheory",
-  "calculateCapo",
-];
-/** A prompt that scores this much is a new request, whatever came before it. */
-const STANDALONE_SCORE = 70;
 /** Below this score, a skill is only a guess. */
 const CONFIDENT_SCORE = 55;
 const MAX_TITLE_WORDS = 4;
-const MAX_FOLLOW_UP_WORDS = 8;
-const RESIZE_FACTOR = 0.25;
-
-/** Combines "make it 30 minutes" or "what about D" with the previous request. Null for a new request. */
-function mergeFollowUp(request: Request, previous: Answer, context: RequestContext): string | null {
-  const { prompt, tokens, chords, citations, contentTokens, themes, hasConcept } = request;
-  if (tokens.length > MAX_FOLLOW_UP_WORDS || contentTokens.length > themes.length) return null;
-  const earlier = parseRequest(previous.prompt, context);
-  const replaceRange = (startIndex: number, endIndex: number | undefined, text: string): string =>
-    `${previous.prompt.slice(0, startIndex)}${text} ${previous.prompt.slice(endIndex ?? Infinity)}`;
-  const isElliptical = request.concepts.every(({ value }) =>
-    ["followUp", "about", "what"].includes(value),
-  );
-
-  const [citation] = citations;
-  const [earlierCitation] = earlier.citations;
-  if (citation)
-    return earlierCitation && isElliptical && hasConcept("followUp")
-      ? replaceRange(earlierCitation.startIndex, earlierCitation.endIndex, citation.label)
-      : null;
-  if (
-    !REFINABLE_SKILLS.includes(previous.skill) ||
-    hasConcept("bible", "greeting", "offTopic", "define", "how", "explain")
-  )
-    return null;
-  const earlierChord = earlier.chords.at(-1);
-  if (chords.length === 1 && earlierChord && isElliptical) {
-    const chordText = tokens
-      .slice(chords[0]!.start, chords[0]!.end)
-      .map(({ text }) => text)
-      .join(" ");
-    return replaceRange(
-      earlier.tokens[earlierChord.start]!.offset,
-      earlier.tokens[earlierChord.end]?.offset,
-      chordText,
-    );
-  }
-  const isMarked = hasConcept(
-    "followUp",
-    "negationBefore",
-    "negationAfter",
-    "include",
-    "shorter",
-    "longer",
-  );
-  if (
-    !isMarked &&
-    (request.songMentions.length > 0 ||
-      rankSkills(request).some(({ score }) => score >= STANDALONE_SCORE))
-  )
-    return null;
-  const { minutes } = earlier.quantities;
-  if (minutes && hasConcept("shorter", "longer") && request.quantities.minutes === null)
-    return `${Math.round(minutes * (1 + (hasConcept("shorter") ? -RESIZE_FACTOR : RESIZE_FACTOR)))} min. ${previous.prompt}`;
-  // The first quantity of each kind wins, so the new words come first.
-  return `${prompt}. ${previous.prompt}`;
-}
 
 /** Finds the passage of "what does iron sharpens iron mean" from its words. */
 async function resolveQuotedPassage(request: Request): Promise<Request> {
@@ -115,11 +47,18 @@ async function resolveQuotedPassage(request: Request): Promise<Request> {
     : request;
 }
 
+/** Returns the prompt with "next verse" or "verse 17" written as a full reference. */
+function resolveCitation({ prompt, citations: [citation] }: Request): string {
+  return citation ? replaceCitation(prompt, citation, citation.label) : prompt;
+}
+
 function findAnswerSubject(request: Request, blocks: readonly AnswerBlock[]): Subject | null {
   const { passage, passageOrigin, songMentions } = request;
   if (passage && passageOrigin !== "subject")
     return { type: "passage", id: encodeReference(passage) };
   if (songMentions[0]) return { type: "song", id: songMentions[0].song.id };
+  if (request.books[0] && selectBlocks(blocks, "outline").length > 0)
+    return { type: "passage", id: `${request.books[0]} 1` };
   if (passage || request.song || request.setlist) return null;
   const song = selectBlocks(blocks, "songs")[0]?.songs[0];
   const quote = selectBlocks(blocks, "quote")[0];
@@ -158,18 +97,16 @@ export async function answerPrompt(
   if (crisis && (!crisis.isAmbiguous || followsCrisis))
     return { answer: crisis.answer, request: ownRequest };
 
-  const mergedPrompt = previousAnswer && mergeFollowUp(ownRequest, previousAnswer, context);
-  const request = mergedPrompt
-    ? parseRequest(mergedPrompt, {
-        ...context,
-        subjects: subject ? [subject] : [],
-        language: ownRequest.language,
-      })
-    : await resolveQuotedPassage(ownRequest);
+  const followUp = previousAnswer && resolveFollowUp(ownRequest, previousAnswer, context);
+  const request = await resolveQuotedPassage(followUp?.request ?? ownRequest);
   const candidates = sortByScore(rankSkills(request), ({ skill }) =>
-    Number(Boolean(mergedPrompt) && skill.name === previousAnswer?.skill),
+    Number(skill.name === followUp?.preferredSkill),
   );
-  const base = { language: request.language, prompt: request.prompt };
+  const base = {
+    language: request.language,
+    prompt: resolveCitation(request),
+    skippedIds: request.skippedIds,
+  };
   // After a crisis, a reply that no skill understands continues it.
   const possibleCrisis =
     crisis?.answer ?? (followsCrisis ? { ...previousAnswer, prompt: turn.prompt } : null);
@@ -185,7 +122,8 @@ export async function answerPrompt(
       ...base,
       skill: skill.name,
       blocks: [...unresolved.map((citation) => describeUnresolved(request, citation)), ...blocks],
-      subject: findAnswerSubject(request, blocks) ?? previousAnswer?.subject ?? null,
+      subject:
+        followUp?.subject ?? findAnswerSubject(request, blocks) ?? previousAnswer?.subject ?? null,
     };
     const preface = possibleCrisis ? [createTextBlock(request.formatPhrase("checkIn"))] : [];
     return { answer, request, preface };

@@ -52,6 +52,8 @@ export interface Answer {
   readonly prompt: string;
   /** What "it" or "this" means in a follow-up. */
   readonly subject: Subject | null;
+  /** The song ids and references left out because an earlier answer showed them. */
+  readonly skippedIds?: readonly string[];
 }
 
 export function selectBlocks<Type extends AnswerBlock["type"]>(

@@ -6,7 +6,8 @@ import { predictProbabilities } from "./classifier/linear-classifier";
 import { extractFeatures } from "./intent/intent-model";
 import { maskEntities } from "./intent/mask-entities";
 import type { Theme } from "./knowledge";
-import { type Citation, findBookMentions, findCitations } from "./language/citations";
+import { findBookMentions } from "./language/book-mentions";
+import { type Citation, findCitations } from "./language/citations";
 import { type ChordMention, findChordMentions } from "./language/chord-mentions";
 import { type Concept, findConcepts } from "./language/concepts";
 import { detectPromptLanguage, isFunctionWord } from "./language/function-words";
@@ -46,6 +47,8 @@ export interface Request {
   readonly songMentions: readonly SongMention[];
   /** The words that are not grammar, a concept, a quantity, a chord, a reference or a title. */
   readonly contentTokens: readonly Token[];
+  /** The content words that name no theme. */
+  readonly nonThemeTokens: readonly Token[];
   /** Each of these is named in the prompt, or else is the chat's subject. */
   readonly passage: Reference | null;
   readonly song: LibrarySong | null;
@@ -55,6 +58,10 @@ export interface Request {
   readonly skillProbabilities: ReadonlyMap<string, number>;
   /** The most probable of those skills, if it reaches MIN_LIKELY_PROBABILITY. */
   readonly likelySkill: string | null;
+  /** Song ids and references to leave out, after "more" or "swap the first one". */
+  readonly skippedIds: readonly string[];
+  /** The songs that stay when one song of a set is replaced. */
+  readonly keptSongIds: readonly string[];
   readonly sources: Sources;
   readonly userData: UserData;
   /** Returns whether the prompt has any of `concepts`. */
@@ -65,7 +72,7 @@ export interface Request {
   readonly formatPhrase: PhraseFormatter;
 }
 
-export interface RequestContext {
+export interface RequestContext extends Partial<Pick<Request, "skippedIds" | "keptSongIds">> {
   readonly sources: Sources;
   readonly userData: UserData;
   /** Candidates for "this", most recent first. */
@@ -124,7 +131,7 @@ function excludeContained<Item extends Span>(
 }
 
 export function parseRequest(fullPrompt: string, context: RequestContext): Request {
-  const { sources, userData, subjects } = context;
+  const { sources, userData, subjects, skippedIds = [], keptSongIds = [] } = context;
   const { isKnownWord } = sources;
   const prompt = fullPrompt.slice(0, MAX_PARSED_LENGTH);
   const tokens = tokenize(prompt);
@@ -157,7 +164,7 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
   const entitySpans = [...citationSpans, ...songMentions];
 
   const concepts = excludeContained(allConcepts, entitySpans);
-  const quantities = extractQuantities(tokens, entitySpans);
+  const quantities = extractQuantities(tokens, concepts, entitySpans);
   const chords = findChordMentions(tokens, [...entitySpans, ...quantities.spans]);
   const isConceptWord = (index: number): boolean =>
     concepts.some(({ start, end }) => index === start || index === end - 1);
@@ -223,27 +230,30 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
   const probabilities = predictProbabilities(sources.intentModel, features);
   const likelySkill =
     skills[probabilities.indexOf(Math.max(...probabilities, MIN_LIKELY_PROBABILITY))];
+  const themes = excludeContained(allThemes, entitySpans).filter(
+    (match) => !isIncidental(tokens, match),
+  );
+  const contentTokens = tokens.filter(
+    (token, index) =>
+      !isFunctionWord(token) &&
+      !/^\d/.test(token.term) &&
+      !isConceptWord(index) &&
+      !isInsideSpans(index, parsedSpans),
+  );
 
   return {
     prompt: fullPrompt,
     tokens,
     language,
     concepts,
-    themes: excludeContained(allThemes, entitySpans).filter(
-      (match) => !isIncidental(tokens, match),
-    ),
+    themes,
     quantities,
     chords,
     citations,
     books,
     songMentions,
-    contentTokens: tokens.filter(
-      (token, index) =>
-        !isFunctionWord(token) &&
-        !/^\d/.test(token.term) &&
-        !isConceptWord(index) &&
-        !isInsideSpans(index, parsedSpans),
-    ),
+    contentTokens,
+    nonThemeTokens: contentTokens.filter((token) => !isInsideSpans(tokens.indexOf(token), themes)),
     passage: citedPassage ?? namedPassage ?? subjectPassage,
     passageOrigin:
       (citedPassage && "citation") ?? (namedPassage && "name") ?? (subjectPassage && "subject"),
@@ -252,6 +262,8 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
       userData.setlists.find(({ id }) => id === getSubjectId("setlist")) ??
       findNamedSetlist(prompt, userData) ??
       null,
+    skippedIds,
+    keptSongIds,
     sources,
     userData,
     skillProbabilities: new Map(skills.map((skill, index) => [skill, probabilities[index]!])),

@@ -1,6 +1,10 @@
 import { createPromiseCache } from "../bible/promise-cache";
 import type { Reference } from "../bible/reference";
-import { PASSAGE_DIRECTORY_PATH, type PassageDirectory } from "../bible/search/passage-names";
+import {
+  PASSAGE_DIRECTORY_PATH,
+  type PassageDirectory,
+  type PassageNameRow,
+} from "../bible/search/passage-names";
 import { type BibleSearch, createBibleSearch } from "../bible/search/search-bible";
 import type { ContentReader } from "../content/content-reader";
 import { type HelpTopic, loadHelpTopics } from "../help/help-topic";
@@ -40,6 +44,8 @@ export interface Sources {
   readonly findGlossaryTerms: Lexicon<GlossaryTerm>;
   /** The values are stored references. */
   readonly findNamedPassages: Lexicon<string>;
+  /** The traditional names of passages, then the section headings. */
+  readonly passageTitles: readonly PassageNameRow[];
   readonly isKnownWord: (token: Token) => boolean;
   readonly rankHelpTopics: HelpRanker;
   readonly loadPlanTemplates: () => Promise<readonly PlanTemplate[]>;
@@ -68,7 +74,7 @@ function convertToPhrase(name: string): string {
 function compileSources(
   content: ContentReader,
   knowledge: Knowledge,
-  directory: Pick<PassageDirectory, "names">,
+  directory: Pick<PassageDirectory, "names" | "headings">,
   helpTopics: readonly HelpTopic[],
   glossary: readonly GlossaryTerm[],
 ): Sources {
@@ -87,6 +93,7 @@ function compileSources(
     findNamedPassages: createLexicon(
       directory.names.map(([code, nameKey]) => [code, nameKey.trim().replace(/ /g, " ~ ")]),
     ),
+    passageTitles: [...directory.names, ...directory.headings],
     findGlossaryTerms: createLexicon(
       glossary.map((term) => [
         term,
@@ -128,7 +135,7 @@ export function createFallbackSources(content: ContentReader): Sources {
     intentModel: { labels: [], weights: {} },
   };
   return {
-    ...compileSources(content, knowledge, { names: [] }, [], []),
+    ...compileSources(content, knowledge, { names: [], headings: [] }, [], []),
     hasKnowledge: false,
     // Without the word list, a correct word cannot be told from a typo.
     isKnownWord: () => true,

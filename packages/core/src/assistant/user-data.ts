@@ -16,12 +16,20 @@ type SongFacts = Pick<
 
 export interface LibrarySong extends SongFacts, SongDuration {
   readonly linkedReferences: readonly Reference[];
+  /** The distinct major and minor triads of the chart, such as `"G"` and `"Em"`. */
+  readonly triads: readonly string[];
 }
 
 export interface SetlistOutline {
   readonly id: string;
   readonly name: string;
-  readonly items: readonly { readonly songId: string; readonly keyOverride: string | null }[];
+  /** The date of a service that has taken place, as YYYY-MM-DD. */
+  readonly pastDate?: string | null;
+  readonly items: readonly {
+    readonly songId: string;
+    readonly keyOverride: string | null;
+    readonly durationSec?: number;
+  }[];
 }
 
 export interface EarTrainingTally {
@@ -45,6 +53,8 @@ export interface UserData {
   readonly bibles: readonly Bible[];
 }
 
+const TRIAD_PATTERN = /(?<=\[)[A-G][#b]?(?:m(?!aj))?(?=[\]\d/]|maj|sus|add)/g;
+
 export function createLibrarySong({ body, ...song }: Song): LibrarySong {
   const linkedVerses = /x_verses/i.test(body)
     ? getDirectiveValues(parseChart(body), "x_verses")
@@ -52,14 +62,17 @@ export function createLibrarySong({ body, ...song }: Song): LibrarySong {
   return {
     ...song,
     ...getSongDuration({ body, tempo: song.tempo }, null),
+    triads: [...new Set(body.match(TRIAD_PATTERN))],
     linkedReferences: linkedVerses.flatMap((text) => parseReferenceList(text)),
   };
 }
 
-/** Returns the songs of `setlist` in order, each in the key of its set item. */
+/** Returns the songs of `setlist` in order, each with the key and length of its set item. */
 export function listSetlistSongs(setlist: SetlistOutline, { songsById }: UserData): LibrarySong[] {
-  return setlist.items.flatMap(({ songId, keyOverride }) => {
+  return setlist.items.flatMap(({ songId, keyOverride, durationSec }) => {
     const song = songsById.get(songId);
-    return song ? { ...song, key: keyOverride ?? song.key } : [];
+    return song
+      ? { ...song, key: keyOverride ?? song.key, durationSec: durationSec ?? song.durationSec }
+      : [];
   });
 }

@@ -62,6 +62,7 @@ const answerSchema: Schema<Answer> = v.object({
   blocks: v.array(answerBlockSchema),
   prompt: text,
   subject: v.nullable(chatSubjectSchema),
+  skippedIds: v.optional(v.array(text)),
 });
 
 const FALLBACK_REASONS: { [Reason in FallbackReason]: Reason } = {

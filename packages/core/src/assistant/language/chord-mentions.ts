@@ -97,6 +97,11 @@ function getRole(tokens: readonly Token[], { start, end }: Span): ChordMention["
   const previousTerm = tokens[start - 1]?.term ?? "";
   const nextTerm = tokens[end]?.term ?? "";
   if (SHAPE_FOLLOWERS.has(nextTerm)) return "shape";
+  if (
+    tokens[start - 2]?.term === "instead" &&
+    /^(?:play|use|chord)$/.test(tokens[start - 3]?.term ?? "")
+  )
+    return "chord";
   if (previousTerm === "from" || ORIGIN_FOLLOWERS.has(nextTerm)) return "origin";
   if (TARGET_LEADERS.has(previousTerm)) return "target";
   return KEY_LEADERS.has(previousTerm) || KEY_FOLLOWERS.has(nextTerm) ? "key" : "chord";

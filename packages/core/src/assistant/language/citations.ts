@@ -1,12 +1,10 @@
-import { type BookCode, BOOKS } from "../../bible/books";
 import { findReferences } from "../../bible/find-references";
 import { matchBook } from "../../bible/match-book";
 import { clampReference, interpretCaptures } from "../../bible/parse-reference";
 import type { Reference } from "../../bible/reference";
 import { convertDigitsToAscii } from "../../text/devanagari";
 import { isFunctionWord } from "./function-words";
-import { createLexicon } from "./lexicon";
-import { createTermSet, normalizeTerm, type Span, type Token } from "./tokens";
+import { createTermSet, normalizeTerm } from "./tokens";
 
 export interface Citation {
   /** As written. */
@@ -16,10 +14,6 @@ export interface Citation {
   readonly exists: boolean;
   readonly startIndex: number;
   readonly endIndex: number;
-}
-
-interface BookMention extends Span {
-  readonly books: readonly BookCode[];
 }
 
 const NOT_BEFORE_UNIT =
@@ -43,19 +37,9 @@ const NONCANONICAL_NAMES = createTermSet(`
   hezekiah enoch tobit judith sirach baruch maccabees esdras thomas barnabas moses elijah noah paul
   corinthians peter timothy thessalonians kings samuel chronicles हिजकिया`);
 const ORDINAL_BEFORE_PATTERN = /(?:^|[^\d:.,-] )((?:[2-5]|2nd|3rd|4th|second|third|fourth) )$/i;
-const NON_BOOK_WORDS = createTermSet(
+export const NON_BOOK_WORDS = createTermSet(
   "song songs geet git गीत भजन bhajan काम pro act number num mic est nah",
 );
-
-const selectBooks = (firstNumber: number, lastNumber: number): BookCode[] =>
-  BOOKS.slice(firstNumber - 1, lastNumber).map(({ code }) => code);
-const findBookGroups = createLexicon([
-  [selectBooks(40, 43), "gospels, चार|चारै|चारों सुसमाचार"],
-  [selectBooks(40, 66), "new testament, nt, नयाँ करार, नया नियम, naya karar|niyam"],
-  [selectBooks(1, 39), "old testament, पुरानो करार, पुराना नियम"],
-  [selectBooks(1, 5), "torah, pentateuch"],
-  [selectBooks(1, 66), "whole|entire|full bible, bible in a|one year, पूरा|पूरै|पूरी बाइबल"],
-]);
 
 /** Rewrites informal references in a form that findReferences reads. Offsets do not change. */
 function normalizeReferences(prose: string): string {
@@ -121,45 +105,10 @@ export function findCitations(prose: string): Citation[] {
     .sort((left, right) => left.startIndex - right.startIndex);
 }
 
-function matchBookName(
-  words: readonly Token[],
-  isKnownWord: (token: Token) => boolean,
-): BookCode | null {
-  const lastWord = words.at(-1)!;
-  if (isFunctionWord(lastWord) || isFunctionWord(words[0]!) || lastWord.term.length < 3)
-    return null;
-  if (words.length === 1 && NON_BOOK_WORDS.has(lastWord.term)) return null;
-  const name = words
-    .map(({ text }) => text)
-    .join(" ")
-    .replace(/^(\d) (?:st|nd|rd) /, "$1 ");
-  for (const spelling of [name, name.replace(/(?:मा|लाई|बारे|ko|ma|['’]s)$/, ""), `1 ${name}`]) {
-    const match = matchBook(spelling);
-    const isNumbered = words.length === 1 || /^\d/.test(name) || match?.quality === "phonetic";
-    const allowsInexact =
-      isNumbered &&
-      !isKnownWord(lastWord) &&
-      lastWord.term.length > (match?.quality === "typo" ? 4 : 3);
-    if (match && (match.quality === "exact" || allowsInexact)) return match.book;
-  }
-  return null;
-}
-
-/** Finds book names that have no chapter. "Job" and "Mark" match, so callers need other evidence. */
-export function findBookMentions(
-  tokens: readonly Token[],
-  isKnownWord: (token: Token) => boolean,
-): BookMention[] {
-  const mentions: BookMention[] = [];
-  for (let start = 0; start < tokens.length; start++) {
-    for (let end = Math.min(tokens.length, start + 3); end > start; end--) {
-      const book = matchBookName(tokens.slice(start, end), isKnownWord);
-      if (!book) continue;
-      mentions.push({ books: [book], start, end });
-      start = end - 1;
-      break;
-    }
-  }
-  const groups = findBookGroups(tokens, isKnownWord);
-  return [...mentions, ...groups.map(({ value, start, end }) => ({ books: value, start, end }))];
+export function replaceCitation(
+  prose: string,
+  { startIndex, endIndex }: Citation,
+  text: string,
+): string {
+  return prose.slice(0, startIndex) + text + prose.slice(endIndex);
 }

@@ -11,7 +11,7 @@ const ENGLISH_WORDS = createTermSet(`
   something one ones all give gimme show tell find need want wanna looking look like know say says
   said go goes going good best few other more much many out up again actually kind lets make thing
   not no yes hey today tomorrow tmrw now already still someone help list suggest recommend use
-  feel feeling feels keep keeps thru even`);
+  feel feeling feels keep keeps thru even ever yet gonna gotta maybe`);
 
 const NEPALI_WORDS = createTermSet(`
   छ छन् छु छौं छैन हुन्छ हुँदैन होइन भयो थियो लागि लाई मा बाट सँग यो त्यो यस यसको यसमा यसपछि कुन कुनै
@@ -22,7 +22,7 @@ const NEPALI_WORDS = createTermSet(`
   mero malai hamro hami ani pani ra aru barema bhanne vanne bhaneko vaneko bhancha bhanchha bhanxa
   vanxa deu dinu dinus dinuhos chahiyo chaiyo garne garnu garna garda lagcha lagxa lagyo kehi euta
   wata ota hola dekhau khoja banaideu banaidinu bajaune gaune milyo milcha milne pachi paxi matra le
-  चलाउने chalaune आउँछ aaucha aauchha auxa`);
+  मैले maile चलाउने chalaune आउँछ aaucha aauchha auxa`);
 
 const HINDI_WORDS = createTermSet(`
   है हैं हूँ था थी थे में से और क्या कौन कौनसा कैसे कितना कितने किसने किस क्यों मुझे मेरा मेरी मेरे मैं हम यह ये
@@ -31,7 +31,7 @@ const HINDI_WORDS = createTermSet(`
   hai hain hu hoon tha thi mein mai se aur kya kaun kaunsa konsa kaunse kaise kitna kitne kisne kis
   kyu kyun mujhe mera meri mere hum ye yeh iska iske isme koi kuch liye batao bataiye chahiye nahi
   nahin kare karu karo karna ne pe wala wale wali bhi raha rahi hota kehti kehta dikhao banao bahut
-  hua jab samjhao gaana gaane sakte par चलाएँ`);
+  hua jab samjhao gaana gaane sakte par चलाएँ मैंने हमने किया maine humne kiya`);
 
 const SHARED_WORDS = createTermSet(`
   को का की के हो कहाँ न त कि या एक आज ko ka ki ke k ho kaha kahan na ta ya ek bare baare aaj aaja`);

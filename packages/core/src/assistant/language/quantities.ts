@@ -1,10 +1,20 @@
-import { createLexicon, createNamedLexicon } from "./lexicon";
-import { isInsideSpans, type Span, type Token } from "./tokens";
+import type { Concept } from "./concepts";
+import { createLexicon, createNamedLexicon, type LexiconMatch } from "./lexicon";
+import { createTermSet, isInsideSpans, type Span, type Token } from "./tokens";
+
+const SONG_KINDS = ["fast", "slow", "english", "nepali", "hindi"] as const;
+
+/** A number of songs of one kind, as in "3 fast, 2 slow". Its span is the word for the kind. */
+interface SongQuota extends Span {
+  readonly kind: (typeof SONG_KINDS)[number];
+  readonly count: number;
+}
 
 export interface Quantities {
   readonly minutes: number | null;
   readonly dayCount: number | null;
   readonly songCount: number | null;
+  readonly songQuotas: readonly SongQuota[];
   readonly chapterCount: number | null;
   readonly bpm: number | null;
   /** The size of a transposition, without its direction. */
@@ -45,24 +55,67 @@ const findUnits = createNamedLexicon({
 
 /** "3 slow Nepali songs" has two words between the number and its unit. */
 const MAX_SONG_ADJECTIVE_COUNT = 3;
+export const MAX_SET_SONGS = 60;
 const TIME_SIGNATURE_PATTERN = /^(?:[2-79]|12)\/[248]$/;
 const ARTICLE_PATTERN = /^(?:an?|this|whole|full|do|ek|euta|एक|एउटा)$/;
+
+// prettier-ignore
+const findSpokenTimeSignatures = createNamedLexicon({
+  "2/4": "two four time", "3/4": "waltz, three four time|beat|feel|meter|metre, in three four, triple time|meter|metre, three quarter time",
+  "4/4": "four four, common time", "6/8": "six eight", "9/8": "nine eight", "12/8": "twelve eight",
+});
+/** These follow a time that tells when or how old, and not for how long. */
+const DATE_MARKERS = createTermSet("ago old olds back पहिले अघि पहले pehle pahile aghi");
+const CLOCK_RANGE_PATTERN =
+  /\b(\d\d?):(\d\d) (?:(?:to|till|until|and|देखि|से|dekhi|se) )?(\d\d?):(\d\d)\b/;
+const MINUTES_PER_HALF_DAY = 720;
+
+/** Returns the minutes of "from 10:15 to 10:40", or 0. */
+function readClockRange(text: string): number {
+  const [startHour = 0, startMinute = 0, endHour = 0, endMinute = 0] = (
+    CLOCK_RANGE_PATTERN.exec(text) ?? []
+  )
+    .slice(1)
+    .map(Number);
+  return (
+    ((endHour - startHour) * 60 + endMinute - startMinute + MINUTES_PER_HALF_DAY) %
+    MINUTES_PER_HALF_DAY
+  );
+}
+
+function findSongQuotas(
+  tokens: readonly Token[],
+  numbers: readonly (Span & { value: number })[],
+  concepts: readonly LexiconMatch<Concept>[],
+): SongQuota[] {
+  return concepts.flatMap(({ value, start, end }) => {
+    const kind = SONG_KINDS.find((name) => name === value);
+    const hasClassifier = /^(?:w?ota|wata|ta|बटा|ओटा)$/.test(tokens[start - 1]?.term ?? "");
+    const number = numbers.find((span) => span.end === start - Number(hasClassifier));
+    const isCount = number && !ARTICLE_PATTERN.test(tokens[number.start]!.term);
+    return kind && isCount
+      ? { kind, count: Math.min(number.value, MAX_SET_SONGS), start, end }
+      : [];
+  });
+}
 
 /** Finds times, counts and sizes, written in digits or in words. */
 export function extractQuantities(
   tokens: readonly Token[],
+  concepts: readonly LexiconMatch<Concept>[],
   ignoredSpans: readonly Span[],
 ): Quantities {
+  const spokenTimeSignatures = findSpokenTimeSignatures(tokens, () => true);
   const numbers = [
     ...tokens.flatMap(({ term }, start) =>
       /^\d+(?:\.\d+)?$/.test(term) ? { value: Number(term), start, end: start + 1 } : [],
     ),
     ...findNumberWords(tokens, () => true),
   ]
-    .filter(({ start }) => !isInsideSpans(start, ignoredSpans))
+    .filter(({ start }) => !isInsideSpans(start, [...ignoredSpans, ...spokenTimeSignatures]))
     .sort((left, right) => right.end - left.end || left.start - right.start);
   const units = findUnits(tokens, () => true);
-  const spans: Span[] = [];
+  const spans: Span[] = [...spokenTimeSignatures];
 
   const readAmount = (unitName: (typeof units)[number]["value"], factor = 1): number | null => {
     const isSong = unitName === "song";
@@ -72,6 +125,7 @@ export function extractQuantities(
       const hasOwnUnit = units.some(({ start }) => start >= number.end && start < unit.start);
       if (hasOwnUnit || (isSong && ARTICLE_PATTERN.test(tokens[number.start]!.term))) continue;
       spans.push(number, unit);
+      if (!isSong && DATE_MARKERS.has(tokens[unit.end]?.term ?? "")) continue;
       // In "3 half steps" and "2 whole steps", the number before the fraction multiplies it.
       const multiplier = unitName === "step" && numbers.find(({ end }) => end === number.start);
       return number.value * factor * (multiplier ? multiplier.value : 1);
@@ -94,19 +148,32 @@ export function extractQuantities(
     // The first "day" of "10 minutes a day for 5 days" is a rate.
     Number(/(\d+) (?:days|din|दिन)/.exec(text)?.[1] ?? 0),
   ];
+  const clockText = tokens
+    .flatMap(({ text: word }, index) => (isInsideSpans(index, ignoredSpans) ? [] : word))
+    .join(" ");
+  const minutes = hourMinutes + extraMinutes || readClockRange(clockText) || null;
+  const statedSongCount = Math.round(
+    readAmount("song") ?? Number(/set of (\d)\b(?! min)/.exec(text)?.[1] ?? 0),
+  );
+  const quotas = findSongQuotas(tokens, numbers, concepts);
+  const quotaTotal = quotas.reduce((sum, { count }) => sum + count, 0);
+  // "3 slow songs" describes the whole set, but "5 songs, 3 slow" and "20 min, one slow" a part.
+  const isPartial =
+    quotas.length > 1 || quotaTotal < statedSongCount || (minutes !== null && quotaTotal === 1);
+  const quotaSongCount =
+    minutes && quotaTotal >= statedSongCount ? 0 : Math.max(quotaTotal, statedSongCount);
   return {
-    minutes: hourMinutes + extraMinutes || null,
+    minutes,
     dayCount: Math.round(Math.max(...dayCounts.map((count) => count ?? 0))) || null,
-    songCount:
-      Math.round(readAmount("song") ?? Number(/set of (\d)\b(?! min)/.exec(text)?.[1] ?? 0)) ||
-      null,
+    songCount: (isPartial ? quotaSongCount : statedSongCount) || null,
+    songQuotas: isPartial ? quotas : [],
     chapterCount: readAmount("chapter"),
     bpm: readAmount("bpm"),
     semitones: Math.round(readAmount("semitone") ?? readAmount("step", 2) ?? 0) || null,
-    timeSignatures: tokens.flatMap(({ term }) => {
-      if (term === "waltz") return "3/4";
-      return TIME_SIGNATURE_PATTERN.test(term) ? term : [];
-    }),
+    timeSignatures: [
+      ...spokenTimeSignatures.map(({ value }) => value),
+      ...tokens.map(({ term }) => term).filter((term) => TIME_SIGNATURE_PATTERN.test(term)),
+    ],
     spans,
   };
 }

@@ -119,6 +119,11 @@ export function findHymnNumberMentions(
       )
         mentions.push({ song, start, end: numberIndex + 1 });
     }
-    return mentions.sort((left, right) => left.start - right.start).slice(0, 1);
+    return mentions
+      .sort(
+        (left, right) =>
+          left.start - right.start || right.song.hymnNumber!.length - left.song.hymnNumber!.length,
+      )
+      .slice(0, 1);
   });
 }

@@ -10,7 +10,7 @@ import {
   quotePassage,
   removeOverlaps,
 } from "../skills/scripture-blocks";
-import { findWording, WORDING_QUALITY } from "../skills/topic-skills";
+import { findWording, WORDING_QUALITY } from "../skills/find-wording";
 import { sortByScore } from "../sort-by-score";
 import { findQuotations, isShortQuotation } from "./find-quotations";
 import type { Excerpt } from "./sentences";

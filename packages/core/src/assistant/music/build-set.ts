@@ -16,6 +16,11 @@ const MAX_COUNTED_CANDIDATES = 40;
 const RECENT_SETLIST_COUNT = 3;
 const DEFAULT_TEMPO = 90;
 
+/** Returns 0..1. It breaks ties, so that sets do not all start at "A", and changes with each saved set. */
+function getShuffleScore(songIndex: number, { setlists }: UserData): number {
+  return ((songIndex + setlists.length) * Math.SQRT2) % 1;
+}
+
 /** Returns the allowed songs in tiers of decreasing fit. Each tier includes the ones before it. */
 export function listCandidateTiers(criteria: SongCriteria, userData: UserData): LibrarySong[][] {
   const themeScores = scoreSongsByThemes(criteria.themes, userData);
@@ -28,13 +33,23 @@ export function listCandidateTiers(criteria: SongCriteria, userData: UserData): 
     [...userData.songsById.values()].filter(
       (song) => criteria.isAllowed(song) && !criteria.includedSongs.includes(song),
     ),
-    ({ id, tempo }) =>
+    ({ id, tempo }, index) =>
+      getShuffleScore(index, userData) +
+      (criteria.passageScores?.get(id) ?? 0) +
       (themeScores.get(id) ?? 0) +
       (familiarIds.has(id) && !recentIds.has(id) ? 2 : 0) +
       (recentIds.has(id) ? -1 : 0) +
       (tempo ? 1 : 0),
   );
-  if (criteria.themes.length === 0) return [songs.filter((song) => !isOccasionalSong(song)), songs];
+  if (criteria.themes.length === 0)
+    return [
+      songs.filter(
+        (song) =>
+          !isOccasionalSong(song) ||
+          (criteria.passageScores?.get(song.id) ?? 0) >= THEME_SCORES.tag,
+      ),
+      songs,
+    ];
   return [THEME_SCORES.tag, THEME_SCORES.relatedTag, 1].map((minScore) =>
     songs.filter(({ id }) => (themeScores.get(id) ?? 0) >= minScore),
   );
@@ -61,7 +76,9 @@ function chooseAnchors(
     if (matches.length > 0) anchors.push(matches[attempt % matches.length]!);
   };
   const { firstPace, lastPace, languages } = criteria;
-  if (criteria.themes.length > 0)
+  for (const { isMatch, count } of criteria.quotas)
+    for (let minCount = 1; minCount <= count; minCount++) chooseSong(isMatch, minCount);
+  if (criteria.themes.length > 0 || criteria.passageScores)
     chooseSong((song) => song === candidates[attempt % candidates.length]);
   if (firstPace) chooseSong((song) => hasPace(song, firstPace));
   if (lastPace) chooseSong((song) => hasPace(song, lastPace), lastPace === firstPace ? 2 : 1);
@@ -84,7 +101,10 @@ function chooseSongs(
     if (targetSec === null) {
       const count = Math.max(songCount ?? 0, criteria.includedSongs.length);
       const songs = [...anchors, ...others].slice(0, count);
-      return songs.length === count ? songs : null;
+      const meetsQuotas = criteria.quotas.every(
+        (quota) => songs.filter(quota.isMatch).length >= quota.count,
+      );
+      return songs.length === count && meetsQuotas ? songs : null;
     }
     const songs = fitDuration(
       anchors,
@@ -103,6 +123,8 @@ function choosePartialSet(
   candidates: readonly LibrarySong[],
   size: SetSize,
 ): LibrarySong[] {
+  if (criteria.quotas.length > 0 && size.targetSec === null)
+    return chooseAnchors(criteria, candidates, 0);
   const songs = [...criteria.includedSongs];
   let remainingSec = (size.targetSec ?? Infinity) - sumDurations(songs);
   for (const song of candidates) {

@@ -1,5 +1,6 @@
 import { convertToMode, getKeyDistance, parseKey } from "../../music/key";
 import { memoizeByText } from "../../text/memoize";
+import { sortByScore } from "../sort-by-score";
 
 interface FlowSong {
   readonly title: string;
@@ -42,6 +43,8 @@ const KEY_RELATIONS: readonly KeyRelation[] = [
   "same", "step", "step", "distant", "distant", "close",
   "distant", "close", "distant", "distant", "step", "distant",
 ];
+const MAX_REORDERED_SONGS = 15;
+const MIN_REORDER_GAIN = 1;
 const TEMPO = { freeChange: 12, jump: 30, bpmPerPoint: 10, maxPenalty: 5 };
 
 /** `keyPair` is two key names joined by a line feed. */
@@ -85,4 +88,21 @@ export function rateFlow(songs: readonly FlowSong[]): FlowRating | null {
   // One bad change is what a congregation notices, so it counts as much as the mean.
   const score = (meanScore + weakestTransition.score) / 2 - (uniformPace ? 2 : 0);
   return { score: Math.max(1, Math.round(score)), transitions, weakestTransition, uniformPace };
+}
+
+function orderBySmoothestJoin(first: FlowSong, songs: readonly FlowSong[]): FlowSong[] {
+  const remaining = songs.filter((song) => song !== first);
+  const [next] = sortByScore(remaining, (song) => rateTransition(first, song).score);
+  return next ? [first, ...orderBySmoothestJoin(next, remaining)] : [first];
+}
+
+/** Returns an order of `songs` that rates at least MIN_REORDER_GAIN higher, or null. */
+export function findBetterOrder(songs: readonly FlowSong[]): FlowSong[] | null {
+  if (songs.length > MAX_REORDERED_SONGS) return null;
+  const getScore = (order: readonly FlowSong[]): number => rateFlow(order)?.score ?? 0;
+  const [best] = sortByScore(
+    songs.map((first) => orderBySmoothestJoin(first, songs)),
+    getScore,
+  );
+  return best && getScore(best) >= getScore(songs) + MIN_REORDER_GAIN ? best : null;
 }

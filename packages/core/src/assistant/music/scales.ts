@@ -11,6 +11,33 @@ const MINOR_SCALE = {
   suffixes: ["m", "dim", "", "m", "m", "", ""],
 };
 
+/** Scales by the word that names them, with their intervals above the tonic. */
+const NAMED_SCALES = {
+  harmonic: "1P 2M 3m 4P 5P 6m 7M",
+  melodic: "1P 2M 3m 4P 5P 6M 7M",
+  dorian: "1P 2M 3m 4P 5P 6M 7m",
+  phrygian: "1P 2m 3m 4P 5P 6m 7m",
+  lydian: "1P 2M 3M 4A 5P 6M 7M",
+  mixolydian: "1P 2M 3M 4P 5P 6M 7m",
+  aeolian: "1P 2M 3m 4P 5P 6m 7m",
+  locrian: "1P 2m 3m 4P 5d 6m 7m",
+  blues: "1P 3m 4P 5d 5P 7m",
+};
+
+/** Returns the first scale that one of `words` names, built on `tonic`. */
+export function findNamedScale(
+  tonic: string,
+  words: readonly string[],
+): { name: string; notes: string[] } | null {
+  const [word, intervals] =
+    Object.entries(NAMED_SCALES).find(([name]) => words.includes(name)) ?? [];
+  if (!word || !intervals) return null;
+  return {
+    name: `${tonic} ${word}${word.endsWith("ic") ? " minor" : ""}`,
+    notes: intervals.split(" ").map((interval) => transposeNote(tonic, interval)),
+  };
+}
+
 /** Returns the upward distance between two note names, 0..11 semitones. */
 export function getSemitonesBetween(fromNote: string, toNote: string): number {
   return wrapPitchClass(getPitchClass(toNote) - getPitchClass(fromNote));

@@ -2,9 +2,10 @@ import { formatKey, parseKey } from "../../music/key";
 import { memoizeByText } from "../../text/memoize";
 import type { Theme } from "../knowledge";
 import type { Concept } from "../language/concepts";
-import { doSpansOverlap, type Span } from "../language/tokens";
+import { doSpansOverlap, isInsideSpans, type Span } from "../language/tokens";
 import type { Request } from "../request";
 import type { LibrarySong } from "../user-data";
+import { createChordFilter } from "./chord-filter";
 import { TEMPO_BOUNDS } from "./rate-flow";
 import { scoreSongsByThemes, THEME_SCORES } from "./theme-scores";
 
@@ -13,14 +14,21 @@ type Pace = "fast" | "slow";
 /** What a request asks of songs. */
 export interface SongCriteria {
   readonly themes: readonly Theme[];
+  /** By song id, how well a song suits the passage that a set is for. */
+  readonly passageScores?: ReadonlyMap<string, number>;
   readonly languages: readonly string[];
   readonly pace: Pace | null;
   readonly firstPace: Pace | null;
   readonly lastPace: Pace | null;
   readonly includedSongs: readonly LibrarySong[];
+  /** Each asks for at least `count` songs of one kind. */
+  readonly quotas: readonly {
+    readonly count: number;
+    readonly isMatch: (song: LibrarySong) => boolean;
+  }[];
   readonly firstSong: LibrarySong | null;
   readonly lastSong: LibrarySong | null;
-  /** True when `isAllowed` restricts key, tempo, metre or language. */
+  /** True when `isAllowed` restricts key, tempo, metre, chords or language. */
   readonly hasFilter: boolean;
   /** Applies every condition but `themes`. */
   readonly isAllowed: (song: LibrarySong) => boolean;
@@ -131,7 +139,12 @@ function listPaces(request: Request): { pace: Pace; position: "first" | "last" |
 }
 
 export function extractSongCriteria(request: Request): SongCriteria {
-  const { concepts, songMentions, chords, quantities, hasConcept, userData } = request;
+  const { songMentions, quantities, hasConcept, userData } = request;
+  const concepts = request.concepts.filter(
+    ({ start }) => !isInsideSpans(start, quantities.songQuotas),
+  );
+  const isPlayable = createChordFilter(request);
+  const chords = isPlayable ? request.chords.filter(({ role }) => role === "key") : request.chords;
   const selectByNegation = <Item extends Span>(items: readonly Item[], negated: boolean): Item[] =>
     items.filter((item) => isNegated(request, item) === negated);
   const listLanguages = (negated: boolean): string[] => [
@@ -150,7 +163,7 @@ export function extractSongCriteria(request: Request): SongCriteria {
     ...new Set(selectByNegation(themeMatches, negated).map(({ value }) => value)),
   ];
 
-  const paces = listPaces(request);
+  const paces = listPaces({ ...request, concepts });
   const findPace = (position: "first" | "last" | null): Pace | null =>
     paces.find((entry) => entry.position === position)?.pace ?? null;
   const included = selectByNegation(songMentions, false);
@@ -159,7 +172,11 @@ export function extractSongCriteria(request: Request): SongCriteria {
 
   const languages = listLanguages(false);
   const excludedLanguages = listLanguages(true);
-  const excludedIds = selectByNegation(songMentions, true).map(({ song }) => song.id);
+  const excludedIds = [
+    ...request.skippedIds,
+    ...selectByNegation(songMentions, true).map(({ song }) => song.id),
+  ];
+  const keptSongs = request.keptSongIds.flatMap((id) => userData.songsById.get(id) ?? []);
   const excludedThemeScores = scoreSongsByThemes(listThemes(true), userData);
   const keys = selectByNegation(chords, false).map(({ key }) => formatKey(key));
   const excludedKeys = selectByNegation(chords, true).map(({ key }) => formatKey(key));
@@ -183,16 +200,25 @@ export function extractSongCriteria(request: Request): SongCriteria {
     pace,
     firstPace: findPace("first"),
     lastPace: findPace("last"),
-    includedSongs: [...new Set(included.map(({ song }) => song))],
+    includedSongs: [...new Set([...included.map(({ song }) => song), ...keptSongs])],
+    quotas: quantities.songQuotas.map(({ kind, count }) => ({
+      count,
+      isMatch: (song) =>
+        kind === "fast" || kind === "slow"
+          ? hasPace(song, kind)
+          : LANGUAGE_CODES[kind]!.includes(song.language),
+    })),
     firstSong: findSongAt("first"),
     lastSong: findSongAt("last"),
     hasFilter:
       [languages, keys, timeSignatures, paces].some(({ length }) => length > 0) ||
       isMinorOnly ||
+      isPlayable !== null ||
       isShortOnly ||
       tempoRange !== null,
     isAllowed: (song) =>
       hasPace(song, pace) &&
+      (isPlayable?.(song) ?? true) &&
       (languages.length === 0 || languages.includes(song.language)) &&
       (keys.length === 0 || keys.includes(normalizeKey(song.key))) &&
       (timeSignatures.length === 0 || timeSignatures.includes(song.timeSig ?? "")) &&

@@ -102,7 +102,7 @@ export const BIBLE_PHRASES = {
     hi: "इन अंशों को संदर्भ में पढ़ें, प्रार्थना करें और अपने पास्टर या किसी भरोसेमंद विश्वासी से बात करें।",
   },
   planTitle: {
-    en: "{topic}: a {count}-day plan",
+    en: "{topic}: {count}-day plan",
     ne: "{topic}: {count} दिनको योजना",
     hi: "{topic}: {count} दिन की योजना",
   },
@@ -130,5 +130,25 @@ export const BIBLE_PHRASES = {
     en: "I found no passage for “{title}”. Add a theme tag or linked verses to the song.",
     ne: "“{title}” का लागि खण्ड भेटिएन। गीतमा विषयको ट्याग वा पद थप्नुहोस्।",
     hi: "“{title}” के लिए कोई वचन नहीं मिला। गीत में विषय का टैग या पद जोड़ें।",
+  },
+  storyLocation: {
+    en: "That is in {reference}.",
+    ne: "यो {reference} मा छ।",
+    hi: "यह {reference} में है।",
+  },
+  bookCount: {
+    en: "The Bibles here have {count} books: {oldCount} in the Old Testament and {newCount} in the New. Catholic and Orthodox Bibles have more.",
+    ne: "यहाँका बाइबलमा {count} पुस्तक छन्: पुरानो करारमा {oldCount} र नयाँमा {newCount}। क्याथोलिक र अर्थोडक्स बाइबलमा अझ बढी छन्।",
+    hi: "यहाँ की बाइबल में {count} पुस्तकें हैं: पुराने नियम में {oldCount} और नए में {newCount}। कैथोलिक और ऑर्थोडॉक्स बाइबल में इससे अधिक हैं।",
+  },
+  chapterCount: {
+    en: "Chapters in {book}: {count}.",
+    ne: "{book} मा {count} अध्याय छन्।",
+    hi: "{book} में {count} अध्याय हैं।",
+  },
+  verseCount: {
+    en: "{chapter} has {count} verses.",
+    ne: "{chapter} मा {count} पद छन्।",
+    hi: "{chapter} में {count} पद हैं।",
   },
 };

@@ -69,4 +69,14 @@ export const GENERAL_PHRASES = {
     ne: "यो सेटको फ्लो कस्तो छ?",
     hi: "इस सेट का फ्लो कैसा है?",
   },
+  welcome: {
+    en: "Glad to help. Ask again any time.",
+    ne: "मद्दत गर्न पाउँदा खुसी लाग्यो। जहिले पनि सोध्नुहोस्।",
+    hi: "मदद करके खुशी हुई। जब चाहें पूछें।",
+  },
+  askAgain: {
+    en: "Sorry about that. Try again in other words, with the passage, song title or chord in your message.",
+    ne: "माफ गर्नुहोस्। खण्ड, गीतको शीर्षक वा कर्ड लेखेर अर्कै शब्दमा फेरि सोध्नुहोस्।",
+    hi: "माफ़ कीजिए। अंश, गीत का नाम या कॉर्ड लिखकर दूसरे शब्दों में फिर पूछें।",
+  },
 };

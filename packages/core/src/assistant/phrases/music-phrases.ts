@@ -175,4 +175,19 @@ export const MUSIC_PHRASES = {
     ne: "दिन {day} · {minutes} मिनेट · {prompts}",
     hi: "दिन {day} · {minutes} मिनट · {prompts}",
   },
+  writtenKey: {
+    en: "When the band plays in {key}, that instrument reads in {written}.",
+    ne: "ब्यान्डले {key} मा बजाउँदा त्यो बाजाले {written} मा पढ्छ।",
+    hi: "जब बैंड {key} में बजाता है, तो वह वाद्य {written} में पढ़ता है।",
+  },
+  harmoniumKey: {
+    en: "That harmonium key is {key}.",
+    ne: "हार्मोनियमको त्यो स्केल {key} हो।",
+    hi: "हारमोनियम का वह स्केल {key} है।",
+  },
+  easierChords: {
+    en: "With no barre, try {chords}.",
+    ne: "बार नलगाई {chords} बजाएर हेर्नुहोस्।",
+    hi: "बिना बार के {chords} आज़माएँ।",
+  },
 };

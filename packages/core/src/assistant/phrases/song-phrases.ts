@@ -89,4 +89,56 @@ export const SONG_PHRASES = {
   distantKey: { en: "distant key", ne: "टाढाको स्केल", hi: "दूर का स्केल" },
   unknownKey: { en: "key unknown", ne: "स्केल थाहा छैन", hi: "स्केल अज्ञात" },
   tempoJump: { en: "big tempo jump", ne: "टेम्पोमा ठूलो फरक", hi: "टेम्पो में बड़ा अंतर" },
+  previousSongs: {
+    en: "Before “{title}”, these fit best by key, tempo and theme:",
+    ne: "“{title}” अघि स्केल, गति र विषयअनुसार यी सबैभन्दा मिल्छन्:",
+    hi: "“{title}” से पहले स्केल, गति और विषय के अनुसार ये सबसे अच्छे बैठते हैं:",
+  },
+  setForPassage: {
+    en: "Songs that suit {reference} were chosen first.",
+    ne: "{reference} सँग मिल्ने गीत पहिले छानिए।",
+    hi: "{reference} से मेल खाते गीत पहले चुने गए।",
+  },
+  unmetRequirement: {
+    en: "I know no song or theme called “{words}”, so the set leaves that out.",
+    ne: "“{words}” नामको गीत वा विषय भेटिएन, त्यसैले सेटमा त्यो परेको छैन।",
+    hi: "“{words}” नाम का कोई गीत या विषय नहीं मिला, इसलिए सेट में वह नहीं है।",
+  },
+  betterOrder: {
+    en: "This order would flow better: {titles}.",
+    ne: "यो क्रम अझ सहज हुन्छ: {titles}।",
+    hi: "यह क्रम ज़्यादा सहज रहेगा: {titles}।",
+  },
+  setDuration: {
+    en: "The songs run {duration} in all.",
+    ne: "गीतहरूको जम्मा समय {duration} छ।",
+    hi: "गीतों का कुल समय {duration} है।",
+  },
+  setPassages: {
+    en: "Passages behind the songs of “{title}”:",
+    ne: "“{title}” का गीतका आधार खण्डहरू:",
+    hi: "“{title}” के गीतों के आधार वचन:",
+  },
+  pastServices: {
+    en: "From your past services:",
+    ne: "तपाईंका अघिल्ला सङ्गतिबाट:",
+    hi: "आपकी पिछली सभाओं से:",
+  },
+  noPastServices: {
+    en: "No past service has songs yet. Give each service a date, and I can tell you what you sang and when.",
+    ne: "अघिल्लो कुनै सङ्गतिमा गीत छैन। हरेक सङ्गतिमा मिति राख्नुहोस्, अनि कहिले के गाइयो भन्न सक्छु।",
+    hi: "किसी पिछली सभा में अभी गीत नहीं हैं। हर सभा में तारीख़ डालें, फिर पता चलेगा कि कब क्या गाया गया।",
+  },
+  lastSung: {
+    en: "last sung {date} · {count}×",
+    ne: "पछिल्लो पटक {date} · {count}×",
+    hi: "पिछली बार {date} · {count}×",
+  },
+  neverSung: { en: "not sung yet", ne: "अहिलेसम्म गाइएको छैन", hi: "अभी तक नहीं गाया गया" },
+  openUsage: { en: "Open song usage", ne: "गीतको प्रयोग खोल्नुहोस्", hi: "गीतों का उपयोग खोलें" },
+  noMoreResults: {
+    en: "I have no others that match. Try another theme or fewer conditions.",
+    ne: "मिल्ने अरू छैनन्। अर्को विषय वा कम सर्त राखेर हेर्नुहोस्।",
+    hi: "और कोई मेल नहीं खाता। दूसरा विषय या कम शर्तें आज़माएँ।",
+  },
 };

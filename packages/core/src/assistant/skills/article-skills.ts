@@ -32,7 +32,7 @@ export const compareViews: Skill = {
   name: "compareViews",
   scoreRequest: (request) => {
     const { findBestMatch, sources, hasConcept, passageOrigin, likelySkill } = request;
-    if (hasConcept("offTopic") && likelySkill !== "compareViews") return 0;
+    if (hasConcept("offTopic", "key", "capo", "chord") && likelySkill !== "compareViews") return 0;
     if (!findBestMatch(sources.findDoctrines)) return scoreDoctrineTopic(request);
     return hasConcept("debate") ? 88 : passageOrigin === "citation" ? 71 : 73;
   },

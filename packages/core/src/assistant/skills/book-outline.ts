@@ -3,6 +3,8 @@ import { decodeReference, doReferencesOverlap } from "../../bible/reference";
 import type { PassageText } from "../../study/study-files";
 import { STUDY_SOURCE_NAMES } from "../../study/study-sources";
 import { type AnswerBlock, createTextBlock } from "../answer";
+import { isFunctionWord } from "../language/function-words";
+import { getShortestForm, tokenize } from "../language/tokens";
 import type { Request } from "../request";
 import { sortByScore } from "../sort-by-score";
 import { createOutlineBlocks } from "./study-blocks";
@@ -11,8 +13,8 @@ const MIN_OUTLINE_ENTRIES = 3;
 const SAMPLED_HEADING_COUNT = 3;
 const MAX_NAME_COUNT = 8;
 /** A capitalised word that does not start a sentence. */
-const NAME_PATTERN = /(?<=[a-z,] )[A-Z][a-z]{2,}/g;
-const DIVINE_NAMES = ["God", "Lord", "Holy", "Spirit", "Son", "Father", "Christ"];
+const NAME_PATTERN = /(?<=[a-z,] )(?<!Holy )[A-Z][a-z]{2,}/g;
+const DIVINE_NAMES = ["God", "Lord", "Most", "Holy", "Spirit", "Son", "Father", "Christ"];
 
 function readEveryChapter<Item>(
   book: BookCode,
@@ -21,17 +23,37 @@ function readEveryChapter<Item>(
   return Promise.all(getBook(book).verseCounts.map((_, index) => readChapter(index + 1)));
 }
 
-/** Adds evenly spaced headings to a long section, so that the outline shows what is in it. */
+function listHeadingWords({ text }: PassageText): string[] {
+  // Names recur throughout a book, so only lower-case words show what one part is about.
+  return tokenize(text)
+    .filter((token) => /^[a-z]/.test(token.text) && !isFunctionWord(token))
+    .map(getShortestForm);
+}
+
+/** Adds to a long section the most typical heading of each of its parts. */
 function appendHeadings(section: PassageText, headings: readonly PassageText[]): PassageText {
   const range = decodeReference(section.reference)!;
   const inside = headings.filter(({ reference }) =>
     doReferencesOverlap(decodeReference(reference)!, range),
   );
   if (inside.length < 3 * SAMPLED_HEADING_COUNT) return section;
-  const samples = Array.from(
-    { length: SAMPLED_HEADING_COUNT },
-    (_, index) => inside[Math.floor(((index + 0.5) * inside.length) / SAMPLED_HEADING_COUNT)]!.text,
-  );
+  const wordsByHeading = new Map(inside.map((heading) => [heading, listHeadingWords(heading)]));
+  const wordCounts = new Map<string, number>();
+  for (const word of [...wordsByHeading.values()].flat())
+    wordCounts.set(word, (wordCounts.get(word) ?? 0) + 1);
+  const scoreHeading = (heading: PassageText): number => {
+    const counts = wordsByHeading.get(heading)!.map((word) => wordCounts.get(word) ?? 0);
+    return Math.max(0, ...counts) - counts.length / 10;
+  };
+  const partLength = inside.length / SAMPLED_HEADING_COUNT;
+  const samples = Array.from({ length: SAMPLED_HEADING_COUNT }, (_, index) => {
+    const heading = sortByScore(
+      inside.slice(index * partLength, (index + 1) * partLength),
+      scoreHeading,
+    )[0]!;
+    for (const word of wordsByHeading.get(heading)!) wordCounts.delete(word);
+    return heading.text;
+  });
   return { ...section, text: `${section.text}. ${samples.join(" ")}` };
 }
 

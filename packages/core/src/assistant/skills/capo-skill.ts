@@ -104,7 +104,8 @@ function solveCapo(request: Request): CapoSetting[] {
   if (!shapes) return listOpenSettings(target);
   const setting = { shapes: convertToMode(shapes, target.isMinor), sounding: target };
   if (getKeyDistance(setting.shapes, target) <= MAX_COMFORTABLE_FRET) return [setting];
-  return shift === 0
+  // Shapes that were only inferred from a list of chords yield to a playable fret.
+  return shift === 0 && (fret !== null || findKeyByRole(request, "shape") || chords.length <= 2)
     ? [setting, ...listOpenSettings(target).slice(0, 1)]
     : listOpenSettings(target);
 }

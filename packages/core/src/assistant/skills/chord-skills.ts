@@ -1,5 +1,5 @@
 import { getSoundingChords } from "../../chart/suggest-capo";
-import { type Chord, formatChord } from "../../music/chord";
+import { type Chord, formatChord, parseChord } from "../../music/chord";
 import { getChordNotes } from "../../music/chord-notes";
 import { detectKey } from "../../music/detect-key";
 import { MUTED } from "../../music/fingering";
@@ -29,6 +29,15 @@ import {
 } from "./chord-blocks";
 import type { Skill } from "./skill";
 
+/** For the common barre chords of a guitar, a chord that serves as well and needs no barre. */
+const OPEN_SUBSTITUTES: Partial<Record<string, string>> = {
+  F: "Fmaj7",
+  B: "B7",
+  Bm: "Bm7",
+  "F#m": "F#m7",
+  "C#m": "C#m7",
+};
+
 function describeChord(request: Request, chord: Chord): string {
   const { formatPhrase } = request;
   const instrument = getInstrument(request);
@@ -52,8 +61,10 @@ function describeChord(request: Request, chord: Chord): string {
 export const showChordDiagrams: Skill = {
   name: "showChordDiagrams",
   scoreRequest: ({ chords, song, hasConcept, contentTokens }) => {
-    if (chords.length === 0)
-      return song && hasConcept("chord") && contentTokens.length < 2 ? 56 : 0;
+    if (chords.length === 0) {
+      if (!song || !hasConcept("chord") || contentTokens.length > 1) return 0;
+      return hasConcept("play", "guitar", "piano", "ukulele", "mandolin", "bass") ? 72 : 56;
+    }
     if (hasConcept("something") && !hasConcept("chord") && chords[0]!.role === "key") return 25;
     if (hasConcept("play", "shape", "note", "guitar", "piano", "ukulele", "mandolin", "bass"))
       return 68;
@@ -70,11 +81,22 @@ export const showChordDiagrams: Skill = {
       typed.length > 0 || !song ? typed : getSoundingChords(await arrangeSong(request, song)),
     );
     if (chords.length === 0) return null;
+    const substitutes =
+      request.hasConcept("easier") && getInstrument(request) === "guitar"
+        ? chords.flatMap((chord) => parseChord(OPEN_SUBSTITUTES[formatChord(chord)] ?? "") ?? [])
+        : [];
     const article = findBestMatch(sources.findMusicArticles)?.value;
     return [
       ...(article ? [createTextBlock(article[language])] : []),
       createTextBlock(chords.map((chord) => describeChord(request, chord)).join("\n")),
-      drawChords(request, chords),
+      ...(substitutes.length > 0
+        ? [
+            createTextBlock(
+              request.formatPhrase("easierChords", { chords: formatChords(substitutes) }),
+            ),
+          ]
+        : []),
+      drawChords(request, [...chords, ...substitutes]),
     ];
   },
 };

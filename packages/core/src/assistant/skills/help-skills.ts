@@ -1,96 +1,11 @@
 import { type AnswerBlock, createTextBlock } from "../answer";
-import { rankMatches } from "../language/lexicon";
-import { isInsideSpans, type Token } from "../language/tokens";
+import type { Token } from "../language/tokens";
 import type { Request } from "../request";
-import { listSuggestions } from "../suggestions";
-import { drawChords } from "./chord-blocks";
 import type { Skill } from "./skill";
 
 const HELP_SCORES = { confident: 16, plausible: 7 };
 /** A second article is shown when it scores at least this fraction of the first. */
-const RUNNER_UP_FRACTION = 0.75;
-
-export const adviseMusician: Skill = {
-  name: "adviseMusician",
-  canAnswer: ({ findBestMatch, sources }) =>
-    findBestMatch(sources.findMusicArticlesByTopic) !== null,
-  scoreRequest: ({ findBestMatch, sources, hasConcept, passageOrigin, quantities }) => {
-    if (passageOrigin === "citation" || hasConcept("offTopic")) return 0;
-    const match = findBestMatch(sources.findMusicArticles);
-    if (!match) {
-      const topicWeight = findBestMatch(sources.findMusicArticlesByTopic)?.weight ?? 0;
-      const isMusical = hasConcept("musician", "song", "play", "chord", "guitar", "piano", "bass");
-      if (topicWeight === 0 || !isMusical || hasConcept("bible", "app")) return 0;
-      return hasConcept("how", "trouble") ? 53 : 30;
-    }
-    if (
-      hasConcept("bible") &&
-      !hasConcept("musician", "chord", "guitar", "piano") &&
-      match.weight < 5
-    )
-      return 31;
-    const isQuestion = hasConcept("how", "why", "define", "explain", "trouble");
-    if (quantities.timeSignatures.length === 1 && !isQuestion && match.weight < 2) return 34;
-    return match.weight > 1 ? 76 : isQuestion ? 67 : 57;
-  },
-  answerRequest: (request) => {
-    const { sources, tokens, language, chords } = request;
-    const findArticles = request.findBestMatch(sources.findMusicArticles)
-      ? sources.findMusicArticles
-      : sources.findMusicArticlesByTopic;
-    const matches = rankMatches(findArticles(tokens, sources.isKnownWord));
-    const articles = matches
-      .slice(0, 2)
-      .filter(({ weight }) => weight >= matches[0]!.weight * RUNNER_UP_FRACTION);
-    const namedChords = chords.filter(({ role }) => role !== "key").map(({ chord }) => chord);
-    return [
-      ...articles.map(({ value }) => createTextBlock(value[language])),
-      ...(namedChords.length > 0 ? [drawChords(request, namedChords)] : []),
-    ];
-  },
-};
-
-export const suggestPractice: Skill = {
-  name: "suggestPractice",
-  scoreRequest: ({ hasConcept }) =>
-    hasConcept("guitar", "piano", "ukulele", "bass", "musician", "chord") && !hasConcept("offTopic")
-      ? 22
-      : 0,
-  answerRequest: ({ formatPhrase }) => [createTextBlock(formatPhrase("generalPractice"))],
-};
-
-export const defineMusicTerm: Skill = {
-  name: "defineMusicTerm",
-  canAnswer: ({ findBestMatch, sources }) => findBestMatch(sources.findGlossaryTerms) !== null,
-  scoreRequest: ({
-    sources,
-    tokens,
-    contentTokens,
-    hasConcept,
-    passageOrigin,
-    themes,
-    songMentions,
-  }) => {
-    if (passageOrigin === "citation" || hasConcept("offTopic", "faith") || songMentions.length > 0)
-      return 0;
-    const matches = sources.findGlossaryTerms(tokens, sources.isKnownWord);
-    if (matches.length === 0) return 0;
-    const unmatchedCount = contentTokens.filter(
-      (token) => !isInsideSpans(tokens.indexOf(token), matches),
-    ).length;
-    const isAsked = hasConcept("define", "explain", "compare");
-    if (hasConcept("bible") || themes.length > 0) return isAsked && unmatchedCount === 0 ? 19 : 0;
-    if (unmatchedCount === 0) return isAsked ? 58 : 28;
-    return hasConcept("musician", "chord", "guitar", "piano", "key", "note") ? 28 : 0;
-  },
-  answerRequest: ({ sources, tokens, language, hasConcept }) =>
-    rankMatches(sources.findGlossaryTerms(tokens, sources.isKnownWord))
-      .slice(0, hasConcept("compare") ? 3 : 2)
-      .flatMap(({ value: { id, title, body } }): AnswerBlock[] => [
-        createTextBlock(`${title[language]}: ${body[language]}`),
-        { type: "link", label: title[language], route: `/glossary?term=${id}` },
-      ]),
-};
+export const RUNNER_UP_FRACTION = 0.75;
 
 /** Counts the content words that name a help article. Zero unless they are at least half of them. */
 function countNamingWords(
@@ -134,7 +49,12 @@ export const explainApp: Skill = {
     if (isTitleMatch && hasConcept("how") && chords.length === 0) return 91;
     if (featureWeight > 0) {
       if (chords.length > 0 || (passageOrigin === "citation" && !isQuestion)) return 49;
-      return isQuestion || hasConcept("app") ? 87 : featureWeight > 1 ? 71 : 64;
+      if (hasConcept("possess") && !isQuestion) return 49;
+      return isQuestion || hasConcept("app") || request.quantities.songCount !== null
+        ? 87
+        : featureWeight > 1
+          ? 71
+          : 64;
     }
     const namingCount = countNamingWords(request, namingTokens);
     if (namingCount > 0 && !hasConcept("app", "bible", "explain")) {
@@ -151,12 +71,11 @@ export const explainApp: Skill = {
   },
   answerRequest: (request) => {
     const { sources, tokens, language, formatPhrase } = request;
-    const { topics, featureWeight, namingTokens, describingTokens } = sources.rankHelpTopics(
-      tokens,
-      sources.isKnownWord,
-    );
+    const { topics, featureWeight, isTitleMatch, namingTokens, describingTokens } =
+      sources.rankHelpTopics(tokens, sources.isKnownWord);
     const bestScore = topics[0]!.score;
     const isUnsure =
+      !isTitleMatch &&
       featureWeight + countNamingWords(request, namingTokens) === 0 &&
       !isArticleDescribed(request, describingTokens) &&
       bestScore < HELP_SCORES.confident;
@@ -171,42 +90,4 @@ export const explainApp: Skill = {
         ]),
     ];
   },
-};
-
-export const referToCloud: Skill = {
-  name: "referToCloud",
-  scoreRequest: ({ hasConcept, prompt }) =>
-    hasConcept("translate") && /\n|: /.test(prompt.trim()) ? 99 : 0,
-  answerRequest: ({ formatPhrase }) => [
-    createTextBlock(formatPhrase("needsCloud")),
-    { type: "link", label: formatPhrase("openSettings"), route: "/settings" },
-  ],
-};
-
-export const greetUser: Skill = {
-  name: "greetUser",
-  scoreRequest: ({ concepts, contentTokens, tokens, hasConcept }) =>
-    hasConcept("greeting") &&
-    contentTokens.length === 0 &&
-    tokens.every((_, index) =>
-      isInsideSpans(
-        index,
-        concepts.filter(({ value }) => value === "greeting"),
-      ),
-    )
-      ? 95
-      : 0,
-  answerRequest: ({ formatPhrase, language }) => [
-    createTextBlock(formatPhrase("greeting")),
-    { type: "suggestions", prompts: listSuggestions(null, language) },
-  ],
-};
-
-export const askForPassage: Skill = {
-  name: "askForPassage",
-  scoreRequest: ({ hasConcept, contentTokens }) =>
-    contentTokens.length === 0 && hasConcept("explain", "summary", "background", "related", "bible")
-      ? 29
-      : 0,
-  answerRequest: ({ formatPhrase }) => [createTextBlock(formatPhrase("whichPassage"))],
 };

@@ -2,6 +2,7 @@ import { getBook, getBookName } from "../../bible/books";
 import { readPassage } from "../../bible/passage";
 import { createReference, formatReference, type Reference } from "../../bible/reference";
 import { type AnswerBlock, createTextBlock } from "../answer";
+import { AMBIGUOUS_BOOKS } from "../language/book-mentions";
 import type { Request } from "../request";
 import { listFrequentNames, outlineBook } from "./book-outline";
 import {
@@ -23,11 +24,6 @@ import { defineTerm } from "./topic-skills";
 
 const MAX_READ_VERSES = 20;
 const MAX_SUMMARIZED_CHAPTERS = 5;
-/** Books whose names are also personal names or everyday words. */
-const AMBIGUOUS_BOOKS =
-  "NUM JOS JDG RUT 1SA 2SA 1KI 2KI EZR EST JOB SNG ISA JER DAN JOL AMO JON MIC MAT MRK LUK JHN ACT 1TI 2TI TIT JAS 1PE 2PE 1JN 2JN 3JN JUD".split(
-    " ",
-  );
 
 /** A passage on the screen counts for less, unless the prompt points at it: "this verse". */
 export function scorePassageRequest(request: Request, score: number): number {
@@ -121,6 +117,7 @@ export const explainPassage: Skill = {
     const isApplication = request.hasConcept("apply");
     const isFactual = request.hasConcept("why", "define") && !request.hasConcept("explain");
     const definition = isFactual ? await defineTerm(request) : [];
+    const comparedPassage = request.citations.filter(({ exists }) => exists)[1]?.reference;
     return concatBlocks([
       passage.verse === null ? linkPassages([passage]) : quotePassage(request, passage),
       summarizeChapter(request, passage.book, passage.chapter),
@@ -132,6 +129,12 @@ export const explainPassage: Skill = {
       isFactual && definition.length === 0
         ? describeBook(request, passage.book, ["author", "setting"])
         : [],
+      ...(comparedPassage
+        ? [
+            quotePassage(request, comparedPassage),
+            excerptNotes(request, "tyndale", comparedPassage, focusText),
+          ]
+        : []),
       isApplication ? [createTextBlock(request.formatPhrase("applyQuestions"))] : [],
     ]);
   },

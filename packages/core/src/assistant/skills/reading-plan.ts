@@ -120,6 +120,8 @@ export const suggestReadingPlan: Skill = {
     themes,
     passageOrigin,
     prompt,
+    passage,
+    likelySkill,
   }) => {
     if (hasConcept("set", "ear", "interval", "chord", "offTopic")) return 0;
     if (hasConcept("song") && !books.includes("PSA")) return 0;
@@ -130,7 +132,16 @@ export const suggestReadingPlan: Skill = {
       (hasConcept("read", "study") || (hasSchedule && (hasMaterial || hasConcept("bible", "book"))))
     )
       return 89;
-    if (hasSchedule && (books.length > 0 || hasConcept("read", "study", "bible"))) return 80;
+    // In "she has been ill for 3 weeks", the period belongs to the hardship.
+    if (
+      themes.some(({ value }) => value.isFeeling) &&
+      !hasConcept("plan") &&
+      likelySkill !== "suggestReadingPlan"
+    )
+      return 0;
+    const citesChapters = passageOrigin === "citation" && passage!.endChapter > passage!.chapter;
+    if (hasSchedule && (citesChapters || books.length > 0 || hasConcept("read", "study", "bible")))
+      return 80;
     // Without a plan or reading, "this month" says when, not for how long.
     if (minutes !== null || (!hasConcept("plan") && /\bthis (?:week|month|year)\b/i.test(prompt)))
       return 0;

@@ -10,7 +10,7 @@ import {
   localizeDigits,
   type Reference,
 } from "../../bible/reference";
-import type { AnswerBlock, BlockOfType } from "../answer";
+import { type AnswerBlock, type BlockOfType, createTextBlock } from "../answer";
 import type { Citation } from "../language/citations";
 import type { Request } from "../request";
 
@@ -78,7 +78,12 @@ export async function listPassages(
   references: readonly Reference[],
   quotedCount: number = QUOTED_PASSAGE_COUNT,
 ): Promise<AnswerBlock[]> {
-  const listed = removeOverlaps(references).slice(0, LISTED_PASSAGE_COUNT);
+  const skipped = decodeReferences(request.skippedIds);
+  const listed = removeOverlaps(references)
+    .filter((reference) => !skipped.some((other) => doReferencesOverlap(other, reference)))
+    .slice(0, LISTED_PASSAGE_COUNT);
+  if (listed.length === 0 && references.length > 0)
+    return [createTextBlock(request.formatPhrase("noMoreResults"))];
   const quotes = await Promise.all(
     listed.slice(0, quotedCount).map((reference) => quotePassage(request, reference, 3)),
   );

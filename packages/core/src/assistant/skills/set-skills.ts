@@ -1,29 +1,55 @@
-import { parseKey } from "../../music/key";
-import { transposeNote } from "../../music/note";
+import { formatReference, type Reference } from "../../bible/reference";
 import { formatDuration } from "../../text/duration";
 import { type AnswerBlock, createTextBlock } from "../answer";
-import { buildSet, listCandidateTiers, type SetSize } from "../music/build-set";
+import { MAX_SET_SONGS } from "../language/quantities";
+import { findAppFeatures } from "../language/rank-help";
+import { createTermSet } from "../language/tokens";
+import { buildSet, type SetSize } from "../music/build-set";
 import { isWithinTolerance, sumDurations } from "../music/fit-duration";
-import { rateFlow, rateTransition, type Transition } from "../music/rate-flow";
-import { extractSongCriteria, hasPace, MAX_SINGLE_SONG_MINUTES } from "../music/song-criteria";
-import { isOccasionalSong } from "../music/theme-scores";
-import { sortByScore } from "../sort-by-score";
+import { extractSongCriteria, MAX_SINGLE_SONG_MINUTES } from "../music/song-criteria";
 import type { Request } from "../request";
-import { type LibrarySong, listSetlistSongs } from "../user-data";
+import type { LibrarySong } from "../user-data";
 import type { Skill } from "./skill";
-import { createSongEntry, listSongs, reportNoSong } from "./song-blocks";
+import { createSongEntry, reportNoSong } from "./song-blocks";
+import { scoreSongsForPassage } from "./song-links";
 
 const DEFAULT_SONG_COUNT = 4;
 const MAX_SET_MINUTES = 240;
-const MAX_SET_SONGS = 60;
-const SUGGESTION_COUNT = 3;
-const MIN_SMOOTH_SCORE = 7;
+/** These words for a set also mean the meeting itself, which a prompt may only mention. */
+const MEETING_WORDS = createTermSet("service services सङ्गति सभा");
+/** The words before a title or theme that a set must have. */
+const REQUIREMENT_PATTERN =
+  /(?:(?:start|open|end|clos|finish)\w* with|includ\w+|(?<!how |what )about|theme(?: is| of)?)$/i;
 
 function getSetSize({ quantities: { minutes, songCount } }: Request): SetSize {
   return {
     targetSec: minutes && Math.round(Math.min(minutes, MAX_SET_MINUTES) * 60),
     songCount: songCount ? Math.min(songCount, MAX_SET_SONGS) : minutes ? null : DEFAULT_SONG_COUNT,
   };
+}
+
+/** Returns the passage that the set is for. The open one counts only when the prompt points at it. */
+function getSetPassage({ passage, passageOrigin, hasConcept }: Request): Reference | null {
+  return passageOrigin !== "subject" || hasConcept("this") ? passage : null;
+}
+
+/** Returns a required title or theme that is neither in the library nor a known theme, or "". */
+function findUnmetRequirement({ prompt, tokens, nonThemeTokens }: Request): string {
+  const start = tokens.findIndex(
+    (token) =>
+      nonThemeTokens.includes(token) &&
+      REQUIREMENT_PATTERN.test(prompt.slice(0, token.offset).trimEnd()),
+  );
+  if (start < 0) return "";
+  const end = tokens.findIndex(
+    (token, index) =>
+      index > start &&
+      (!nonThemeTokens.includes(token) || token.clauseIndex !== tokens[start]!.clauseIndex),
+  );
+  return tokens
+    .slice(start, end < 0 ? undefined : end)
+    .map(({ text }) => text)
+    .join(" ");
 }
 
 /** Presents `songs` as a set that can be saved, saying so when it misses the time or count. */
@@ -49,6 +75,13 @@ export function presentSet(request: Request, songs: readonly LibrarySong[]): Ans
       values,
     ),
   ];
+  const passage = getSetPassage(request);
+  if (passage)
+    sentences.push(
+      formatPhrase("setForPassage", { reference: formatReference(passage, language) }),
+    );
+  const words = findUnmetRequirement(request);
+  if (words) sentences.push(formatPhrase("unmetRequirement", { words }));
   if (songs.some(({ isDurationEstimated }) => isDurationEstimated))
     sentences.push(formatPhrase("estimatedDurations"));
   const setName = extractSongCriteria(request).themes[0]?.name[language] ?? formatPhrase("setName");
@@ -58,175 +91,75 @@ export function presentSet(request: Request, songs: readonly LibrarySong[]): Ans
   ];
 }
 
-export const proposeSet: Skill = {
-  name: "proposeSet",
-  canAnswer: ({ quantities, hasConcept }) =>
-    quantities.minutes !== null || hasConcept("song", "set", "worship"),
-  scoreRequest: ({
-    hasConcept,
-    quantities: { minutes, songCount, dayCount },
-    themes,
-    songMentions,
-    contentTokens,
-    setlist,
-    passageOrigin,
-  }) => {
-    if (hasConcept("ear", "offTopic") || (dayCount === 1 && !hasConcept("set", "song"))) return 0;
-    const isMusical =
-      hasConcept("set", "song", "worship", "fast", "slow") || songMentions.length > 0;
-    if (
-      minutes !== null &&
-      minutes <= MAX_SINGLE_SONG_MINUTES &&
-      !hasConcept("set") &&
-      songCount === null
+function namesMusic({ hasConcept, songMentions, concepts, tokens }: Request): boolean {
+  return (
+    hasConcept("song", "worship", "fast", "slow") ||
+    songMentions.length > 0 ||
+    concepts.some(
+      ({ value, start }) =>
+        value === "set" && !tokens[start]!.forms.some((form) => MEETING_WORDS.has(form)),
     )
-      return 40;
-    if (minutes !== null)
-      return isMusical
-        ? 91
-        : themes.length > 0 ||
-            ((contentTokens.length < 3 || hasConcept("build")) && !hasConcept("how"))
-          ? 61
-          : 0;
-    if (songCount !== null && songCount > 1)
-      return passageOrigin === "citation" || hasConcept("flow") ? 70 : 86;
-    if (hasConcept("set") && !hasConcept("how", "flow", "next")) {
-      if (hasConcept("build")) return 83;
-      return setlist
-        ? 30
-        : themes.length > 0 || hasConcept("fast", "slow", "nepali", "hindi")
-          ? 75
-          : 43;
-    }
-    return hasConcept("build") && hasConcept("song", "worship") && !hasConcept("how") ? 55 : 0;
-  },
-  answerRequest: (request) =>
-    presentSet(
-      request,
-      buildSet(extractSongCriteria(request), getSetSize(request), request.userData),
-    ),
-};
-
-function describeTransition(
-  { formatPhrase }: Request,
-  { keyRelation, isTempoJump }: Transition,
-): string {
-  return [
-    formatPhrase(`${keyRelation}Key`),
-    ...(isTempoJump ? [formatPhrase("tempoJump")] : []),
-  ].join(", ");
+  );
 }
 
-export const suggestNextSong: Skill = {
-  name: "suggestNextSong",
-  canAnswer: ({ song, setlist }) => song !== null || setlist !== null,
-  scoreRequest: ({ hasConcept, song, setlist, songMentions, contentTokens, quantities }) => {
-    if (hasConcept("bible", "read", "chord", "capo", "app")) return 0;
-    // "20 minutes, end with Doxology" places a song in a new set.
-    const hasSetSize =
-      (quantities.minutes ?? 0) > MAX_SINGLE_SONG_MINUTES ||
-      ((quantities.songCount ?? 0) > 1 && hasConcept("first", "last"));
-    if (!setlist && hasSetSize) return 0;
-    if (!song && !setlist)
-      return hasConcept("next") &&
-        hasConcept("song") &&
-        !hasConcept("how") &&
-        contentTokens.length === 0
-        ? 53
-        : 0;
-    if (hasConcept("next")) return hasConcept("how") && !hasConcept("fast", "slow") ? 57 : 85;
-    if (hasConcept("related") || (setlist && hasConcept("last") && !hasConcept("flow"))) return 76;
-    if (song && !setlist && hasConcept("flow") && songMentions.length < 2) return 55;
-    return songMentions.length === 0 &&
-      hasConcept("fast", "slow") &&
-      !hasConcept("flow", "how", "musician")
-      ? 46
-      : 0;
-  },
-  answerRequest: (request) => {
-    const { userData, formatPhrase, setlist } = request;
-    const setSongs = setlist ? listSetlistSongs(setlist, userData) : [];
-    const current = request.songMentions[0]?.song ?? setSongs.at(-1) ?? request.song;
-    if (!current) return [createTextBlock(formatPhrase("whichSong"))];
-    const criteria = extractSongCriteria(request);
-    const usedIds = new Set([current, ...setSongs].map(({ id }) => id));
-    const needsSameKey =
-      /same (?:key|scale)|(?:उही|यही|त्यही|उसी|इसी) स्केल|(?:yahi|tei|usi|isi) (?:key|scale)|without changing|no key change/i.test(
-        request.prompt,
-      );
-    const tiers = listCandidateTiers(criteria, userData).map((songs) =>
-      songs.filter(
-        (song) =>
-          !usedIds.has(song.id) &&
-          hasPace(song, criteria.lastPace) &&
-          (!needsSameKey || song.key === current.key),
-      ),
-    );
-    const candidates =
-      criteria.themes.length > 0 ? tiers.find(({ length }) => length > 0) : tiers.at(-1);
-    const songs = sortByScore(candidates ?? [], (song) => {
-      const sharesTag = song.tags.some((tag) => current.tags.includes(tag));
-      const themeScore = sharesTag
-        ? isOccasionalSong(current)
-          ? 6
-          : 1.5
-        : isOccasionalSong(song)
-          ? -4
-          : 0;
-      return (
-        rateTransition(current, song).score +
-        themeScore +
-        (song.language === current.language ? 0.5 : 0)
-      );
-    });
-    const entries = songs
-      .slice(0, SUGGESTION_COUNT)
-      .map((song) =>
-        createSongEntry(song, describeTransition(request, rateTransition(current, song))),
-      );
-    return listSongs(request, formatPhrase("nextSongs", { title: current.title }), entries);
-  },
-};
+function scoreTimedRequest(request: Request, minutes: number): number {
+  const { hasConcept, quantities, themes, contentTokens } = request;
+  if (minutes <= MAX_SINGLE_SONG_MINUTES && !hasConcept("set") && quantities.songCount === null)
+    return 40;
+  if (hasConcept("set") || namesMusic(request)) return 91;
+  const isTerse = (contentTokens.length < 3 || hasConcept("build")) && !hasConcept("how");
+  return themes.length > 0 || isTerse ? 61 : 0;
+}
 
-export const rateSetFlow: Skill = {
-  name: "rateSetFlow",
-  canAnswer: ({ setlist, songMentions }) => setlist !== null || songMentions.length > 1,
-  scoreRequest: ({ hasConcept, setlist, songMentions, contentTokens }) => {
-    if (hasConcept("offTopic")) return 0;
-    if (!setlist && songMentions.length < 2)
-      return hasConcept("flow") && hasConcept("set") && !hasConcept("build") ? 54 : 0;
-    if (songMentions.length > 1 && hasConcept("flow", "check")) return 86;
-    if (hasConcept("flow")) return 80;
-    if (hasConcept("this") && hasConcept("set") && !hasConcept("how")) return 56;
-    return hasConcept("check", "key", "set", "fast", "slow", "musician") ||
-      contentTokens.length === 0
-      ? 47
-      : hasConcept("this", "song", "transpose") || contentTokens.length === 1
-        ? 32
-        : 0;
+/** True when the time, count or service in the prompt belongs to a question about something else. */
+function isOtherRequest(request: Request): boolean {
+  const { hasConcept, quantities, nonThemeTokens, setlist, likelySkill } = request;
+  const hasSize = quantities.minutes !== null || quantities.songCount !== null;
+  return (
+    hasConcept("ear") ||
+    (hasConcept("offTopic") && !(hasSize && namesMusic(request))) ||
+    (quantities.dayCount === 1 && !hasConcept("set", "song")) ||
+    (!hasSize &&
+      hasConcept("bible") &&
+      !hasConcept("song", "build") &&
+      request.passageOrigin === null) ||
+    (setlist !== null && hasConcept("flow") && hasConcept("this") && !hasConcept("build")) ||
+    (!hasSize &&
+      !namesMusic(request) &&
+      nonThemeTokens.length > (likelySkill === "proposeSet" ? 2 : 0))
+  );
+}
+
+export const proposeSet: Skill = {
+  name: "proposeSet",
+  canAnswer: (request) =>
+    !isOtherRequest(request) &&
+    (request.quantities.minutes !== null || request.hasConcept("song", "set", "worship")),
+  scoreRequest: (request) => {
+    const { hasConcept, themes, setlist, passageOrigin, tokens, sources } = request;
+    const { minutes, songCount } = request.quantities;
+    if (isOtherRequest(request)) return 0;
+    // "50 songs in a PDF" counts what to import, and "stop reading after 20 minutes" sets a timer.
+    if (
+      !hasConcept("set", "build", "worship") &&
+      findAppFeatures(tokens, sources.isKnownWord).length > 0 &&
+      (minutes ?? songCount)
+    )
+      return 30;
+    if (minutes !== null) return scoreTimedRequest(request, minutes);
+    if (songCount !== null && songCount > 1)
+      return passageOrigin === "citation" || hasConcept("flow") ? 70 : 86;
+    if (!hasConcept("set") || hasConcept("how", "flow") || (setlist && hasConcept("next")))
+      return hasConcept("build") && hasConcept("song", "worship") && !hasConcept("how") ? 55 : 0;
+    if (hasConcept("build")) return 83;
+    if (setlist) return 30;
+    if (hasConcept("first") && request.songMentions.length > 0) return 87;
+    return themes.length > 0 || hasConcept("fast", "slow", "nepali", "hindi") ? 75 : 43;
   },
-  answerRequest: (request) => {
-    const { songMentions, setlist, userData, formatPhrase } = request;
-    const songs =
-      setlist && songMentions.length < 2
-        ? listSetlistSongs(setlist, userData)
-        : songMentions.map(({ song }) => song);
-    const rating = rateFlow(songs);
-    if (!rating) return [createTextBlock(formatPhrase("cannotRate"))];
-    const { from, to, score: weakestScore } = rating.weakestTransition;
-    const targetKey = parseKey(to.key);
-    const sentences = [
-      formatPhrase("flowScore", { score: rating.score }),
-      formatPhrase("weakestTransition", { from: from.title, to: to.title }),
-      weakestScore < MIN_SMOOTH_SCORE &&
-        targetKey &&
-        formatPhrase("bridgeTransition", { chord: `${transposeNote(targetKey.tonic, "5P")}7` }),
-      rating.uniformPace && formatPhrase(rating.uniformPace === "slow" ? "allSlow" : "allFast"),
-    ];
-    const entries = songs.map((song, index) => {
-      const transition = rating.transitions[index - 1];
-      return createSongEntry(song, transition && describeTransition(request, transition));
-    });
-    return listSongs(request, sentences.filter(Boolean).join(" "), entries);
+  answerRequest: async (request) => {
+    const passage = getSetPassage(request);
+    const passageScores = passage ? await scoreSongsForPassage(request, passage) : undefined;
+    const criteria = { ...extractSongCriteria(request), passageScores };
+    return presentSet(request, buildSet(criteria, getSetSize(request), request.userData));
   },
 };

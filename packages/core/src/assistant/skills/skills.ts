@@ -2,15 +2,11 @@ import { compareViews, correctSaying, explainLyricTerm } from "./article-skills"
 import { calculateCapo } from "./capo-skill";
 import { checkChords, showChordDiagrams, transposeProgression } from "./chord-skills";
 import { planEarTraining } from "./ear-plan";
-import {
-  adviseMusician,
-  askForPassage,
-  defineMusicTerm,
-  explainApp,
-  greetUser,
-  referToCloud,
-  suggestPractice,
-} from "./help-skills";
+import { adviseMusician, defineMusicTerm, suggestPractice } from "./advice-skills";
+import { acknowledgeUser, askForPassage, greetUser, referToCloud } from "./conversation-skills";
+import { countBibleParts } from "./count-skill";
+import { rateSetFlow, suggestNextSong } from "./flow-skills";
+import { explainApp } from "./help-skills";
 import { describeBibleNames } from "./name-skill";
 import {
   describeWholeBook,
@@ -22,10 +18,12 @@ import {
 } from "./passage-skills";
 import { suggestReadingPlan } from "./reading-plan";
 import { findRelatedPassages } from "./related-passages";
-import { proposeSet, rateSetFlow, suggestNextSong } from "./set-skills";
+import { proposeSet } from "./set-skills";
 import type { Skill } from "./skill";
-import { findPassagesForSong, findSongsForPassage } from "./song-links";
-import { describeSong, searchSongs } from "./song-search";
+import { findPassagesForSet, findPassagesForSong, findSongsForPassage } from "./song-links";
+import { describeSong, recallSungSongs } from "./song-facts";
+import { searchSongs } from "./song-search";
+import { findBibleStory } from "./story-skill";
 import { calculateTheory } from "./theory-skill";
 import { findPassagesByTopic } from "./topic-skills";
 
@@ -41,13 +39,17 @@ export const SKILLS: readonly Skill[] = [
   compareViews,
   correctSaying,
   describeBibleNames,
+  findBibleStory,
+  countBibleParts,
   explainLyricTerm,
   suggestReadingPlan,
   findSongsForPassage,
   findPassagesForSong,
+  findPassagesForSet,
   proposeSet,
   searchSongs,
   describeSong,
+  recallSungSongs,
   suggestNextSong,
   rateSetFlow,
   calculateTheory,
@@ -62,5 +64,6 @@ export const SKILLS: readonly Skill[] = [
   explainApp,
   referToCloud,
   greetUser,
+  acknowledgeUser,
   askForPassage,
 ];

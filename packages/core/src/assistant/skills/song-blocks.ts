@@ -16,7 +16,8 @@ export function createSongEntry(song: LibrarySong, reason: string = ""): SongEnt
   return { id: song.id, title: song.title, detail: details.filter(Boolean).join(" · ") };
 }
 
-export function reportNoSong({ userData, formatPhrase }: Request): AnswerBlock[] {
+export function reportNoSong({ userData, formatPhrase, skippedIds }: Request): AnswerBlock[] {
+  if (skippedIds.length > 0) return [createTextBlock(formatPhrase("noMoreResults"))];
   return userData.songsById.size === 0
     ? [
         createTextBlock(formatPhrase("emptyLibrary")),

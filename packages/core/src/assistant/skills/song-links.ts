@@ -12,11 +12,11 @@ import { extractSongCriteria } from "../music/song-criteria";
 import { findSongsWithTerm, scoreSongsByThemes } from "../music/theme-scores";
 import { sortByScore } from "../sort-by-score";
 import type { Request } from "../request";
-import type { LibrarySong } from "../user-data";
+import { type LibrarySong, listSetlistSongs } from "../user-data";
 import { decodeReferences, getEnglishBible, linkPassages, listPassages } from "./scripture-blocks";
 import type { Skill } from "./skill";
 import { createSongEntry, listSongs } from "./song-blocks";
-import { findWording, WORDING_QUALITY } from "./topic-skills";
+import { findWording, WORDING_QUALITY } from "./find-wording";
 
 const MAX_SONG_COUNT = 5;
 const MAX_READ_VERSES = 25;
@@ -40,7 +40,7 @@ async function loadLinkReader({
 }
 
 /** Scores songs by the themes and the rare words that they share with `passage`. */
-async function scoreSongsByPassage(
+async function scoreSongsByWording(
   request: Request,
   passage: Reference,
 ): Promise<Map<string, number>> {
@@ -80,6 +80,29 @@ async function scoreSongsByPassage(
   return scores;
 }
 
+/** Returns a score by song id for the songs that are linked to `passage` or share its themes. */
+export async function scoreSongsForPassage(
+  request: Request,
+  passage: Reference,
+): Promise<Map<string, number>> {
+  const [scores, getLinks] = await Promise.all([
+    scoreSongsByWording(request, passage),
+    loadLinkReader(request),
+  ]);
+  for (const song of request.userData.songsById.values()) {
+    const links = getLinks(song).filter(
+      ({ book, chapter }) => book === passage.book && chapter === passage.chapter,
+    );
+    if (links.length === 0) continue;
+    const isLinked = links.some((link) => doReferencesOverlap(link, passage));
+    scores.set(
+      song.id,
+      (scores.get(song.id) ?? 0) + (isLinked ? LINK_SCORES.overlap : LINK_SCORES.sameChapter),
+    );
+  }
+  return new Map([...scores].filter(([, score]) => score >= LINK_SCORES.minimum));
+}
+
 export const findSongsForPassage: Skill = {
   name: "findSongsForPassage",
   canAnswer: ({ passage }) => passage !== null,
@@ -93,25 +116,14 @@ export const findSongsForPassage: Skill = {
   },
   answerRequest: async (request) => {
     const passage = request.passage!;
-    const [scores, getLinks] = await Promise.all([
-      scoreSongsByPassage(request, passage),
-      loadLinkReader(request),
-    ]);
+    const scores = await scoreSongsForPassage(request, passage);
     const { isAllowed } = extractSongCriteria(request);
-    const matches = [...request.userData.songsById.values()].filter(isAllowed).flatMap((song) => {
-      const links = getLinks(song).filter(
-        ({ book, chapter }) => book === passage.book && chapter === passage.chapter,
-      );
-      const isLinked = links.some((link) => doReferencesOverlap(link, passage));
-      const linkScore = isLinked
-        ? LINK_SCORES.overlap
-        : Math.min(1, links.length) * LINK_SCORES.sameChapter;
-      const score = linkScore + (scores.get(song.id) ?? 0);
-      return score >= LINK_SCORES.minimum ? { song, score } : [];
-    });
-    const entries = sortByScore(matches, ({ score }) => score)
+    const matches = [...request.userData.songsById.values()].filter(
+      (song) => scores.has(song.id) && isAllowed(song),
+    );
+    const entries = sortByScore(matches, ({ id }) => scores.get(id)!)
       .slice(0, request.quantities.songCount ?? MAX_SONG_COUNT)
-      .map(({ song }) => createSongEntry(song));
+      .map((song) => createSongEntry(song));
     const reference = formatReference(passage, request.language);
     return [
       ...listSongs(request, request.formatPhrase("songsForPassage", { reference }), entries),
@@ -139,7 +151,11 @@ export const findPassagesForSong: Skill = {
     if (!song || hasConcept("chord", "capo", "key")) return 0;
     const isNamed = songMentions.length > 0;
     if (!hasConcept("bible", "source", "read"))
-      return hasConcept("explain", "background", "about") && passageOrigin !== "citation" ? 41 : 0;
+      return hasConcept("explain", "background", "about") && passageOrigin !== "citation"
+        ? hasConcept("this") && contentTokens.length === 0
+          ? 60
+          : 41
+        : 0;
     if (isNamed || hasConcept("song", "source")) return 82;
     return themes.length > 0 || contentTokens.length > 2 || passageOrigin === "citation" ? 42 : 75;
   },
@@ -169,6 +185,31 @@ export const findPassagesForSong: Skill = {
     return [
       createTextBlock(formatPhrase("songPassages", { title })),
       ...(await listPassages(request, [...linked, ...similar], Math.min(3, linked.length))),
+    ];
+  },
+};
+
+export const findPassagesForSet: Skill = {
+  name: "findPassagesForSet",
+  scoreRequest: ({ setlist, song, passage, hasConcept, contentTokens }) =>
+    setlist &&
+    !song &&
+    !passage &&
+    hasConcept("bible") &&
+    !hasConcept("how") &&
+    contentTokens.length === 0
+      ? 76
+      : 0,
+  answerRequest: async (request) => {
+    const setlist = request.setlist!;
+    const getLinks = await loadLinkReader(request);
+    const references = listSetlistSongs(setlist, request.userData).flatMap((song) =>
+      getLinks(song).slice(0, 1),
+    );
+    const phrase = references.length > 0 ? "setPassages" : "noSongPassages";
+    return [
+      createTextBlock(request.formatPhrase(phrase, { title: setlist.name })),
+      ...(await listPassages(request, references)),
     ];
   },
 };

@@ -6,6 +6,7 @@ import { createPhoneticKey } from "../../search/phonetic-key";
 import { searchSongIndex } from "../../search/song-index";
 import { isFunctionWord } from "../language/function-words";
 import { selectQuotedTokens } from "../language/quoted-tokens";
+import { findAppFeatures } from "../language/rank-help";
 import { isInsideSpans, type Token } from "../language/tokens";
 import { extractSongCriteria } from "../music/song-criteria";
 import { findSongsWithTerm, scoreSongsByThemes, THEME_SCORES } from "../music/theme-scores";
@@ -18,6 +19,8 @@ import { createSongEntry, listSongs } from "./song-blocks";
 const MAX_RESULT_COUNT = 8;
 /** A search hit may have its words scattered, so this many are checked against their lyrics. */
 const MAX_VERIFIED_HITS = 20;
+/** A longer period than this asks for a reading plan. */
+const DAYS_PER_WEEK = 7;
 const MAX_WORD_GAP = 4;
 const MAX_SEARCHED_RUNS = 8;
 const TRIMMED_QUERY_WORDS = { min: 3, max: 6 };
@@ -121,9 +124,7 @@ async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
   const { includedSongs, themes, isAllowed, hasFilter, pace } = extractSongCriteria(request);
   if (includedSongs.length > 0) return [...includedSongs];
   const isExplicit = hasConcept("song", "something") || hasFilter;
-  const hasOtherWords = contentTokens.some(
-    (token) => !isInsideSpans(tokens.indexOf(token), request.themes),
-  );
+  const hasOtherWords = request.nonThemeTokens.length > 0;
   // One loose word matches some song in any large library, so it needs other evidence.
   const hasEnoughWords =
     contentTokens.length > 1 || tokens.length === 1 || (hasConcept("song", "lyric") && !hasFilter);
@@ -175,8 +176,20 @@ async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
 
 export const searchSongs: Skill = {
   name: "searchSongs",
-  scoreRequest: ({ hasConcept, songMentions, quantities, themes, chords }) => {
-    if (hasConcept("offTopic")) return 0;
+  scoreRequest: ({ hasConcept, songMentions, quantities, themes, chords, tokens, sources }) => {
+    if (
+      hasConcept("offTopic") ||
+      (!hasConcept("song") && (quantities.dayCount ?? 0) > DAYS_PER_WEEK)
+    )
+      return 0;
+    const namesFeature = findAppFeatures(tokens, sources.isKnownWord).some(
+      ({ value }) => value !== "import files",
+    );
+    const asksIfSaved =
+      hasConcept("possess") &&
+      !hasConcept("debate", "bible", "set", "why", "chord") &&
+      !namesFeature;
+    if (asksIfSaved && !hasConcept("song", "something")) return 68;
     const hasFilter =
       hasConcept("fast", "slow", "minor") ||
       quantities.bpm !== null ||
@@ -205,12 +218,15 @@ export const searchSongs: Skill = {
   },
   answerRequest: async (request) => {
     const { formatPhrase, hasConcept } = request;
-    const songs = await findMatchingSongs(request);
+    const songs = (await findMatchingSongs(request)).filter(
+      ({ id }) => !request.skippedIds.includes(id),
+    );
     const asksForSong = hasConcept("song")
       ? !hasConcept("how") || hasConcept("possess", "locate", "about")
       : hasConcept("possess") && !hasConcept("debate");
     const asksForTitle = request.likelySkill === "searchSongs" && hasConcept("search");
-    if (songs.length === 0 && !asksForSong && !asksForTitle) return null;
+    if (songs.length === 0 && !asksForSong && !asksForTitle && request.skippedIds.length === 0)
+      return null;
     const entries = songs
       .slice(0, MAX_RESULT_COUNT)
       .map((song) => createSongEntry(song, song.artist ?? ""));
@@ -220,21 +236,4 @@ export const searchSongs: Skill = {
     });
     return listSongs(request, heading, entries);
   },
-};
-
-export const describeSong: Skill = {
-  name: "describeSong",
-  canAnswer: ({ song }) => song !== null,
-  scoreRequest: ({ song, prompt, chords }) =>
-    song &&
-    chords.length === 0 &&
-    /\b(?:(?:what|which|whats)\b.{0,8}\b(?:key|tempo|bpm|time sig)|how (?:long|fast) is|who (?:wrote|composed))|(?:कुन|कौन|किस|kun|kis).{0,4} (?:स्केल|scale|key)/i.test(
-      prompt,
-    )
-      ? 66
-      : 0,
-  answerRequest: (request) =>
-    listSongs(request, request.formatPhrase("foundSongs"), [
-      createSongEntry(request.song!, request.song!.artist ?? ""),
-    ]),
 };

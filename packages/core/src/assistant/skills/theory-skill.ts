@@ -3,20 +3,26 @@ import { EAR_PROMPTS } from "../../learn/ear-prompts";
 import { type Chord, formatChord } from "../../music/chord";
 import { detectKey } from "../../music/detect-key";
 import { identifyChord } from "../../music/identify-chord";
-import { createKey, formatKey, type MusicalKey, parseKey } from "../../music/key";
+import { formatKey, type MusicalKey, parseKey } from "../../music/key";
 import { formatNashvilleChord } from "../../music/nashville";
 import { getPitchClass, SEMITONES_PER_OCTAVE, transposeNote } from "../../music/note";
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { listProgressions } from "../language/chord-mentions";
 import { isInsideSpans } from "../language/tokens";
 import { findChordDoubt } from "../music/doubtful-chords";
-import { getSemitonesBetween, listDiatonicChords, listScaleNotes } from "../music/scales";
+import { getSemitonesBetween, listDiatonicChords } from "../music/scales";
 import type { Request } from "../request";
 import { drawChords, findKeyByRole, formatChords } from "./chord-blocks";
+import {
+  type Calculator,
+  describeKey,
+  describeNamedScale,
+  describeSignature,
+  findRelativeKey,
+  nameHarmoniumKey,
+  transposeForInstrument,
+} from "./key-calculators";
 import type { Skill } from "./skill";
-
-/** Answers one kind of question, or returns null when the request is of another kind. */
-type Calculator = (request: Request, key: MusicalKey | null) => AnswerBlock[] | null;
 
 const DEGREE_NAMES = [
   "1 i one tonic",
@@ -29,7 +35,6 @@ const DEGREE_NAMES = [
 ].map((names) => names.split(" "));
 const DEGREE_PATTERN = /^(b|flat ?)?([1-7]|[iv]+\b|[a-z]{3,})(m\b)?(?:\/([1-7]))?/i;
 const ORDINAL_WORDS = ["second", "third", "fourth", "fifth", "sixth", "seventh"];
-const COUNT_WORDS = ["no", "one", "two", "three", "four", "five", "six"];
 
 /** Reads Nashville numbers, Roman numerals and names such as "the four chord". */
 function readDegrees(
@@ -63,37 +68,6 @@ function readDegrees(
     ? certain
     : [];
 }
-
-const findRelativeKey: Calculator = ({ hasConcept, formatPhrase }, key) => {
-  if (!key || !hasConcept("relative")) return null;
-  const relative = { tonic: listScaleNotes(key)[key.isMinor ? 2 : 5]!, isMinor: !key.isMinor };
-  return [
-    createTextBlock(
-      formatPhrase("relativeKey", { key: formatKey(key), relative: formatKey(relative) }),
-    ),
-  ];
-};
-
-const describeSignature: Calculator = ({ hasConcept, formatPhrase, prompt, chords }, namedKey) => {
-  const [, count = "", accidental] =
-    /\b(\d|no|one|two|three|four|five|six) (sharp|flat)/.exec(prompt.toLowerCase()) ?? [];
-  const fifths = (Number(count) || COUNT_WORDS.indexOf(count)) * (accidental === "flat" ? -1 : 1);
-  const key =
-    accidental && chords.length === 0
-      ? createKey(fifths * 7, false)
-      : hasConcept("signature") && namedKey;
-  if (!key || !hasConcept("signature", "key")) return null;
-  const notes = listScaleNotes(key).filter(({ length }) => length > 1);
-  const isFlat = notes[0]?.endsWith("b");
-  const order = isFlat ? "BEADGCF" : "FCGDAEB";
-  notes.sort((left, right) => order.indexOf(left[0]!) - order.indexOf(right[0]!));
-  const phrase = notes.length === 0 ? "noAccidentals" : isFlat ? "flats" : "sharps";
-  return [
-    createTextBlock(
-      formatPhrase(phrase, { key: formatKey(key), count: notes.length, notes: notes.join(" ") }),
-    ),
-  ];
-};
 
 const convertDegrees: Calculator = (request, key) => {
   const degrees = key ? readDegrees(request, key) : [];
@@ -228,36 +202,11 @@ const applyInterval: Calculator = ({ prompt, chords, hasConcept, formatPhrase, l
   ];
 };
 
-const describeKey: Calculator = (request, key) => {
-  const { hasConcept, formatPhrase, chords, tokens, song } = request;
-  if (!key || chords.length !== 1 || formatChord(chords[0]!.chord) !== formatKey(key)) return null;
-  const asksForChords =
-    hasConcept("chord") &&
-    (hasConcept("key") ||
-      (chords[0]!.role === "key" && !hasConcept("note")) ||
-      tokens.some(({ term }) => /^(?:chords|family)$/.test(term)));
-  if (
-    asksForChords &&
-    !(song && (request.songMentions.length > 0 || /\b(?:this|it)\b/i.test(request.prompt)))
-  ) {
-    const diatonicChords = listDiatonicChords(key);
-    const text = formatPhrase("keyChords", {
-      key: formatKey(key),
-      chords: formatChords(diatonicChords),
-    });
-    return [createTextBlock(text), drawChords(request, diatonicChords)];
-  }
-  const asksForScale = hasConcept("scale") || (hasConcept("key") && hasConcept("note"));
-  if (!asksForScale || hasConcept("song", "set", "transpose", "up", "down")) return null;
-  const omittedDegrees = /pentatonic/i.test(request.prompt) ? (key.isMinor ? [2, 6] : [4, 7]) : [];
-  const notes = listScaleNotes(key).filter((_, index) => !omittedDegrees.includes(index + 1));
-  return [
-    createTextBlock(formatPhrase("scaleNotes", { key: formatKey(key), notes: notes.join(" ") })),
-  ];
-};
-
 const CALCULATORS = [
   findRelativeKey,
+  describeNamedScale,
+  transposeForInstrument,
+  nameHarmoniumKey,
   describeSignature,
   relateTwoKeys,
   applyInterval,

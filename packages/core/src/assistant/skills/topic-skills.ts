@@ -1,15 +1,16 @@
-import { createVerseReference, type Reference } from "../../bible/reference";
+import type { Reference } from "../../bible/reference";
 import { STUDY_SOURCE_NAMES } from "../../study/study-sources";
 import { containsDevanagari } from "../../text/devanagari";
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { splitReferenceList, type Theme } from "../knowledge";
 import { rankMatches } from "../language/lexicon";
 import { selectQuotedTokens } from "../language/quoted-tokens";
-import { isInsideSpans } from "../language/tokens";
 import { sortByScore } from "../sort-by-score";
 import type { Request } from "../request";
+import { findRememberedVerse, findWording, NO_WORDING, WORDING_QUALITY } from "./find-wording";
 import { decodeReferences, listPassages } from "./scripture-blocks";
 import type { Skill } from "./skill";
+import { presentStory } from "./story-skill";
 import { selectExcerpt } from "./study-blocks";
 
 interface Topic {
@@ -18,14 +19,6 @@ interface Topic {
   readonly credit?: string;
 }
 
-interface WordingMatch {
-  readonly references: readonly Reference[];
-  readonly quality: number;
-}
-
-export const WORDING_QUALITY = { none: 0, mostWords: 1, allWords: 2, phrase: 3 } as const;
-const NO_WORDING: WordingMatch = { references: [], quality: WORDING_QUALITY.none };
-const MAX_WORDING_RESULTS = 5;
 const MAX_TOPIC_WORDS = 6;
 
 /** Returns the request's themes, strongest first. What someone feels outranks who it happened to. */
@@ -88,56 +81,6 @@ export async function findTopic(request: Request): Promise<Topic | null> {
   return null;
 }
 
-/** Searches the bundled Bibles in the script of `wording`, because people remember different ones. */
-export async function findWording(
-  { sources, userData }: Request,
-  wording: string,
-): Promise<WordingMatch> {
-  const lang = containsDevanagari(wording) ? "ne" : "en";
-  let best = NO_WORDING;
-  const bibles = userData.bibles.filter(
-    ({ translation }) => translation.lang === lang && translation.storage === "bundled",
-  );
-  for (const bible of bibles.slice(0, 2)) {
-    const { verseIds, phraseCount, isApproximate, passages } = await sources.searchBible(
-      bible,
-      wording,
-    );
-    const headed = passages.filter(({ title }) => title).map(({ reference }) => reference);
-    const verses = verseIds
-      .slice(0, Math.min(MAX_WORDING_RESULTS, phraseCount || Infinity))
-      .map(createVerseReference);
-    const references = phraseCount > 0 ? [...verses, ...headed] : [...headed, ...verses];
-    const hasAllWords = headed.length > 0 || !isApproximate;
-    const quality =
-      phraseCount > 0
-        ? WORDING_QUALITY.phrase
-        : WORDING_QUALITY[hasAllWords ? "allWords" : "mostWords"];
-    if (references.length > 0 && quality > best.quality) best = { references, quality };
-    if (best.quality === WORDING_QUALITY.phrase) break;
-  }
-  return best;
-}
-
-/** Tries the words as typed, then from the first to the last content word, then content words alone. */
-async function findRememberedVerse(request: Request): Promise<WordingMatch> {
-  const { tokens, contentTokens } = request;
-  const contentSpan = tokens.slice(
-    tokens.indexOf(contentTokens[0]!),
-    tokens.indexOf(contentTokens.at(-1)!) + 1,
-  );
-  const queries = [selectQuotedTokens(request), contentSpan, contentTokens].filter(
-    ({ length }) => length > 1,
-  );
-  let best = NO_WORDING;
-  for (const query of new Set(queries.map((words) => words.map(({ text }) => text).join(" ")))) {
-    const match = await findWording(request, query);
-    if (match.quality > best.quality) best = match;
-    if (best.quality >= WORDING_QUALITY.allWords) break;
-  }
-  return best;
-}
-
 export async function defineTerm(request: Request): Promise<AnswerBlock[]> {
   for (const headword of listHeadwords(request)) {
     const entry = await request.sources.study.findKeyTerm(headword, request.language);
@@ -180,14 +123,12 @@ export const findPassagesByTopic: Skill = {
       : 20;
   },
   answerRequest: async (request) => {
-    const { hasConcept, themes, tokens, contentTokens, formatPhrase, passageOrigin } = request;
+    const { hasConcept, themes, contentTokens, formatPhrase, passageOrigin } = request;
     const isExplicit = hasConcept("bible");
-    const hasOtherWords = contentTokens.some(
-      (token) => !isInsideSpans(tokens.indexOf(token), themes),
-    );
+    const hasOtherWords = request.nonThemeTokens.length > 0;
     const isQuotation = hasConcept("locate")
       ? selectQuotedTokens(request).length > 1
-      : contentTokens.length > 1 && (hasOtherWords || !isExplicit);
+      : contentTokens.length > 1 && (hasOtherWords || !isExplicit || !hasConcept("about"));
     const wording = isQuotation ? await findRememberedVerse(request) : NO_WORDING;
     const listWording = async (): Promise<AnswerBlock[]> => [
       createTextBlock(
@@ -195,8 +136,12 @@ export const findPassagesByTopic: Skill = {
       ),
       ...(await listPassages(request, wording.references)),
     ];
-    if (passageOrigin === "name" && themes.length === 0)
-      return listPassages(request, [request.passage!]);
+    // "The Lord's Prayer" is a passage, although its name holds a theme.
+    if (
+      passageOrigin === "name" &&
+      (themes.length === 0 || (!isExplicit && contentTokens.length <= 2 && !hasConcept("speaker")))
+    )
+      return presentStory(request, [request.passage!]);
     if (hasConcept("locate") && wording.quality >= WORDING_QUALITY.allWords) return listWording();
 
     const definition =
@@ -237,6 +182,9 @@ export const findPassagesByTopic: Skill = {
       if (definition.length > 0) return definition;
       return isExplicit ? [createTextBlock(formatPhrase("noVerse"))] : null;
     }
+    // A verse that merely has all the words of a situation is no better than the theme's own.
+    const minWordingQuality =
+      WORDING_QUALITY[themes.length > 0 && !hasConcept("about") ? "phrase" : "allWords"];
     return [
       ...definition,
       ...(themes.some(({ value }) => value.isFeeling) && !isExplicit
@@ -249,10 +197,10 @@ export const findPassagesByTopic: Skill = {
         credit: topic.credit,
       },
       ...(await listPassages(request, [
-        ...(asksForSource || wording.quality >= WORDING_QUALITY.allWords
+        ...(asksForSource || wording.quality >= minWordingQuality
           ? wording.references.slice(0, 2)
           : []),
-        ...topic.references,
+        ...sortByScore(topic.references, ({ book }) => Number(request.books.includes(book))),
       ])),
     ];
   },
