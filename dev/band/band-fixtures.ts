@@ -1,5 +1,9 @@
-import type { MemberIdentity } from "@worship/core/band/messages";
+import { randomBytes } from "node:crypto";
+import { createKeyExchange, type KeyExchange } from "@worship/core/band/key-exchange";
+import { createRoomHost, type RoomHost } from "@worship/core/band/room-host";
 import { type Dialer, joinRoom, type MemberSnapshot } from "@worship/core/band/room-member";
+import { createSecureDialer } from "@worship/core/band/secure-channel";
+import * as primitives from "@worship/core/crypto/primitives";
 import { createLiveItem, type LiveSet, type Position } from "@worship/core/performance/live-set";
 import { generateSongs } from "../testing/sample-songs";
 
@@ -16,6 +20,14 @@ export function createPosition(itemIndex: number, scrollPos: number = 0): Positi
   return { currentItemId: `item-${itemIndex}`, scrollPos, transposeSemis: 0 };
 }
 
+export function createTestKeyExchange(code: string): KeyExchange {
+  return createKeyExchange(primitives, code, randomBytes);
+}
+
+export function createTestHost(): RoomHost {
+  return createRoomHost(createTestKeyExchange(ROOM_CODE));
+}
+
 export interface TestMember {
   snapshot: MemberSnapshot;
   onChange?: () => void;
@@ -24,12 +36,12 @@ export interface TestMember {
 
 let memberCount = 0;
 
-export function joinTestMember(dial: Dialer, identity: Partial<MemberIdentity> = {}): TestMember {
+export function joinTestMember(dial: Dialer): TestMember {
   const deviceId = `device-${memberCount++}`;
   const member: TestMember = {
     snapshot: { status: "connecting", topics: {} },
     leave: joinRoom({
-      identity: { code: ROOM_CODE, deviceId, name: "Guitar", role: "musician", ...identity },
+      identity: { deviceId, name: "Guitar", role: "musician" },
       dial,
       onChange: (snapshot) => {
         member.snapshot = snapshot;
@@ -38,4 +50,9 @@ export function joinTestMember(dial: Dialer, identity: Partial<MemberIdentity> =
     }),
   };
   return member;
+}
+
+/** Joins through the secure channel, as a member does over Wi-Fi or Bluetooth. */
+export function joinLocalTestMember(dial: Dialer, code: string = ROOM_CODE): TestMember {
+  return joinTestMember(createSecureDialer(dial, createTestKeyExchange(code)));
 }

@@ -1,7 +1,6 @@
 import { EventEmitter } from "node:events";
-import { createRoomHost } from "@worship/core/band/room-host";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { createSampleSet, joinTestMember, ROOM_CODE } from "@/dev/band/band-fixtures";
+import { createSampleSet, createTestHost, joinLocalTestMember } from "@/dev/band/band-fixtures";
 
 // Both libraries are replaced by one in-memory radio with the event shapes of their native code.
 const radio = new EventEmitter();
@@ -74,10 +73,10 @@ afterEach(() => {
 test.each(["android", "ios"])("a member finds an %s host and receives its set", async (os) => {
   platform.OS = os;
   const set = createSampleSet(3);
-  const host = createRoomHost(ROOM_CODE);
+  const host = createTestHost();
   host.publish({ set });
   await listenOverBluetooth(host);
-  const member = joinTestMember(await createBluetoothDialer());
+  const member = joinLocalTestMember(await createBluetoothDialer());
   await vi.advanceTimersByTimeAsync(10_000);
   expect(member.snapshot.topics.set).toEqual(set);
 });

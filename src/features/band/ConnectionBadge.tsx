@@ -17,7 +17,7 @@ const STATUS_LABELS: Record<MemberStatus, MessageDescriptor> = {
   unreachable: msg`Reconnecting`,
   "wrong-code": msg`Room ended`,
   ended: msg`Room ended`,
-  incompatible: msg`Not connected`,
+  incompatible: msg`Update the app`,
 };
 
 function Badge({ label, isHealthy }: { label: string; isHealthy: boolean }): ReactNode {

@@ -28,7 +28,7 @@ export function HostControls({ onShareSet }: { onShareSet?: () => void }): React
   const hosting = useBandSession((session) => session.hosting);
   const hostStatus = useHostStatus();
   const host = useHostAddress();
-  const { port, members } = hostStatus;
+  const { port, members, hasIncompatiblePeer } = hostStatus;
   const isHosted = (transport: Transport): boolean =>
     hosting?.transports.includes(transport) ?? false;
   const getProblem = (transport: Transport): TransportProblem | null => {
@@ -46,6 +46,9 @@ export function HostControls({ onShareSet }: { onShareSet?: () => void }): React
 
   return (
     <>
+      {hasIncompatiblePeer && (
+        <Notice tone="error" message={t`Someone could not join. Update the app on both phones.`} />
+      )}
       {invitationTransport && invitationCode && (
         <RoomInvitation
           code={invitationCode}

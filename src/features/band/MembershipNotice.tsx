@@ -14,7 +14,10 @@ export function MembershipNotice(): ReactNode {
   if (problem) return <TransportNotice transport={transport} problem={problem} />;
   if (status === "incompatible")
     return (
-      <Notice tone="error" message={t`The leader has another version of the app. Update both.`} />
+      <Notice
+        tone="error"
+        message={t`The leader has another version. Update the app on both phones.`}
+      />
     );
   if (status !== "unreachable") return null;
   if (transport === "remote") return <TransportNotice transport="remote" problem="unavailable" />;

@@ -1,5 +1,6 @@
+import type { HostSnapshot } from "@worship/core/band/room-host";
 import type { MemberSnapshot } from "@worship/core/band/room-member";
-import { type Member, MEMBER_ROLES, type RoomTopics } from "@worship/core/band/messages";
+import { MEMBER_ROLES, type RoomTopics } from "@worship/core/band/messages";
 import { type Transport, TRANSPORTS } from "@worship/core/band/room-address";
 import { createRoomCode } from "@worship/core/band/room-code";
 import { randomUUID } from "expo-crypto";
@@ -41,15 +42,14 @@ export const useBandSession = createSettingsStore(
 export type TransportProblem = "denied" | "poweredOff" | "unsupported" | "unavailable";
 export type TransportStatus = "starting" | "ready" | TransportProblem;
 
-interface HostStatus extends Partial<Record<Transport, TransportStatus>> {
-  readonly members: readonly Member[];
-  readonly dialedHost: string | null;
+interface HostStatus extends HostSnapshot, Partial<Record<Transport, TransportStatus>> {
   readonly port: number | null;
 }
 
 export const useHostStatus = create<HostStatus>(() => ({
   members: [],
   dialedHost: null,
+  hasIncompatiblePeer: false,
   port: null,
 }));
 

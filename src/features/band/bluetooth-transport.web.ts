@@ -9,6 +9,6 @@ export async function hostBluetoothRoom(_room: RoomHost): Promise<ReleaseResourc
   throw new TransportError("unsupported");
 }
 
-export async function createEncryptedDialer(_code: string): Promise<Dialer> {
+export async function createBluetoothDialer(): Promise<Dialer> {
   throw new TransportError("unsupported");
 }

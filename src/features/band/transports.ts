@@ -6,10 +6,13 @@ import {
   type NearbyRoom,
   probeForRooms,
 } from "@worship/core/band/discovery";
+import { createKeyExchange, type KeyExchange } from "@worship/core/band/key-exchange";
 import { formatRoomAddress, parseRoomAddress, ROOM_PORT } from "@worship/core/band/room-address";
 import { createRoomHost, type RoomHost } from "@worship/core/band/room-host";
 import { type Dialer, joinRoom } from "@worship/core/band/room-member";
+import { createSecureDialer } from "@worship/core/band/secure-channel";
 import type { Sockets } from "@worship/core/network/sockets";
+import { getRandomBytes } from "@/lib/device/random-bytes";
 import { browseRooms, isLocalNetworkDenied, publishRoom } from "@/lib/network/bonjour";
 import { holdResource, type ReleaseResource } from "@/lib/network/hold-resource";
 import { listenOnPort } from "@/lib/network/listen-on-port";
@@ -40,10 +43,17 @@ export async function findNearbyRooms(sockets: Sockets): Promise<NearbyRoom[]> {
   return [...new Map(rooms.map((room) => [formatRoomAddress(room), room])).values()];
 }
 
+async function loadKeyExchange(code: string): Promise<KeyExchange> {
+  return createKeyExchange(await import("@worship/core/crypto/primitives"), code, getRandomBytes);
+}
+
 /** Opens the room that the Wi-Fi and Bluetooth transports share. */
-export function openRoom(code: string, onOpen: (room: RoomHost) => void): ReleaseResource {
-  const room = createRoomHost(code, (members, dialedHost) =>
-    useHostStatus.setState({ members, dialedHost }),
+export async function openRoom(
+  code: string,
+  onOpen: (room: RoomHost) => void,
+): Promise<ReleaseResource> {
+  const room = createRoomHost(await loadKeyExchange(code), (snapshot) =>
+    useHostStatus.setState(snapshot),
   );
   room.publish(useHostedTopics.getState());
   const unsubscribe = useHostedTopics.subscribe((topics) => room.publish(topics));
@@ -87,14 +97,17 @@ async function createDialer(membership: Membership, services: Services): Promise
   switch (transport) {
     case "wifi": {
       const sockets = await requireLocalNetwork(services);
-      return createLocalDialer(sockets, {
+      const dial = createLocalDialer(sockets, {
         code,
         address: parseRoomAddress(address),
         findRooms: () => findNearbyRooms(sockets),
       });
+      return createSecureDialer(dial, await loadKeyExchange(code));
     }
-    case "bluetooth":
-      return (await import("./bluetooth-transport")).createEncryptedDialer(code);
+    case "bluetooth": {
+      const dial = await (await import("./bluetooth-transport")).createBluetoothDialer();
+      return createSecureDialer(dial, await loadKeyExchange(code));
+    }
     case "remote":
       if (!services.firebase) throw new TransportError("unavailable");
       return createSignedInDialer(services.firebase, code);
@@ -105,11 +118,11 @@ export async function openMembership(
   membership: Membership,
   services: Services,
 ): Promise<ReleaseResource> {
-  const { code, deviceId, name, role } = membership;
+  const { deviceId, name, role } = membership;
   const dial = await createDialer(membership, services);
   useJoinedRoom.setState({ problem: null });
   return joinRoom({
-    identity: { code, deviceId, name, role },
+    identity: { deviceId, name, role },
     dial,
     onChange: (snapshot) => useJoinedRoom.setState(snapshot),
   });

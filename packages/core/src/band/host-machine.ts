@@ -6,7 +6,6 @@ import {
   type HostMessage,
   type MemberIdentity,
   type MemberRole,
-  PROTOCOL_VERSION,
   type RejectionReason,
   type RoomTopics,
   type Topic,
@@ -18,7 +17,7 @@ interface Peer {
   readonly id: number;
   readonly address: string;
   readonly lastContactMs: number;
-  /** Null until the peer has sent the room's code. */
+  /** Null until the peer has sent a heartbeat, which only a holder of the room's code can encrypt. */
   readonly identity: MemberIdentity | null;
 }
 
@@ -29,17 +28,19 @@ interface GuessRecord {
 }
 
 interface HostState {
-  readonly code: string;
   readonly updates: { readonly [Entry in Update as Entry["topic"]]?: Entry };
   readonly peers: readonly Peer[];
   readonly guesses: readonly GuessRecord[];
   /** The address at which the newest member reached this device. */
   readonly dialedHost: string | null;
+  /** Whether a peer with another protocol version was rejected after the last admission. */
+  readonly hasIncompatiblePeer: boolean;
 }
 
 export type HostEvent =
   | { readonly type: "connected"; readonly peerId: number; readonly address: string }
   | { readonly type: "received"; readonly peerId: number; readonly message: unknown }
+  | { readonly type: "rejected"; readonly peerId: number; readonly reason: RejectionReason }
   | { readonly type: "disconnected"; readonly peerId: number }
   | { readonly type: "published"; readonly topics: RoomTopics }
   | { readonly type: "tick" };
@@ -68,10 +69,9 @@ const TOPICS_BY_ROLE: Record<MemberRole, readonly Topic[]> = {
 
 const ACK: HostMessage = { type: "ack" };
 const ipv4Schema = v.pipe(v.string(), v.ipv4());
-const otherVersionSchema = v.object({ version: v.pipe(v.number(), v.notValue(PROTOCOL_VERSION)) });
 
-export function createHostState(code: string): HostState {
-  return { code, updates: {}, peers: [], guesses: [], dialedHost: null };
+export function createHostState(): HostState {
+  return { updates: {}, peers: [], guesses: [], dialedHost: null, hasIncompatiblePeer: false };
 }
 
 function publishTopics(state: HostState, topics: RoomTopics): HostTransition {
@@ -107,10 +107,8 @@ function removePeers(state: HostState, shouldRemove: (peer: Peer) => boolean): H
   return { state: published.state, effects: [...closeEffects, ...published.effects] };
 }
 
-function rejectPeer(state: HostState, peerId: number, reason: RejectionReason): HostTransition {
-  const removed = removePeers(state, ({ id }) => id === peerId);
-  const rejection: HostEffect = { type: "send", peerId, message: { type: "rejected", reason } };
-  return { state: removed.state, effects: [rejection, ...removed.effects] };
+function isAddressBlocked({ guesses }: HostState, address: string, nowMs: number): boolean {
+  return guesses.some((guess) => guess.address === address && nowMs < guess.blockedUntilMs);
 }
 
 function recordWrongGuess(state: HostState, address: string, nowMs: number): HostState {
@@ -120,6 +118,26 @@ function recordWrongGuess(state: HostState, address: string, nowMs: number): Hos
   const delayMs = excessCount > 0 ? Math.min(1000 * 2 ** excessCount, MAX_GUESS_DELAY_MS) : 0;
   const record = { address, failureCount, blockedUntilMs: nowMs + delayMs };
   return { ...state, guesses: [...state.guesses.filter((guess) => guess !== previous), record] };
+}
+
+/** The rejected peer's channel closes itself, once it has sent the reason. */
+function recordRejection(
+  state: HostState,
+  peerId: number,
+  reason: RejectionReason,
+  nowMs: number,
+): HostTransition {
+  const peer = state.peers.find(({ id }) => id === peerId);
+  if (!peer) return { state, effects: [] };
+  if (reason === "incompatible")
+    return { state: { ...state, hasIncompatiblePeer: true }, effects: [] };
+  const recorded = recordWrongGuess(state, peer.address, nowMs);
+  // Each pending connection of a blocked address would otherwise be one more guess.
+  return removePeers(
+    recorded,
+    ({ id, address, identity }) =>
+      id !== peerId && !identity && isAddressBlocked(recorded, address, nowMs),
+  );
 }
 
 /** Answers with every update that the member lacks, so that a lost message repairs itself. */
@@ -137,24 +155,19 @@ function admitPeer(
   heartbeat: Heartbeat,
   nowMs: number,
 ): HostTransition {
-  const { code, deviceId, name, role } = heartbeat;
-  if (state.guesses.some((guess) => guess.address === peer.address && nowMs < guess.blockedUntilMs))
-    return rejectPeer(state, peer.id, "throttled");
-  if (code !== state.code)
-    return rejectPeer(recordWrongGuess(state, peer.address, nowMs), peer.id, "wrong-code");
-
+  const { deviceId, name, role } = heartbeat;
   const removed = removePeers(
     state,
     ({ id, identity }) => id < peer.id && identity?.deviceId === deviceId,
   );
-  const member = { ...peer, lastContactMs: nowMs, identity: { code, deviceId, name, role } };
+  const member = { ...peer, lastContactMs: nowMs, identity: { deviceId, name, role } };
   const peers = removed.state.peers.map((other) => (other === peer ? member : other));
   const published = publishMembers(removed.state, peers);
   const dialedHost = v.is(ipv4Schema, heartbeat.dialedHost)
     ? heartbeat.dialedHost
     : state.dialedHost;
   return {
-    state: { ...published.state, peers, dialedHost },
+    state: { ...published.state, peers, dialedHost, hasIncompatiblePeer: false },
     effects: [
       ...removed.effects,
       ...published.effects,
@@ -171,7 +184,6 @@ function receiveMessage(
 ): HostTransition {
   const peer = state.peers.find(({ id }) => id === peerId);
   if (!peer) return { state, effects: [] };
-  if (v.is(otherVersionSchema, message)) return rejectPeer(state, peerId, "incompatible");
   const { success, output: heartbeat } = v.safeParse(heartbeatSchema, message);
   if (!success) return { state, effects: [] };
   if (!peer.identity) return admitPeer(state, peer, heartbeat, nowMs);
@@ -184,11 +196,13 @@ function receiveMessage(
   };
 }
 
-function addPeer(state: HostState, peer: Peer): HostTransition {
+function addPeer(state: HostState, peer: Peer, nowMs: number): HostTransition {
   const pendingCount = state.peers.filter(
     ({ address, identity }) => address === peer.address && !identity,
   ).length;
-  if (state.peers.length >= MAX_PEER_COUNT || pendingCount >= MAX_PENDING_PEERS_PER_ADDRESS)
+  const isFull =
+    state.peers.length >= MAX_PEER_COUNT || pendingCount >= MAX_PENDING_PEERS_PER_ADDRESS;
+  if (isFull || isAddressBlocked(state, peer.address, nowMs))
     return { state, effects: [{ type: "close", peerId: peer.id }] };
   return { state: { ...state, peers: [...state.peers, peer] }, effects: [] };
 }
@@ -198,10 +212,12 @@ export function reduceHost(state: HostState, event: HostEvent, nowMs: number): H
   switch (event.type) {
     case "connected": {
       const { peerId: id, address } = event;
-      return addPeer(state, { id, address, lastContactMs: nowMs, identity: null });
+      return addPeer(state, { id, address, lastContactMs: nowMs, identity: null }, nowMs);
     }
     case "received":
       return receiveMessage(state, event.peerId, event.message, nowMs);
+    case "rejected":
+      return recordRejection(state, event.peerId, event.reason, nowMs);
     case "disconnected":
       return removePeers(state, ({ id }) => id === event.peerId);
     case "published":

@@ -47,7 +47,6 @@ export function isJoinedStatus(status: MemberStatus): boolean {
 function applyMessage(state: MemberState, message: HostMessage, nowMs: number): MemberState {
   if (message.type === "ended") return { ...state, status: "ended" };
   if (message.type === "rejected") {
-    if (message.reason === "throttled") return state;
     // A host that refuses a code which it accepted before has opened a new room.
     const hasRoomEnded = message.reason === "wrong-code" && isJoinedStatus(state.status);
     return { ...state, status: hasRoomEnded ? "ended" : message.reason };

@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { liveItemSchema, liveSetSchema, positionSchema } from "../performance/live-set";
 import { textFrameSchema } from "../slides/audience-frame";
 
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 export const CONTACT_TIMEOUT_MS = 10_000;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_MEMBER_MESSAGE_BYTES = 1024;
@@ -12,6 +12,7 @@ export const MEMBER_ROLES = ["musician", "display"] as const;
 export type MemberRole = (typeof MEMBER_ROLES)[number];
 
 const shortTextSchema = v.pipe(v.string(), v.maxLength(MAX_NAME_LENGTH));
+const hexSchema = v.pipe(v.string(), v.hexadecimal());
 const revisionSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const memberSchema = v.object({ name: shortTextSchema, role: v.picklist(MEMBER_ROLES) });
 
@@ -36,14 +37,22 @@ export const hostMessageSchema = v.variant("type", [
   v.object({ type: v.literal("ended") }),
   v.object({
     type: v.literal("rejected"),
-    reason: v.picklist(["wrong-code", "incompatible", "throttled"]),
+    reason: v.picklist(["wrong-code", "incompatible"]),
   }),
 ]);
 
-/** A member's only message. It joins the room, proves liveness and reports what has arrived. */
-export const heartbeatSchema = v.object({
+/**
+ * The plaintext message with which each side opens a connection. Its framing, its `version` field
+ * and the "incompatible" rejection must be the same in every version of the protocol.
+ */
+export const helloSchema = v.object({
   version: v.literal(PROTOCOL_VERSION),
-  code: shortTextSchema,
+  publicKey: hexSchema,
+  salt: hexSchema,
+});
+
+/** A member's only other message. It joins the room, proves liveness and reports what has arrived. */
+export const heartbeatSchema = v.object({
   deviceId: shortTextSchema,
   ...memberSchema.entries,
   /** The address that the member dialled, from which a hotspot host learns its own. */
@@ -55,8 +64,9 @@ export type Member = v.InferOutput<typeof memberSchema>;
 export type Update = v.InferOutput<typeof updateSchema>;
 export type HostMessage = v.InferOutput<typeof hostMessageSchema>;
 export type RejectionReason = Extract<HostMessage, { type: "rejected" }>["reason"];
+export type Hello = v.InferOutput<typeof helloSchema>;
 export type Heartbeat = v.InferOutput<typeof heartbeatSchema>;
-export type MemberIdentity = Pick<Heartbeat, "code" | "deviceId" | "name" | "role">;
+export type MemberIdentity = Pick<Heartbeat, "deviceId" | "name" | "role">;
 
 export type Topic = Update["topic"];
 /** A room's shared state. A topic is absent until it has been published. */

@@ -1,6 +1,7 @@
 import type { TcpServerHandlers } from "../network/sockets";
 import { createMessageReader, encodeMessage } from "./framing";
 import { createHostState, type HostEvent, reduceHost } from "./host-machine";
+import type { KeyExchange } from "./key-exchange";
 import {
   type HostMessage,
   MAX_MEMBER_MESSAGE_BYTES,
@@ -8,6 +9,7 @@ import {
   type RoomTopics,
 } from "./messages";
 import { createOutbox, type Outbox } from "./outbox";
+import { acceptSecureChannel } from "./secure-channel";
 
 export interface RoomHost extends TcpServerHandlers {
   readonly code: string;
@@ -18,15 +20,22 @@ export interface RoomHost extends TcpServerHandlers {
   close(): void;
 }
 
-type MembersListener = (members: readonly Member[], dialedHost: string | null) => void;
+export interface HostSnapshot {
+  readonly members: readonly Member[];
+  readonly dialedHost: string | null;
+  readonly hasIncompatiblePeer: boolean;
+}
 
 const TICK_INTERVAL_MS = 1000;
 
 /** Runs the host's state machine over the connections that any transport passes to `onConnection`. */
-export function createRoomHost(code: string, onMembersChange?: MembersListener): RoomHost {
+export function createRoomHost(
+  keyExchange: KeyExchange,
+  onChange?: (snapshot: HostSnapshot) => void,
+): RoomHost {
   const outboxes = new Map<number, Outbox>();
   const encodedMessages = new WeakMap<HostMessage, Uint8Array>();
-  let state = createHostState(code);
+  let state = createHostState();
   let nextPeerId = 0;
 
   function sendMessage(outbox: Outbox, message: HostMessage): void {
@@ -36,7 +45,7 @@ export function createRoomHost(code: string, onMembersChange?: MembersListener):
   }
 
   function dispatchEvent(event: HostEvent): void {
-    const previousMembers = state.updates.members;
+    const previous = state;
     const transition = reduceHost(state, event, performance.now());
     state = transition.state;
     for (const effect of transition.effects) {
@@ -48,27 +57,32 @@ export function createRoomHost(code: string, onMembersChange?: MembersListener):
         sendMessage(outbox, effect.message);
       }
     }
-    const { members } = state.updates;
-    if (members && members !== previousMembers) onMembersChange?.(members.value, state.dialedHost);
+    const { updates, dialedHost, hasIncompatiblePeer } = state;
+    if (
+      updates.members !== previous.updates.members ||
+      hasIncompatiblePeer !== previous.hasIncompatiblePeer
+    )
+      onChange?.({ members: updates.members?.value ?? [], dialedHost, hasIncompatiblePeer });
   }
 
   const tickTimer = setInterval(() => dispatchEvent({ type: "tick" }), TICK_INTERVAL_MS);
 
   return {
-    code,
+    code: keyExchange.code,
     onConnection: (connection) => {
       const peerId = nextPeerId++;
       const disconnectPeer = (): void => dispatchEvent({ type: "disconnected", peerId });
-      outboxes.set(peerId, createOutbox(connection));
-      dispatchEvent({ type: "connected", peerId, address: connection.remoteHost });
-      return {
+      const channel = acceptSecureChannel(connection, keyExchange, {
         onData: createMessageReader({
           maxBytes: MAX_MEMBER_MESSAGE_BYTES,
           onMessage: (message) => dispatchEvent({ type: "received", peerId, message }),
           onOversize: disconnectPeer,
         }),
-        onClose: disconnectPeer,
-      };
+        onRejection: (reason) => dispatchEvent({ type: "rejected", peerId, reason }),
+      });
+      outboxes.set(peerId, createOutbox(channel));
+      dispatchEvent({ type: "connected", peerId, address: connection.remoteHost });
+      return { onData: channel.readChunk, onClose: disconnectPeer };
     },
     publish: (topics) => dispatchEvent({ type: "published", topics }),
     announceEnd: () => outboxes.forEach((outbox) => sendMessage(outbox, { type: "ended" })),
@@ -76,7 +90,7 @@ export function createRoomHost(code: string, onMembersChange?: MembersListener):
       clearInterval(tickTimer);
       outboxes.forEach((outbox) => outbox.close());
       outboxes.clear();
-      state = createHostState(code);
+      state = createHostState();
     },
   };
 }

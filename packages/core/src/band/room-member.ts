@@ -12,7 +12,6 @@ import {
   type Heartbeat,
   MAX_HOST_MESSAGE_BYTES,
   type MemberIdentity,
-  PROTOCOL_VERSION,
 } from "./messages";
 import { createOutbox, type Outbox } from "./outbox";
 
@@ -59,7 +58,6 @@ export function joinRoom({ identity, dial, onChange }: JoinOptions): () => void 
     if (!activeLink?.stream) return;
     const heartbeat: Heartbeat = {
       ...identity,
-      version: PROTOCOL_VERSION,
       dialedHost: activeLink.stream.connection.remoteHost,
       revisions: state.revisions,
     };
