@@ -6,10 +6,11 @@ import {
 } from "@worship/core/search/song-index";
 import type { Song, SongSummary } from "@worship/core/songs/song";
 import { createSortKey } from "@worship/core/songs/song-list";
+import { forEachWhenIdle } from "../device/for-each-when-idle";
 import { queryJsonItems, type TableDefinition, upsertRows } from "../storage/bulk-rows";
 import type { SqlReader, Transaction } from "../storage/database";
 
-/** Small enough that a tap on a slow phone does not wait for a page to be indexed. */
+/** Small enough that a tap on a slow phone does not wait for a page to be read. */
 const INDEX_PAGE_SIZE = 150;
 
 const SONGS_TABLE: TableDefinition<Song & { sortKey: string; searchText: string }> = {
@@ -59,7 +60,7 @@ export function listSongSummaries(reader: SqlReader): Promise<SongSummary[]> {
   );
 }
 
-/** Builds the search index a page at a time, so that the UI thread and other queries run between. */
+/** Builds the search index in idle time, and reads a page at a time so that other queries run between. */
 export async function loadSongIndex(reader: SqlReader, signal?: AbortSignal): Promise<SongIndex> {
   const index = createSongIndex();
   let lastRowId = 0;
@@ -69,11 +70,11 @@ export async function loadSongIndex(reader: SqlReader, signal?: AbortSignal): Pr
       "SELECT json_array(rowid, id, searchText) AS item FROM songs WHERE rowid > ? ORDER BY rowid LIMIT ?",
       [lastRowId, INDEX_PAGE_SIZE],
     );
-    for (const [rowId, songId, searchText] of page) {
-      addSongToIndex(index, songId, searchText);
-      lastRowId = rowId;
-    }
+    await forEachWhenIdle(page, ([, songId, searchText]) =>
+      addSongToIndex(index, songId, searchText),
+    );
     if (page.length < INDEX_PAGE_SIZE) return index;
+    [lastRowId] = page[page.length - 1]!;
   }
   throw new Error(`loadSongIndex was aborted after rowid ${lastRowId}`);
 }
