@@ -1,6 +1,7 @@
 import { getButton } from "./support/app";
 import { startService, toggleSwitch } from "./support/live";
 import { expect, test } from "./support/multi-device-test";
+import { chooseVerseAction } from "./support/navigation";
 
 const FIRST_SLIDE = "Stanza 1 <b>begins</b> How sweet the sound That saved a wretch like me";
 
@@ -32,8 +33,7 @@ test("Esther 8:9, projected from the Bible, splits instead of shrinking", async 
   const words = (await openAudienceWindow(page)).getByTestId("slide-words").locator("div");
   const lyricFontSize = await words.evaluate((element) => getComputedStyle(element).fontSize);
   await page.goto("/bible?ref=EST 8:9");
-  await page.getByTestId("verse-9").click({ delay: 700 });
-  await getButton(page, "Project").click();
+  await chooseVerseAction(page, 9, "Project");
   for (const phrase of ["scribes were called", "Mordecai", "in their language."]) {
     await expect(words).toContainText(phrase);
     await expect(words).toBeInViewport({ ratio: 1 });

@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
-import { createService, DHANYABAD, getButton, getVisibleByTestId, importCharts } from "./app";
+import { DHANYABAD, getButton, getVisibleByTestId, importCharts } from "./app";
+import { addSongs, startNewService } from "./navigation";
 
 const LONG_HYMN = `{title: Amazing Grace}
 {artist: John Newton}
@@ -18,7 +19,8 @@ That saved a [Em]wretch like [D]me
 
 export async function startService(page: Page): Promise<void> {
   await importCharts(page, [LONG_HYMN, DHANYABAD]);
-  await createService(page, "Morning", ["Amazing Grace", "धन्यवाद"]);
+  await startNewService(page, "Morning");
+  await addSongs(page, ["Amazing Grace", "धन्यवाद"]);
   await getButton(page, "Perform").click();
   await expectItem(page, "Amazing Grace");
   await expect(getVisibleByTestId(page, "chord").first()).toBeVisible();
