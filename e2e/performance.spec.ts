@@ -9,6 +9,20 @@ test("auto-scroll moves the chart", async ({ page }) => {
   await expect.poll(() => getScrollTop(page)).toBeGreaterThan(15);
 });
 
+test("arrow keys move the speed slider after Tab, and turn the page after a click", async ({
+  page,
+}) => {
+  const slider = page.getByRole("slider", { name: "Auto-scroll speed" });
+  await getButton(page, "Start auto-scroll").click();
+  await getButton(page, "Scroll slower").press("Tab");
+  await page.keyboard.press("ArrowLeft");
+  await expect(slider).toHaveAttribute("aria-valuenow", "4");
+  await slider.click({ position: { x: 1, y: 1 } });
+  await page.keyboard.press("ArrowRight");
+  await expect.poll(() => getScrollTop(page)).toBeGreaterThan(200);
+  await expect(slider).toHaveAttribute("aria-valuenow", "1");
+});
+
 test("a mapped pedal scrolls to the end of the chart, then moves to the next item", async ({
   page,
 }) => {

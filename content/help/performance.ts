@@ -25,9 +25,9 @@ export const topics: HelpTopic[] = [
       hi: "योजना से बाहर के गीत या पद पर जाना",
     },
     body: {
-      en: "While performing, tap the magnifier and type a hymn number, a title or a reference such as John 3:16. Next item carries on with the plan. The buttons under the chart jump to a verse or chorus.",
-      ne: "प्रस्तुतिमा खोजको चिन्ह थिचेर भजन नम्बर, शीर्षक वा यूहन्ना ३:१६ जस्तो पद लेख्नुहोस्। “अर्को भाग” थिचेपछि योजनाअनुसार अघि बढ्छ। चार्टमुनिका बटनले सिधै अन्तरा वा कोरसमा लैजान्छन्।",
-      hi: "प्रस्तुति में खोज का चिह्न दबाकर भजन नंबर, शीर्षक या यूहन्ना 3:16 जैसा पद लिखें। “अगला भाग” दबाने पर योजना आगे चलती है। चार्ट के नीचे के बटन सीधे अंतरे या कोरस पर ले जाते हैं।",
+      en: "While performing, tap the magnifier and type a hymn number, a title or a reference such as John 3:16. Next item carries on with the plan. The buttons under the chart jump to a verse or chorus. One marked + is not in the sung order, and shows only when you tap it.",
+      ne: "प्रस्तुतिमा खोजको चिन्ह थिचेर भजन नम्बर, शीर्षक वा यूहन्ना ३:१६ जस्तो पद लेख्नुहोस्। “अर्को भाग” थिचेपछि योजनाअनुसार अघि बढ्छ। चार्टमुनिका बटनले सिधै अन्तरा वा कोरसमा लैजान्छन्। + चिन्ह भएको अन्तरा गाउने क्रममा छैन, र थिचेपछि मात्र देखिन्छ।",
+      hi: "प्रस्तुति में खोज का चिह्न दबाकर भजन नंबर, शीर्षक या यूहन्ना 3:16 जैसा पद लिखें। “अगला भाग” दबाने पर योजना आगे चलती है। चार्ट के नीचे के बटन सीधे अंतरे या कोरस पर ले जाते हैं। + चिह्न वाला अंतरा गाने के क्रम में नहीं है, और दबाने पर ही दिखता है।",
     },
     keywords: ["hymn number", "spontaneous", "request", "section"],
   },

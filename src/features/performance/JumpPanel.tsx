@@ -14,6 +14,7 @@ import { SongList } from "@/src/components/songs/SongList";
 import { QueryView } from "@/src/components/states/QueryView";
 import { Icon, type IconName } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
+import { useHasLargeText } from "@/src/components/text/use-has-large-text";
 import { goToItem } from "./session-commands";
 import { PanelContent } from "./ToolPanel";
 import type { LiveItemResult } from "./use-live-item";
@@ -33,6 +34,7 @@ export function JumpPanel({
   onClose: () => void;
 }): ReactNode {
   const { t } = useLingui();
+  const hasLargeText = useHasLargeText();
   const [query, setQuery] = useState("");
   const search = useSongSearch(query);
   const reference = parseReference(query);
@@ -55,7 +57,7 @@ export function JumpPanel({
       <View style={styles.inset}>
         <SearchField
           label={t`Find a song or verse`}
-          placeholder={t`Number, title or John 3:16`}
+          placeholder={hasLargeText ? t`Song or verse` : t`Number, title or John 3:16`}
           value={query}
           onChangeText={setQuery}
         />
@@ -82,6 +84,7 @@ export function JumpPanel({
               key={id}
               icon={ITEM_ICONS[type]}
               title={label}
+              aria-current={id === live.item?.id}
               trailing={id === live.item?.id && <Icon name="check" />}
               onPress={() => jumpToItem(id)}
             />
@@ -95,6 +98,7 @@ export function JumpPanel({
                 <SongList songs={songs} scrollResetKey={query} onPressSong={jumpToSong} />
               ) : (
                 <Text
+                  aria-live="polite"
                   color="textMuted"
                   style={styles.inset}
                 >{t`No song or verse matches. Try fewer words.`}</Text>

@@ -19,17 +19,23 @@ import { usePerformanceSettings } from "./use-performance-settings";
 
 function SongOptions({ item, isLeader }: { item: LiveItem; isLeader: boolean }): ReactNode {
   const { t } = useLingui();
-  const { arrangement, preferences, updatePreferences } = useLiveSong(item);
+  const { isReady, arrangement, preferences, updatePreferences } = useLiveSong(item);
   const transposeSemis = useSession((session) => session.position.transposeSemis);
   const settings = usePerformanceSettings();
   const isWide = useIsWide();
+  if (!isReady) return null;
   return (
     <>
       <ChartViewToggle />
       {isLeader && (
         <ListRow
           title={t`Transpose`}
-          trailing={<TransposeStepper value={transposeSemis} onChange={setTransposeSemis} />}
+          trailing={
+            <TransposeStepper
+              value={transposeSemis}
+              onChange={(semitones) => setTransposeSemis(item.id, semitones)}
+            />
+          }
         />
       )}
       <CapoControls

@@ -1,7 +1,5 @@
 import { parseUnplannedId } from "@worship/core/performance/live-set";
 import { type ReactNode, useEffect } from "react";
-import { prefetchSong } from "@/lib/songs/prefetch-song";
-import { useDatabase } from "@/lib/storage/use-database";
 import { useBandConnections } from "@/src/features/band";
 import { goToItem, useLoadedContent } from "./session-commands";
 import { useSession } from "./session-store";
@@ -22,14 +20,6 @@ function useFirstItemFallback({ set, item, isLoading }: LiveItemResult): void {
   }, [fallbackItemId]);
 }
 
-function useNextSongPrefetch({ next }: LiveItemResult): void {
-  const database = useDatabase();
-  const songId = next?.song?.id;
-  useEffect(() => {
-    if (songId) prefetchSong(database, songId);
-  }, [database, songId]);
-}
-
 /** Connects the session to the band and the audience display, whichever screen is open. */
 export function PerformanceRuntime(): ReactNode {
   const live = useLiveItem();
@@ -37,7 +27,6 @@ export function PerformanceRuntime(): ReactNode {
   useEffect(() => useLoadedContent.setState({ items: items ?? [] }), [items]);
   useSessionPersistence();
   useFirstItemFallback(live);
-  useNextSongPrefetch(live);
   useAudienceFeed(live);
   useLeaderFeed(live);
   useFollowerFeed();

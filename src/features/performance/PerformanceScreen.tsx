@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { readAloudPlayer } from "@/lib/bible/use-read-aloud";
 import { useSongPreferences } from "@/lib/songs/use-song-preferences";
 import { NightScreen } from "@/src/components/layout/NightScreen";
+import { useHasPainted } from "@/src/components/layout/use-has-painted";
 import { hideToast } from "@/src/components/overlays/toast";
 import { Skeleton } from "@/src/components/states/Skeleton";
 import { AudienceDeviceView } from "./AudienceDeviceView";
@@ -19,9 +20,9 @@ export function PerformanceScreen({ onOpen }: { onOpen?: () => void }): ReactNod
     markScreenOpen();
     return markScreenClosed;
   }, []);
-  return (
-    <NightScreen>{useIsAudienceDevice() ? <AudienceDeviceView /> : <MusicianView />}</NightScreen>
-  );
+  const view = useIsAudienceDevice() ? <AudienceDeviceView /> : <MusicianView />;
+  // The first render precedes `onOpen`, so it would show the previous session.
+  return <NightScreen>{useHasPainted() && view}</NightScreen>;
 }
 
 export function ServicePerformanceScreen({ setlistId }: { setlistId: string }): ReactNode {

@@ -2,10 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { parseChart } from "@worship/core/chart/parse-chart";
 import { hasPlayableLines } from "@worship/core/chart/section-order";
 import type { LiveItem } from "@worship/core/performance/live-set";
-import {
-  getPerformanceOrder,
-  listOmittedSections,
-} from "@worship/core/performance/performance-order";
+import { findSectionRange, getPerformanceOrder } from "@worship/core/performance/performance-order";
 import { removeChords } from "@worship/core/performance/remove-chords";
 import type { Song } from "@worship/core/songs/song";
 import { SPACING } from "@worship/tokens";
@@ -39,19 +36,21 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
   const { isReady, arrangement, preferences, updatePreferences } = useLiveSong(item);
   const [isScrolling, setIsScrolling] = useState(false);
   const [showsMetronome, setShowsMetronome] = useState(false);
-  const chart = useMemo(() => parseChart(song.body), [song.body]);
+  const order = useMemo(() => getPerformanceOrder(parseChart(song.body)), [song.body]);
+  const range = useSession(({ position }) => findSectionRange(order.ranges, position.scrollPos));
+  const sungSectionCount = order.ranges[0]!.endIndex;
   const sections = useMemo(() => {
-    const omittedIndexes = listOmittedSections(chart);
     const omissionNote = { type: "comment", text: t`Not in the sung order` } as const;
-    return getPerformanceOrder(chart).map((index) => {
-      const arranged = arrangement.sections[index]!;
+    return order.sectionIndexes.map((chartIndex, index) => {
+      const arranged = arrangement.sections[chartIndex]!;
       const section = isLyricsOnly ? removeChords(arranged) : arranged;
-      return omittedIndexes.includes(index)
-        ? { ...section, lines: [omissionNote, ...section.lines] }
-        : section;
+      return index < sungSectionCount
+        ? section
+        : { ...section, lines: [omissionNote, ...section.lines] };
     });
-  }, [chart, arrangement, isLyricsOnly, t]);
-  const renderedSections = useProgressiveSections(sections);
+  }, [order, sungSectionCount, arrangement, isLyricsOnly, t]);
+  const rangeSections = sections.slice(range.startIndex, range.endIndex);
+  const renderedSections = useProgressiveSections(rangeSections);
   // A member's own auto-scroll would leave the leader's position again at once.
   useEffect(
     () =>
@@ -76,12 +75,14 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
     <>
       <ItemHeading
         title={song.title}
-        details={describeKeys(i18n, arrangement)}
+        details={isReady ? describeKeys(i18n, arrangement) : ""}
         notes={item.notes}
       />
       <SectionScroller
+        key={range.startIndex}
+        startIndex={range.startIndex}
         sections={isReady ? sectionViews : []}
-        columnCount={isWide && usesTwoColumns && sections.length > 1 ? 2 : 1}
+        columnCount={isWide && usesTwoColumns && rangeSections.length > 1 ? 2 : 1}
         pixelsPerSecond={
           isScrolling ? preferences.scrollSpeed * PIXELS_PER_SECOND_PER_SPEED * scale : 0
         }
@@ -96,7 +97,7 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
           />
         )}
         <View style={styles.tools}>
-          <SectionButtons labels={labels} />
+          <SectionButtons labels={labels} sungSectionCount={sungSectionCount} />
           <IconButton
             variant={showsMetronome ? "tonal" : "plain"}
             icon="metronome"

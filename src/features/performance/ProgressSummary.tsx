@@ -53,7 +53,7 @@ export function ProgressSummary({
   const itemCount = set.items.length;
   return (
     <>
-      <Text variant="button" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text aria-live="polite" variant="button" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {index === -1 ? t`Unplanned` : t`${itemNumber} of ${itemCount}`}
       </Text>
       {isLeader && <ScheduleStatus items={set.items} />}

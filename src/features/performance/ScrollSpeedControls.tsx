@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { MAX_SCROLL_SPEED } from "@/lib/songs/song-preferences";
 import { IconButton } from "@/src/components/controls/IconButton";
+import { createKeyBindingProps } from "@/src/components/controls/key-bindings";
 import { useColors } from "@/src/components/theme/use-theme";
 
 interface ScrollSpeedControlsProps {
@@ -15,15 +16,23 @@ interface ScrollSpeedControlsProps {
 export function ScrollSpeedControls({ speed, onChangeSpeed }: ScrollSpeedControlsProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
+  const decreaseSpeed = (): void => onChangeSpeed(Math.max(speed - 1, 1));
+  const increaseSpeed = (): void => onChangeSpeed(Math.min(speed + 1, MAX_SCROLL_SPEED));
   return (
     <View style={styles.controls}>
       <IconButton
         icon="tortoise"
         label={t`Scroll slower`}
         disabled={speed <= 1}
-        onPress={() => onChangeSpeed(speed - 1)}
+        onPress={decreaseSpeed}
       />
       <Slider
+        {...createKeyBindingProps({
+          ArrowLeft: decreaseSpeed,
+          ArrowDown: decreaseSpeed,
+          ArrowRight: increaseSpeed,
+          ArrowUp: increaseSpeed,
+        })}
         aria-label={t`Auto-scroll speed`}
         aria-valuemin={1}
         aria-valuemax={MAX_SCROLL_SPEED}
@@ -42,7 +51,7 @@ export function ScrollSpeedControls({ speed, onChangeSpeed }: ScrollSpeedControl
         icon="rabbit"
         label={t`Scroll faster`}
         disabled={speed >= MAX_SCROLL_SPEED}
-        onPress={() => onChangeSpeed(speed + 1)}
+        onPress={increaseSpeed}
       />
     </View>
   );

@@ -7,15 +7,16 @@ import {
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 import { setScrollPos } from "./session-commands";
 import { useSession } from "./session-store";
 import { useAutoScroll } from "./use-auto-scroll";
 import { usePedals } from "./use-pedals";
 
 interface SectionScrollerProps {
-  /** A node's index is the whole part of the session's scrollPos. */
   readonly sections: readonly ReactNode[];
+  /** The session's scrollPos at the top of the first section. */
+  readonly startIndex?: number;
   readonly columnCount?: number;
   readonly pixelsPerSecond?: number;
   readonly onToggleScroll?: () => void;
@@ -27,6 +28,7 @@ const END_SPACE_FRACTION = 0.75;
 /** Scrolls to the session's position, and moves that position when the user or auto-scroll scrolls. */
 export function SectionScroller({
   sections,
+  startIndex = 0,
   columnCount = 1,
   pixelsPerSecond = 0,
   onToggleScroll,
@@ -41,6 +43,7 @@ export function SectionScroller({
   const isUserScrollRef = useRef(false);
   /** True while the session's listeners are told of a position that the view already shows. */
   const isReportingRef = useRef(false);
+  const isMotionReduced = useReducedMotion();
   const sectionCount = sections.length;
   const isAutoScrolling = pixelsPerSecond > 0;
   const geometry = useMemo((): ScrollGeometry => {
@@ -54,7 +57,10 @@ export function SectionScroller({
   function scrollToOffset(offset: number, isAnimated: boolean): void {
     offsetRef.current = offset;
     isUserScrollRef.current = false;
-    scrollRef.current?.scrollTo({ y: offset, animated: isAnimated && !isAutoScrolling });
+    scrollRef.current?.scrollTo({
+      y: offset,
+      animated: isAnimated && !isAutoScrolling && !isMotionReduced,
+    });
   }
 
   function reportPosition(scrollPos: number): void {
@@ -66,23 +72,25 @@ export function SectionScroller({
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     if (!isUserScrollRef.current && !isAutoScrolling) return;
     offsetRef.current = nativeEvent.contentOffset.y;
-    const scrollPos = convertOffsetToPosition(geometry, offsetRef.current);
+    const scrollPos = startIndex + convertOffsetToPosition(geometry, offsetRef.current);
     const distance = scrollPos - useSession.getState().position.scrollPos;
     if (isUserScrollRef.current ? distance !== 0 : distance > 0) reportPosition(scrollPos);
   }
 
   function turnPage(direction: 1 | -1): boolean {
+    // An unmeasured chart would count as ended, and the pedal would skip the item.
+    if (heightsByIndex[sectionCount - 1] === undefined) return true;
     const offset = getPageOffset(geometry, offsetRef.current, direction);
     if (offset === null) return false;
     scrollToOffset(offset, true);
-    reportPosition(convertOffsetToPosition(geometry, offset));
+    reportPosition(startIndex + convertOffsetToPosition(geometry, offset));
     return true;
   }
 
   const showSessionPosition = useEffectEvent((isAnimated: boolean) => {
     const { scrollPos } = useSession.getState().position;
     if (!isReportingRef.current)
-      scrollToOffset(convertPositionToOffset(geometry, scrollPos), isAnimated);
+      scrollToOffset(convertPositionToOffset(geometry, scrollPos - startIndex), isAnimated);
   });
   useEffect(() => {
     if (geometry.viewportHeight > 0) showSessionPosition(false);

@@ -6,7 +6,12 @@ import {
   type Position,
 } from "@worship/core/performance/live-set";
 import { BLACK_FRAME } from "@worship/core/slides/audience-frame";
-import { findSlideIndex, type PositionedSlide } from "@worship/core/slides/build-slides";
+import type { PositionedSlide } from "@worship/core/slides/build-slides";
+import {
+  findAdjacentSlide,
+  findResumeSlide,
+  isInSungOrder,
+} from "@worship/core/slides/slide-navigation";
 import { create } from "zustand";
 import {
   clearCueFrames,
@@ -48,16 +53,23 @@ function beginSession(role: Session["role"], setlistId: string | null): void {
   }));
 }
 
+function getLastSungScrollPos({ position: { scrollPos }, lastSungScrollPos }: Session): number {
+  const slides = useLoadedContent.getState().slides ?? [];
+  return isInSungOrder(slides, scrollPos) ? scrollPos : lastSungScrollPos;
+}
+
 function moveToPosition(position: Position, isFollowing: boolean): void {
   const { currentItemId } = position;
   const session = useSession.getState();
   if (!session.role) return;
-  if (currentItemId !== session.position.currentItemId) clearCueFrames();
+  const isNewItem = currentItemId !== session.position.currentItemId;
+  if (isNewItem) clearCueFrames();
   const isNewPlannedItem =
     currentItemId !== session.lastPlannedItemId && parseUnplannedId(currentItemId) === null;
   useSession.setState({
     position,
     isFollowing,
+    lastSungScrollPos: isNewItem ? 0 : getLastSungScrollPos(session),
     ...(isNewPlannedItem && { lastPlannedItemId: currentItemId, itemStartedAtMs: Date.now() }),
   });
 }
@@ -90,11 +102,13 @@ export function setScrollPos(scrollPos: number): void {
   moveToPosition({ ...useSession.getState().position, scrollPos }, false);
 }
 
-export function setTransposeSemis(transposeSemis: number): void {
-  useSession.setState(({ position, transposeByItemId }) => ({
-    position: { ...position, transposeSemis },
-    transposeByItemId: { ...transposeByItemId, [position.currentItemId]: transposeSemis },
-  }));
+export function setTransposeSemis(itemId: string, transposeSemis: number): void {
+  const { position, transposeByItemId } = useSession.getState();
+  if ((transposeByItemId[itemId] ?? 0) === transposeSemis) return;
+  useSession.setState({
+    position: position.currentItemId === itemId ? { ...position, transposeSemis } : position,
+    transposeByItemId: { ...transposeByItemId, [itemId]: transposeSemis },
+  });
 }
 
 /** Performs one song by itself, or as an unplanned item of a service that others are watching. */
@@ -103,8 +117,9 @@ export function startSong(songId: string, transposeSemis: number): void {
   const { role, position } = useSession.getState();
   if (position.currentItemId === itemId) return;
   if (!role || !isSessionShared()) beginSession("leader", null);
+  // The key is set first, so that the band never receives the song in another one.
+  setTransposeSemis(itemId, transposeSemis);
   goToItem(itemId);
-  setTransposeSemis(transposeSemis);
 }
 
 /** Shows `verseRef`, such as `"JHN 3:16"`, as an unplanned item. */
@@ -129,14 +144,23 @@ export function goToPreviousItem(): void {
   stepItem(-1);
 }
 
-/** Moves one slide, or one item from an item's first or last slide. */
+/** Moves from an omitted section back into the sung order, or from the sung order to another item. */
+export function leaveSectionRange(direction: 1 | -1): void {
+  const slides = useLoadedContent.getState().slides ?? [];
+  const { position, lastSungScrollPos } = useSession.getState();
+  const slide = isInSungOrder(slides, position.scrollPos)
+    ? undefined
+    : findResumeSlide(slides, lastSungScrollPos, direction);
+  if (slide) setScrollPos(slide.scrollPos);
+  else stepItem(direction);
+}
+
 export function stepSlide(direction: 1 | -1): void {
   const { slides } = useLoadedContent.getState();
   if (!slides) return;
-  const slide =
-    slides[findSlideIndex(slides, useSession.getState().position.scrollPos) + direction];
+  const slide = findAdjacentSlide(slides, useSession.getState().position.scrollPos, direction);
   if (slide) setScrollPos(slide.scrollPos);
-  else stepItem(direction);
+  else leaveSectionRange(direction);
 }
 
 export function followLeader(): void {

@@ -9,6 +9,8 @@ export const sessionSchema = v.object({
   setlistId: v.nullable(v.string()),
   position: positionSchema,
   lastPlannedItemId: v.string(),
+  /** Where the sung order was left for a section that it omits. */
+  lastSungScrollPos: v.optional(v.number(), 0),
   transposeByItemId: v.record(v.string(), positionSchema.entries.transposeSemis),
   /** False once a follower has moved away from the leader's position. */
   isFollowing: v.boolean(),
@@ -26,6 +28,7 @@ export const useSession = create<Session>(() => ({
   setlistId: null,
   position: START_POSITION,
   lastPlannedItemId: "",
+  lastSungScrollPos: 0,
   transposeByItemId: {},
   isFollowing: true,
   startedAtMs: 0,

@@ -2,9 +2,9 @@ import { BLACK_FRAME } from "@worship/core/slides/audience-frame";
 import {
   buildSongSlides,
   buildVerseSlides,
-  findSlideIndex,
   type PositionedSlide,
 } from "@worship/core/slides/build-slides";
+import { findSlide } from "@worship/core/slides/slide-navigation";
 import { useEffect, useMemo } from "react";
 import { setProgramFrame, showAudienceLyrics } from "@/src/features/audience";
 import { useBandSession, useJoinedRoom } from "@/src/features/band";
@@ -37,8 +37,7 @@ export function useAudienceFeed(live: LiveItemResult): void {
     status === "ended" ? BLACK_FRAME : topics.frame,
   );
   const ownFrame = useSession(
-    ({ position }) =>
-      slides && (slides[findSlideIndex(slides, position.scrollPos)]?.slide ?? BLACK_FRAME),
+    ({ position }) => slides && (findSlide(slides, position.scrollPos)?.slide ?? BLACK_FRAME),
   );
   const frame = hostFrame ?? ownFrame;
   const isAudienceDevice = useIsAudienceDevice();

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { useAudienceFrame } from "@/src/features/audience";
 import { publishToBand, useBandSession, useJoinedRoom } from "@/src/features/band";
-import { clearSession, followLeader } from "./session-commands";
+import { clearSession, followLeader, setTransposeSemis } from "./session-commands";
 import { useSession } from "./session-store";
 import type { LiveItemResult } from "./use-live-item";
 
@@ -45,7 +45,7 @@ function useRemoteSetlist(): void {
   }, [setlistId]);
 }
 
-/** Moves the session with the leader, unless the member is looking ahead. */
+/** Moves the session with the leader, who sets only the key while the member looks ahead. */
 export function useFollowerFeed(): void {
   useRemoteSetlist();
   useEffect(
@@ -58,9 +58,11 @@ export function useFollowerFeed(): void {
   );
   useEffect(
     () =>
-      useJoinedRoom.subscribe(({ status }) => {
+      useJoinedRoom.subscribe(({ status, topics: { position } }) => {
+        if (status !== "connected") return;
         const { role, isFollowing } = useSession.getState();
-        if (status === "connected" && (role !== "follower" || isFollowing)) followLeader();
+        if (role !== "follower" || isFollowing) followLeader();
+        if (position) setTransposeSemis(position.currentItemId, position.transposeSemis);
       }),
     [],
   );

@@ -23,7 +23,7 @@ export const useGuestPreferences = createSettingsStore(
 );
 
 interface LiveSong {
-  /** False until this device's capo is known. */
+  /** False until this device's capo is known. Until then, show no key or chord. */
   readonly isReady: boolean;
   readonly arrangement: Arrangement;
   readonly preferences: SongPreferences;
@@ -39,10 +39,11 @@ export function useLiveSong(item: LiveItem | null): LiveSong {
       ? position.transposeSemis
       : transposeByItemId[item?.id ?? ""],
   );
-  const librarySongQuery = useSong(songId);
+  // Reads run in this order, so a song that enters the library already has its preferences.
   const library = useSongPreferences(songId);
+  const librarySongQuery = useSong(songId);
   const guestPreferences = useGuestPreferences(({ bySongId }) => bySongId[songId]);
-  const isInLibrary = Boolean(librarySongQuery.data);
+  const isInLibrary = librarySongQuery.data !== null;
   const preferences =
     (isInLibrary ? library.preferences : guestPreferences) ?? DEFAULT_SONG_PREFERENCES;
   const arrangement = useArrangement(item?.song?.body ?? "", {

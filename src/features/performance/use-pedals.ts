@@ -2,7 +2,7 @@ import type { PedalAction } from "@worship/core/performance/pedal-keys";
 import { useIsFocused } from "expo-router";
 import { useKeyPresses } from "@/lib/device/use-key-presses";
 import { setAudienceBlack, useAudienceOutput } from "@/src/features/audience";
-import { goToNextItem, goToPreviousItem, stepItem, stepSlide } from "./session-commands";
+import { goToNextItem, goToPreviousItem, leaveSectionRange, stepSlide } from "./session-commands";
 import { usePerformanceSettings } from "./use-performance-settings";
 
 interface PedalTargets {
@@ -16,7 +16,7 @@ export function usePedals({ turnPage, toggleScroll }: PedalTargets = {}): void {
   function advancePosition(direction: 1 | -1): void {
     // A page can hold several slides, and the audience must see each of them.
     if (useAudienceOutput.getState().isOn) stepSlide(direction);
-    else if (!turnPage?.(direction)) stepItem(direction);
+    else if (!turnPage?.(direction)) leaveSectionRange(direction);
   }
 
   const handlers: Record<PedalAction, (() => void) | undefined> = {

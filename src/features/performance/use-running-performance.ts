@@ -7,7 +7,7 @@ import type { LiveItemResult } from "./use-live-item";
 import { useLiveSong } from "./use-live-song";
 
 export interface RunningItem extends Pick<LiveItem, "id" | "type" | "label"> {
-  /** The sounding key, or empty when there is none. */
+  /** The sounding key, or empty when there is none or the capo is still loading. */
   readonly key: string;
   readonly capoFret: number;
   readonly tempo: number | null;
@@ -23,8 +23,8 @@ export interface RunningPerformance {
 export const useRunningPerformance = create<RunningPerformance | null>(() => null);
 
 function useRunningItem(item: LiveItem | null): RunningItem | null {
-  const { arrangement, preferences } = useLiveSong(item);
-  const key = formatKey(arrangement.keys?.sounding ?? null);
+  const { isReady, arrangement, preferences } = useLiveSong(item);
+  const key = isReady ? formatKey(arrangement.keys?.sounding ?? null) : "";
   const { capoFret } = preferences;
   return useMemo(() => {
     if (!item) return null;
@@ -33,6 +33,7 @@ function useRunningItem(item: LiveItem | null): RunningItem | null {
   }, [item, key, capoFret]);
 }
 
+/** Its queries also keep the next song's capo loaded, so that the song opens without a wait. */
 export function useRunningPerformanceFeed(live: LiveItemResult): void {
   const isRunning = useSession((session) => session.role !== null);
   const current = useRunningItem(live.item);

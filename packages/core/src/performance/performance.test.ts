@@ -82,19 +82,19 @@ test("an unlisted intro stays first and an unlisted verse comes last", () => {
   const chart = parseChart(
     "{x_order: V2 V2}\n[G] [C]\n{sov: Verse 1}\nOne\n{eov}\n{sov: Verse 2}\nTwo\n{eov}",
   );
-  expect(getPerformanceOrder(chart)).toEqual([0, 2, 2, 1]);
+  expect(getPerformanceOrder(chart).sectionIndexes).toEqual([0, 2, 2, 1]);
 });
 
 test("an unlisted repeat of a listed chorus is not appended", () => {
   const chart = parseChart(
     "{x_order: C V1}\nChorus\nSing\n\nVerse 1\nOne\n\nChorus\nSing\n\nChorus",
   );
-  expect(getPerformanceOrder(chart)).toEqual([0, 1]);
+  expect(getPerformanceOrder(chart).sectionIndexes).toEqual([0, 1]);
 });
 
 test("a second section with a listed label and other lyrics is appended", () => {
   const chart = parseChart("{x_order: V1 C}\nChorus\nSing\n\nVerse 1\nOne\n\nChorus\nShout");
-  expect(getPerformanceOrder(chart)).toEqual([1, 0, 2]);
+  expect(getPerformanceOrder(chart).sectionIndexes).toEqual([1, 0, 2]);
 });
 
 test("verses that one translation joins are paired with each verse of the other", () => {

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { buildSongSlides, buildVerseSlides, findSlideIndex } from "./build-slides";
+import { buildSongSlides, buildVerseSlides } from "./build-slides";
 import { countRows, MAX_ROW_COUNT } from "./paginate-lines";
 
 const ESTHER_8_9 =
@@ -91,15 +91,4 @@ test("any text in two languages fits its slides and loses no character", () => {
       expect(joinWithoutSpaces(allLines)).toBe(joinWithoutSpaces([primary, secondary]));
     }),
   );
-});
-
-test.each([
-  [0, 0],
-  [0.49, 0],
-  [0.5, 1],
-  [1, 2],
-  [99, 2],
-])("position %d shows slide %i", (scrollPos, expectedIndex) => {
-  const slides = buildSlides(`${"Sing praise\n".repeat(8)}\nAmen`);
-  expect(findSlideIndex(slides, scrollPos)).toBe(expectedIndex);
 });

@@ -2,7 +2,7 @@ import type { Chart, ChartSection } from "../chart/chart";
 import { getDirectiveValue } from "../chart/chart-content";
 import { parseChart } from "../chart/parse-chart";
 import { hasPlayableLines, resolveRepeats } from "../chart/section-order";
-import { getPerformanceOrder } from "../performance/performance-order";
+import { findSectionRange, getPerformanceOrder } from "../performance/performance-order";
 import type { SongFields } from "../songs/song";
 import type { Slide } from "./audience-frame";
 import { type LinePair, paginateLines } from "./paginate-lines";
@@ -11,6 +11,8 @@ import { getSungText } from "./sung-text";
 export interface PositionedSlide {
   /** The position from which the slide shows. */
   readonly scrollPos: number;
+  /** The first index of the slide's section range: 0 unless the sung order omits its section. */
+  readonly rangeStartIndex: number;
   readonly slide: Slide;
 }
 
@@ -24,9 +26,11 @@ function createSectionSlides(
   pages: readonly LinePair[][],
   sectionIndex: number,
   credit: string,
+  rangeStartIndex: number = 0,
 ): PositionedSlide[] {
   return pages.map((page, pageIndex) => ({
     scrollPos: sectionIndex + pageIndex / pages.length,
+    rangeStartIndex,
     slide: {
       type: "slide",
       lines: page.map(({ primary }) => primary).filter(Boolean),
@@ -63,16 +67,18 @@ function formatSongCredit(song: SlideSong, chart: Chart): string {
     .join(" · ");
 }
 
-/** Returns a song's slides in sung order. An instrumental section gets one slide without words. */
+/** Returns a song's slides in scrollPos order. An instrumental section gets one slide without words. */
 export function buildSongSlides(song: SlideSong): PositionedSlide[] {
   const chart = parseChart(song.body);
   const credit = formatSongCredit(song, chart);
   const sourceIndexes = resolveRepeats(chart.sections);
-  return getPerformanceOrder(chart).flatMap((chartIndex, sungIndex) => {
+  const { sectionIndexes, ranges } = getPerformanceOrder(chart);
+  return sectionIndexes.flatMap((chartIndex, index) => {
     const section = chart.sections[sourceIndexes[chartIndex]!]!;
     if (!hasPlayableLines(section)) return [];
     const pages = paginateLines(extractLinePairs(section));
-    return createSectionSlides(pages.length > 0 ? pages : [[]], sungIndex, credit);
+    const { startIndex } = findSectionRange(ranges, index);
+    return createSectionSlides(pages.length > 0 ? pages : [[]], index, credit, startIndex);
   });
 }
 
@@ -86,10 +92,4 @@ export function buildVerseSlides(verses: readonly CreditedText[]): PositionedSli
 export function buildTextSlides(text: string, credit: string): Slide[] {
   const pairs = text.split("\n").map((line) => ({ primary: line.trim(), secondary: "" }));
   return createSectionSlides(paginateLines(pairs), 0, credit).map(({ slide }) => slide);
-}
-
-/** Returns the index of the slide that shows at `scrollPos`, or -1 when `slides` is empty. */
-export function findSlideIndex(slides: readonly PositionedSlide[], scrollPos: number): number {
-  const nextIndex = slides.findIndex((slide) => slide.scrollPos > scrollPos);
-  return nextIndex === -1 ? slides.length - 1 : Math.max(0, nextIndex - 1);
 }
