@@ -94,3 +94,31 @@ test.each(["8 christmas songs without silent night", "8 christmas geet, silent n
     expect(titles).not.toContain("Silent Night");
   },
 );
+
+test.each([
+  ["2 nepali and 2 english songs", "en en ne ne"],
+  ["3 songs, 1 hindi and 2 nepali", "hi ne ne"],
+])("%s has that many of each language", async (prompt, expected) => {
+  const { songs } = await requestSet(prompt);
+  expect(
+    songs
+      .map(({ language }) => language)
+      .sort()
+      .join(" "),
+  ).toBe(expected);
+});
+
+test.each([
+  ["15 min, nothing above 90 bpm", 0, 90],
+  ["15 mins high energy", 108, Infinity],
+])("%s keeps every tempo from %d to %d", async (prompt, minTempo, maxTempo) => {
+  const { songs } = await requestSet(prompt);
+  expect(songs).not.toEqual([]);
+  expect(songs.filter(({ tempo }) => tempo < minTempo || tempo > maxTempo)).toEqual([]);
+});
+
+test("a negation covers each key of a list", async () => {
+  const { songs } = await requestSet("30 min, nothing in G or F");
+  expect(songs).not.toEqual([]);
+  expect(songs.filter(({ key }) => key === "G" || key === "F")).toEqual([]);
+});

@@ -25,7 +25,7 @@ export async function createTestUserData(): Promise<UserData> {
   return createUserData(
     songs.map((song) => ({ ...song, id: song.title })),
     {
-      setlists: [{ id: "setlist", name: "Test service", items }],
+      setlists: [{ id: "setlist", name: "Test service", pastDate: "2026-03-07", items }],
       earTrainingTallies: [
         { exercise: "interval", prompt: "minor 6th", attempts: 6, misses: 4 },
         { exercise: "interval", prompt: "octave", attempts: 6, misses: 0 },

@@ -95,11 +95,36 @@ test.each([
   ["explain john 3:16", "who wrote it", /John 3:16/],
   ["summarise luke 15", "what about acts 2", /Acts 2/],
   ["amazing grace", "what next", /After “Amazing Grace”/],
+  ["20 min set", "put amazing grace in", /It runs[^]*Amazing Grace/],
+  ["20 min set", "does it flow", /Flow: \d+\/10/],
+  ["slow songs in D", "more", /no others/],
+  ["slow songs in G", "capo for the second one", /key of G/],
+  ["verses about fear", "make it a 5 day plan", /Fear: 5-day plan/],
+  ["verses about fear", "in nepali", /“डर”/],
+  ["verses about fear", "who won the match", /can’t help/],
+  ["overview of ruth", "plan to read it", /Ruth: 4-day plan/],
   ["20 min set", "verses about hope", /Romans 15:13/],
   ["i want to die", "they wouldnt pick up", /emergency service or a crisis helpline/],
 ])("after %j, the follow-up %j continues the chat", async (first, second, expected) => {
   const { answer } = await askPrompt(first);
   expect((await askPrompt(second, { previousAnswer: answer })).text).toMatch(expected);
+});
+
+test.each([
+  ["20 min set", "another one"],
+  ["songs in G", "more"],
+  ["what follows amazing grace", "any others"],
+])("after %j, %j repeats no song", async (first, second) => {
+  const { answer, songs } = await askPrompt(first);
+  const { songs: otherSongs } = await askPrompt(second, { previousAnswer: answer });
+  expect(otherSongs).not.toEqual([]);
+  expect(otherSongs.filter((title) => songs.includes(title))).toEqual([]);
+});
+
+test("swapping one song of a set keeps the others", async () => {
+  const { answer, songs } = await askPrompt("4 songs for saturday");
+  const { songs: newSongs } = await askPrompt("swap the second song", { previousAnswer: answer });
+  expect(songs.filter((title) => !newSongs.includes(title))).toEqual([songs[1]]);
 });
 
 test("a how-to question links to the feature that the help describes", async () => {

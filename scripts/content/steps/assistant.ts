@@ -67,8 +67,8 @@ function listEnglishWords(): string[] {
     ),
     ...Object.values(readWork("henry")).flatMap(({ comments }) => comments.map(({ text }) => text)),
     ...[...musicArticles, ...doctrines.flatMap(({ views }) => views)].map(({ en }) => en),
-    // Otherwise a typo of "minus", which negates what follows.
-    "mins",
+    // Otherwise read as "minus" and पाप.
+    "mins papa",
   ];
   return [...new Set(texts.flatMap(splitSearchTerms))]
     .filter((word) => /^[a-z]{3,}$/.test(word))

@@ -7,6 +7,7 @@ import { rankSkills } from "./intent/rank-skills";
 import { replaceCitation } from "./language/citations";
 import { isFunctionWord } from "./language/function-words";
 import { selectQuotedTokens } from "./language/quoted-tokens";
+import { getSpanText } from "./language/tokens";
 import { parseRequest, type Request, type RequestContext } from "./request";
 import { describeUnresolved } from "./skills/scripture-blocks";
 import { findWording, WORDING_QUALITY } from "./skills/find-wording";
@@ -50,6 +51,17 @@ async function resolveQuotedPassage(request: Request): Promise<Request> {
 /** Returns the prompt with "next verse" or "verse 17" written as a full reference. */
 function resolveCitation({ prompt, citations: [citation] }: Request): string {
   return citation ? replaceCitation(prompt, citation, citation.label) : prompt;
+}
+
+/** Returns the nearest requests to a prompt that was not understood but names a theme. */
+function listThemeSuggestions(request: Request): string[] {
+  const {
+    themes: [theme],
+    formatPhrase,
+  } = request;
+  if (!theme || request.hasConcept("offTopic")) return [];
+  const values = { topic: getSpanText(request.tokens, theme) };
+  return [formatPhrase("suggestThemeVerses", values), formatPhrase("suggestThemeSongs", values)];
 }
 
 function findAnswerSubject(request: Request, blocks: readonly AnswerBlock[]): Subject | null {
@@ -136,7 +148,10 @@ export async function answerPrompt(
   const blocks: AnswerBlock[] = [
     ...(mayBeTitle ? [createTextBlock(request.formatPhrase("noSong"))] : []),
     createTextBlock(request.formatPhrase("decline")),
-    { type: "suggestions", prompts: listSuggestions(subject, request.language) },
+    {
+      type: "suggestions",
+      prompts: [...listThemeSuggestions(request), ...listSuggestions(subject, request.language)],
+    },
     // A sentence that was not understood may be a call for help that the word lists missed.
     ...(mayBeTitle || request.hasConcept("offTopic", "define", "how")
       ? []

@@ -1,7 +1,7 @@
 import { rankSkills } from "../intent/rank-skills";
 import { replaceCitation } from "../language/citations";
 import type { Concept } from "../language/concepts";
-import type { Span } from "../language/tokens";
+import { getSpanText, type Span } from "../language/tokens";
 import type { Request } from "../request";
 
 export const SONG_LIST_SKILLS = [
@@ -37,13 +37,6 @@ const EXCLUSIVE_CONCEPTS: readonly Concept[][] = [
 /** A prompt that scores this much is a new request, whatever came before it. */
 const STANDALONE_SCORE = 70;
 const RESIZE_FACTOR = 0.25;
-
-export function getSpanText({ tokens }: Request, { start, end }: Span): string {
-  return tokens
-    .slice(start, end)
-    .map(({ text }) => text)
-    .join(" ");
-}
 
 /** Returns the prompt with each of `spans` replaced by `text`. */
 export function replaceSpans(
@@ -110,7 +103,7 @@ export function mergePrompts(
     return null;
   const earlierChord = earlier.chords.at(-1);
   if (chords.length === 1 && earlierChord && isElliptical)
-    return replaceSpans(earlier, [earlierChord], getSpanText(request, chords[0]!));
+    return replaceSpans(earlier, [earlierChord], getSpanText(request.tokens, chords[0]!));
   const isSongList = SONG_LIST_SKILLS.includes(earlierSkill);
   if (
     (isSongList &&

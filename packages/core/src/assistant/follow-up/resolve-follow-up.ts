@@ -1,10 +1,10 @@
 import { type Answer, selectBlocks } from "../answer";
 import type { Concept } from "../language/concepts";
 import { createLexicon } from "../language/lexicon";
-import { createTermSet, isInsideSpans } from "../language/tokens";
+import { createTermSet, getSpanText, isInsideSpans } from "../language/tokens";
 import { parseRequest, type Request, type RequestContext } from "../request";
 import type { Subject } from "../subject";
-import { getSpanText, mergePrompts, replaceSpans, SONG_LIST_SKILLS } from "./merge-prompts";
+import { mergePrompts, replaceSpans, SONG_LIST_SKILLS } from "./merge-prompts";
 
 interface FollowUp {
   readonly request: Request;
@@ -230,7 +230,7 @@ const reuseTopic: Resolver = ({ request, previous, earlier, parsePrompt }) => {
     !hasPronoun(request)
   )
     return null;
-  return { request: parsePrompt(`${request.prompt}, about ${getSpanText(earlier, theme)}`) };
+  return { request: parsePrompt(`${request.prompt}, about ${getSpanText(earlier.tokens, theme)}`) };
 };
 
 const addCondition: Resolver = ({ request, previous, earlier, parsePrompt }) => {

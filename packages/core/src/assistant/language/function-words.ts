@@ -31,7 +31,7 @@ const HINDI_WORDS = createTermSet(`
   hai hain hu hoon tha thi mein mai se aur kya kaun kaunsa konsa kaunse kaise kitna kitne kisne kis
   kyu kyun mujhe mera meri mere hum ye yeh iska iske isme koi kuch liye batao bataiye chahiye nahi
   nahin kare karu karo karna ne pe wala wale wali bhi raha rahi hota kehti kehta dikhao banao bahut
-  hua jab samjhao gaana gaane sakte par चलाएँ मैंने हमने किया maine humne kiya`);
+  hua jab samjha samjhao gaana gaane sakte par चलाएँ मैंने हमने किया maine humne kiya`);
 
 const SHARED_WORDS = createTermSet(`
   को का की के हो कहाँ न त कि या एक आज ko ka ki ke k ho kaha kahan na ta ya ek bare baare aaj aaja`);

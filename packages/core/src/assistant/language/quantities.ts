@@ -1,6 +1,6 @@
 import type { Concept } from "./concepts";
 import { createLexicon, createNamedLexicon, type LexiconMatch } from "./lexicon";
-import { createTermSet, isInsideSpans, type Span, type Token } from "./tokens";
+import { createTermSet, getSpanText, isInsideSpans, type Span, type Token } from "./tokens";
 
 const SONG_KINDS = ["fast", "slow", "english", "nepali", "hindi"] as const;
 
@@ -41,7 +41,7 @@ const findNumberWords = createLexicon<number>([
 const findUnits = createNamedLexicon({
   minute: "min, mins, minut*, minit*, minet*, mnt, मिनेट, मिनट",
   hour: "h, hr, hrs, hour, घण्टा, घंटे, ghanta, ghante",
-  day: "day, दिन, दिने, दिनों, din, dino",
+  day: "day, mornings, evenings, nights, दिन, दिने, दिनों, din, dino",
   week: "week, wk, wks, हप्ता, हप्ते, हफ्ता, हफ्ते, सप्ताह, साता, hapta, hafta, hafte, saptah",
   fortnight: "fortnight",
   month: "month, महिना, महीने, mahina, mahine",
@@ -68,6 +68,8 @@ const findSpokenTimeSignatures = createNamedLexicon({
 const DATE_MARKERS = createTermSet("ago old olds back पहिले अघि पहले pehle pahile aghi");
 const CLOCK_RANGE_PATTERN =
   /\b(\d\d?):(\d\d) (?:(?:to|till|until|and|देखि|से|dekhi|se) )?(\d\d?):(\d\d)\b/;
+/** What may stand between a count and its kind: "2 of them Nepali", "2 ota nepali". */
+const QUOTA_LINK_PATTERN = /^(?:of them|of which|w?ota|wata|ta|वटा|ओटा)?$/i;
 const MINUTES_PER_HALF_DAY = 720;
 
 /** Returns the minutes of "from 10:15 to 10:40", or 0. */
@@ -88,13 +90,20 @@ function findSongQuotas(
   numbers: readonly (Span & { value: number })[],
   concepts: readonly LexiconMatch<Concept>[],
 ): SongQuota[] {
-  return concepts.flatMap(({ value, start, end }) => {
-    const kind = SONG_KINDS.find((name) => name === value);
-    const hasClassifier = /^(?:w?ota|wata|ta|बटा|ओटा)$/.test(tokens[start - 1]?.term ?? "");
-    const number = numbers.find((span) => span.end === start - Number(hasClassifier));
-    const isCount = number && !ARTICLE_PATTERN.test(tokens[number.start]!.term);
+  return tokens.flatMap((_, start) => {
+    const kind = SONG_KINDS.find((name) =>
+      concepts.some((match) => match.value === name && match.start === start),
+    );
+    const number = numbers.find(
+      ({ end }) =>
+        end <= start && QUOTA_LINK_PATTERN.test(getSpanText(tokens, { start: end, end: start })),
+    );
+    const isCount =
+      number &&
+      tokens[number.start]!.clauseIndex === tokens[start]!.clauseIndex &&
+      !ARTICLE_PATTERN.test(tokens[number.start]!.term);
     return kind && isCount
-      ? { kind, count: Math.min(number.value, MAX_SET_SONGS), start, end }
+      ? { kind, count: Math.min(number.value, MAX_SET_SONGS), start, end: start + 1 }
       : [];
   });
 }
@@ -141,8 +150,9 @@ export function extractQuantities(
   const dayCounts = [
     readAmount("day"),
     readAmount("week", 7),
-    readAmount("fortnight", 14),
-    /weekly|हप्ताभरि|हफ्ते भर/.test(text) ? 7 : 0,
+    readAmount("fortnight", 14) ?? (text.includes("fortnight") ? 14 : 0),
+    /weekly|^week of|week long|हप्ताभरि|हफ्ते भर/.test(text) ? 7 : 0,
+    /mon(?:day)? (?:to )?fri|weekdays/.test(text) ? 5 : 0,
     readAmount("month", 30),
     readAmount("year", 365),
     // The first "day" of "10 minutes a day for 5 days" is a rate.

@@ -2,6 +2,7 @@ import { createPhoneticKey } from "../../search/phonetic-key";
 import type { SongIndex } from "../../search/song-index";
 import { convertDigitsToAscii } from "../../text/devanagari";
 import { memoizeByText } from "../../text/memoize";
+import { sortByScore } from "../sort-by-score";
 import type { LibrarySong, UserData } from "../user-data";
 import { isFunctionWord } from "./function-words";
 import { appendToGroup } from "./lexicon";
@@ -119,11 +120,13 @@ export function findHymnNumberMentions(
       )
         mentions.push({ song, start, end: numberIndex + 1 });
     }
-    return mentions
-      .sort(
-        (left, right) =>
-          left.start - right.start || right.song.hymnNumber!.length - left.song.hymnNumber!.length,
-      )
-      .slice(0, 1);
+    // "Bhajan 12" is not "Hymnal 12" when the library has both.
+    const seriesTerm = tokens[seriesEnd - 1]?.term ?? "";
+    const isSeriesAsTyped = (song: LibrarySong): boolean =>
+      song.hymnNumber!.toLowerCase().includes(seriesTerm);
+    return sortByScore(
+      mentions,
+      ({ song, start }) => Number(isSeriesAsTyped(song)) / 2 - start,
+    ).slice(0, 1);
   });
 }

@@ -111,3 +111,10 @@ export function isInsideSpans(tokenIndex: number, spans: readonly Span[]): boole
 export function createTermSet(text: string): ReadonlySet<string> {
   return new Set(text.trim().split(/\s+/).map(normalizeTerm));
 }
+
+export function getSpanText(tokens: readonly Token[], { start, end }: Span): string {
+  return tokens
+    .slice(start, end)
+    .map(({ text }) => text)
+    .join(" ");
+}

@@ -2,7 +2,7 @@ import type { LibrarySong, UserData } from "../user-data";
 import { fitDuration, sumDurations } from "./fit-duration";
 import { rateTransition } from "./rate-flow";
 import { hasPace, type SongCriteria } from "./song-criteria";
-import { isOccasionalSong, scoreSongsByThemes, THEME_SCORES } from "./theme-scores";
+import { isOccasionalSong, isOutOfSeason, scoreSongsByThemes, THEME_SCORES } from "./theme-scores";
 import { sortByScore } from "../sort-by-score";
 
 /** At least one of the two is set. When both cannot be met, the time wins. */
@@ -50,9 +50,15 @@ export function listCandidateTiers(criteria: SongCriteria, userData: UserData): 
       ),
       songs,
     ];
-  return [THEME_SCORES.tag, THEME_SCORES.relatedTag, 1].map((minScore) =>
-    songs.filter(({ id }) => (themeScores.get(id) ?? 0) >= minScore),
-  );
+  const selectByScore = (candidates: LibrarySong[], minScore: number): LibrarySong[] =>
+    candidates.filter(({ id }) => (themeScores.get(id) ?? 0) >= minScore);
+  const themedSongs = selectByScore(songs, 1);
+  const inSeason = themedSongs.filter((song) => !isOutOfSeason(song, criteria.themes));
+  return [
+    selectByScore(inSeason, THEME_SCORES.tag),
+    selectByScore(inSeason, THEME_SCORES.relatedTag),
+    themedSongs,
+  ];
 }
 
 function interleaveLanguages(songs: readonly LibrarySong[]): LibrarySong[] {

@@ -2,6 +2,7 @@ import { formatKey, parseKey } from "../../music/key";
 import { memoizeByText } from "../../text/memoize";
 import type { Theme } from "../knowledge";
 import type { Concept } from "../language/concepts";
+import type { LexiconMatch } from "../language/lexicon";
 import { doSpansOverlap, isInsideSpans, type Span } from "../language/tokens";
 import type { Request } from "../request";
 import type { LibrarySong } from "../user-data";
@@ -77,7 +78,8 @@ function isNegated(request: Request, span: Span): boolean {
   );
   if (isDirectlyNegated) return true;
   const isListed = /^(?:or|and|nor)$/.test(tokens[span.start - 1]?.term ?? "");
-  const previousItem = isListed && entities.find(({ end }) => end === span.start - 1);
+  const previousItem =
+    isListed && [...entities, ...request.chords].find(({ end }) => end === span.start - 1);
   return previousItem ? isNegated(request, previousItem) : false;
 }
 
@@ -115,9 +117,13 @@ function getTempoRange({ quantities, prompt }: Request): [number, number] | null
   if (!bpm) return null;
   const lowerBound = /(\d{2,3}) ?(?:-|to|and) ?\d{2,3} ?bpm/i.exec(prompt)?.[1];
   if (lowerBound) return [Number(lowerBound), bpm];
-  if (/under|below|less|slower|max|<|कम|मुनि|\bkam\b/i.test(prompt)) return [1, bpm];
-  if (/over|above|more|faster|least|>|\+|माथि|बढी|ऊपर|ज्यादा|mathi/i.test(prompt))
-    return [bpm, Infinity];
+  const isBelow = /under|below|less|slower|max|<|कम|मुनि|\bkam\b/i.test(prompt);
+  const isAbove = /over|above|more|faster|least|>|\+|माथि|बढी|ऊपर|ज्यादा|mathi/i.test(prompt);
+  const isReversed =
+    /\b(?:no|not|nothing|none)(?: \w+)? (?:under|below|slower|over|above|more|faster)\b/i.test(
+      prompt,
+    );
+  if (isBelow || isAbove) return isBelow === isReversed ? [bpm, Infinity] : [1, bpm];
   return [bpm - BPM_MARGIN, bpm + BPM_MARGIN];
 }
 
@@ -138,6 +144,25 @@ function listPaces(request: Request): { pace: Pace; position: "first" | "last" |
   ];
 }
 
+/** "A worship set" and "calm songs" name no theme, nor does the aside in "20 min, the band is tired". */
+function isSongTheme(
+  { concepts, tokens, quantities, language }: Request,
+  theme: LexiconMatch<Theme>,
+): boolean {
+  if (theme.wordCount > 1 || tokens[theme.start]!.forms.includes("carol")) return true;
+  const genericWords = concepts.filter(({ value }) =>
+    ["worship", "song", "set", "slow"].includes(value),
+  );
+  if (genericWords.some((word) => doSpansOverlap(word, theme))) return false;
+  if (!theme.value.isFeeling || quantities.minutes === null || language !== "en") return true;
+  return (
+    genericWords.some(({ start }) => start === theme.end) ||
+    tokens
+      .slice(Math.max(0, theme.start - MAX_MODIFIER_DISTANCE), theme.start)
+      .some(({ term }) => /^(?:about|on|for|of|theme)$/.test(term))
+  );
+}
+
 export function extractSongCriteria(request: Request): SongCriteria {
   const { songMentions, quantities, hasConcept, userData } = request;
   const concepts = request.concepts.filter(
@@ -152,13 +177,7 @@ export function extractSongCriteria(request: Request): SongCriteria {
       selectByNegation(concepts, negated).flatMap(({ value }) => LANGUAGE_CODES[value] ?? []),
     ),
   ];
-  // "A worship set" and "calm songs" name no theme.
-  const genericWords = concepts.filter(({ value }) =>
-    ["worship", "song", "set", "slow"].includes(value),
-  );
-  const themeMatches = request.themes.filter(
-    (theme) => theme.wordCount > 1 || !genericWords.some((word) => doSpansOverlap(word, theme)),
-  );
+  const themeMatches = request.themes.filter((theme) => isSongTheme(request, theme));
   const listThemes = (negated: boolean): Theme[] => [
     ...new Set(selectByNegation(themeMatches, negated).map(({ value }) => value)),
   ];

@@ -9,12 +9,21 @@ export const THEME_SCORES = { tag: 100, relatedTag: 40, maxWords: 20 } as const;
 
 const OCCASIONAL_TAG_PATTERN =
   /christmas|advent|easter|funeral|wedding|children|क्रिसमस|बडादिन|विवाह|बाल/i;
+const CHRISTMAS_PATTERN = /christmas|advent|क्रिसमस|बडादिन/i;
 
 const foldTag = memoizeByText(foldText);
 
 /** True for a song that suits one season or occasion, and so is not offered unasked. */
 export function isOccasionalSong({ tags }: LibrarySong): boolean {
   return tags.some((tag) => OCCASIONAL_TAG_PATTERN.test(tag));
+}
+
+/** True for a Christmas song when none of `themes` is Christmas. */
+export function isOutOfSeason({ tags }: LibrarySong, themes: readonly Theme[]): boolean {
+  return (
+    tags.some((tag) => CHRISTMAS_PATTERN.test(tag)) &&
+    !themes.some(({ songTerms, relatedTags }) => CHRISTMAS_PATTERN.test(songTerms + relatedTags))
+  );
 }
 
 /** Returns, by song id, the weight of the strongest field that has exactly the folded `term`. */

@@ -131,6 +131,11 @@ export const BIBLE_PHRASES = {
     ne: "“{title}” का लागि खण्ड भेटिएन। गीतमा विषयको ट्याग वा पद थप्नुहोस्।",
     hi: "“{title}” के लिए कोई वचन नहीं मिला। गीत में विषय का टैग या पद जोड़ें।",
   },
+  suggestThemeVerses: {
+    en: "Verses about {topic}",
+    ne: "{topic} बारे पदहरू",
+    hi: "{topic} के बारे में वचन",
+  },
   storyLocation: {
     en: "That is in {reference}.",
     ne: "यो {reference} मा छ।",

@@ -89,6 +89,11 @@ export const SONG_PHRASES = {
   distantKey: { en: "distant key", ne: "टाढाको स्केल", hi: "दूर का स्केल" },
   unknownKey: { en: "key unknown", ne: "स्केल थाहा छैन", hi: "स्केल अज्ञात" },
   tempoJump: { en: "big tempo jump", ne: "टेम्पोमा ठूलो फरक", hi: "टेम्पो में बड़ा अंतर" },
+  suggestThemeSongs: {
+    en: "Songs about {topic}",
+    ne: "{topic} बारे गीतहरू",
+    hi: "{topic} के बारे में गीत",
+  },
   previousSongs: {
     en: "Before “{title}”, these fit best by key, tempo and theme:",
     ne: "“{title}” अघि स्केल, गति र विषयअनुसार यी सबैभन्दा मिल्छन्:",

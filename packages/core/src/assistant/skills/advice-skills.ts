@@ -9,13 +9,24 @@ export const adviseMusician: Skill = {
   name: "adviseMusician",
   canAnswer: ({ findBestMatch, sources }) =>
     findBestMatch(sources.findMusicArticlesByTopic) !== null,
-  scoreRequest: ({ findBestMatch, sources, hasConcept, passageOrigin, quantities }) => {
+  scoreRequest: ({
+    findBestMatch,
+    sources,
+    hasConcept,
+    passageOrigin,
+    quantities,
+    likelySkill,
+    themes,
+  }) => {
     if (passageOrigin === "citation" || hasConcept("offTopic")) return 0;
+    const isMusical = hasConcept("musician", "song", "play", "chord", "guitar", "piano", "bass");
+    if (!isMusical && (likelySkill === "decline" || likelySkill === "findPassagesByTopic"))
+      return 0;
     const match = findBestMatch(sources.findMusicArticles);
     if (!match) {
       const topicWeight = findBestMatch(sources.findMusicArticlesByTopic)?.weight ?? 0;
-      const isMusical = hasConcept("musician", "song", "play", "chord", "guitar", "piano", "bass");
       if (topicWeight === 0 || !isMusical || hasConcept("bible", "app")) return 0;
+      if (themes.some(({ value }) => value.isFeeling) && likelySkill !== "adviseMusician") return 0;
       return hasConcept("how", "trouble") ? 53 : 30;
     }
     if (

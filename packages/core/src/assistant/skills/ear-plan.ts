@@ -19,6 +19,11 @@ const EXERCISE_PATTERNS: Record<EarExercise, RegExp> = {
   degree: /degree|sargam|सरगम/i,
   progression: /progression|प्रोग्रेस/i,
 };
+// prettier-ignore
+const INTERVAL_PATTERNS = {
+  "2nd": /2nds/i, "3rd": /3rds|thirds/i, "4th": /4ths|fourths/i,
+  "5th": /5ths|fifths/i, "6th": /6ths|sixths/i, "7th": /7ths|sevenths/i,
+};
 
 /** Musicians know these by their English names too, so both are shown. */
 function formatPromptName({ language }: Request, promptId: string): string {
@@ -28,6 +33,14 @@ function formatPromptName({ language }: Request, promptId: string): string {
   return !prompt || prompt.name[language] === prompt.name.en
     ? promptId
     : `${prompt.name[language]} (${promptId})`;
+}
+
+/** Returns the intervals of "I can't tell 4ths from 5ths". */
+function findNamedIntervals(prompt: string): string[] {
+  const sizes = Object.entries(INTERVAL_PATTERNS).filter(([, pattern]) => pattern.test(prompt));
+  return EAR_PROMPTS.interval
+    .map(({ id }) => id)
+    .filter((id) => sizes.some(([size]) => id.endsWith(size)));
 }
 
 export const planEarTraining: Skill = {
@@ -50,18 +63,23 @@ export const planEarTraining: Skill = {
     const allowed = EAR_EXERCISES.filter((exercise) => !isExcluded(exercise));
     const named = allowed.filter((exercise) => EXERCISE_PATTERNS[exercise].test(prompt));
     const exercises: readonly string[] = named.length > 0 ? named : allowed;
+    const namedIntervals = findNamedIntervals(prompt);
     const weakest = sortByScore(
       userData.earTrainingTallies.filter(
         (tally) =>
-          exercises.includes(tally.exercise) && tally.misses / tally.attempts >= MIN_MISS_RATE,
+          exercises.includes(tally.exercise) &&
+          namedIntervals.length === 0 &&
+          tally.misses / tally.attempts >= MIN_MISS_RATE,
       ),
       ({ misses, attempts }) => misses / (attempts + 1),
     ).slice(0, MAX_FOCUS_COUNT);
 
-    const starterExercise = named[0] ?? "interval";
+    const starterExercise = namedIntervals.length > 0 ? "interval" : (named[0] ?? "interval");
+    const starterIds =
+      namedIntervals.length > 0 ? namedIntervals : BEGINNER_PROMPT_IDS[starterExercise];
     const drills =
       weakest.length === 0
-        ? [{ exercise: starterExercise, promptIds: BEGINNER_PROMPT_IDS[starterExercise] }]
+        ? [{ exercise: starterExercise, promptIds: starterIds }]
         : [...new Set(weakest.map(({ exercise }) => exercise))].map((exercise) => ({
             exercise,
             promptIds: weakest
@@ -91,8 +109,9 @@ export const planEarTraining: Skill = {
         (tally) => `${formatPromptName(request, tally.prompt)} ${tally.misses}/${tally.attempts}`,
       )
       .join(", ");
+    const starterPhrase = namedIntervals.length > 0 ? "namedIntervals" : "noEarMisses";
     return [
-      createTextBlock(formatPhrase(weakest.length > 0 ? "earMisses" : "noEarMisses", { prompts })),
+      createTextBlock(formatPhrase(weakest.length > 0 ? "earMisses" : starterPhrase, { prompts })),
       { type: "drills", days },
     ];
   },

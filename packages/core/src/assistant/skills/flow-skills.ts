@@ -46,11 +46,13 @@ export const suggestNextSong: Skill = {
     if (hasConcept("next")) return hasConcept("how") && !hasConcept("fast", "slow") ? 57 : 85;
     if (hasConcept("related") || (setlist && hasConcept("last") && !hasConcept("flow"))) return 76;
     if (song && !setlist && hasConcept("flow") && songMentions.length < 2) return 55;
-    return songMentions.length === 0 &&
-      hasConcept("fast", "slow") &&
-      !hasConcept("flow", "how", "musician")
-      ? 46
-      : 0;
+    if (
+      songMentions.length > 0 ||
+      !hasConcept("fast", "slow") ||
+      hasConcept("flow", "how", "musician")
+    )
+      return 0;
+    return hasConcept("song", "this") || setlist ? 46 : 64;
   },
   answerRequest: (request) => {
     const { userData, formatPhrase, setlist } = request;
@@ -106,7 +108,7 @@ export const suggestNextSong: Skill = {
 export const rateSetFlow: Skill = {
   name: "rateSetFlow",
   canAnswer: ({ setlist, songMentions }) => setlist !== null || songMentions.length > 1,
-  scoreRequest: ({ hasConcept, setlist, songMentions, contentTokens }) => {
+  scoreRequest: ({ hasConcept, setlist, songMentions, contentTokens, prompt }) => {
     if (hasConcept("offTopic")) return 0;
     if (!setlist && songMentions.length < 2)
       return hasConcept("flow") && hasConcept("set") && !hasConcept("build") ? 54 : 0;
@@ -116,7 +118,9 @@ export const rateSetFlow: Skill = {
     return hasConcept("check", "key", "set", "fast", "slow", "musician") ||
       contentTokens.length === 0
       ? 47
-      : hasConcept("this", "song", "transpose") || contentTokens.length === 1
+      : hasConcept("this", "song", "transpose") ||
+          contentTokens.length === 1 ||
+          /\b(?:is|does|will) it\b/i.test(prompt)
         ? 32
         : 0;
   },

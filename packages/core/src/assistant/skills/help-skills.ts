@@ -49,6 +49,14 @@ export const explainApp: Skill = {
     if (isTitleMatch && hasConcept("how") && chords.length === 0) return 91;
     if (featureWeight > 0) {
       if (chords.length > 0 || (passageOrigin === "citation" && !isQuestion)) return 49;
+      // A worry about "scan results" is not about importing a scan.
+      if (
+        !isQuestion &&
+        request.likelySkill !== "explainApp" &&
+        request.themes.some(({ value }) => value.isFeeling) &&
+        featureWeight === 1
+      )
+        return 0;
       if (hasConcept("possess") && !isQuestion) return 49;
       return isQuestion || hasConcept("app") || request.quantities.songCount !== null
         ? 87

@@ -139,7 +139,8 @@ export const suggestReadingPlan: Skill = {
       likelySkill !== "suggestReadingPlan"
     )
       return 0;
-    const citesChapters = passageOrigin === "citation" && passage!.endChapter > passage!.chapter;
+    const citesChapters =
+      passage && passageOrigin !== "subject" && passage.endChapter > passage.chapter;
     if (hasSchedule && (citesChapters || books.length > 0 || hasConcept("read", "study", "bible")))
       return 80;
     // Without a plan or reading, "this month" says when, not for how long.

@@ -3,7 +3,7 @@ import { formatDuration } from "../../text/duration";
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { MAX_SET_SONGS } from "../language/quantities";
 import { findAppFeatures } from "../language/rank-help";
-import { createTermSet } from "../language/tokens";
+import { createTermSet, doSpansOverlap, getSpanText } from "../language/tokens";
 import { buildSet, type SetSize } from "../music/build-set";
 import { isWithinTolerance, sumDurations } from "../music/fit-duration";
 import { extractSongCriteria, MAX_SINGLE_SONG_MINUTES } from "../music/song-criteria";
@@ -34,22 +34,28 @@ function getSetPassage({ passage, passageOrigin, hasConcept }: Request): Referen
 }
 
 /** Returns a required title or theme that is neither in the library nor a known theme, or "". */
-function findUnmetRequirement({ prompt, tokens, nonThemeTokens }: Request): string {
-  const start = tokens.findIndex(
-    (token) =>
-      nonThemeTokens.includes(token) &&
-      REQUIREMENT_PATTERN.test(prompt.slice(0, token.offset).trimEnd()),
+function findUnmetRequirement(request: Request): string {
+  const { prompt, tokens, nonThemeTokens, songMentions, themes, concepts } = request;
+  const start = tokens.findIndex(({ offset }) =>
+    REQUIREMENT_PATTERN.test(prompt.slice(0, offset).trimEnd()),
   );
-  if (start < 0) return "";
+  if (start < 0 || getSetPassage(request)) return "";
   const end = tokens.findIndex(
-    (token, index) =>
-      index > start &&
-      (!nonThemeTokens.includes(token) || token.clauseIndex !== tokens[start]!.clauseIndex),
+    ({ term, clauseIndex }, index) =>
+      index >= start &&
+      (clauseIndex !== tokens[start]!.clauseIndex || /^(?:\d|and$|then$|for$)/.test(term)),
   );
-  return tokens
-    .slice(start, end < 0 ? undefined : end)
-    .map(({ text }) => text)
-    .join(" ");
+  const span = { start, end: end < 0 ? tokens.length : end };
+  const understoodSpans = [
+    ...songMentions,
+    ...themes,
+    ...request.quantities.spans,
+    ...concepts.filter(({ value }) => ["fast", "slow", "song", "something"].includes(value)),
+  ];
+  const isUnmet =
+    tokens.slice(span.start, span.end).some((token) => nonThemeTokens.includes(token)) &&
+    !understoodSpans.some((other) => doSpansOverlap(other, span));
+  return isUnmet ? getSpanText(tokens, span) : "";
 }
 
 /** Presents `songs` as a set that can be saved, saying so when it misses the time or count. */
@@ -118,7 +124,8 @@ function isOtherRequest(request: Request): boolean {
   return (
     hasConcept("ear") ||
     (hasConcept("offTopic") && !(hasSize && namesMusic(request))) ||
-    (quantities.dayCount === 1 && !hasConcept("set", "song")) ||
+    ((quantities.dayCount === 1 || /\b(?:a|per|each|every) day\b|daily/i.test(request.prompt)) &&
+      !hasConcept("set", "song")) ||
     (!hasSize &&
       hasConcept("bible") &&
       !hasConcept("song", "build") &&

@@ -132,7 +132,9 @@ async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
   const isWholeTitle =
     hasConcept("possess") && contentTokens.length === 1 && lyricTokens.length > 2;
   const canSearch =
-    hasEnoughWords && !isWholeTitle && (hasOtherWords || hasConcept("lyric") || !isExplicit);
+    hasEnoughWords &&
+    !isWholeTitle &&
+    (hasOtherWords || (hasConcept("lyric") && contentTokens.length > 1) || !isExplicit);
   const wordMatches = canSearch
     ? (await searchWords(request, contentTokens)).filter(isAllowed)
     : [];
@@ -176,7 +178,17 @@ async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
 
 export const searchSongs: Skill = {
   name: "searchSongs",
-  scoreRequest: ({ hasConcept, songMentions, quantities, themes, chords, tokens, sources }) => {
+  scoreRequest: ({
+    hasConcept,
+    songMentions,
+    quantities,
+    themes,
+    chords,
+    tokens,
+    sources,
+    likelySkill,
+    contentTokens,
+  }) => {
     if (
       hasConcept("offTopic") ||
       (!hasConcept("song") && (quantities.dayCount ?? 0) > DAYS_PER_WEEK)
@@ -196,13 +208,16 @@ export const searchSongs: Skill = {
       quantities.timeSignatures.length === 1 ||
       chords.some(({ role }) => role === "key");
     if (hasConcept("song") || (hasConcept("something") && !hasConcept("read", "bible"))) {
-      if (hasConcept("how") && !hasConcept("locate")) return 44;
+      if (hasConcept("how") && !hasConcept("locate") && !hasFilter)
+        return hasConcept("song") ? 44 : 20;
       // Someone in hardship who asks for "something" wants Scripture before songs.
+      const prefersScripture =
+        likelySkill === "findPassagesByTopic" ||
+        (hasConcept("speaker") && themes.some(({ value }) => value.isFeeling));
       if (
         !hasConcept("song") &&
         !hasFilter &&
-        hasConcept("speaker") &&
-        themes.some(({ value }) => value.isFeeling)
+        (prefersScripture || namesFeature || (quantities.dayCount ?? 0) > 1)
       )
         return 35;
       return hasFilter || themes.length > 0
@@ -214,6 +229,8 @@ export const searchSongs: Skill = {
           : 35;
     }
     if (songMentions.length > 0) return 48;
+    if (hasConcept("lyric") && contentTokens.length > 2 && !hasConcept("bible", "app", "how"))
+      return 72;
     return hasConcept("bible", "how") ? 0 : 35;
   },
   answerRequest: async (request) => {
@@ -223,7 +240,10 @@ export const searchSongs: Skill = {
     );
     const asksForSong = hasConcept("song")
       ? !hasConcept("how") || hasConcept("possess", "locate", "about")
-      : hasConcept("possess") && !hasConcept("debate");
+      : (hasConcept("possess") && !hasConcept("debate")) ||
+        (hasConcept("something") &&
+          !hasConcept("chord", "check") &&
+          extractSongCriteria(request).hasFilter);
     const asksForTitle = request.likelySkill === "searchSongs" && hasConcept("search");
     if (songs.length === 0 && !asksForSong && !asksForTitle && request.skippedIds.length === 0)
       return null;

@@ -38,7 +38,7 @@ const ORDINAL_WORDS = ["second", "third", "fourth", "fifth", "sixth", "seventh"]
 
 /** Reads Nashville numbers, Roman numerals and names such as "the four chord". */
 function readDegrees(
-  { tokens, prompt, chords, quantities, hasConcept }: Request,
+  { tokens, prompt, chords, quantities, hasConcept, likelySkill }: Request,
   key: MusicalKey,
 ): { label: string; chord: Chord }[] {
   const diatonicChords = listDiatonicChords(key);
@@ -64,7 +64,8 @@ function readDegrees(
       !/^(?:i|one)$/i.test(label) || degrees.some((other) => Math.abs(other.index - index) === 1),
   );
   return certain.length > 1 ||
-    (hasConcept("chord", "number", "define") && quantities.timeSignatures.length === 0)
+    ((hasConcept("chord", "number", "define") || likelySkill === "calculateTheory") &&
+      quantities.timeSignatures.length === 0)
     ? certain
     : [];
 }
@@ -164,7 +165,7 @@ const relateTwoKeys: Calculator = (request) => {
   if (
     !hasConcept("interval") &&
     !namesTwoKeys &&
-    !(hasConcept("transpose") && from.role === "origin")
+    !(hasConcept("transpose", "what") && from.role === "origin")
   )
     return null;
   const name = EAR_PROMPTS.interval[count - 1]!.name[language];
@@ -227,6 +228,7 @@ function calculateAnswer(request: Request): AnswerBlock[] | null {
 
 export const calculateTheory: Skill = {
   name: "calculateTheory",
-  scoreRequest: (request) => (calculateAnswer(request) ? 78 : 0),
+  scoreRequest: (request) =>
+    request.quantities.minutes === null && calculateAnswer(request) ? 78 : 0,
   answerRequest: calculateAnswer,
 };
