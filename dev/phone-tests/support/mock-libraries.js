@@ -35,3 +35,6 @@ jest.mock("expo-secure-store", () => ({
 // Hermes has no Buffer, and libraries take its presence to mean Node.
 globalThis.Buffer = undefined;
 globalThis.fetch = () => Promise.reject(new TypeError("Network request failed"));
+
+// React captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
