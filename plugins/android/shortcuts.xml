@@ -1,4 +1,5 @@
-<shortcuts xmlns:android="http://schemas.android.com/apk/res/android">
+<shortcuts xmlns:android="http://schemas.android.com/apk/res/android"
+  xmlns:app="http://schemas.android.com/apk/res-auto">
   <!-- The assistant fills {feature} with the id of the shortcut whose label was spoken. -->
   <capability android:name="actions.intent.OPEN_APP_FEATURE">
     <intent android:action="android.intent.action.VIEW">
@@ -6,7 +7,8 @@
       <parameter
         android:name="feature"
         android:key="feature"
-        android:required="true" />
+        android:required="true"
+        app:shortcutMatchRequired="true" />
     </intent>
     <intent android:action="android.intent.action.VIEW">
       <url-template android:value="worshipmusicbible://" />
@@ -22,6 +24,22 @@
     </intent>
     <intent android:action="android.intent.action.VIEW">
       <url-template android:value="worshipmusicbible://" />
+    </intent>
+  </capability>
+  <!-- No built-in intent takes a Bible reference. Custom intents exist in US English only. -->
+  <capability
+    android:name="custom.actions.intent.OPEN_PASSAGE"
+    app:queryPatterns="@array/open_passage_queries">
+    <intent android:action="android.intent.action.VIEW">
+      <url-template android:value="worshipmusicbible://action/open-passage{?ref}" />
+      <parameter
+        android:name="reference"
+        android:key="ref"
+        android:mimeType="https://schema.org/Text"
+        android:required="true" />
+    </intent>
+    <intent android:action="android.intent.action.VIEW">
+      <url-template android:value="worshipmusicbible://bible" />
     </intent>
   </capability>
 
