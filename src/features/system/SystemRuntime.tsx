@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { subscribeToIncomingFiles } from "@/lib/system/incoming-files";
+import { DropIndicator } from "./DropIndicator";
 import { PhoneIntegrations } from "./PhoneIntegrations";
 
 /** Connects the app to the operating system, whichever screen is open. */
@@ -12,5 +13,10 @@ export function SystemRuntime(): ReactNode {
       }),
     [],
   );
-  return <PhoneIntegrations />;
+  return (
+    <>
+      <PhoneIntegrations />
+      <DropIndicator />
+    </>
+  );
 }

@@ -1,0 +1,4 @@
+/** Only a browser takes dropped files. */
+export function DropIndicator(): null {
+  return null;
+}
