@@ -1,10 +1,11 @@
 import { afterEach, describe, expect, test, vi } from "vitest";
+import { expoFileSystem } from "../libraries/expo-file-system";
+import { reactNative } from "../libraries/react-native";
+import { asyncStorage } from "../libraries/storage";
 
-vi.mock("expo-file-system", () => import("../testing/fake-file-system"));
-vi.mock("react-native", () => ({ Platform: { OS: "ios" } }));
-vi.mock("@react-native-async-storage/async-storage", () => ({
-  default: { getItem: async () => null },
-}));
+vi.mock("expo-file-system", () => expoFileSystem);
+vi.mock("react-native", () => reactNative);
+vi.mock("@react-native-async-storage/async-storage", () => ({ default: asyncStorage }));
 vi.mock("idb-keyval", () => {
   const values = new Map();
   return { get: async (key) => values.get(key), set: async (key, value) => values.set(key, value) };

@@ -14,8 +14,6 @@ registerDynamicLanguage({ kotlin, swift });
 
 const LANGUAGES = { ".swift": "swift", ".kt": "kotlin" };
 const RESOURCE_DIRECTORY = "modules/system-controls/android/src/main/res";
-/** A module's TypeScript interface is in its index.ts, except for these. */
-const INTERFACE_PATHS = { "lyric-translation": "lib/translation/translator-types.ts" };
 /** Functions for which a platform's adapter calls a library instead. */
 const LIBRARY_FUNCTIONS = { "lyric-translation/ios": ["translateLines"] };
 
@@ -71,8 +69,12 @@ const MODULE_PLATFORMS = readdirSync("modules")
 
 describe.each(MODULE_PLATFORMS)("modules/%s on %s", (name, platform) => {
   const nativeSource = readNativeSources(`modules/${name}/${platform}`);
-  const typeSource = readText(INTERFACE_PATHS[name] ?? `modules/${name}/index.ts`);
+  const typeSource = readText(`modules/${name}/index.ts`);
   const [moduleName] = listMatches(nativeSource, /\bName\("(\w+)"\)/g);
+
+  test("has the name that TypeScript requires", () => {
+    expect(listMatches(typeSource, /\brequire\w+(?:<.+>)?\("(\w+)"\)/g)).toEqual([moduleName]);
+  });
 
   test("defines the functions that TypeScript declares", () => {
     const definedNames = listMatches(nativeSource, /Function(?:<.+>)?\("(\w+)"\)/g);
@@ -124,20 +126,36 @@ describe("actions", () => {
   });
 
   test.each(
-    [...intentSource.matchAll(/openAction\("([^"]+)", parameters: \["(\w+)"/g)].map((match) =>
-      match.slice(1),
-    ),
+    [
+      ...intentSource.matchAll(/openAction\("([^"]+)", parameters: \["(\w+)"/g),
+      ...shortcutsXml.matchAll(/action\/([\w-]+)\{\?(\w+)\}/g),
+    ].map((match) => match.slice(1)),
   )("%s accepts its intent's parameter %s", (name, parameter) => {
     const value = { song: "Bhajan 12", ref: "JHN 3:16", code: "KMP234" }[parameter];
     expect(parseAction({ name, [parameter]: value })).toStrictEqual({ name, [parameter]: value });
   });
 
-  test("Android's shortcuts, capabilities and tile name every action but open-passage", () => {
-    const names = listMatches(
-      shortcutsXml + kotlinSource,
-      /(?:shortcutId="|action\/|ACTION_URL_PREFIX \+ ")([\w-]+)/g,
+  test("every action has an Android assistant capability", () => {
+    expect(listMatches(shortcutsXml, /(?:shortcutId="|action\/)([\w-]+)/g)).toEqual(
+      [...ACTION_NAMES].sort(),
     );
-    expect(names).toEqual(ACTION_NAMES.filter((name) => name !== "open-passage").sort());
+  });
+
+  test("each launcher shortcut opens the action of its id", () => {
+    const linkPattern = /shortcutId="([\w-]+)"[^>]+>\s+<intent[^>]+action\/\1"/g;
+    expect(listMatches(shortcutsXml, linkPattern)).toEqual([
+      "open-daily-verse",
+      "open-next-service",
+      "start-performance",
+      "start-tuner",
+    ]);
+  });
+
+  test.each([
+    ["the Quick Settings tile", kotlinSource, /ACTION_URL_PREFIX \+ "([^"]+)"/g],
+    ["the Control Centre control", readNativeSources("targets/controls"), /openAction\("([^"]+)"/g],
+  ])("%s starts the tuner", (_, source, actionPattern) => {
+    expect(listMatches(source, actionPattern)).toEqual(["start-tuner"]);
   });
 
   describe.each([
@@ -198,6 +216,18 @@ describe("translations", () => {
       ).toEqual([]);
     },
   );
+
+  test.each(["en", "hi"])("every Siri phrase is in the %s strings", (language) => {
+    const phrases = listMatches(
+      readText("plugins/ios/ActionShortcuts.swift"),
+      /phrases: \["(.+)"\]/g,
+    );
+    expect(
+      listMatches(readText(`plugins/ios/${language}.lproj/AppShortcuts.strings`), /^"(.+)" =/gm),
+    ).toEqual(
+      phrases.map((phrase) => phrase.replace("\\(.applicationName)", "${applicationName}")),
+    );
+  });
 
   test.each(["values", "values-ne", "values-hi"])(
     "Android's %s has every referenced string",

@@ -2,23 +2,18 @@ import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { i18n } from "@lingui/core";
 import { I18nProvider } from "@lingui/react";
 import { act, renderHookAsync } from "@testing-library/react-native";
-import { DeviceEventEmitter, PermissionsAndroid } from "react-native";
-import { systemControlsModule as controls } from "@/modules/system-controls";
+import { PermissionsAndroid, Platform } from "react-native";
+import { systemControls as controls } from "@/dev/libraries/local-modules";
+import { lockScreenPitch } from "@/lib/system/lock-screen-pitch.android";
+import { requestNotificationPermission } from "@/lib/system/notification-permission";
+import { performanceNotification } from "@/lib/system/performance-notification.android";
 import { goToNextItem, useRunningPerformance } from "@/src/features/performance";
 import { usePerformanceNotification } from "@/src/features/system/use-performance-remotes";
 import { useSystemSettings } from "@/src/features/system/use-system-settings";
 import { useLockScreenTuner } from "@/src/features/tuner/use-lock-screen-tuner";
 
 jest.mock("@/modules/system-controls", () => ({
-  systemControlsModule: {
-    addListener: jest.fn(),
-    areNotificationsEnabled: jest.fn(),
-    startTunerService: jest.fn(),
-    updateTunerNotification: jest.fn(),
-    stopTunerService: jest.fn(),
-    showPerformanceNotification: jest.fn(),
-    hidePerformanceNotification: jest.fn(),
-  },
+  systemControlsModule: jest.requireActual("@/dev/libraries/local-modules").systemControls,
 }));
 jest.mock("@/src/features/performance", () => ({
   goToNextItem: jest.fn(),
@@ -30,10 +25,16 @@ i18n.loadAndActivate({ locale: "en", messages: {} });
 
 beforeEach(() => {
   jest.clearAllMocks();
-  controls.addListener.mockImplementation((name, listener) =>
-    DeviceEventEmitter.addListener(name, listener),
-  );
-  controls.areNotificationsEnabled.mockReturnValue(true);
+  for (const name of Object.keys(controls)) jest.spyOn(controls, name);
+});
+
+test.each([
+  [32, []],
+  [33, [["android.permission.POST_NOTIFICATIONS"]]],
+])("API level %i prompts for %j", async (apiLevel, expectedCalls) => {
+  jest.spyOn(Platform, "Version", "get").mockReturnValueOnce(apiLevel);
+  await requestNotificationPermission(controls);
+  expect(PermissionsAndroid.request.mock.calls).toEqual(expectedCalls);
 });
 
 describe("the tuner notification", () => {
@@ -60,7 +61,7 @@ describe("the tuner notification", () => {
 
   test("stops from its button", async () => {
     await startTuner();
-    DeviceEventEmitter.emit("onTunerStop");
+    controls.emit("onTunerStop");
     expect(onStop).toHaveBeenCalledTimes(1);
   });
 
@@ -76,8 +77,13 @@ describe("the tuner notification", () => {
     expect(controls.stopTunerService).toHaveBeenCalledTimes(1);
   });
 
+  test("rejects when Android forbids the service in the background", async () => {
+    controls.startTunerService.mockRejectedValueOnce(new Error("Not allowed to start service"));
+    await expect(lockScreenPitch.start({}, onStop)).rejects.toThrow("Not allowed");
+  });
+
   test("starts no service when notifications are refused", async () => {
-    controls.areNotificationsEnabled.mockReturnValue(false);
+    controls.areNotificationsEnabled.mockReturnValueOnce(false);
     await startTuner();
     expect(controls.startTunerService).not.toHaveBeenCalled();
     expect(onStop).toHaveBeenCalledTimes(1);
@@ -106,7 +112,7 @@ describe("the performance notification", () => {
 
   test("moves to the next item from its button", async () => {
     await startPerformance();
-    DeviceEventEmitter.emit("onCommand", {
+    controls.emit("onCommand", {
       action: "next-item",
       itemId: "item-1",
       sentAtMs: Date.now(),
@@ -118,6 +124,11 @@ describe("the performance notification", () => {
     await startPerformance();
     await act(async () => useRunningPerformance.setState(null, true));
     expect(controls.hidePerformanceNotification).toHaveBeenCalledTimes(1);
+  });
+
+  test("reports a refused permission", async () => {
+    controls.areNotificationsEnabled.mockReturnValueOnce(false);
+    expect(await performanceNotification.requestPermission()).toBe(false);
   });
 
   test("is not shown while its setting is off", async () => {

@@ -1,11 +1,16 @@
 import { expect, jest, test } from "@jest/globals";
-import { AppRegistry, NativeModules } from "react-native";
+import { THEMES } from "@worship/tokens";
+import { AppRegistry, NativeModules, PixelRatio } from "react-native";
 import { saveTimeline } from "@/lib/system/timeline-storage";
 
 const WIDGET_INFO = { widgetId: 7, width: 320, height: 160 };
-const nativeModule = { drawWidgetById: jest.fn(), getWidgetInfo: async () => [WIDGET_INFO] };
+const nativeModule = {
+  drawWidgetById: jest.fn(),
+  getWidgetInfo: jest.fn(async () => [WIDGET_INFO]),
+};
 NativeModules.AndroidWidget = nativeModule;
-const { homeWidgets } = jest.requireActual("@/lib/system/home-widgets");
+const { homeWidgets } = jest.requireActual("@/lib/system/home-widgets.android");
+const { AndroidWidgetCard } = jest.requireActual("@/lib/system/AndroidWidgetCard");
 
 const TIMELINE = ["2027-01-08", "2027-01-29"].map((startDate) => ({
   startDate,
@@ -35,6 +40,34 @@ test("the app draws today's card", async () => {
   await homeWidgets.showTimeline("DailyVerse", TIMELINE);
   await jest.runAllTimersAsync();
   expect(getDrawnTree()).toContain("Text for 2027-01-08");
+});
+
+test("nothing is drawn when no widget is on the home screen", async () => {
+  nativeModule.drawWidgetById.mockClear();
+  nativeModule.getWidgetInfo.mockResolvedValueOnce([]);
+  await homeWidgets.showTimeline("DailyVerse", TIMELINE);
+  await jest.runAllTimersAsync();
+  expect(nativeModule.drawWidgetById).not.toHaveBeenCalled();
+});
+
+test("a launcher that refuses the query rejects", async () => {
+  nativeModule.getWidgetInfo.mockRejectedValueOnce(new Error("No AppWidgetManager"));
+  await expect(homeWidgets.showTimeline("DailyVerse", TIMELINE)).rejects.toThrow(
+    "AppWidgetManager",
+  );
+});
+
+test.each([
+  [1, 4],
+  [1.5, 2],
+])("at font scale %d the body has the %i lines that fit", (fontScale, expected) => {
+  jest.spyOn(PixelRatio, "getFontScale").mockReturnValueOnce(fontScale);
+  const { props } = AndroidWidgetCard({
+    card: TIMELINE[0].card,
+    colors: THEMES.light,
+    heightDp: 160,
+  });
+  expect(props.children.at(-1).props.maxLines).toBe(expected);
 });
 
 test("three weeks later the background task draws that day's card", async () => {

@@ -11,7 +11,7 @@ const nativeModule = {
   removeListeners: jest.fn(),
 };
 NativeModules.WatchConnectivity = nativeModule;
-const { watchLink } = jest.requireActual("@/lib/system/watch-link");
+const { watchLink } = jest.requireActual("@/lib/system/watch-link.ios");
 
 const STATE = { stateJson: "{}" };
 
@@ -37,6 +37,15 @@ test("a reachable watch gets the state as a message", async () => {
   nativeModule.getReachability.mockResolvedValue(true);
   watchLink.sendState(STATE);
   await waitFor(() => expect(nativeModule.sendMessage).toHaveBeenCalledWith(STATE));
+});
+
+test("a message that the watch refuses raises no warning", async () => {
+  const warn = jest.spyOn(console, "warn");
+  nativeModule.getReachability.mockResolvedValue(true);
+  nativeModule.sendMessage.mockRejectedValueOnce(new Error("WCErrorCodeDeliveryFailed"));
+  watchLink.sendState(STATE);
+  await waitFor(() => expect(nativeModule.sendMessage).toHaveBeenCalled());
+  expect(warn).not.toHaveBeenCalled();
 });
 
 test("a command is delivered and acknowledged", () => {

@@ -3,26 +3,33 @@ import { gunzipSync } from "node:zlib";
 import { afterAll, beforeAll, beforeEach, expect, jest, test } from "@jest/globals";
 import { i18n } from "@lingui/core";
 import { act, cleanup, render, screen, waitFor } from "@testing-library/react-native/pure";
+import { getLinkingURL } from "expo-linking";
 import { router } from "expo-router";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 import { openMemoryConnection } from "@/dev/testing/memory-database";
 import { silentAudio } from "@/dev/testing/silent-audio";
 import { PUBLIC_BIBLE_ENDPOINTS } from "@/lib/bible/bible-endpoints";
 import { adaptNodeSockets } from "@/lib/network/adapt-node-sockets";
 import { queryClient } from "@/lib/storage/use-database";
+import { lockScreenPitch } from "@/lib/system/lock-screen-pitch";
+import { performanceNotification } from "@/lib/system/performance-notification";
 import { readTimeline } from "@/lib/system/timeline-storage";
+import { watchLink } from "@/lib/system/watch-link";
 import { Root } from "@/release/Root";
 import { ErrorState } from "@/src/components/states/ErrorState";
 import { Skeleton } from "@/src/components/states/Skeleton";
 import { useRunningPerformance } from "@/src/features/performance";
 import { MusicianView } from "@/src/features/performance/MusicianView";
+import { openMissedActionUrl } from "@/src/features/system/redirect-system-path";
 
 jest.mock("@/lib/content/bundled-content", () => ({
   bundledContent: jest.requireActual("@/dev/node-content").nodeContent,
 }));
-jest.mock("@/lib/translation/module-translator", () => ({
-  moduleTranslator: { getAvailability: async () => "unavailable" },
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  getLinkingURL: jest.fn(() => null),
 }));
+// Import of SQLite song files and video cues load these, and jest-expo has no native side for them.
 jest.mock("expo-sqlite", () => ({}));
 jest.mock("expo-video", () => ({}));
 
@@ -125,6 +132,25 @@ test("the launch stores eight weeks of verses for the widget", async () => {
   });
   const { entries } = await readTimeline("DailyVerse");
   expect(entries.filter(({ card }) => /\d:\d/.test(card.title) && card.body)).toHaveLength(56);
+});
+
+test("a surface whose native module is missing is absent", () => {
+  expect([lockScreenPitch, performanceNotification, watchLink]).toEqual([null, null, null]);
+});
+
+test("only iOS opens an action link that the router missed at launch", async () => {
+  getLinkingURL.mockReturnValueOnce("worshipmusicbible://action/open-song?song=zzzz");
+  await act(async () => openMissedActionUrl());
+  await waitUntilLoaded();
+  expect(screen.queryByText("That song is not in your library") !== null).toBe(
+    Platform.OS === "ios",
+  );
+});
+
+test("a link runs over the failure screen of the same action", async () => {
+  await openLink("worshipmusicbible://action/open-song?song=zzzz");
+  await openLink("worshipmusicbible://action/open-song?song=song-1");
+  expect(screen.queryByText("That song is not in your library")).toBeNull();
 });
 
 test("a next-item link moves the open performance", async () => {

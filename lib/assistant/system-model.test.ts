@@ -1,28 +1,40 @@
-import { afterEach, expect, test, vi } from "vitest";
+import { beforeEach, expect, test, vi } from "vitest";
+import { appleAi } from "@/dev/libraries/apple-models";
 import { askSystemModel as askAppleModel } from "./system-model.ios";
 import { askSystemModel as askChromeModel } from "./system-model.web";
 
-const AppleFoundationModels = {
-  isAvailable: vi.fn(),
-  generateText: async () => [{ type: "text", text: "Hello" }],
-};
-vi.mock("../device/linked-library", () => ({
-  requireLinkedLibrary: () => ({ AppleFoundationModels }),
-}));
+vi.mock("../device/linked-library", () => ({ requireLinkedLibrary: () => library }));
 
 const MESSAGES = [
   { role: "system", content: "Rules" },
   { role: "user", content: "Hi" },
 ];
+let library;
 
-afterEach(() => vi.unstubAllGlobals());
+beforeEach(() => {
+  vi.restoreAllMocks().unstubAllGlobals();
+  library = appleAi;
+});
 
-test.each([
-  [true, "Hello"],
-  [false, null],
-])("Apple's model with availability %s gives %j", async (isAvailable, expected) => {
-  AppleFoundationModels.isAvailable.mockReturnValue(isAvailable);
-  expect(await askAppleModel(MESSAGES)).toBe(expected);
+test("Apple's model answers with its text", async () => {
+  expect(await askAppleModel(MESSAGES)).toBe("Hello");
+});
+
+test("a prompt that Apple's model refuses rejects", async () => {
+  vi.spyOn(appleAi.AppleFoundationModels, "generateText").mockRejectedValue(
+    new Error("guardrailViolation"),
+  );
+  await expect(askAppleModel(MESSAGES)).rejects.toThrow("guardrailViolation");
+});
+
+test("a device without Apple Intelligence gives no answer", async () => {
+  vi.spyOn(appleAi.AppleFoundationModels, "isAvailable").mockReturnValue(false);
+  expect(await askAppleModel(MESSAGES)).toBeNull();
+});
+
+test("a build without Apple's library gives no answer", async () => {
+  library = null;
+  expect(await askAppleModel(MESSAGES)).toBeNull();
 });
 
 test("Chrome's model is never downloaded", async () => {

@@ -1,47 +1,42 @@
 import { beforeEach, expect, test, vi } from "vitest";
-import { startMicrophone } from "./microphone";
+import { audioStream, emitStreamBuffer, expoAudio } from "@/dev/libraries/expo-audio";
+import { DENIED } from "@/dev/libraries/permissions";
+import { reactNative } from "@/dev/libraries/react-native";
+import { hasMicrophonePermission, startMicrophone } from "./microphone";
 
-const { nativeStream, getPermission } = vi.hoisted(() => ({
-  nativeStream: {
-    addListener: vi.fn(() => ({ remove() {} })),
-    start: vi.fn(),
-    stop: vi.fn(),
-    release: vi.fn(),
-  },
-  getPermission: vi.fn(async () => ({ granted: true })),
-}));
-vi.mock("react-native", () => ({ Platform: { OS: "ios" } }));
-vi.mock("expo-audio", () => ({
-  getRecordingPermissionsAsync: getPermission,
-  requestRecordingPermissionsAsync: getPermission,
-  AudioModule: {
-    AudioStream: function AudioStream() {
-      return nativeStream;
-    },
-  },
-}));
+vi.mock("react-native", () => reactNative);
+vi.mock("expo-audio", () => expoAudio);
 
 beforeEach(() => {
-  vi.resetAllMocks();
+  vi.restoreAllMocks();
   vi.useFakeTimers().clearAllTimers();
+  audioStream.removeAllListeners();
 });
 
 test("delivers a native buffer as samples at its actual rate", async () => {
   const onSamples = vi.fn();
   await startMicrophone({ onSamples });
-  const [, emitBuffer] = nativeStream.addListener.mock.lastCall;
-  emitBuffer({ data: Float32Array.of(0.5).buffer, sampleRate: 44_100 });
+  emitStreamBuffer(Float32Array.of(0.5), 44_100);
   expect(onSamples).toHaveBeenCalledWith(Float32Array.of(0.5), 44_100);
 });
 
+test("checking the permission does not prompt", async () => {
+  vi.spyOn(expoAudio, "getRecordingPermissionsAsync").mockResolvedValue(DENIED);
+  expect(await hasMicrophonePermission()).toBe(false);
+});
+
 test("a refused permission rejects as denied", async () => {
-  getPermission.mockResolvedValue({ granted: false });
+  vi.spyOn(expoAudio, "getRecordingPermissionsAsync").mockResolvedValue(DENIED);
+  vi.spyOn(expoAudio, "requestRecordingPermissionsAsync").mockResolvedValue(DENIED);
   await expect(startMicrophone({})).rejects.toMatchObject({ kind: "denied" });
 });
 
-test("a microphone held by another app rejects as busy", async () => {
-  nativeStream.start.mockRejectedValue(new Error("The microphone is likely held by another app"));
-  await expect(startMicrophone({})).rejects.toMatchObject({ kind: "busy" });
+test.each([
+  ["The microphone is likely held by another app", "busy"],
+  ["The audio configuration is not supported by this device", "missing"],
+])("the error %j rejects as %s", async (message, kind) => {
+  vi.spyOn(audioStream, "start").mockRejectedValue(new Error(message));
+  await expect(startMicrophone({})).rejects.toMatchObject({ kind });
 });
 
 test("a stream that stops delivering reports busy", async () => {
@@ -52,6 +47,7 @@ test("a stream that stops delivering reports busy", async () => {
 });
 
 test("stopping releases the native stream", async () => {
+  const release = vi.spyOn(audioStream, "release");
   (await startMicrophone({})).stop();
-  expect(nativeStream.release).toHaveBeenCalledOnce();
+  expect(release).toHaveBeenCalledOnce();
 });

@@ -1,58 +1,59 @@
-import { beforeEach, expect, it, vi } from "vitest";
+import { beforeEach, expect, test, vi } from "vitest";
+import { audioPlayer, emitPlayerStatus, expoAudio } from "@/dev/libraries/expo-audio";
+import { expoFileSystem } from "@/dev/libraries/expo-file-system";
+import { reactNative } from "@/dev/libraries/react-native";
 import { beginCapture } from "./audio-session";
 import { openLockScreenSession } from "./open-lock-screen-session";
 
-let player, statusListener, onPlayingChange, session;
+vi.mock("react-native", () => reactNative);
+vi.mock("expo-audio", () => expoAudio);
+vi.mock("expo-file-system", () => expoFileSystem);
 
-vi.mock("react-native", () => ({ Platform: { OS: "ios" } }));
-vi.mock("expo-audio", () => ({ createAudioPlayer: () => player, setAudioModeAsync: vi.fn() }));
-vi.mock("expo-file-system", () => ({
-  Paths: {},
-  File: class {
-    exists = true;
-  },
-}));
+let onPlayingChange, session;
 
-function emitStatus(isPlaying, status = {}) {
-  player.playing = isPlaying;
-  statusListener(status);
-}
+const setPlaying = (isPlaying) => session.update(isPlaying, "John 3", "World English Bible");
 
 beforeEach(async () => {
-  player = {
-    play: vi.fn(),
-    pause: vi.fn(),
-    setActiveForLockScreen: vi.fn(),
-    updateLockScreenMetadata: vi.fn(),
-    addListener: (_, listener) => (statusListener = listener),
-  };
+  vi.restoreAllMocks();
   onPlayingChange = vi.fn();
   session = await openLockScreenSession({ onPlayingChange, onTick: vi.fn() });
-  session.update(true, "John 3", "World English Bible");
-  emitStatus(false);
-  emitStatus(true);
+  setPlaying(true);
+  emitPlayerStatus({ playing: true });
+  return session.close;
 });
 
-it("reports a pause and a resume from the lock screen", () => {
-  emitStatus(false);
-  session.update(false, "John 3", "World English Bible");
-  emitStatus(true);
+test("reports a pause and a resume from the lock screen", () => {
+  emitPlayerStatus({ playing: false });
+  setPlaying(false);
+  emitPlayerStatus({ playing: true });
   expect(onPlayingChange.mock.calls).toEqual([[false], [true]]);
 });
 
-it("reports a pause when the microphone starts", async () => {
+test("reports a pause when the microphone starts", async () => {
   await beginCapture();
   expect(onPlayingChange).toHaveBeenCalledWith(false);
 });
 
-it("does not report the app's own pause", () => {
-  session.update(false, "John 3", "World English Bible");
-  emitStatus(false);
+test("does not report the app's own pause", () => {
+  setPlaying(false);
+  emitPlayerStatus({ playing: false });
   expect(onPlayingChange).not.toHaveBeenCalled();
 });
 
-it("does not report the restart of the loop", () => {
-  emitStatus(false, { didJustFinish: true });
-  emitStatus(true);
+test("does not report the restart of the loop", () => {
+  emitPlayerStatus({ playing: false, didJustFinish: true });
+  emitPlayerStatus({ playing: true });
   expect(onPlayingChange).not.toHaveBeenCalled();
+});
+
+test("reports a pause when a phone call prevents a resume", () => {
+  setPlaying(false);
+  vi.spyOn(audioPlayer, "play").mockThrow(new Error("Session activation failed"));
+  setPlaying(true);
+  expect(onPlayingChange.mock.calls).toEqual([[false]]);
+});
+
+test("rejects when the audio mode is refused", async () => {
+  vi.spyOn(expoAudio, "setAudioModeAsync").mockRejectedValue(new Error("Insufficient priority"));
+  await expect(openLockScreenSession({})).rejects.toThrow("Insufficient priority");
 });

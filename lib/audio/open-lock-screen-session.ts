@@ -54,8 +54,13 @@ export async function openLockScreenSession({
       else player.updateLockScreenMetadata({ title, artist });
       if (isPlaying === isPlayRequested) return;
       isPlayRequested = isPlaying;
-      if (isPlaying) player.play();
-      else player.pause();
+      if (!isPlaying) return player.pause();
+      try {
+        player.play();
+      } catch {
+        // iOS refuses to activate the audio session during a phone call.
+        onPlayingChange(false);
+      }
     },
     close: () => {
       leaveSession();

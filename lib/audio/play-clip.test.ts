@@ -1,74 +1,72 @@
 import { beforeEach, expect, test, vi } from "vitest";
+import { expoCrypto } from "@/dev/libraries/device";
+import { audioPlayer, emitPlayerStatus, expoAudio } from "@/dev/libraries/expo-audio";
+import { expoFileSystem, filesByUri } from "@/dev/libraries/expo-file-system";
+import { reactNative } from "@/dev/libraries/react-native";
+
+vi.mock("react-native", () => reactNative);
+vi.mock("expo-audio", () => expoAudio);
+vi.mock("expo-crypto", () => expoCrypto);
+vi.mock("expo-file-system", () => expoFileSystem);
 
 const CLIP = { samples: new Int16Array(8), sampleRate: 8000 };
-let player, file, interruptionModes, session, playClip;
+let play, setAudioMode, session, playClip;
 
-vi.mock("react-native", () => ({ Platform: { OS: "ios" } }));
-vi.mock("expo-crypto", () => ({ randomUUID: () => "id" }));
-vi.mock("expo-file-system", () => ({
-  Paths: {},
-  File: function File() {
-    return file;
-  },
-}));
-vi.mock("expo-audio", () => ({
-  createAudioPlayer: () => player,
-  setAudioModeAsync: async ({ interruptionMode }) => interruptionModes.push(interruptionMode),
-}));
+const listInterruptionModes = () => setAudioMode.mock.calls.map(([mode]) => mode.interruptionMode);
 
 beforeEach(async () => {
-  interruptionModes = [];
-  file = { exists: true, create() {}, write() {}, delete: vi.fn() };
-  player = {
-    addListener: vi.fn(() => ({ remove() {} })),
-    play: vi.fn(),
-    pause() {},
-    remove() {},
-    release() {},
-  };
-  vi.resetModules();
+  vi.restoreAllMocks().resetModules();
+  filesByUri.clear();
+  audioPlayer.removeAllListeners();
+  play = vi.spyOn(audioPlayer, "play");
+  setAudioMode = vi.spyOn(expoAudio, "setAudioModeAsync");
   session = await import("./audio-session");
   ({ playClip } = await import("./play-clip"));
 });
 
 test("a finished clip deletes its file", async () => {
   await playClip(CLIP);
-  const [, emitStatus] = player.addListener.mock.lastCall;
-  emitStatus({ didJustFinish: true });
-  expect(file.delete).toHaveBeenCalledOnce();
+  expect(filesByUri.size).toBe(1);
+  emitPlayerStatus({ didJustFinish: true });
+  expect(filesByUri.size).toBe(0);
 });
 
 test("a refused audio session rejects and leaves no file", async () => {
-  player.play.mockImplementation(() => {
-    throw new Error("Session activation failed");
-  });
+  setAudioMode.mockRejectedValue(new Error("Session activation failed"));
   await expect(playClip(CLIP)).rejects.toThrow("activation");
-  expect(file.delete).toHaveBeenCalledOnce();
+  expect(filesByUri.size).toBe(0);
+});
+
+test("a clip plays after an earlier one was refused", async () => {
+  setAudioMode.mockRejectedValueOnce(new Error("Session activation failed"));
+  await Promise.allSettled([playClip(CLIP), playClip(CLIP)]);
+  expect(play).toHaveBeenCalledOnce();
 });
 
 test("a clip mixes with other apps", async () => {
   await playClip(CLIP);
-  expect(interruptionModes).toEqual(["mixWithOthers"]);
+  expect(listInterruptionModes()).toEqual(["mixWithOthers"]);
 });
 
 test("a clip keeps the exclusive mode of the lock-screen controls", async () => {
   await session.joinAudioSession({ isExclusive: true });
   await playClip(CLIP);
-  expect(interruptionModes).not.toContain("mixWithOthers");
+  expect(listInterruptionModes()).toEqual(["doNotMix", "doNotMix"]);
 });
 
-test("the first clip after capture resets the measurement mode", async () => {
+test("on iOS, the first clip after capture resets the measurement mode", async () => {
+  vi.spyOn(reactNative.Platform, "OS", "get").mockReturnValue("ios");
   await session.beginCapture();
   await session.endCapture();
   await playClip(CLIP);
-  expect(interruptionModes).toEqual(["doNotMix", "mixWithOthers"]);
+  expect(listInterruptionModes()).toEqual(["doNotMix", "mixWithOthers"]);
 });
 
 test("a loop resumes after capture", async () => {
   await playClip(CLIP, { isLooping: true });
   await session.beginCapture();
   await session.endCapture();
-  expect(player.play).toHaveBeenCalledTimes(2);
+  expect(play).toHaveBeenCalledTimes(2);
 });
 
 test("a loop that stops while capture ends does not resume", async () => {
@@ -76,5 +74,5 @@ test("a loop that stops while capture ends does not resume", async () => {
   const captureEnd = session.endCapture();
   playback.stop();
   await captureEnd;
-  expect(player.play).toHaveBeenCalledOnce();
+  expect(play).toHaveBeenCalledOnce();
 });

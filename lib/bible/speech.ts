@@ -78,5 +78,5 @@ export const speechEngine: SpeechEngine = {
         onError: reject,
       });
     }),
-  stopSpeech: () => void Speech.stop(),
+  stopSpeech: () => void Speech.stop().catch(() => undefined),
 };

@@ -1,28 +1,31 @@
-import { selectionAsync } from "expo-haptics";
-import { beforeEach, expect, test, vi } from "vitest";
+import { afterEach, expect, test, vi } from "vitest";
+import { expoHaptics } from "@/dev/libraries/device";
+import { reactNative } from "@/dev/libraries/react-native";
 import { playHaptic } from "./haptics";
 
-const settings = {};
-vi.mock("react-native", () => ({ Platform: { OS: "android" } }));
-vi.mock("expo-haptics", () => ({ selectionAsync: vi.fn(async () => {}) }));
+vi.mock("react-native", () => reactNative);
+vi.mock("expo-haptics", () => expoHaptics);
 vi.mock("../settings/use-settings", () => ({ useSettings: { getState: () => settings } }));
 
-beforeEach(() => void vi.resetAllMocks());
+const settings = {};
+
+afterEach(() => vi.restoreAllMocks());
 
 test.each([
-  [true, 1],
-  [false, 0],
-])("haptics set to %s plays %i effects", (isEnabled, expectedCount) => {
+  [true, [["light"]]],
+  [false, []],
+])("with haptics set to %s, a tap plays %j", (isEnabled, expectedCalls) => {
+  const impactAsync = vi.spyOn(expoHaptics, "impactAsync");
   settings.haptics = isEnabled;
-  playHaptic("selection");
-  expect(selectionAsync).toHaveBeenCalledTimes(expectedCount);
+  playHaptic("tap");
+  expect(impactAsync.mock.calls).toEqual(expectedCalls);
 });
 
 test("the rejection of a device without a vibrator is handled", () => {
   settings.haptics = true;
   const rejection = Promise.reject(new Error("Unavailable"));
   vi.spyOn(rejection, "catch");
-  selectionAsync.mockReturnValue(rejection);
-  playHaptic("selection");
+  vi.spyOn(expoHaptics, "impactAsync").mockReturnValue(rejection);
+  playHaptic("tap");
   expect(rejection.catch).toHaveBeenCalledOnce();
 });

@@ -1,19 +1,12 @@
 import { beforeEach, expect, test, vi } from "vitest";
+import { expoKeyEvent, keyListener } from "@/dev/libraries/device";
+import { deviceEvents, reactNative } from "@/dev/libraries/react-native";
 import { renderComponent } from "@/dev/testing/render-component";
 
-const onKey = vi.fn();
-const startListening = vi.fn();
-const useKeyEventListener = vi.fn(() => ({ startListening, stopListening() {} }));
-const emitter = { addListener: vi.fn(), addEventListener: vi.fn() };
-let library;
+vi.mock("react-native", () => reactNative);
+vi.mock("./linked-library", () => ({ requireLinkedLibrary: () => library }));
 
-vi.doMock("./linked-library", () => ({ requireLinkedLibrary: () => library }));
-vi.doMock("react-native", () => ({
-  AppState: emitter,
-  Keyboard: emitter,
-  Platform: { OS: "android" },
-  TextInput: { State: { currentlyFocusedInput: () => null } },
-}));
+let library, onKey, useKeyEventListener, startListening;
 
 async function renderHook() {
   const { useKeyPresses } = await import("./use-key-presses");
@@ -26,8 +19,12 @@ async function renderHook() {
 const emitKey = (event) => useKeyEventListener.mock.lastCall[0](event);
 
 beforeEach(() => {
-  vi.clearAllMocks().resetModules();
-  library = { useKeyEventListener };
+  vi.restoreAllMocks().resetModules();
+  deviceEvents.removeAllListeners();
+  library = expoKeyEvent;
+  onKey = vi.fn();
+  useKeyEventListener = vi.spyOn(expoKeyEvent, "useKeyEventListener");
+  startListening = vi.spyOn(keyListener, "startListening");
 });
 
 test("a held key is reported once", async () => {
@@ -40,6 +37,12 @@ test("a held key is reported once", async () => {
 test("the listener takes the focus back after an arrow key", async () => {
   await renderHook();
   emitKey({ key: "ArrowDown" });
+  expect(startListening).toHaveBeenCalledOnce();
+});
+
+test("the listener takes the focus back when the keyboard closes", async () => {
+  await renderHook();
+  deviceEvents.emit("keyboardDidHide");
   expect(startListening).toHaveBeenCalledOnce();
 });
 

@@ -1,19 +1,17 @@
 import { createElement } from "react";
 import { act, create as createRenderer } from "react-test-renderer";
 import { beforeEach, expect, test, vi } from "vitest";
-import { create } from "zustand";
+import { externalDisplay } from "@/dev/libraries/local-modules";
+import { reactNative } from "@/dev/libraries/react-native";
 import { ExternalScreen } from "./ExternalScreen";
 
-const displayStore = create(() => null);
+const getDisplay = vi.spyOn(externalDisplay, "getDisplay");
 const SCREEN = { width: 1920, height: 1080 };
 
-vi.mock("react-native", () => ({ View: "View", StyleSheet: { create: (styles) => styles } }));
+vi.mock("react-native", () => reactNative);
 vi.mock("@/modules/external-display", () => ({
   ExternalDisplayView: "ExternalDisplayView",
-  externalDisplayModule: {
-    getDisplay: async () => displayStore.getState(),
-    addListener: (_, listener) => ({ remove: displayStore.subscribe(listener) }),
-  },
+  externalDisplayModule: externalDisplay,
 }));
 vi.stubGlobal("IS_REACT_ACT_ENVIRONMENT", true);
 vi.stubGlobal("IS_REACT_NATIVE_TEST_ENVIRONMENT", true);
@@ -21,7 +19,11 @@ vi.stubGlobal("IS_REACT_NATIVE_TEST_ENVIRONMENT", true);
 let renderer;
 let onConnectionChange;
 
-const setDisplay = (id) => act(async () => displayStore.setState(id && { id, ...SCREEN }, true));
+function setDisplay(id) {
+  getDisplay.mockResolvedValue(id && { id, ...SCREEN });
+  return act(async () => externalDisplay.emit("onDisplayChange"));
+}
+
 const showSlide = (text) =>
   act(async () => renderer.update(createElement(ExternalScreen, { onConnectionChange }, text)));
 
@@ -56,6 +58,13 @@ test("a replugged display shows the slide that the song has reached", async () =
     props: { displayId: "3" },
     children: [{ props: { style: SCREEN }, children: ["Chorus"] }],
   });
+});
+
+test("a display query that fails counts as no display", async () => {
+  await setDisplay("2");
+  getDisplay.mockRejectedValueOnce(new Error("ReactContextLost"));
+  await setDisplay("3");
+  expect(renderer.toJSON()).toBeNull();
 });
 
 test("the operator is told of each change of connection", async () => {

@@ -1,14 +1,14 @@
-import { getLocales } from "expo-localization";
 import { expect, test, vi } from "vitest";
+import { createLocale, expoLocalization } from "@/dev/libraries/device";
 import { getDeviceLanguage } from "./device-language";
 
-vi.mock("expo-localization", () => ({ getLocales: vi.fn() }));
+vi.mock("expo-localization", () => expoLocalization);
 
 test.each([
   [["mai", "ne", "en"], "ne"],
   [["ko"], "en"],
   [[null], "en"],
 ])("the device languages %j select %s", (codes, expected) => {
-  getLocales.mockReturnValue(codes.map((languageCode) => ({ languageCode })));
+  vi.spyOn(expoLocalization, "getLocales").mockReturnValue(codes.map(createLocale));
   expect(getDeviceLanguage()).toBe(expected);
 });

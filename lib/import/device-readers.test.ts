@@ -1,16 +1,18 @@
-import { deserializeDatabaseAsync } from "expo-sqlite";
 import { expect, test, vi } from "vitest";
+import { expoSqlite } from "@/dev/libraries/storage";
 import { deviceReaders } from "./device-readers";
 
+vi.mock("expo-sqlite", () => expoSqlite);
+
 const BYTES = Uint8Array.of(1);
-vi.mock("expo-sqlite", () => ({ deserializeDatabaseAsync: vi.fn() }));
+const deserialize = vi.spyOn(expoSqlite, "deserializeDatabaseAsync");
 
 test("each imported database gets a connection of its own", async () => {
   await deviceReaders.openDatabase(BYTES);
-  expect(deserializeDatabaseAsync).toHaveBeenCalledWith(BYTES, { useNewConnection: true });
+  expect(deserialize).toHaveBeenCalledWith(BYTES, { useNewConnection: true });
 });
 
 test("bytes that SQLite refuses reject", async () => {
-  deserializeDatabaseAsync.mockRejectedValueOnce(new Error("file is not a database"));
+  deserialize.mockRejectedValueOnce(new Error("file is not a database"));
   await expect(deviceReaders.openDatabase(BYTES)).rejects.toThrow("not a database");
 });

@@ -1,22 +1,17 @@
-import { setItemAsync } from "expo-secure-store";
 import { expect, test, vi } from "vitest";
+import { expoSecureStore } from "@/dev/libraries/storage";
 import { readSecret, writeSecret } from "./secret-storage";
 
-const NAME = "backupPassphrase";
+vi.mock("expo-secure-store", () => expoSecureStore);
 
-vi.mock("expo-secure-store", () => {
-  const values = new Map();
-  return {
-    WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
-    getItemAsync: async (key) => values.get(key) ?? null,
-    setItemAsync: vi.fn(async (key, value) => values.set(key, value)),
-    deleteItemAsync: async (key) => values.delete(key),
-  };
-});
+const NAME = "backupPassphrase";
+const setItem = vi.spyOn(expoSecureStore, "setItemAsync");
 
 test("a secret is stored for this device only", async () => {
   await writeSecret(NAME, "selah");
-  expect(setItemAsync).toHaveBeenCalledWith(NAME, "selah", { keychainAccessible: 6 });
+  expect(setItem).toHaveBeenCalledWith(NAME, "selah", {
+    keychainAccessible: expoSecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+  });
 });
 
 test("writing null deletes the secret", async () => {
@@ -26,6 +21,6 @@ test("writing null deletes the secret", async () => {
 });
 
 test("a refused write rejects", async () => {
-  setItemAsync.mockRejectedValueOnce(new Error("User interaction is not allowed"));
+  setItem.mockRejectedValueOnce(new Error("User interaction is not allowed"));
   await expect(writeSecret(NAME, "selah")).rejects.toThrow("not allowed");
 });

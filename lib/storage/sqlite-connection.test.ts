@@ -1,27 +1,31 @@
-import { backupDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
-import { expect, test, vi } from "vitest";
+import { afterEach, expect, test, vi } from "vitest";
+import { expoSqlite } from "@/dev/libraries/storage";
 import { openSqliteConnection } from "./sqlite-connection";
 
-vi.mock("expo-sqlite", () => ({
-  openDatabaseAsync: vi.fn(async (name) => ({ name, closeAsync: vi.fn() })),
-  backupDatabaseAsync: vi.fn(),
-}));
+vi.mock("expo-sqlite", () => expoSqlite);
+
+afterEach(() => vi.restoreAllMocks());
 
 test("a snapshot copies the app's database to the snapshot file", async () => {
+  const backup = vi.spyOn(expoSqlite, "backupDatabaseAsync");
   await (await openSqliteConnection()).saveSnapshot();
-  expect(backupDatabaseAsync.mock.lastCall[0]).toMatchObject({
-    sourceDatabase: { name: "worship-music-bible.db" },
-    destDatabase: { name: "before-migration.db" },
+  expect(backup.mock.lastCall[0]).toMatchObject({
+    sourceDatabase: { databasePath: "worship-music-bible.db" },
+    destDatabase: { databasePath: "before-migration.db" },
   });
 });
 
 test("a failed snapshot closes its file", async () => {
-  backupDatabaseAsync.mockRejectedValueOnce(new Error("disk is full"));
+  let closeSnapshot;
+  vi.spyOn(expoSqlite, "backupDatabaseAsync").mockImplementation(async ({ destDatabase }) => {
+    closeSnapshot = vi.spyOn(destDatabase, "closeAsync");
+    throw new Error("disk is full");
+  });
   await expect((await openSqliteConnection()).saveSnapshot()).rejects.toThrow("disk is full");
-  expect(backupDatabaseAsync.mock.lastCall[0].destDatabase.closeAsync).toHaveBeenCalledOnce();
+  expect(closeSnapshot).toHaveBeenCalledOnce();
 });
 
 test("a database that cannot be opened rejects", async () => {
-  openDatabaseAsync.mockRejectedValueOnce(new Error("unable to open"));
+  vi.spyOn(expoSqlite, "openDatabaseAsync").mockRejectedValue(new Error("unable to open"));
   await expect(openSqliteConnection()).rejects.toThrow("unable to open");
 });

@@ -1,6 +1,7 @@
 import type { WidgetCard } from "@worship/core/system/widget-timeline";
 import { RADII, SPACING, type ThemeColors } from "@worship/tokens";
 import type { JSX } from "react";
+import { PixelRatio } from "react-native";
 import { FlexWidget, type HexColor, TextWidget } from "react-native-android-widget";
 
 interface AndroidWidgetCardProps {
@@ -9,14 +10,16 @@ interface AndroidWidgetCardProps {
   readonly heightDp: number;
 }
 
-/** The padding, heading and title together. */
-const HEADER_HEIGHT_DP = 66;
+const VERTICAL_SPACING_DP = 2 * SPACING.md + SPACING.xs;
+/** The heading and title together. Both heights are at a font scale of 1. */
+const HEADER_HEIGHT_DP = 38;
 const BODY_LINE_HEIGHT_DP = 21;
 
 /** The library calls this as a plain function, so it cannot use hooks. */
 export function AndroidWidgetCard({ card, colors, heightDp }: AndroidWidgetCardProps): JSX.Element {
   const { page, accent, textStrong, text } = colors as Record<keyof ThemeColors, HexColor>;
-  const bodyLineCount = Math.floor((heightDp - HEADER_HEIGHT_DP) / BODY_LINE_HEIGHT_DP);
+  const textHeightDp = (heightDp - VERTICAL_SPACING_DP) / PixelRatio.getFontScale();
+  const bodyLineCount = Math.floor((textHeightDp - HEADER_HEIGHT_DP) / BODY_LINE_HEIGHT_DP);
   return (
     <FlexWidget
       clickAction="OPEN_URI"

@@ -1,34 +1,16 @@
-import { getSharedPayloads } from "expo-sharing";
 import { beforeEach, expect, test, vi } from "vitest";
-import { systemControlsModule } from "@/modules/system-controls";
+import { expoCrypto, expoSharing } from "@/dev/libraries/device";
+import { expoFileSystem, File, filesByUri } from "@/dev/libraries/expo-file-system";
+import { systemControls } from "@/dev/libraries/local-modules";
 import { acceptIncomingUrl, subscribeToIncomingFiles } from "./incoming-files";
 
-const { textsByUri, SHARED_FILE_URI } = vi.hoisted(() => ({
-  textsByUri: new Map(),
-  SHARED_FILE_URI: "file:///group/song.cho",
-}));
-
-vi.mock("expo-crypto", () => import("node:crypto"));
-vi.mock("@/modules/system-controls", () => ({ systemControlsModule: { getDisplayName: vi.fn() } }));
-vi.mock("expo-sharing", () => ({
-  getSharedPayloads: vi.fn(),
-  clearSharedPayloads: () => textsByUri.delete(SHARED_FILE_URI),
-}));
-vi.mock("expo-file-system", () => {
-  class Entry {
-    constructor(...segments) {
-      this.uri = segments.map((segment) => segment.uri ?? segment).join("/");
-      this.name = this.uri.split("/").pop();
-    }
-    create = () => {};
-    copy = async (destination) => textsByUri.set(destination.uri, textsByUri.get(this.uri));
-    delete = () => textsByUri.delete(this.uri);
-    bytes = async () => new TextEncoder().encode(textsByUri.get(this.uri));
-  }
-  return { File: Entry, Directory: Entry, Paths: { cache: "file:///cache" } };
-});
+vi.mock("expo-crypto", () => expoCrypto);
+vi.mock("expo-file-system", () => expoFileSystem);
+vi.mock("expo-sharing", () => expoSharing);
+vi.mock("@/modules/system-controls", () => ({ systemControlsModule: systemControls }));
 
 const SHARE_URL = "worshipmusicbible://expo-sharing";
+const SHARED_FILE_URI = "file:///group/song.cho";
 const INBOX_URI = "file:///app/Documents/Inbox/set.worshipset";
 const CONTENT_URI = "content://chat/42";
 
@@ -42,8 +24,11 @@ async function receiveFiles(url) {
 }
 
 beforeEach(() => {
-  for (const uri of [SHARED_FILE_URI, INBOX_URI, CONTENT_URI]) textsByUri.set(uri, "content");
-  systemControlsModule.getDisplayName.mockImplementation(async (uri) =>
+  for (const uri of [SHARED_FILE_URI, INBOX_URI, CONTENT_URI]) new File(uri).write("content");
+  vi.spyOn(expoSharing, "clearSharedPayloads").mockImplementation(() =>
+    filesByUri.delete(SHARED_FILE_URI),
+  );
+  vi.spyOn(systemControls, "getDisplayName").mockImplementation(async (uri) =>
     uri === CONTENT_URI ? "Grace.txt" : null,
   );
 });
@@ -57,13 +42,24 @@ test("a content URI is named by its provider", async () => {
 });
 
 test("a provider that refuses the name query still delivers its file", async () => {
-  systemControlsModule.getDisplayName.mockRejectedValue(new Error("SecurityException"));
+  systemControls.getDisplayName.mockRejectedValue(new Error("SecurityException"));
   expect(await receiveFiles(CONTENT_URI)).toEqual([["42", "content"]]);
 });
 
 test("a file opened on iOS is moved out of the Inbox", async () => {
   expect(await receiveFiles(INBOX_URI)).toEqual([["set.worshipset", "content"]]);
-  expect(textsByUri.has(INBOX_URI)).toBe(false);
+  expect(new File(INBOX_URI).exists).toBe(false);
+});
+
+test("a missing file is delivered as unreadable, with the rest of its share", async () => {
+  vi.spyOn(expoSharing, "getSharedPayloads").mockReturnValue([
+    { shareType: "file", value: "file:///group/missing.cho" },
+    { shareType: "file", value: SHARED_FILE_URI },
+  ]);
+  acceptIncomingUrl(SHARE_URL);
+  const files = await new Promise((resolve) => subscribeToIncomingFiles(resolve)());
+  const reads = await Promise.allSettled(files.map((file) => file.readBytes()));
+  expect(reads.map(({ status }) => status)).toEqual(["rejected", "fulfilled"]);
 });
 
 test.each([
@@ -76,6 +72,6 @@ test.each([
   ["selected text", { shareType: "text", value: "[D]धन्यवाद" }, [["shared.txt", "[D]धन्यवाद"]]],
   ["nothing for a web address", { shareType: "url", value: "https://example.org/song" }, []],
 ])("the share sheet delivers %s", async (_, payload, expected) => {
-  getSharedPayloads.mockReturnValue([payload]);
+  vi.spyOn(expoSharing, "getSharedPayloads").mockReturnValue([payload]);
   expect(await receiveFiles(SHARE_URL)).toEqual(expected);
 });

@@ -29,27 +29,29 @@ async function describeFile(file: File): Promise<PickedFile> {
   }
 }
 
-async function copyToCache(file: File): Promise<File> {
+/** Returns `file` itself when the move fails, so that Import lists it by name with the others. */
+async function moveToCache(file: File): Promise<File> {
   const directory = new Directory(Paths.cache, randomUUID());
-  directory.create();
-  const copy = new File(directory, file.name);
-  await file.copy(copy);
-  return copy;
+  const destination = new File(directory, file.name);
+  try {
+    directory.create();
+    await file.move(destination);
+    return destination;
+  } catch {
+    return file;
+  }
 }
 
 async function openFileUrl(url: string): Promise<PickedFile> {
   const file = new File(url);
-  if (!IOS_INBOX_PATTERN.test(url)) return describeFile(file);
-  const copy = await copyToCache(file);
-  file.delete();
-  return describeFile(copy);
+  return describeFile(IOS_INBOX_PATTERN.test(url) ? await moveToCache(file) : file);
 }
 
 async function openSharedPayload({ shareType, value }: SharePayload): Promise<PickedFile> {
   // Android also labels a text file "text", with its URI as the value.
   if (value.startsWith("content://")) return describeFile(new File(value));
   // clearSharedPayloads deletes the share extension's copy.
-  if (shareType !== "text") return describeFile(await copyToCache(new File(value)));
+  if (shareType !== "text") return describeFile(await moveToCache(new File(value)));
   const bytes = new TextEncoder().encode(value);
   return { name: SHARED_TEXT_FILE_NAME, byteCount: bytes.length, readBytes: async () => bytes };
 }

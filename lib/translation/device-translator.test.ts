@@ -1,42 +1,52 @@
-import { requireNativeModule } from "expo";
-import { expect, test, vi } from "vitest";
-import { moduleTranslator as androidTranslator } from "./module-translator";
-import { deviceTranslator as iosTranslator } from "./device-translator.ios";
+import { beforeEach, describe, expect, test, vi } from "vitest";
+import { expoTranslateText } from "@/dev/libraries/apple-models";
+import { expo, linkedModules } from "@/dev/libraries/expo";
+import { lyricTranslation } from "@/dev/libraries/local-modules";
 
-vi.mock("expo", () => ({ requireNativeModule: vi.fn() }));
-vi.mock("../device/linked-library", () => ({ requireLinkedLibrary: () => ({ onTranslateTask }) }));
-
-const onTranslateTask = vi.fn();
+vi.mock("expo", () => expo);
+vi.mock("../device/linked-library", () => ({ requireLinkedLibrary: () => library }));
 
 const PAIR = { source: "en", target: "es" };
+let library;
 
-test("iOS sends all lines to Apple's translator in one task", async () => {
-  onTranslateTask.mockResolvedValue({ translatedTexts: ["uno", "dos"] });
-  await iosTranslator.translateLines(["one", "two"], PAIR);
-  expect(onTranslateTask).toHaveBeenCalledWith({
-    input: ["one", "two"],
-    sourceLangCode: "en",
-    targetLangCode: "es",
+beforeEach(() => {
+  vi.restoreAllMocks().resetModules();
+  linkedModules.set("LyricTranslation", lyricTranslation);
+  library = expoTranslateText;
+});
+
+describe.each([
+  {
+    platform: "iOS",
+    loadTranslator: async () => (await import("./device-translator.ios")).deviceTranslator,
+    spyOnTranslation: () => vi.spyOn(expoTranslateText, "onTranslateTask"),
+  },
+  {
+    platform: "Android",
+    loadTranslator: async () => (await import("./module-translator")).moduleTranslator,
+    spyOnTranslation: () => vi.spyOn(lyricTranslation, "translateLines"),
+  },
+])("$platform", ({ loadTranslator, spyOnTranslation }) => {
+  test("translates each line from the source to the target", async () => {
+    const translator = await loadTranslator();
+    expect(await translator.translateLines(["one", "two"], PAIR)).toEqual([
+      "en>es one",
+      "en>es two",
+    ]);
   });
-});
 
-test("iOS rejects when the user declines the download", async () => {
-  onTranslateTask.mockRejectedValue(new Error("TRANSLATION_FAILED"));
-  await expect(iosTranslator.translateLines(["one"], PAIR)).rejects.toThrow("TRANSLATION_FAILED");
-});
-
-test("Android passes lines, source and target in the native module's order", async () => {
-  const translateLines = vi.fn();
-  requireNativeModule.mockReturnValue({ translateLines });
-  await androidTranslator.translateLines(["one"], PAIR);
-  expect(translateLines).toHaveBeenCalledWith(["one"], "en", "es");
-});
-
-test("a missing native module rejects instead of throwing", async () => {
-  requireNativeModule.mockImplementation(() => {
-    throw new Error("Cannot find native module");
+  test("reports the system's availability", async () => {
+    expect(await (await loadTranslator()).getAvailability(PAIR)).toBe("available");
   });
-  await expect(androidTranslator.getAvailability(PAIR)).rejects.toThrow(
-    "Cannot find native module",
-  );
+
+  test("rejects when the user declines the download", async () => {
+    spyOnTranslation().mockRejectedValue(new Error("Download required"));
+    const translator = await loadTranslator();
+    await expect(translator.translateLines(["one"], PAIR)).rejects.toThrow("Download required");
+  });
+
+  test("has no languages in a build without the module", async () => {
+    linkedModules.clear();
+    expect(await (await loadTranslator()).getAvailability(PAIR)).toBe("unavailable");
+  });
 });

@@ -1,12 +1,12 @@
-import { requireNativeModule } from "expo";
-import type { DeviceTranslator, LyricTranslationModule } from "./translator-types";
-
-function getNativeModule(): LyricTranslationModule {
-  return requireNativeModule("LyricTranslation");
-}
+import { lyricTranslationModule } from "@/modules/lyric-translation";
+import type { DeviceTranslator } from "./translator-types";
 
 export const moduleTranslator: DeviceTranslator = {
-  getAvailability: async ({ source, target }) => getNativeModule().getAvailability(source, target),
-  translateLines: async (lines, { source, target }) =>
-    getNativeModule().translateLines(lines, source, target),
+  getAvailability: async ({ source, target }) =>
+    lyricTranslationModule?.getAvailability(source, target) ?? "unavailable",
+  translateLines: async (lines, { source, target }) => {
+    if (!lyricTranslationModule)
+      throw new Error("The native module LyricTranslation is not linked");
+    return lyricTranslationModule.translateLines(lines, source, target);
+  },
 };

@@ -1,4 +1,6 @@
-export type TranslationAvailability = "available" | "downloadable" | "downloading" | "unavailable";
+import type { TranslationAvailability } from "@/modules/lyric-translation";
+
+export type { TranslationAvailability };
 
 /** BCP 47 language tags. */
 export interface LanguagePair {
@@ -15,10 +17,4 @@ export interface DeviceTranslator {
     pair: LanguagePair,
     onDownloadProgress: (fraction: number) => void,
   ): Promise<string[]>;
-}
-
-/** `modules/lyric-translation`. Only Android implements `translateLines`. */
-export interface LyricTranslationModule {
-  getAvailability(source: string, target: string): Promise<TranslationAvailability>;
-  translateLines(lines: string[], source: string, target: string): Promise<string[]>;
 }

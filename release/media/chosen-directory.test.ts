@@ -1,32 +1,28 @@
 import { beforeEach, expect, test, vi } from "vitest";
-import { Directory, File } from "@/dev/testing/fake-file-system";
+import { Directory, expoFileSystem } from "@/dev/libraries/expo-file-system";
+import { reactNative } from "@/dev/libraries/react-native";
+import { asyncStorage } from "@/dev/libraries/storage";
+import { createDirectoryMediaStore } from "./directory-media-store";
 
-const platform = {};
-const storedValues = new Map();
-vi.doMock("expo-file-system", () => ({ Directory, File }));
-vi.doMock("react-native", () => ({ Platform: platform }));
-vi.doMock("@react-native-async-storage/async-storage", () => ({
-  default: {
-    getItem: async (key) => storedValues.get(key) ?? null,
-    setItem: async (key, value) => storedValues.set(key, value),
-  },
-}));
+vi.mock("@react-native-async-storage/async-storage", () => ({ default: asyncStorage }));
+vi.mock("expo-file-system", () => expoFileSystem);
+vi.mock("react-native", () => reactNative);
 
 async function loadProvider() {
   vi.resetModules();
   return (await import("./chosen-directory")).releaseMediaStores[0];
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   vi.restoreAllMocks();
-  storedValues.clear();
+  await asyncStorage.clear();
 });
 
 test.each([
   ["android", true],
   ["ios", false],
 ])("on %s, access after a restart is %s", async (os, expected) => {
-  platform.OS = os;
+  vi.spyOn(reactNative.Platform, "OS", "get").mockReturnValue(os);
   await (await loadProvider()).requestAccess();
   expect(await (await loadProvider()).hasAccess()).toBe(expected);
 });
@@ -39,8 +35,12 @@ test("a cancelled picker grants no access", async () => {
 test("a directory that was removed has no access", async () => {
   const provider = await loadProvider();
   await provider.requestAccess();
-  vi.spyOn(Directory.prototype, "list").mockImplementation(() => {
-    throw new Error("ENOENT");
-  });
+  vi.spyOn(Directory.prototype, "list").mockThrow(new Error("ENOENT"));
   expect(await provider.hasAccess()).toBe(false);
+});
+
+test("a cloud directory that changes while it is listed rejects", async () => {
+  vi.spyOn(Directory.prototype, "info").mockReturnValue({ files: ["added.bin"] });
+  const store = createDirectoryMediaStore(Directory.pickDirectoryAsync);
+  await expect(store.list()).rejects.toThrow("changed while it was read");
 });

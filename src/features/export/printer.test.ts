@@ -1,29 +1,24 @@
-import { printAsync } from "expo-print";
 import { expect, test, vi } from "vitest";
+import { expoPrint, PRINTED_PDF_URI } from "@/dev/libraries/device";
+import { expoFileSystem, File } from "@/dev/libraries/expo-file-system";
 import { createPdf, printHtml } from "./printer";
 
-const pdfFile = { bytes: async () => Uint8Array.of(37), delete: vi.fn() };
-vi.mock("expo-file-system", () => ({
-  File: function File() {
-    return pdfFile;
-  },
-}));
-vi.mock("expo-print", () => ({
-  printAsync: vi.fn(),
-  printToFileAsync: async () => ({ uri: "file:///cache/print.pdf" }),
-}));
+vi.mock("expo-file-system", () => expoFileSystem);
+vi.mock("expo-print", () => expoPrint);
 
 test("createPdf returns the bytes and leaves no file", async () => {
+  const pdfFile = new File(PRINTED_PDF_URI);
+  pdfFile.write(Uint8Array.of(37));
   expect(await createPdf("<p>Amen</p>")).toEqual(Uint8Array.of(37));
-  expect(pdfFile.delete).toHaveBeenCalledOnce();
+  expect(pdfFile.exists).toBe(false);
 });
 
 test("closing the print dialog is not an error", async () => {
-  printAsync.mockRejectedValue({ code: "ERR_PRINT_INCOMPLETE" });
+  vi.spyOn(expoPrint, "printAsync").mockRejectedValue({ code: "ERR_PRINT_INCOMPLETE" });
   await expect(printHtml("")).resolves.toBeUndefined();
 });
 
 test("a device that cannot print rejects", async () => {
-  printAsync.mockRejectedValue(new Error("No print service"));
+  vi.spyOn(expoPrint, "printAsync").mockRejectedValue(new Error("No print service"));
   await expect(printHtml("")).rejects.toThrow("No print service");
 });
