@@ -67,3 +67,14 @@ test("Devanagari lyrics can be romanised", async ({ page }) => {
   await getButton(page, "Save").click();
   await expect(page.getByTestId("chart")).toContainText("dhanyawaad yeshu, tapaainko mahimaa hos");
 });
+
+test("copied lines fill the fields in order", async ({ page, context }) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await openTranslation(page, "Amazing Grace");
+  await getButton(page, /^Nepali/).click();
+  const fields = await page.getByRole("textbox").all();
+  const lines = fields.map((_, index) => `हरफ ${index}`);
+  await page.evaluate((text) => navigator.clipboard.writeText(text), lines.join("\r\n\r\n"));
+  await getButton(page, "Paste all lines").click();
+  await expect(fields.at(-1)).toHaveValue(lines.at(-1));
+});

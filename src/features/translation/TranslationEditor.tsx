@@ -11,6 +11,7 @@ import { saveSongs } from "@/lib/songs/song-repository";
 import { useDatabase } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { Button } from "@/src/components/controls/Button";
+import { DiscardDialog } from "@/src/components/forms/DiscardDialog";
 import { FormTextField } from "@/src/components/forms/FormTextField";
 import { UnsavedChangesGuard } from "@/src/components/forms/UnsavedChangesGuard";
 import { AppBar } from "@/src/components/layout/AppBar";
@@ -18,6 +19,7 @@ import { navigateBack } from "@/src/components/layout/navigate-back";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
 import { showToast } from "@/src/components/overlays/toast";
 import { Notice } from "@/src/components/states/Notice";
+import { PasteLinesButton } from "./PasteLinesButton";
 import { TARGET_LANGUAGES } from "./target-languages";
 
 interface TranslationEditorProps {
@@ -38,13 +40,19 @@ export function TranslationEditor({
   const {
     control,
     handleSubmit,
+    setValue,
     formState: { isDirty },
   } = useForm({ defaultValues: draft });
   const [isSaved, setIsSaved] = useState(false);
+  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   const nameMessage = TARGET_LANGUAGES.get(draft.language);
   const languageName = nameMessage ? t(nameMessage) : t`Second language`;
   const lyrics = draft.lines.map(({ original }) => original).join("\n");
 
+  const fillLines = (translations: readonly string[]): void =>
+    translations.forEach((translation, index) =>
+      setValue(`lines.${index}.translation`, translation, { shouldDirty: true }),
+    );
   const saveSong = (version: Song): Promise<void> =>
     database.write(["songs"], (transaction) => saveSongs(transaction, [version]));
   const saveTranslation = async (translation: LyricTranslation): Promise<void> => {
@@ -96,6 +104,7 @@ export function TranslationEditor({
                 })
               }
             />
+            {!isDirty && <PasteLinesButton lineCount={draft.lines.length} onPaste={fillLines} />}
           </Notice>
         )}
         {draft.lines.map(({ original }, index) => (
@@ -110,8 +119,7 @@ export function TranslationEditor({
           variant="tonal"
           icon="translate"
           label={t`Choose another language`}
-          disabled={isDirty}
-          onPress={onChangeLanguage}
+          onPress={isDirty ? () => setIsDiscardDialogOpen(true) : onChangeLanguage}
         />
         {canRemove && (
           <Button
@@ -121,6 +129,12 @@ export function TranslationEditor({
           />
         )}
       </ScrollContent>
+      {isDiscardDialogOpen && (
+        <DiscardDialog
+          onDiscard={onChangeLanguage}
+          onCancel={() => setIsDiscardDialogOpen(false)}
+        />
+      )}
       <UnsavedChangesGuard hasChanges={isDirty && !isSaved} />
     </>
   );
