@@ -71,3 +71,24 @@ test("the template fills an empty service from welcome to sermon", async ({ page
   await getButton(page, "Use the template").click();
   await expect(page.getByTestId("set-item")).toContainText(["Welcome", "Sermon"]);
 });
+
+test("songs join a template after the opening prayer, or where the user chooses", async ({
+  page,
+}) => {
+  await createService(page, "Evening");
+  await getButton(page, "Use the template").click();
+  await expect(page.getByTestId("set-item")).toHaveCount(8);
+  await getButton(page, "Add song").click();
+  await getButton(page, /^Amazing Grace/).click();
+  await getButton(page, "After “Amazing Grace”").click();
+  await page.getByRole("radio", { name: "After “Sermon”" }).click();
+  await getButton(page, /^धन्यवाद/).click();
+  await expect(page.getByTestId("set-item")).toContainText([
+    "Opening prayer",
+    "Amazing Grace",
+    "Testimonies",
+    "Sermon",
+    "धन्यवाद",
+    "Closing prayer",
+  ]);
+});

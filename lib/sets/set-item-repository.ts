@@ -47,11 +47,3 @@ export function reorderSetItems(
     [JSON.stringify(orderedItemIds)],
   );
 }
-
-export async function getNextPosition(reader: SqlReader, setlistId: string): Promise<number> {
-  const [row] = await reader.query<{ position: number | null }>(
-    "SELECT max(position) + 1 AS position FROM setItems WHERE setlistId = ?",
-    [setlistId],
-  );
-  return row?.position ?? 0;
-}

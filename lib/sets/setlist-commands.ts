@@ -1,34 +1,37 @@
+import { insertItems } from "@worship/core/sets/service-template";
 import type { SetlistDetails } from "@worship/core/sets/set-forms";
-import type { SetItemFields } from "@worship/core/sets/setlist";
+import type { SetItem, SetItemFields } from "@worship/core/sets/setlist";
 import { randomUUID } from "expo-crypto";
 import { copyCues } from "../stage/cue-repository";
 import type { Database, Transaction } from "../storage/database";
-import { getNextPosition, listSetItems, saveSetItems } from "./set-item-repository";
+import { listSetItems, reorderSetItems, saveSetItems } from "./set-item-repository";
 import { saveSetlist } from "./setlist-repository";
 
-async function insertItemsAtEnd(
-  transaction: Transaction,
-  setlistId: string,
-  itemFields: readonly SetItemFields[],
-): Promise<void> {
-  const firstPosition = await getNextPosition(transaction, setlistId);
-  const items = itemFields.map((fields, index) => ({
+function createSetItems(setlistId: string, itemFields: readonly SetItemFields[]): SetItem[] {
+  return itemFields.map((fields, position) => ({
     ...fields,
     id: randomUUID(),
     setlistId,
-    position: firstPosition + index,
+    position,
   }));
-  await saveSetItems(transaction, items);
 }
 
-export function appendSetItems(
+/** Inserts items at `index`, or at the default index that findInsertionIndex returns. */
+export function addSetItems(
   database: Database,
   setlistId: string,
   itemFields: readonly SetItemFields[],
+  index?: number,
 ): Promise<void> {
-  return database.write(["setItems"], (transaction) =>
-    insertItemsAtEnd(transaction, setlistId, itemFields),
-  );
+  return database.write(["setItems"], async (transaction) => {
+    const newItems = createSetItems(setlistId, itemFields);
+    const orderedItems = insertItems(await listSetItems(transaction, setlistId), newItems, index);
+    await saveSetItems(transaction, newItems);
+    await reorderSetItems(
+      transaction,
+      orderedItems.map(({ id }) => id),
+    );
+  });
 }
 
 async function insertSetlist(
@@ -38,7 +41,7 @@ async function insertSetlist(
 ): Promise<string> {
   const id = randomUUID();
   await saveSetlist(transaction, { ...details, id, createdAt: new Date().toISOString() });
-  await insertItemsAtEnd(transaction, id, itemFields);
+  await saveSetItems(transaction, createSetItems(id, itemFields));
   return id;
 }
 

@@ -11,6 +11,8 @@ interface ChipProps extends Omit<TouchableProps, "children" | "style"> {
   readonly isSelected?: boolean;
   readonly icon?: IconName;
   readonly trailingIcon?: IconName;
+  /** Truncates a longer label. */
+  readonly numberOfLines?: number;
 }
 
 /** A 32-high chip inside a full-size touch target. A selected chip shows a tick. */
@@ -19,6 +21,7 @@ export function Chip({
   isSelected = false,
   icon,
   trailingIcon,
+  numberOfLines,
   ...props
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -28,7 +31,7 @@ export function Chip({
     <Touchable {...props} pressedScale={PRESSED_SCALES.button} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
-        <Text variant="button" color={color} style={styles.label}>
+        <Text variant="button" color={color} numberOfLines={numberOfLines} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}

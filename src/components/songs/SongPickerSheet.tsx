@@ -1,13 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
-import { SPACING } from "@worship/tokens";
-import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { useSongSearch } from "@/lib/songs/use-songs";
-import { SearchField } from "../forms/SearchField";
+import type { ReactNode } from "react";
+import { useSongSummaries } from "@/lib/songs/use-songs";
 import { Sheet } from "../overlays/Sheet";
 import { EmptyState } from "../states/EmptyState";
 import { QueryView } from "../states/QueryView";
-import { SongList } from "./SongList";
+import { SongBrowser } from "./SongBrowser";
 
 interface SongPickerSheetProps {
   readonly title: string;
@@ -23,31 +20,18 @@ export function SongPickerSheet({
   onClose,
 }: SongPickerSheetProps): ReactNode {
   const { t } = useLingui();
-  const [query, setQuery] = useState("");
-  const search = useSongSearch(query);
+  const summariesQuery = useSongSummaries();
   return (
     <Sheet hasOwnList title={title} footer={footer} onClose={onClose}>
-      <View style={styles.search}>
-        <SearchField
-          label={t`Search songs`}
-          placeholder={t`Title, lyrics or number`}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
-      <QueryView query={search}>
+      <QueryView query={summariesQuery}>
         {(songs) =>
           songs.length > 0 ? (
-            <SongList songs={songs} scrollResetKey={query} onPressSong={onPickSong} />
+            <SongBrowser allSongs={songs} onPressSong={onPickSong} />
           ) : (
             <EmptyState
               icon="music-note-off-outline"
               title={t`No songs found`}
-              message={
-                query
-                  ? t`Try fewer words, or a line you remember.`
-                  : t`Add songs in the Library first.`
-              }
+              message={t`Add songs in the Library first.`}
             />
           )
         }
@@ -55,7 +39,3 @@ export function SongPickerSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-});

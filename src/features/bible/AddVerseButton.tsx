@@ -3,7 +3,7 @@ import type { Reference } from "@worship/core/bible/reference";
 import { createVerseItemFields } from "@worship/core/bible/verse-set-item";
 import { type ReactNode, useState } from "react";
 import type { ServicePlan } from "@/lib/sets/service-plan";
-import { appendSetItems } from "@/lib/sets/setlist-commands";
+import { addSetItems } from "@/lib/sets/setlist-commands";
 import { useDatabase } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { VersePickerSheet } from "@/src/components/bible/VersePickerSheet";
@@ -14,7 +14,7 @@ export function AddVerseButton({ plan }: { plan: ServicePlan }): ReactNode {
   const database = useDatabase();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const addVerse = (reference: Reference, translationId?: string): void =>
-    void appendSetItems(database, plan.setlist.id, [
+    void addSetItems(database, plan.setlist.id, [
       createVerseItemFields(reference, i18n.locale, translationId),
     ]).catch(reportWriteFailure);
   return (

@@ -8,10 +8,10 @@ import { ListDetail } from "@/src/components/layout/ListDetail";
 import { Screen } from "@/src/components/layout/Screen";
 import { TabHeader } from "@/src/components/layout/TabHeader";
 import { useIsWide } from "@/src/components/layout/use-is-wide";
+import { SongBrowser } from "@/src/components/songs/SongBrowser";
 import { QueryView } from "@/src/components/states/QueryView";
 import { AddSongsSheet } from "./AddSongsSheet";
 import { EmptyLibrary } from "./EmptyLibrary";
-import { SongBrowser } from "./SongBrowser";
 import { SongDetail } from "./SongDetail";
 
 function openSongScreen(songId: string): void {

@@ -1,41 +1,29 @@
 import { useLingui } from "@lingui/react/macro";
+import { createTemplateItems } from "@worship/core/sets/service-template";
 import { createSetItemFields, type SetItemFields } from "@worship/core/sets/setlist";
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ServicePlan } from "@/lib/sets/service-plan";
-import { appendSetItems } from "@/lib/sets/setlist-commands";
-import { createSongItemFields } from "@/lib/sets/song-item";
-import { getSong } from "@/lib/songs/song-repository";
+import { addSetItems } from "@/lib/sets/setlist-commands";
+import { useSettings } from "@/lib/settings/use-settings";
 import { useDatabase } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { Button } from "@/src/components/controls/Button";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
-import { SongPickerSheet } from "@/src/components/songs/SongPickerSheet";
-import { Text } from "@/src/components/text/Text";
-import { createTemplateItems } from "./service-template";
+import { AddSongSheet } from "./AddSongSheet";
 import { SetItemSheet } from "./SetItemSheet";
 
 const NEW_SEGMENT = createSetItemFields({ type: "segment", label: "", durationSec: 300 });
 
 export function AddItemActions({ plan }: { plan: ServicePlan }): ReactNode {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const database = useDatabase();
+  const language = useSettings((settings) => settings.uiLang);
   const [openSheet, setOpenSheet] = useState<"song" | "segment" | null>(null);
-  const [pickerStatus, setPickerStatus] = useState("");
-  const closeSheet = (): void => {
-    setOpenSheet(null);
-    setPickerStatus("");
-  };
+  const closeSheet = (): void => setOpenSheet(null);
   const addItems = (items: readonly SetItemFields[]): Promise<void> =>
-    appendSetItems(database, plan.setlist.id, items);
-  const addSong = async (songId: string): Promise<void> => {
-    const song = await getSong(database, songId);
-    if (!song) throw new Error(`No song has id "${songId}"`);
-    const { title } = song;
-    await addItems([await createSongItemFields(database, song)]);
-    setPickerStatus(t`Added “${title}”`);
-  };
+    addSetItems(database, plan.setlist.id, items);
 
   return (
     <View style={styles.actions}>
@@ -57,30 +45,10 @@ export function AddItemActions({ plan }: { plan: ServicePlan }): ReactNode {
           variant="outlined"
           icon="format-list-bulleted"
           label={t`Use the template`}
-          onPress={() => void addItems(createTemplateItems(i18n)).catch(reportWriteFailure)}
+          onPress={() => void addItems(createTemplateItems(language)).catch(reportWriteFailure)}
         />
       )}
-      {openSheet === "song" && (
-        <SongPickerSheet
-          title={t`Add song`}
-          footer={
-            <>
-              <Text
-                aria-live="polite"
-                variant="button"
-                color="success"
-                numberOfLines={2}
-                style={styles.status}
-              >
-                {pickerStatus}
-              </Text>
-              <Button label={t`Done`} onPress={closeSheet} />
-            </>
-          }
-          onPickSong={(songId) => void addSong(songId).catch(reportWriteFailure)}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === "song" && <AddSongSheet plan={plan} onClose={closeSheet} />}
       {openSheet === "segment" && (
         <SetItemSheet
           title={t`Add segment`}
@@ -94,6 +62,5 @@ export function AddItemActions({ plan }: { plan: ServicePlan }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  status: { flex: 1, alignSelf: "center" },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 });

@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { SetItemFields, Setlist } from "@worship/core/sets/setlist";
 import type { Song } from "@worship/core/songs/song";
 import { type ReactNode, useState } from "react";
-import { appendSetItems } from "@/lib/sets/setlist-commands";
+import { addSetItems } from "@/lib/sets/setlist-commands";
 import { createSongItemFields } from "@/lib/sets/song-item";
 import { useSetlistSummaries } from "@/lib/sets/use-setlists";
 import { useDatabase } from "@/lib/storage/use-database";
@@ -32,7 +32,7 @@ export function AddToSetlistSheet({ getItems, onClose }: AddToSetlistSheetProps)
     onClose();
   };
   const addition = useMutation({
-    mutationFn: async (setlist: Setlist) => appendSetItems(database, setlist.id, await getItems()),
+    mutationFn: async (setlist: Setlist) => addSetItems(database, setlist.id, await getItems()),
     onSuccess: (_, { name }) => confirmAddition(name),
     onError: reportWriteFailure,
   });

@@ -1,20 +1,21 @@
 import { useLingui } from "@lingui/react/macro";
 import { suggestServiceDate } from "@worship/core/sets/service-dates";
+import { createTemplateItems, insertItems } from "@worship/core/sets/service-template";
 import type { SetlistDetails } from "@worship/core/sets/set-forms";
 import type { SetItemFields, Setlist } from "@worship/core/sets/setlist";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
 import { formatWeekday } from "@/lib/i18n/format-date";
 import { createSetlist } from "@/lib/sets/setlist-commands";
+import { useSettings } from "@/lib/settings/use-settings";
 import { useDatabase } from "@/lib/storage/use-database";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
-import { createTemplateItems } from "./service-template";
 import { ServiceFormSheet } from "./ServiceFormSheet";
 
 interface NewServiceSheetProps {
   /** The existing setlists, which suggest the date and start time. */
   readonly setlists: readonly Setlist[];
-  /** Items that the service starts with, after the template's. */
+  /** Items that the service starts with, besides the template's. */
   readonly getItems?: () => Promise<readonly SetItemFields[]>;
   readonly onCreated: (setlistId: string, name: string) => void;
   readonly onClose: () => void;
@@ -28,14 +29,15 @@ export function NewServiceSheet({
 }: NewServiceSheetProps): ReactNode {
   const { t, i18n } = useLingui();
   const database = useDatabase();
+  const language = useSettings((settings) => settings.uiLang);
   const [usesTemplate, setUsesTemplate] = useState(false);
   const serviceDate = suggestServiceDate(setlists, new Date());
   const weekday = formatWeekday(i18n, parseISO(serviceDate));
   const saveService = async (details: SetlistDetails): Promise<void> => {
-    const items = [
-      ...(usesTemplate ? createTemplateItems(i18n) : []),
-      ...((await getItems?.()) ?? []),
-    ];
+    const items = insertItems(
+      usesTemplate ? createTemplateItems(language) : [],
+      (await getItems?.()) ?? [],
+    );
     onCreated(await createSetlist(database, details, items), details.name);
   };
   return (

@@ -13,10 +13,10 @@ import { getLanguageName } from "@worship/core/text/ui-language";
 import { SPACING } from "@worship/tokens";
 import { memo, type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Chip } from "@/src/components/controls/Chip";
-import { IconButton } from "@/src/components/controls/IconButton";
-import { ChoiceSheet } from "@/src/components/overlays/ChoiceSheet";
-import { useLibrarySettings } from "./use-library-settings";
+import { useLibrarySettings } from "@/lib/songs/use-library-settings";
+import { Chip } from "../controls/Chip";
+import { IconButton } from "../controls/IconButton";
+import { ChoiceSheet } from "../overlays/ChoiceSheet";
 
 interface SongFilterBarProps {
   readonly songs: readonly SongSummary[];

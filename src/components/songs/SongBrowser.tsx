@@ -4,14 +4,14 @@ import { filterSongs, NO_SONG_FILTERS, sortSongs } from "@worship/core/songs/son
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLibrarySettings } from "@/lib/songs/use-library-settings";
 import { useSongSearch } from "@/lib/songs/use-songs";
-import { Button } from "@/src/components/controls/Button";
-import { SearchField } from "@/src/components/forms/SearchField";
-import { SongList } from "@/src/components/songs/SongList";
-import { EmptyState } from "@/src/components/states/EmptyState";
-import { QueryView } from "@/src/components/states/QueryView";
+import { Button } from "../controls/Button";
+import { SearchField } from "../forms/SearchField";
+import { EmptyState } from "../states/EmptyState";
+import { QueryView } from "../states/QueryView";
 import { SongFilterBar } from "./SongFilterBar";
-import { useLibrarySettings } from "./use-library-settings";
+import { SongList } from "./SongList";
 
 interface SongBrowserProps {
   readonly allSongs: readonly SongSummary[];

@@ -1,6 +1,6 @@
 import { SONG_SORT_ORDERS } from "@worship/core/songs/song-list";
 import * as v from "valibot";
-import { createSettingsStore } from "@/lib/settings/create-settings-store";
+import { createSettingsStore } from "../settings/create-settings-store";
 
 export const useLibrarySettings = createSettingsStore(
   "library",
