@@ -22,6 +22,8 @@ async function exportWeb(entryDirectory: string, expoArguments: readonly string[
     swDest: path.join(outputDirectory, "service-worker.js"),
     navigateFallback: "/index.html",
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
+    // A file whose name has its content hash needs no revision in the precache manifest.
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     inlineWorkboxRuntime: true,
     sourcemap: false,
     clientsClaim: true,

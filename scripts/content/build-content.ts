@@ -21,6 +21,9 @@ const MANIFESTS_DIRECTORY = "scripts/content/sources";
 const INPUTS_FILE_NAME = ".inputs";
 const FINGERPRINT_FILE_NAME = ".fingerprint";
 
+/** Lists every content path, so that the app can test for a file without loading the asset table. */
+const PATH_LIST_FILE = path.join(GENERATED_DIRECTORY, "paths.json");
+
 /** Files up to this size are compared by content, so that a git checkout does not force a rebuild. */
 const MAX_HASHED_FILE_BYTES = 64 * 1024;
 
@@ -113,10 +116,18 @@ async function prepareSources(sources: readonly PinnedSource[]): Promise<boolean
   }
 }
 
+function writePathList(): void {
+  const contentPaths = listFiles(GENERATED_DIRECTORY)
+    .filter((filePath) => !path.basename(filePath).startsWith("."))
+    .map((filePath) => path.relative(GENERATED_DIRECTORY, filePath).replaceAll(path.sep, "/"));
+  writeFileSync(PATH_LIST_FILE, JSON.stringify(contentPaths));
+}
+
 /** With `--strict`, which a store build uses, a missing source fails the build. */
 async function buildContent(): Promise<void> {
   const stepFiles = listModules<{ step: ContentStep }>(STEPS_DIRECTORY);
-  if (stepFiles.every(({ name }) => isCompleteAndUnchanged(name))) return;
+  if (existsSync(PATH_LIST_FILE) && stepFiles.every(({ name }) => isCompleteAndUnchanged(name)))
+    return;
 
   // The ES module hooks take a worker thread to start, so only a run that imports steps registers them.
   (await import("tsx/esm/api")).register();
@@ -128,7 +139,9 @@ async function buildContent(): Promise<void> {
   );
   const isComplete = await prepareSources(steps.flatMap(({ step }) => step.pinnedSources ?? []));
   if (!isComplete && process.argv.includes("--strict")) process.exit(1);
+  rmSync(PATH_LIST_FILE, { force: true });
   for (const { name, step } of steps) await runStep(name, step);
+  writePathList();
 }
 
 void buildContent();

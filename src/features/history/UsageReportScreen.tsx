@@ -1,7 +1,7 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useMutation } from "@tanstack/react-query";
-import type { SongUsage } from "@worship/core/history/usage-report";
+import { formatUsageReport, type SongUsage } from "@worship/core/history/usage-report";
 import { formatIsoDate } from "@worship/core/sets/service-dates";
 import { MAX_WIDTHS, SPACING } from "@worship/tokens";
 import { subMonths } from "date-fns/subMonths";
@@ -48,8 +48,7 @@ export function UsageReportScreen(): ReactNode {
   });
   const reportExport = useMutation({
     mutationFn: async () => {
-      const { formatUsageReport } = await import("@worship/core/history/usage-report");
-      const csv = formatUsageReport(usagesQuery.data ?? [], [
+      const csv = await formatUsageReport(usagesQuery.data ?? [], [
         t`Title`,
         t`Artist`,
         t`Hymn number`,

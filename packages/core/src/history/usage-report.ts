@@ -1,4 +1,3 @@
-import Papa from "papaparse";
 import { getDirectiveValue } from "../chart/chart-content";
 import { parseChart } from "../chart/parse-chart";
 import type { Song } from "../songs/song";
@@ -16,10 +15,12 @@ const BYTE_ORDER_MARK = "\uFEFF";
 const FORMULA_START_PATTERN = /^[=+\-@\t\r]/;
 
 /** `headings` name: title, artist, hymn number, CCLI number, copyright, use count and dates. */
-export function formatUsageReport(
+export async function formatUsageReport(
   usages: readonly SongUsage[],
   headings: readonly string[],
-): string {
+): Promise<string> {
+  // A static import here and in the CSV importer would put Papa Parse in the first load.
+  const { default: Papa } = await import("papaparse");
   const rows = usages.map(({ song, serviceDates }) => {
     const chart = parseChart(song.body);
     return [
