@@ -21,3 +21,14 @@ test.each([
     expect(getTree()).toMatchObject({ type: "Modal", children: [{ type: expectedType }] });
   },
 );
+
+test("only the covered Modal is hidden from screen readers", async () => {
+  Platform.OS = "web";
+  const { getTree } = await renderComponent(() =>
+    createElement(OverlayWindow, null, createElement(OverlayWindow)),
+  );
+  expect(getTree()).toMatchObject({
+    props: { "aria-hidden": true },
+    children: [{ props: { "aria-hidden": false } }],
+  });
+});

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use } from "react";
+import { createContext, type ReactNode, use, useEffect, useState } from "react";
 import { Modal, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 
@@ -10,7 +10,8 @@ export interface OverlayWindowProps {
   readonly children: ReactNode;
 }
 
-const IsInsideModalContext = createContext(false);
+/** Tells the enclosing Modal whether an overlay covers it. Null outside a Modal. */
+const SetIsCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
 
 /**
  * Shows `children` above the app. When a Modal unmounts together with one nested in it, iOS
@@ -24,7 +25,14 @@ export function OverlayWindow({
   onClose,
   children,
 }: OverlayWindowProps): ReactNode {
-  const isNested = use(IsInsideModalContext);
+  const setIsParentCovered = use(SetIsCoveredContext);
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+
+  const isNested = setIsParentCovered !== null;
   if (Platform.OS === "ios" && isNested && !opensSystemScreen)
     return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
@@ -33,10 +41,11 @@ export function OverlayWindow({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
-      <IsInsideModalContext value>{children}</IsInsideModalContext>
+      <SetIsCoveredContext value={setIsCovered}>{children}</SetIsCoveredContext>
     </Modal>
   );
 }
