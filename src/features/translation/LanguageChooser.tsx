@@ -5,6 +5,7 @@ import type { LyricTranslation } from "@worship/core/translation/lyric-translati
 import { romanizeLyrics } from "@worship/core/translation/romanize-lyrics";
 import { type ReactNode, useState } from "react";
 import { deviceTranslator } from "@/lib/translation/device-translator";
+import type { TranslationAvailability } from "@/lib/translation/translator-types";
 import { Button } from "@/src/components/controls/Button";
 import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
@@ -39,10 +40,11 @@ export function LanguageChooser({ source, originals, onDraft }: LanguageChooserP
         translation: machineLines[index] ?? "",
       })),
     });
-  const selectLanguage = (target: string, hasTranslator: boolean): void =>
-    hasTranslator
-      ? translation.mutate(target, { onSuccess: (lines) => openDraft(target, lines) })
-      : openDraft(target, []);
+  const selectLanguage = (target: string, availability: TranslationAvailability): void => {
+    if (availability === "unavailable") return openDraft(target, []);
+    setDownloadFraction(availability === "available" ? 1 : 0);
+    translation.mutate(target, { onSuccess: (lines) => openDraft(target, lines) });
+  };
 
   // Without a connection, a language's download neither finishes nor fails.
   const requestedTarget = translation.variables;
@@ -59,8 +61,15 @@ export function LanguageChooser({ source, originals, onDraft }: LanguageChooserP
     const message = isDownloading ? t`Downloading the language` : t`Translating on this device`;
     return (
       <ScrollContent>
-        <Notice message={message}>{manualEntryButton}</Notice>
-        {isDownloading ? <ProgressBar label={message} fraction={downloadFraction} /> : <Skeleton />}
+        <Notice message={message}>
+          {manualEntryButton}
+          <Button variant="text" label={t`Choose another language`} onPress={translation.reset} />
+        </Notice>
+        {isDownloading && downloadFraction > 0 ? (
+          <ProgressBar label={message} fraction={downloadFraction} />
+        ) : (
+          <Skeleton />
+        )}
       </ScrollContent>
     );
   }
@@ -97,7 +106,7 @@ export function LanguageChooser({ source, originals, onDraft }: LanguageChooserP
               key={target}
               name={t(name)}
               pair={{ source, target }}
-              onPress={(hasTranslator) => selectLanguage(target, hasTranslator)}
+              onPress={(availability) => selectLanguage(target, availability)}
             />
           ))}
       </RowSection>

@@ -11,7 +11,7 @@ import type { IconName } from "@/src/components/text/Icon";
 interface LanguageRowProps {
   readonly name: string;
   readonly pair: LanguagePair;
-  readonly onPress: (hasTranslator: boolean) => void;
+  readonly onPress: (availability: TranslationAvailability) => void;
 }
 
 const AVAILABILITY_LABELS: Record<
@@ -37,7 +37,7 @@ export function LanguageRow({ name, pair, onPress }: LanguageRowProps): ReactNod
       icon={icon}
       title={name}
       subtitle={isPending ? t`Checking` : t(text)}
-      onPress={() => onPress(availability !== "unavailable")}
+      onPress={() => onPress(availability)}
     />
   );
 }
