@@ -40,7 +40,7 @@ const darkColors: ThemeColors = {
   panel: "#2A2420",
   inset: "#484038",
   tonal: "#484038",
-  chip: "#3D3428",
+  chip: "#4C3F2A",
   divider: "#5A4F42",
   outline: "#998C7A",
   textStrong: "#F5E9D6",

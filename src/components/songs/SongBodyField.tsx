@@ -33,6 +33,7 @@ export function SongBodyField({ control }: { control: SongFormControl }): ReactN
       {canConvert && (
         <Notice message={t`Some chords are on their own lines, so they will not transpose.`}>
           <Button
+            variant="outlined"
             icon="auto-fix"
             label={t`Put chords in the lyrics`}
             onPress={() => setBody(convertChordsOverLyrics(body))}

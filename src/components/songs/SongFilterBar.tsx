@@ -109,6 +109,11 @@ export const SongFilterBar = memo(function SongFilterBar({
 });
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", paddingRight: SPACING.sm, paddingVertical: SPACING.xs },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
   chips: { gap: SPACING.sm, paddingLeft: SPACING.lg },
 });

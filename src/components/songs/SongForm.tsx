@@ -14,10 +14,10 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
-import { Button } from "../controls/Button";
 import { FormTextField } from "../forms/FormTextField";
 import { UnsavedChangesGuard } from "../forms/UnsavedChangesGuard";
 import { AppBar } from "../layout/AppBar";
+import { AppBarButton } from "../layout/AppBarButton";
 import { ScrollContent } from "../layout/ScrollContent";
 import { useIsWide } from "../layout/use-is-wide";
 import { SongBodyField } from "./SongBodyField";
@@ -94,7 +94,8 @@ export function SongForm({
   return (
     <>
       <AppBar title={title}>
-        <Button
+        <AppBarButton
+          icon="check"
           label={t`Save`}
           disabled={formState.isSubmitting || isSaved}
           onPress={() => void submitForm()}

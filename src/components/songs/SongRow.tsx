@@ -32,7 +32,7 @@ export const SongRow = memo(function SongRow({
       style={[styles.row, isSelected && styles.selected]}
     >
       <View style={styles.texts}>
-        <Text variant="title" color="textStrong" numberOfLines={2}>
+        <Text variant="title" color="textStrong" numberOfLines={3}>
           {song.title}
         </Text>
         {details ? (

@@ -11,10 +11,10 @@ import { shareFile } from "@/lib/device/share-file";
 import { listSongUsages } from "@/lib/sets/song-usage";
 import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
-import { Button } from "@/src/components/controls/Button";
 import { DateTimeField } from "@/src/components/forms/DateTimeField";
 import { FieldRow } from "@/src/components/forms/FieldRow";
 import { AppBar } from "@/src/components/layout/AppBar";
+import { AppBarButton } from "@/src/components/layout/AppBarButton";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Screen } from "@/src/components/layout/Screen";
 import { VirtualList } from "@/src/components/layout/VirtualList";
@@ -69,7 +69,8 @@ export function UsageReportScreen(): ReactNode {
   return (
     <Screen>
       <AppBar title={t`Song usage`}>
-        <Button
+        <AppBarButton
+          icon="export-variant"
           label={t`Export CSV`}
           disabled={!usagesQuery.data?.length}
           onPress={() => reportExport.mutate()}

@@ -56,7 +56,7 @@ export function SongKeyControls({
         />
       </View>
       <ChartViewToggle />
-      <View style={styles.row}>
+      <View style={[styles.row, styles.textButtons]}>
         <Button
           variant="text"
           icon={isExpanded ? "chevron-up" : "chevron-down"}
@@ -99,5 +99,6 @@ const styles = StyleSheet.create({
   },
   keyLine: { flexGrow: 1, flexBasis: 120, paddingLeft: SPACING.xs },
   fullWidth: { flexBasis: "100%" },
-  textButton: { marginVertical: -SPACING.sm, paddingHorizontal: SPACING.xs },
+  textButtons: { marginVertical: -SPACING.sm },
+  textButton: { paddingHorizontal: SPACING.xs },
 });

@@ -13,6 +13,7 @@ import { AppBar } from "@/src/components/layout/AppBar";
 import { navigateBack } from "@/src/components/layout/navigate-back";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { createLazyComponent } from "@/src/components/states/create-lazy-component";
+import { Notice } from "@/src/components/states/Notice";
 import { RecordView } from "@/src/components/states/RecordView";
 import { AddItemActions } from "./AddItemActions";
 import { ServiceHeading } from "./ServiceHeading";
@@ -37,6 +38,7 @@ function LoadedServiceEditor({
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   useAssistantSubject({ type: "setlist", id: setlistId });
+  const isEmpty = plan.items.length === 0;
   const closeMenu = (): void => setIsMenuOpen(false);
   return (
     <>
@@ -49,7 +51,7 @@ function LoadedServiceEditor({
         <Button
           icon="play"
           label={t`Perform`}
-          disabled={plan.items.length === 0}
+          disabled={isEmpty}
           onPress={() =>
             router.push({ pathname: "/setlist/[id]/perform", params: { id: setlistId } })
           }
@@ -58,8 +60,11 @@ function LoadedServiceEditor({
       <Animated.ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <View style={styles.column}>
           <ServiceHeading plan={plan} />
-          <SetItemList plan={plan} scrollRef={scrollRef} />
+          {isEmpty && (
+            <Notice message={t`This service is empty. Add songs and other parts below.`} />
+          )}
           <AddItemActions plan={plan} />
+          {!isEmpty && <SetItemList plan={plan} scrollRef={scrollRef} />}
           <FeatureSlot name="setlistFooter" props={{ plan }} />
         </View>
       </Animated.ScrollView>

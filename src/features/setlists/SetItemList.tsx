@@ -14,7 +14,6 @@ import { useDatabase } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { Button } from "@/src/components/controls/Button";
 import { useUndoableDelete } from "@/src/components/overlays/use-undoable-delete";
-import { Notice } from "@/src/components/states/Notice";
 import { Text } from "@/src/components/text/Text";
 import { SetItemRow } from "./SetItemRow";
 import { SetItemSheet } from "./SetItemSheet";
@@ -51,8 +50,6 @@ export function SetItemList({ plan: { setlist, items }, scrollRef }: SetItemList
   const removeItem = ({ id, label }: PlannedItem): void =>
     deleteRow({ table: "setItems", id, message: t`Removed “${label}”`, onDeleted: closeSheet });
 
-  if (items.length === 0)
-    return <Notice message={t`This service is empty. Add songs and other parts below.`} />;
   return (
     <View>
       <View style={styles.header}>

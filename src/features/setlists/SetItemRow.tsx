@@ -67,7 +67,7 @@ export function SetItemRow({
           </Text>
         </View>
         <View style={styles.texts}>
-          <Text variant="title" color="textStrong" numberOfLines={2}>
+          <Text variant="title" color="textStrong" numberOfLines={4}>
             {label}
           </Text>
           <Text variant="supporting" color="textMuted">

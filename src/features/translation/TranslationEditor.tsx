@@ -15,6 +15,7 @@ import { DiscardDialog } from "@/src/components/forms/DiscardDialog";
 import { FormTextField } from "@/src/components/forms/FormTextField";
 import { UnsavedChangesGuard } from "@/src/components/forms/UnsavedChangesGuard";
 import { AppBar } from "@/src/components/layout/AppBar";
+import { AppBarButton } from "@/src/components/layout/AppBarButton";
 import { navigateBack } from "@/src/components/layout/navigate-back";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
 import { showToast } from "@/src/components/overlays/toast";
@@ -75,7 +76,8 @@ export function TranslationEditor({
   return (
     <>
       <AppBar title={languageName}>
-        <Button
+        <AppBarButton
+          icon="check"
           label={t`Save`}
           disabled={isSaved}
           onPress={() => void handleSubmit(saveTranslation)().catch(reportWriteFailure)}
