@@ -1,8 +1,8 @@
 import type { TextRange, Translation } from "@worship/core/bible/bible";
 import { containsDevanagari, preventBreakBeforeDanda } from "@worship/core/text/devanagari";
-import { HIGHLIGHT_COLORS, HIGHLIGHT_TEXT_COLOR } from "@worship/tokens";
+import { HIGHLIGHT_COLORS, HIGHLIGHT_TEXT_COLOR, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
+import { Text as NativeText, type TextProps, type TextStyle, View } from "react-native";
 import { getFontFamily, getTextStyle } from "../text/text-style";
 import { useColors } from "../theme/use-theme";
 
@@ -12,7 +12,7 @@ export interface VerseTypography {
   readonly face?: "serif" | "sans";
 }
 
-interface VerseTextProps extends VerseTypography, Pick<TextProps, "style" | "numberOfLines"> {
+interface VerseTextProps extends VerseTypography, Pick<TextProps, "numberOfLines"> {
   readonly text: string;
   readonly translation: Pick<Translation, "lang" | "direction">;
   /** A verse number before the text. */
@@ -24,7 +24,7 @@ interface VerseTextProps extends VerseTypography, Pick<TextProps, "style" | "num
   readonly color?: string;
 }
 
-const POETRY_INDENT_SPACES = 5;
+const POETRY_INDENT_STYLES = { ltr: { marginLeft: SPACING.xl }, rtl: { marginRight: SPACING.xl } };
 const LABEL_SIZE_RATIOS = { latin: 0.75, devanagari: 0.92 };
 const MIN_LABEL_FONT_SIZE = 12;
 const MATCH_STYLE: TextStyle = {
@@ -33,18 +33,12 @@ const MATCH_STYLE: TextStyle = {
   textDecorationLine: "underline",
 };
 
-/** Indents each later line of poetry, to tell it from a line that wraps. */
-function indentPoetry(text: string): string {
-  return text.replace(/\n/g, `\n${"\u00A0".repeat(POETRY_INDENT_SPACES)}`);
-}
-
 /** Aligns text in the writing direction of its translation. */
 export function getDirectionStyle({ direction }: Pick<Translation, "direction">): TextStyle {
   return { writingDirection: direction, textAlign: direction === "rtl" ? "right" : "left" };
 }
 
-/** Scripture text in its translation's script and direction. */
-export function VerseText({
+function TextBlock({
   text: sourceText,
   translation,
   label,
@@ -56,7 +50,7 @@ export function VerseText({
   face = "serif",
   style,
   numberOfLines,
-}: VerseTextProps): ReactNode {
+}: VerseTextProps & Pick<TextProps, "style">): ReactNode {
   const colors = useColors();
   const text = preventBreakBeforeDanda(sourceText);
   const hasDevanagari = containsDevanagari(text);
@@ -89,7 +83,7 @@ export function VerseText({
     >
       {label ? <NativeText style={labelStyle}>{`${label}\u00A0\u00A0`}</NativeText> : null}
       {ranges.flatMap(([startIndex, endIndex], index) => [
-        indentPoetry(text.slice(ranges[index - 1]?.[1] ?? 0, startIndex)),
+        text.slice(ranges[index - 1]?.[1] ?? 0, startIndex),
         <NativeText
           key={startIndex}
           testID={rangeKind}
@@ -98,7 +92,46 @@ export function VerseText({
           {text.slice(startIndex, endIndex)}
         </NativeText>,
       ])}
-      {indentPoetry(text.slice(ranges.at(-1)?.[1] ?? 0))}
+      {text.slice(ranges.at(-1)?.[1] ?? 0)}
     </NativeText>
+  );
+}
+
+/** Returns the parts of `ranges` between two offsets, relative to `startOffset`. */
+function sliceRanges(
+  ranges: readonly TextRange[],
+  startOffset: number,
+  endOffset: number,
+): TextRange[] {
+  return ranges
+    .filter(([startIndex, endIndex]) => startIndex < endOffset && endIndex > startOffset)
+    .map(([startIndex, endIndex]) => [
+      Math.max(0, startIndex - startOffset),
+      endIndex - startOffset,
+    ]);
+}
+
+/**
+ * Scripture text in its translation's script and direction. The later lines of poetry form an
+ * indented block, so that a wrapped line keeps its indent.
+ */
+export function VerseText({ text, label, ranges = [], ...props }: VerseTextProps): ReactNode {
+  const breakIndex = text.indexOf("\n");
+  if (breakIndex < 0) return <TextBlock {...props} text={text} label={label} ranges={ranges} />;
+  return (
+    <View>
+      <TextBlock
+        {...props}
+        text={text.slice(0, breakIndex)}
+        label={label}
+        ranges={sliceRanges(ranges, 0, breakIndex)}
+      />
+      <TextBlock
+        {...props}
+        text={text.slice(breakIndex + 1)}
+        ranges={sliceRanges(ranges, breakIndex + 1, text.length)}
+        style={POETRY_INDENT_STYLES[props.translation.direction]}
+      />
+    </View>
   );
 }

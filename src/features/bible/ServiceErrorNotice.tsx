@@ -6,6 +6,8 @@ import { describeServiceError } from "./service-errors";
 
 interface ServiceErrorNoticeProps {
   readonly error: unknown;
+  /** Names what failed, when the screen does not. */
+  readonly subject?: string;
   /** Shown when `error` did not come from an online service. */
   readonly fallbackMessage?: string;
   readonly onRetry?: () => unknown;
@@ -13,20 +15,17 @@ interface ServiceErrorNoticeProps {
 
 export function ServiceErrorNotice({
   error,
+  subject,
   fallbackMessage,
   onRetry,
 }: ServiceErrorNoticeProps): ReactNode {
   const { t } = useLingui();
   const text = describeServiceError(error);
+  const message = text
+    ? `${t(text.title)}\n${t(text.message)}`
+    : (fallbackMessage ?? t`This could not be opened`);
   return (
-    <Notice
-      tone="error"
-      message={
-        text
-          ? `${t(text.title)}\n${t(text.message)}`
-          : (fallbackMessage ?? t`This could not be opened`)
-      }
-    >
+    <Notice tone="error" message={subject ? `${subject}: ${message}` : message}>
       {onRetry && (
         <Button variant="outlined" icon="refresh" label={t`Try again`} onPress={() => onRetry()} />
       )}

@@ -16,6 +16,7 @@ import { Section } from "@/src/components/layout/Section";
 import { ChoiceSheet } from "@/src/components/overlays/ChoiceSheet";
 import { Sheet } from "@/src/components/overlays/Sheet";
 import { Notice } from "@/src/components/states/Notice";
+import { Skeleton } from "@/src/components/states/Skeleton";
 
 interface ListeningSheetProps {
   readonly readerTranslation: Translation;
@@ -90,6 +91,7 @@ export function ListeningSheet({
         )
       }
     >
+      {!voices && <Skeleton />}
       {voices && ownVoices.length === 0 && (
         <Notice
           message={`${t`This device has no offline voice for ${languageName}.`} ${t(VOICE_INSTRUCTIONS)}`}

@@ -141,6 +141,7 @@ export function Reader({ library, isTab, request }: ReaderProps): ReactNode {
                 onlineParallelQuery.error && (
                   <ServiceErrorNotice
                     error={onlineParallelQuery.error}
+                    subject={parallelBible?.translation.abbreviation}
                     onRetry={onlineParallelQuery.refetch}
                   />
                 )
