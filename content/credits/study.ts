@@ -14,7 +14,7 @@ export const credits: Credit[] = [
   {
     name: {
       en: "Chapter summaries, reflections and Manna topics",
-      ne: "अध्यायका सारांश, मनन र मन्नाका विषय",
+      ne: "अध्यायका सारांश, मनन र मन्नका विषय",
       hi: "अध्यायों के सारांश, मनन और मन्ना के विषय",
     },
     licence: "MIT",

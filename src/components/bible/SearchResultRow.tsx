@@ -47,15 +47,17 @@ export function SearchResultRow({
           {title}
         </Text>
       ) : null}
-      <VerseText
-        text={text}
-        translation={translation}
-        scale={0.92}
-        lineSpacing={0.92}
-        ranges={findMatchRanges?.(text)}
-        rangeKind="match"
-        numberOfLines={findMatchRanges ? undefined : 1}
-      />
+      {text ? (
+        <VerseText
+          text={text}
+          translation={translation}
+          scale={0.92}
+          lineSpacing={0.92}
+          ranges={findMatchRanges?.(text)}
+          rangeKind="match"
+          numberOfLines={findMatchRanges ? undefined : 1}
+        />
+      ) : null}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { MAX_WIDTHS, RADII, SHADOWS, SIZES, SPACING } from "@worship/tokens";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
@@ -7,7 +7,7 @@ import { Touchable } from "../controls/Touchable";
 import { useBottomBarsHeight } from "../layout/BottomBar";
 import { Text } from "../text/Text";
 import { createThemedStyles } from "../theme/use-theme";
-import { hideToast, type ToastAction } from "./toast";
+import { hideToast, presentActiveToast, type ToastAction } from "./toast";
 
 /** Clears a sheet's footer, and the controls of a performance. */
 const MIN_BOTTOM_OFFSET = 80;
@@ -44,6 +44,8 @@ const TOAST_CONFIG: ToastConfig = { snackbar: (params) => <Snackbar {...params} 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const barsHeight = useBottomBarsHeight();
+  // The library reads bottomOffset only when a toast is shown.
+  useEffect(presentActiveToast, [barsHeight]);
   return (
     <Toast
       config={TOAST_CONFIG}

@@ -13,12 +13,16 @@ let activeToast: { message: string; action?: ToastAction; expiresAt: number } | 
 
 /** Shows the active toast in the topmost ToastHost. Needed after an overlay's host unmounts. */
 export function presentActiveToast(): void {
-  if (!activeToast || activeToast.expiresAt <= Date.now()) return;
+  const toast = activeToast;
+  if (!toast || toast.expiresAt <= Date.now()) return;
   Toast.show({
     type: "snackbar",
-    text1: activeToast.message,
-    visibilityTime: activeToast.expiresAt - Date.now(),
-    props: { action: activeToast.action },
+    text1: toast.message,
+    visibilityTime: toast.expiresAt - Date.now(),
+    props: { action: toast.action },
+    onHide: () => {
+      if (activeToast === toast) activeToast = null;
+    },
   });
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { useBibleLibrary } from "@/lib/bible/use-bible-library";
+import { AppBar } from "@/src/components/layout/AppBar";
 import { Screen } from "@/src/components/layout/Screen";
 import { QueryView } from "@/src/components/states/QueryView";
 import { Reader, type ReaderRequest } from "./reader/Reader";
@@ -23,9 +24,11 @@ function clearRequest(navigation: ParameterNavigation): void {
 }
 
 function ReaderScreen({ isTab, request }: { isTab: boolean; request: ReaderRequest }): ReactNode {
+  const libraryQuery = useBibleLibrary();
   return (
     <Screen isTab={isTab}>
-      <QueryView query={useBibleLibrary()}>
+      {!isTab && !libraryQuery.data && <AppBar />}
+      <QueryView query={libraryQuery}>
         {(library) => <Reader library={library} isTab={isTab} request={request} />}
       </QueryView>
     </Screen>

@@ -25,6 +25,7 @@ interface PlayerBarProps {
 }
 
 const CLOCK_INTERVAL_MS = 5000;
+const MAX_FONT_SCALE = 1.3;
 
 function TimeLeft({ deadline }: { deadline: number }): ReactNode {
   const { t } = useLingui();
@@ -35,7 +36,7 @@ function TimeLeft({ deadline }: { deadline: number }): ReactNode {
   }, []);
   const minutes = Math.max(1, Math.ceil((deadline - now) / 60_000));
   return (
-    <Text variant="label" color="textMuted">
+    <Text variant="label" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {t`Stops in ${minutes} min`}
     </Text>
   );
@@ -72,12 +73,17 @@ export function PlayerBar({
           onPress={() => onOpenReference(reference)}
           style={styles.status}
         >
-          <Text variant="button" color="textStrong" numberOfLines={2}>
+          <Text
+            variant="button"
+            color="textStrong"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {formatReference(reference, useReferenceLanguage(translation))}
           </Text>
           {deadline !== null && <TimeLeft key={deadline} deadline={deadline} />}
           {sleepTimer === "chapter-end" && (
-            <Text variant="label" color="textMuted">
+            <Text variant="label" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {t`End of chapter`}
             </Text>
           )}

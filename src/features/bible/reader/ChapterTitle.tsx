@@ -28,7 +28,9 @@ export function ChapterTitle({
   return (
     <View style={styles.title}>
       <Text variant="eyebrow" color="textMuted" style={styles.centered}>
-        {translations.map(({ name }) => name).join(" · ")}
+        {translations.length > 1
+          ? translations.map(({ abbreviation }) => abbreviation).join(" · ")
+          : translations[0].name}
       </Text>
       <Text
         role="heading"

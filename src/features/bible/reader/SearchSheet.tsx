@@ -7,11 +7,12 @@ import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import {
   type BibleLibrary,
+  findBible,
   findClosestLocalBible,
   listLocalBibles,
 } from "@/lib/bible/use-bible-library";
 import { SearchResults } from "@/src/components/bible/SearchResults";
-import { Chip } from "@/src/components/controls/Chip";
+import { ChoiceChips } from "@/src/components/controls/ChoiceChips";
 import { SearchField } from "@/src/components/forms/SearchField";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Section } from "@/src/components/layout/Section";
@@ -37,7 +38,8 @@ export function SearchSheet({
   const localBibles = listLocalBibles(library);
   // An online translation has no index, so one on the device is searched instead.
   const initialBible = findClosestLocalBible(library, readerBible);
-  const [bible, setBible] = useState(initialBible);
+  const [translationId, setTranslationId] = useState<string>();
+  const bible = findBible(library, translationId) ?? initialBible;
   const [query, setQuery] = useState(initialQuery);
   const examples = [t`John 3:16`, t`Psalm 23`, t`prodigal son`, t`eternal life`, t`Lord's Prayer`];
   const openTypedReference = (): void => {
@@ -56,25 +58,15 @@ export function SearchSheet({
           onChangeText={setQuery}
           onSubmitEditing={openTypedReference}
         />
-      </View>
-      <View role="radiogroup" aria-label={t`Choose a translation`}>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={[styles.gutter, styles.chips]}
-        >
-          {localBibles.map((option) => (
-            <Chip
-              key={option.translation.id}
-              role="radio"
-              aria-checked={option === bible}
-              isSelected={option === bible}
-              label={option.translation.abbreviation}
-              onPress={() => setBible(option)}
-            />
-          ))}
-        </ScrollView>
+        <ChoiceChips
+          label={t`Choose a translation`}
+          options={localBibles.map(({ translation }) => ({
+            value: translation.id,
+            label: translation.abbreviation,
+          }))}
+          value={bible.translation.id}
+          onChange={setTranslationId}
+        />
       </View>
       {query.trim() ? (
         <SearchResults
@@ -107,6 +99,5 @@ export function SearchSheet({
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: SPACING.lg },
-  chips: { gap: SPACING.sm },
   examples: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
 });

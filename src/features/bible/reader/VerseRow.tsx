@@ -88,7 +88,13 @@ export const VerseRow = memo(function VerseRow({
         style={[styles.verse, hasColumns && styles.columns, { backgroundColor }]}
       >
         {(isSpoken || isEmphasized) && (
-          <View style={[styles.marker, isSpoken && styles.spokenMarker]} />
+          <View
+            style={[
+              styles.marker,
+              isSpoken && styles.spokenMarker,
+              highlight && styles.markerBelowBadge,
+            ]}
+          />
         )}
         {row.cells.map((verses, index) => (
           <View key={index} style={hasColumns ? styles.cell : index > 0 && styles.stackedCell}>
@@ -108,7 +114,7 @@ export const VerseRow = memo(function VerseRow({
         )}
         {isBookmarked && (
           <View testID="bookmark" role="img" aria-label={t`Bookmark`} style={styles.bookmark}>
-            <Icon name="bookmark" size={16} color={textColor ? "outline" : "accent"} />
+            <Icon name="bookmark" size={14} color="accent" />
           </View>
         )}
       </Touchable>
@@ -157,9 +163,17 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.gold,
   },
+  markerBelowBadge: { top: 30 },
   spokenMarker: { backgroundColor: colors.primary },
   highlightBadge: { position: "absolute", top: 9, left: -5 },
-  bookmark: { position: "absolute", top: 0, right: -3 },
+  bookmark: {
+    position: "absolute",
+    top: 9,
+    right: -6,
+    padding: 2,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.page,
+  },
   note: {
     minHeight: SIZES.touchTarget,
     flexDirection: "row",

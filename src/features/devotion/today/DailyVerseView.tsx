@@ -81,10 +81,9 @@ export function DailyVerseView({ reference, reflection }: DailyVerse): ReactNode
       </QueryView>
       <View style={styles.actions}>
         <Button
-          variant="tonal"
           icon="book-open-variant"
           label={t`Read the chapter`}
-          style={styles.action}
+          style={styles.mainAction}
           onPress={() => openPassage(reference)}
         />
         <Button
@@ -116,5 +115,6 @@ export function DailyVerseView({ reference, reflection }: DailyVerse): ReactNode
 const styles = StyleSheet.create({
   column: { gap: SPACING.md },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  mainAction: { width: "100%" },
   action: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: SPACING.md },
 });
