@@ -142,13 +142,13 @@ test("a typed reference becomes a verse item of a service", async ({ page }) => 
 });
 
 test("a verse item is performed in the translation it was added from", async ({ page }) => {
-  await createService(page, "Saturday");
+  await createService(page, "Youth night");
   const serviceUrl = page.url();
   await page.goto("/bible?ref=PSA 23&translation=KJV");
   await getVerse(page, 1).click();
   await getButton(page, "Add to setlist").click();
-  await getButton(page.getByRole("dialog"), /^Saturday/).click();
-  await expect(page.getByRole("status")).toContainText("Saturday");
+  await getButton(page.getByRole("dialog"), /Youth night/).click();
+  await expect(page.getByRole("status")).toContainText("Youth night");
   await page.goto(serviceUrl);
   await getButton(page, "Perform").click();
   await expect(page.getByText("I shall not want")).toBeVisible();
