@@ -129,7 +129,7 @@ function completeSong(sourceChart: Chart, fileStem: string): CompletedSong {
     isNote ||
     isServiceTitle(fields.title) ||
     isSongCollection(chart, lyricLines) ||
-    hasUnsungText(lyricLines)
+    hasUnsungText([stated.title, ...lyricLines])
   )
     warnings.push({ code: "unlikely-song", lineNumber: 0 });
   return { fields, guessedFields, warnings };
@@ -182,6 +182,8 @@ export function createDraft(song: SourceSong, formatName: string, fileStem: stri
   );
   assertSongLength(fields.body.length, fields.title);
   if (song.isRecognized) warnings.push({ code: "recognized-text", lineNumber: 0 });
+  if (song.isNotes && !warnings.some(({ code }) => code === "unlikely-song"))
+    warnings.push({ code: "unlikely-song", lineNumber: 0 });
   return {
     fields,
     formatName,

@@ -40,6 +40,8 @@ export interface SourceSong {
   readonly guessedFields?: readonly GuessedField[];
   readonly changes?: readonly DraftChange[];
   readonly isRecognized?: boolean;
+  /** Whether the text is the readings and notes of a service sheet. */
+  readonly isNotes?: boolean;
 }
 
 export interface FormatContext {

@@ -9,6 +9,7 @@ import { convertToMode, type MusicalKey } from "../../music/key";
 import { getPitchClass, wrapPitchClass } from "../../music/note";
 import { splitSearchTerms } from "../../search/fold-text";
 import type { SongFields } from "../../songs/song";
+import { containsReading } from "../sheet/service-notes";
 import type { DraftWarning } from "../song-draft";
 
 /** Semitones above a major key's tonic at which its major and minor triads stand. */
@@ -37,8 +38,6 @@ const STRAY_CHORD_PATTERN = /(?:^| )[1-7]?([A-G][a-z\d#]*(?:\/[A-G][#b]?)?(?:\.\
 const CHORD_HOMOGRAPH_PATTERN = /^(?:A[mbs]?|Es?|[A-G](?:[ie]s|o))\.*$/;
 /** A tempo, or a heading after other words, which is left when a page's columns are read across. */
 const LAYOUT_RESIDUE_PATTERN = /\d BPM\b|[a-z,.'’] (?:Verse|Chorus|Bridge) \d:$/;
-const SCRIPTURE_REFERENCE_PATTERN = /^(?:Ps(?:alm)? \d|(?:[1-3] )?\S{2,14} \d{1,3}:\d)/;
-const MIN_SCRIPTURE_VERSE_COUNT = 3;
 
 /** Returns the share of `chords` that are triads of `key`. */
 export function measureKeyFit(chords: readonly Chord[], key: MusicalKey): number {
@@ -85,12 +84,11 @@ export function isUnlikelySong(lyricLines: readonly string[]): boolean {
   );
 }
 
-/** Returns whether `lyricLines` hold a numbered Bible reading or parts of the page's layout. */
+/** Returns whether `lyricLines` hold a Bible reading or parts of the page's layout. */
 export function hasUnsungText(lyricLines: readonly string[]): boolean {
-  const hasReading =
-    lyricLines.some((line) => SCRIPTURE_REFERENCE_PATTERN.test(line)) &&
-    lyricLines.filter((line) => /^\d{1,3} /.test(line)).length >= MIN_SCRIPTURE_VERSE_COUNT;
-  return hasReading || lyricLines.some((line) => LAYOUT_RESIDUE_PATTERN.test(line));
+  return (
+    containsReading(lyricLines) || lyricLines.some((line) => LAYOUT_RESIDUE_PATTERN.test(line))
+  );
 }
 
 /** Returns whether a chord stands among the words of `lyric`. A Portuguese line may start with "Em". */

@@ -9,6 +9,8 @@ const VOICE_CUE_PATTERN = new RegExp(
   `^ {0,8}\\((${VOICE_NAME}(?: ?(?:[+&/,]|and) ?${VOICE_NAME}){0,3})\\) *$`,
   "gim",
 );
+const ARRANGEMENT_NOTE_PATTERN =
+  /^(?:verse|chorus|pre-?chorus|bridge(?! o)|outro|interlude)\b(?! \d\d)|\b(?:intro|v\d|x\d|drums|downbeats|key change|transition)\b/i;
 const MAX_CUE_LENGTH = 60;
 
 /** Returns whether `text` is only an instruction to the band, such as "Hold G x 8 bars". */
@@ -24,6 +26,11 @@ export function isPerformanceCue(text: string): boolean {
     // Several chords are a chord row, which must transpose.
     words.filter((word) => parseChord(word)).length < 2
   );
+}
+
+/** Returns whether `text` speaks of the arrangement, as "Chorus all out" does, and so is no title. */
+export function isArrangementNote(text: string): boolean {
+  return ARRANGEMENT_NOTE_PATTERN.test(text);
 }
 
 /** Turns each line of `text` that only names who sings, such as "(Men)", into a comment. */

@@ -17,6 +17,7 @@ import {
   removeCcliFooter,
   type SheetFindings,
 } from "./page-furniture";
+import { splitTrailingNotes } from "./service-notes";
 import { isRunningOrder } from "./service-sheet";
 import { isNameList, parseFieldLine } from "./sheet-fields";
 import {
@@ -37,6 +38,7 @@ interface SheetOptions extends TitleOptions {
   readonly fallbackTitle?: string;
 }
 
+const PAGE_BREAK = "\n\f";
 /** OnSong users invent header names, and old sheets start with mail headers. */
 const CUSTOM_FIELD_PATTERN = /^\/?[A-Za-z][\w -]{1,24}:/;
 const NOTE_FIELD_PATTERN =
@@ -181,10 +183,29 @@ export function readSheetSong(pages: readonly string[], options: SheetOptions): 
   };
 }
 
-/** Reads the songs of free text in which form feeds divide pages. */
+function* readSongsAndNotes(
+  songs: readonly string[][],
+  options: SheetOptions,
+): Generator<FormatEntry> {
+  const noteTexts: string[] = [];
+  yield* mapRecords(songs, (pages) => {
+    const { songText, notesText } = splitTrailingNotes(pages.join(PAGE_BREAK));
+    if (notesText) noteTexts.push(notesText.replaceAll("\f", "").trim());
+    return readSheetSong(songText.split(PAGE_BREAK), options);
+  });
+  if (noteTexts.length > 0) yield { ...createTextSong({}, noteTexts.join("\n\n")), isNotes: true };
+}
+
+/**
+ * Reads the songs of free text in which form feeds divide pages. The readings and notes between
+ * several songs are collected in one last entry, so that they are neither sung nor lost.
+ */
 export async function readSheet(
   text: string,
   options: SheetOptions,
 ): Promise<Iterable<FormatEntry>> {
-  return mapRecords(await splitSongs(text, options), (pages) => readSheetSong(pages, options));
+  const songs = await splitSongs(text, options);
+  return songs.length > 1
+    ? readSongsAndNotes(songs, options)
+    : mapRecords(songs, (pages) => readSheetSong(pages, options));
 }

@@ -14,6 +14,10 @@ test.each([
   ["a new first verse", "\n\nSilent night\nVerse 1", "Silent night"],
   ["an intro", "\n\nSilent Night\nIntro: C G", "Silent Night"],
   ["its key", "\nSilent Night (C)", "Silent Night"],
+  ["a service label", "\nClosing song: Silent Night\nVerse 1", "Silent Night"],
+  ["a cue below it", "\n\nSilent night\nKeys intro\nVerse 1", "Silent night"],
+  ["no blank line above it", "\nSilent night\nVerse 1", "Silent night"],
+  ["a repetition", "\n\nSilent night\n\fSILENT NIGHT\nVerse 1", "Silent night"],
   ["capitals", "\nSILENT NIGHT\n\nVerse 1", "SILENT NIGHT"],
 ])("a title with %s starts a song on the same page", async (_, opening, expected) => {
   expect(await importTitles(`${FIRST_SONG}${opening}\n${SECOND_VERSE}`)).toEqual([
@@ -28,11 +32,14 @@ test("a note above a repeated first verse does not start a song", async () => {
   ]);
 });
 
-test("a cue at the top of a page does not start a song", async () => {
-  expect(await importTitles(`${FIRST_SONG}\n\fHold G X 8 BARS\nBridge\n${SECOND_VERSE}`)).toEqual([
-    "Amazing Grace",
-  ]);
-});
+test.each(["Hold G X 8 BARS", "CHORUS ALL OUT", "KEY CHANGE AT 3"])(
+  "the cue %j at the top of a page does not start a song",
+  async (cue) => {
+    expect(await importTitles(`${FIRST_SONG}\n\f${cue}\nBridge\n${SECOND_VERSE}`)).toEqual([
+      "Amazing Grace",
+    ]);
+  },
+);
 
 test("a cue is not a lyric", async () => {
   expect(getDraftLines(await importDraft(`${FIRST_SONG}\n(Repeat x2)`))).not.toContain(

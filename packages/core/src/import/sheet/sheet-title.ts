@@ -30,12 +30,19 @@ const SENTENCE_PATTERN = /^\S+(?: [a-z]\S*){4}/;
 const BAND_NAME_PATTERN = / (?:Worship|Music|Band)$/;
 const VERSION_PATTERN =
   /\d|\b(?:final|live|copy|alt\w*|acoustic|version|chords?|lyrics|chart|capo|key|edit\w*|english|nepali|hindi)\b/i;
+const SERVICE_LABEL_PATTERN =
+  /^(?:(?:opening|closing|offering|communion|response)(?: song| hymn)?|song \d) ?[:–-] +(?=\S)/i;
 const MAX_TITLE_LENGTH = 90;
 const MAX_HEADER_LINE_COUNT = 12;
 
 /** Returns the folded words of `text` between spaces, so that `includes` matches whole words. */
 export function getPhrase(text: string): string {
   return ` ${splitSearchTerms(text.replace(/\[[^[\]]*\]/g, "")).join(" ")} `;
+}
+
+/** Removes the song's part in the service from "Closing song: Title". */
+export function removeServiceLabel(text: string): string {
+  return text.replace(SERVICE_LABEL_PATTERN, "");
 }
 
 /** Splits "Title (G)", "Title - Key of G" and "Title [G, 72 bpm, 4/4]". */
@@ -134,7 +141,7 @@ export function findSheetTitle(
     .slice(startIndex, startIndex + 3)
     .map(getFieldText);
   const laterLines = lines.slice(startIndex + 1);
-  const { title, ...settings } = splitTitleSettings(text);
+  const { title, ...settings } = splitTitleSettings(removeServiceLabel(text));
   if (!title || title.length > MAX_TITLE_LENGTH || /[,;]$/.test(title) || !laterLines.some(Boolean))
     return null;
   if (

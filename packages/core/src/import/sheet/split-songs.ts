@@ -1,7 +1,9 @@
 import { createTimeSlicer } from "../../async/time-slicer";
-import { findSongStarts, isRunningOrder } from "./service-sheet";
+import { isArrangementNote } from "./performance-cues";
+import { isRunningOrder } from "./service-sheet";
 import { isSongContent, splitSheetLines } from "./sheet-lines";
 import { findSheetTitle, getPhrase, type SheetTitle, type TitleOptions } from "./sheet-title";
+import { findSongStarts } from "./song-starts";
 
 const MIN_SONG_LINE_COUNT = 4;
 const TITLE_SEARCH_LENGTH = 4000;
@@ -21,11 +23,21 @@ function isRunningOrderPage(page: string): boolean {
   return !lines.some(isSongContent) && isRunningOrder(lines);
 }
 
+/** Keeps the title at `titleIndex` on one page with its song, and drops a repetition of it. */
+function insertSongBreak(lines: string[], titleIndex: number): void {
+  const title = lines[titleIndex]!.trim();
+  lines[titleIndex] = `\f{new_song}\n${title}\n`;
+  for (let index = titleIndex + 1; index < lines.length; index++) {
+    lines[index] = isSameTitle(lines[index]!, title) ? "" : lines[index]!.replace("\f", "");
+    if (lines[index]!.trim()) return;
+  }
+}
+
 /** Starts a page at each title that only the songs' structure reveals, and sets that title apart. */
 async function insertSongBreaks(text: string): Promise<string> {
   const lines = text.replaceAll("\f", "\n\f").split("\n");
   const startIndexes = await findSongStarts(lines);
-  for (const index of startIndexes) lines[index] = `\f{new_song}\n${lines[index]!.trim()}\n`;
+  for (const index of startIndexes) insertSongBreak(lines, index);
   return startIndexes.length > 0 ? lines.join("\n") : text;
 }
 
@@ -46,7 +58,9 @@ export async function splitSongs(text: string, options: TitleOptions): Promise<s
     const title = findPageTitle(page, options);
     const startsSong =
       (/^\s*title ?:/i.test(page) ||
-        (title?.isDistinct && !isSameTitle(title.metadata.title, songTitle))) &&
+        (title?.isDistinct &&
+          !isArrangementNote(title.metadata.title) &&
+          !isSameTitle(title.metadata.title, songTitle))) &&
       Math.min(countLines(page), countLines(songPages[songPages.length - 1]!)) >=
         MIN_SONG_LINE_COUNT;
     if (startsSong || /^\s*\{new_song\}/.test(page)) {
