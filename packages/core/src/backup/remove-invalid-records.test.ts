@@ -14,17 +14,25 @@ test("a released backup keeps every record", async () => {
 });
 
 test.each([
-  ["songs", "tags", "[1]"],
-  ["songs", "updatedAt", "yesterday"],
-  ["setlists", "serviceDate", "2027-02-31"],
-  ["setItems", "servingPeople", "[{}]"],
+  ["songs", "tags", "[1]", "[]"],
+  ["songs", "updatedAt", "yesterday", "1970-01-01T00:00:00.000Z"],
+  ["annotations", "createdAt", undefined, "1970-01-01T00:00:00.000Z"],
+  ["setlists", "serviceDate", "2027-02-31", null],
+  ["setItems", "servingPeople", "[{}]", "[]"],
+  ["readingPlans", "completedDays", "[0,", "[]"],
+  ["flashcards", "schedule", '{"dueAt":1}', null],
+  ["chats", "context", "John 3", null],
+  ["messages", "sources", "null", "[]"],
+  ["messages", "details", '{"answer":{}}', null],
+])("a row of %s whose %s is %s is kept with %s", async (table, column, value, expected) => {
+  const { tables } = await removeInvalidRecords(replaceValue(table, column, value));
+  expect(tables).toEqual(replaceValue(table, column, expected).tables);
+});
+
+test.each([
+  ["songs", "body", null],
   ["readingPlans", "days", '["TIT 1"]'],
-  ["readingPlans", "completedDays", "[0,"],
   ["flashcards", "subject", '{"deck":"verses"}'],
-  ["flashcards", "schedule", '{"dueAt":1}'],
-  ["chats", "context", "John 3"],
-  ["messages", "sources", "null"],
-  ["messages", "details", '{"answer":{}}'],
   ["mixerProfiles", "brand", "unknown"],
   ["keyboardPresets", "sound", "[1]"],
   ["cues", "action", '[{"type":"mute","mixerId":"mixer-1","strip":"piano","isMuted":true}]'],
@@ -35,8 +43,11 @@ test.each([
 });
 
 test("rows that depend on an invalid row are counted with it", async () => {
-  const backup = await removeInvalidRecords(replaceValue("chats", "context", "{"));
-  expect(backup).toMatchObject({ invalidRecordCount: 2, tables: { chats: [], messages: [] } });
+  const backup = await removeInvalidRecords(replaceValue("cameras", "port", 0));
+  expect(backup).toMatchObject({
+    invalidRecordCount: 2,
+    tables: { cameras: [], cameraPresets: [] },
+  });
 });
 
 test("a settings store that is not JSON is left out", async () => {

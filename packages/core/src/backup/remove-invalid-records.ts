@@ -18,6 +18,12 @@ const FOREIGN_KEYS = Object.entries({
   presetId: "keyboardPresets",
 });
 
+/** Returns `row` with the schema's fallbacks applied, or null when a column without one is invalid. */
+function parseRow(schema: v.GenericSchema, row: BackupRow): BackupRow | null {
+  const result = v.safeParse(schema, row);
+  return result.success ? { ...row, ...(result.output as BackupRow) } : null;
+}
+
 /**
  * Leaves out each record that fails its schema, and each row that depends on one. Refusing the
  * whole backup would let one bad row cost the user their library.
@@ -35,8 +41,8 @@ export async function removeInvalidRecords(content: BackupContent): Promise<Vali
     );
   for (const [table, schema] of Object.entries(ROW_SCHEMAS)) {
     const rows = content.tables[table] ?? [];
-    const validity = await mapInTimeSlices(rows, (row) => v.is(schema, row) && hasParents(row));
-    const validRows = rows.filter((_, index) => validity[index]);
+    const parsedRows = await mapInTimeSlices(rows, (row) => parseRow(schema, row));
+    const validRows = parsedRows.filter((row) => row !== null).filter(hasParents);
     tables[table] = validRows;
     idsByTable.set(table, new Set(validRows.map(({ id }) => id)));
     invalidRecordCount += rows.length - validRows.length;

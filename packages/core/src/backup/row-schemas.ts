@@ -13,8 +13,15 @@ import {
   timestampSchema,
 } from "./json-schemas";
 
+/** Accepts JSON text whose value passes `valueSchema`, and leaves it as text. */
 function createJsonSchema(valueSchema: v.GenericSchema): v.GenericSchema {
-  return v.pipe(v.string(), v.parseJson(), valueSchema);
+  const parsingSchema = v.pipe(v.string(), v.parseJson(), valueSchema);
+  return v.custom((json) => v.is(parsingSchema, json));
+}
+
+/** A value that fails `schema` becomes null. */
+function createNullableSchema(schema: v.GenericSchema): v.GenericSchema {
+  return v.fallback(v.nullable(schema), null);
 }
 
 function createRangeSchema(min: number, max: number): v.GenericSchema {
@@ -24,11 +31,15 @@ function createRangeSchema(min: number, max: number): v.GenericSchema {
 const text = v.string();
 const id = v.pipe(text, v.nonEmpty());
 const number = v.number();
-const nullableText = v.nullable(text);
-const textList = createJsonSchema(v.array(text));
 const isoDate = v.pipe(text, v.check(isIsoDate));
 const port = createRangeSchema(1, 65535);
 const midiChannel = createRangeSchema(1, 16);
+
+// An invalid secondary column takes a default, so that it does not cost the user the row's text.
+const nullableText = createNullableSchema(text);
+const textOrEmpty = v.fallback(text, "");
+const textList = v.fallback(createJsonSchema(v.array(text)), "[]");
+const timestamp = v.fallback(timestampSchema, new Date(0).toISOString());
 
 /** The state of one settings store, whose own schema gives each invalid value its default. */
 export const storedSettingsSchema = createJsonSchema(v.object({ state: v.object({}) }));
@@ -37,17 +48,17 @@ export const storedSettingsSchema = createJsonSchema(v.object({ state: v.object(
 export const ROW_SCHEMAS: Readonly<Record<string, v.GenericSchema>> = {
   songs: v.object({
     id,
-    title: text,
+    title: textOrEmpty,
     artist: nullableText,
-    key: text,
-    tempo: v.nullable(number),
+    key: textOrEmpty,
+    tempo: createNullableSchema(number),
     timeSig: nullableText,
-    language: text,
+    language: v.fallback(text, "en"),
     hymnNumber: nullableText,
     tags: textList,
-    source: v.picklist(["import", "manual", "hymnal"]),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
+    source: v.fallback(v.picklist(["import", "manual", "hymnal"]), "import"),
+    createdAt: timestamp,
+    updatedAt: timestamp,
     body: text,
   }),
   songPreferences: v.object({
@@ -60,41 +71,41 @@ export const ROW_SCHEMAS: Readonly<Record<string, v.GenericSchema>> = {
   setlists: v.object({
     id,
     name: text,
-    serviceDate: v.nullable(isoDate),
-    startTime: v.nullable(v.pipe(text, v.isoTime())),
-    notes: text,
-    createdAt: timestampSchema,
+    serviceDate: createNullableSchema(isoDate),
+    startTime: createNullableSchema(v.pipe(text, v.isoTime())),
+    notes: textOrEmpty,
+    createdAt: timestamp,
   }),
   setItems: v.object({
     id,
     setlistId: id,
     position: number,
     type: v.picklist(["song", "verse", "segment"]),
-    songId: v.nullable(id),
+    songId: createNullableSchema(id),
     verseRef: nullableText,
-    label: text,
-    durationSec: createRangeSchema(0, Infinity),
+    label: textOrEmpty,
+    durationSec: v.fallback(createRangeSchema(0, Infinity), 0),
     isDurationEstimated: number,
     keyOverride: nullableText,
-    notes: text,
+    notes: textOrEmpty,
     servingPeople: textList,
   }),
-  setFileReceipts: v.object({ recordId: id, contentHash: text, exportedAt: timestampSchema }),
+  setFileReceipts: v.object({ recordId: id, contentHash: text, exportedAt: timestamp }),
   annotations: v.object({
     id,
     translationId: text,
     ref: text,
-    kind: v.picklist(["highlight", "bookmark", "note"]),
+    kind: v.fallback(v.picklist(["highlight", "bookmark", "note"]), "note"),
     color: nullableText,
     text: nullableText,
-    createdAt: timestampSchema,
+    createdAt: timestamp,
   }),
   readingPlans: v.object({
     id,
-    title: text,
+    title: textOrEmpty,
     days: createJsonSchema(v.array(v.array(text))),
     startDate: isoDate,
-    completedDays: createJsonSchema(v.array(number)),
+    completedDays: v.fallback(createJsonSchema(v.array(number)), "[]"),
   }),
   importCorrections: v.object({
     id,
@@ -107,17 +118,17 @@ export const ROW_SCHEMAS: Readonly<Record<string, v.GenericSchema>> = {
     exercise: text,
     prompt: text,
     correct: number,
-    at: timestampSchema,
+    at: timestamp,
   }),
   flashcards: v.object({
     id,
     subject: createJsonSchema(cardSubjectSchema),
-    schedule: v.nullable(createJsonSchema(cardScheduleSchema)),
+    schedule: createNullableSchema(createJsonSchema(cardScheduleSchema)),
   }),
   chats: v.object({
     id,
-    context: v.nullable(createJsonSchema(chatSubjectSchema)),
-    createdAt: timestampSchema,
+    context: createNullableSchema(createJsonSchema(chatSubjectSchema)),
+    createdAt: timestamp,
   }),
   messages: v.object({
     id,
@@ -126,8 +137,8 @@ export const ROW_SCHEMAS: Readonly<Record<string, v.GenericSchema>> = {
     text,
     engine: text,
     sources: textList,
-    details: v.nullable(createJsonSchema(replyDetailsSchema)),
-    createdAt: timestampSchema,
+    details: createNullableSchema(createJsonSchema(replyDetailsSchema)),
+    createdAt: timestamp,
   }),
   mixerProfiles: v.object({
     id,
@@ -137,7 +148,7 @@ export const ROW_SCHEMAS: Readonly<Record<string, v.GenericSchema>> = {
     port,
     midiChannel,
     faderLaw: v.picklist(["linear", "audio"]),
-    lastSeen: v.nullable(timestampSchema),
+    lastSeen: createNullableSchema(timestampSchema),
   }),
   cameras: v.object({
     id,
@@ -153,7 +164,7 @@ export const ROW_SCHEMAS: Readonly<Record<string, v.GenericSchema>> = {
     model: v.picklist(KEYBOARD_MODEL_IDS),
     midiChannel,
     // v.record also accepts an array.
-    sound: v.pipe(text, v.startsWith("{"), v.parseJson(), v.record(text, number)),
+    sound: v.intersect([v.pipe(text, v.startsWith("{")), createJsonSchema(v.record(text, number))]),
   }),
   songKeyboardPresets: v.object({ songId: id, presetId: id }),
   cues: v.object({
