@@ -13,6 +13,7 @@ import type {
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { translateSectionName } from "@/src/components/chart/translate-section-name";
 import { Button } from "@/src/components/controls/Button";
 import { Card } from "@/src/components/layout/Card";
 import { Section } from "@/src/components/layout/Section";
@@ -87,13 +88,16 @@ function NoteList({ title, notes }: { title: string; notes: readonly Note[] }): 
 
 /** What the import doubts, guessed and changed in a draft. */
 export function DraftNotes({ draft }: { draft: SongDraft }): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
+  const chart = parseChart(draft.fields.body);
   const warnings = new Set(draft.warnings.flatMap(({ code }) => WARNING_MESSAGES[code] ?? []));
   const guessedValues = {
     ...draft.fields,
     language: getLanguageName(draft.fields.language),
-    capo: getDirectiveValue(parseChart(draft.fields.body), "capo"),
-    sections: "",
+    capo: getDirectiveValue(chart, "capo"),
+    sections: chart.sections
+      .flatMap((section) => translateSectionName(i18n, section) || [])
+      .join(", "),
   };
   const guesses = draft.guessedFields.map((field) => ({
     label: t(FIELD_LABELS[field]),

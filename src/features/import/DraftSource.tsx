@@ -34,7 +34,7 @@ export function DraftSource({ job: { fileId, fileName, draft } }: { job: ReviewJ
           <ScrollView horizontal tabIndex={0}>
             {photoUri ? (
               <Image
-                alt={t`Photo`}
+                accessibilityLabel={t`Photo`}
                 source={{ uri: photoUri }}
                 contentFit="contain"
                 contentPosition="top left"

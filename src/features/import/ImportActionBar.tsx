@@ -16,7 +16,9 @@ function ActivityRow({ message, children }: { message: string; children?: ReactN
   return (
     <View style={styles.activity}>
       <ActivityIndicator aria-label={message} color={useColors().primary} />
-      <Text style={styles.message}>{message}</Text>
+      <Text aria-live="polite" style={styles.message}>
+        {message}
+      </Text>
       {children}
     </View>
   );

@@ -1,8 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import { keepPreviousData } from "@tanstack/react-query";
 import { SPACING } from "@worship/tokens";
-import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect, useState } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { type JobCategory, type JobCounts, listJobs } from "@/lib/import/job-repository";
 import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { ChoiceChips } from "@/src/components/controls/ChoiceChips";
@@ -11,6 +11,7 @@ import { VirtualList } from "@/src/components/layout/VirtualList";
 import { QueryView } from "@/src/components/states/QueryView";
 import { Text } from "@/src/components/text/Text";
 import { CATEGORY_LABELS, ImportJobRow } from "./ImportJobRow";
+import { useIsImportBusy } from "./use-import-actions";
 
 const ROWS_PER_LOAD = 100;
 const FILTER_CATEGORIES: readonly JobCategory[] = ["failed", "check", "duplicate", "skipped"];
@@ -25,8 +26,14 @@ function ImportTotals({ counts }: { counts: JobCounts }): ReactNode {
     { label: t`Saved`, count: counts.saved },
     { label: t`Failed`, count: counts.failed },
   ];
+  const isBusy = useIsImportBusy();
+  const summary = totals.map(({ label, count }) => `${label} ${count}`).join(", ");
+  // A browser announces the status role instead.
+  useEffect(() => {
+    if (!isBusy) AccessibilityInfo.announceForAccessibility(summary);
+  }, [isBusy, summary]);
   return (
-    <Card testID="import-totals" style={styles.totals}>
+    <Card role="status" aria-busy={isBusy} testID="import-totals" style={styles.totals}>
       {totals.map(({ label, count }) => (
         <View accessible key={label} style={styles.total}>
           <Text variant="sheetTitle" color="textStrong">

@@ -21,7 +21,7 @@ import { PasteSheet } from "./PasteSheet";
 import { PhotoSheet } from "./PhotoSheet";
 import { SourceButtons } from "./SourceButtons";
 import { useSelection } from "./start-import";
-import { useImportActions, useImportActivity } from "./use-import-actions";
+import { useImportActions, useIsImportBusy } from "./use-import-actions";
 
 /** Imports whatever is selected, on this screen or through startImport. */
 function useSelectionImport(): void {
@@ -40,7 +40,7 @@ export function ImportScreen(): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const { clearJobs } = useImportActions();
-  const isBusy = useImportActivity(({ runCount, isSaving }) => runCount > 0 || isSaving);
+  const isBusy = useIsImportBusy();
   const [overlay, setOverlay] = useState<"photo" | "paste" | "clear" | null>(null);
   const countsQuery = useDatabaseQuery({
     queryKey: ["import-counts"],

@@ -26,6 +26,10 @@ interface ImportActions {
 /** Work that continues when the Import screen closes. */
 export const useImportActivity = create(() => ({ runCount: 0, isSaving: false }));
 
+export function useIsImportBusy(): boolean {
+  return useImportActivity(({ runCount, isSaving }) => runCount > 0 || isSaving);
+}
+
 let lastRun: Promise<void> = Promise.resolve();
 let abortController = new AbortController();
 
