@@ -12,6 +12,16 @@ type LivePassageResult = Pick<UseQueryResult<LivePassage | null>, "data" | "erro
   readonly refetch: () => unknown;
 };
 
+/** An item that is already in the second translation is paired with the default one. */
+function getPairedTranslationId(
+  translationId: string | undefined,
+  secondTranslationId: string | null,
+): string | undefined {
+  return secondTranslationId && secondTranslationId !== translationId
+    ? secondTranslationId
+    : undefined;
+}
+
 export async function loadLivePassage(
   reader: SqlReader,
   verseRef: string,
@@ -20,7 +30,11 @@ export async function loadLivePassage(
   const { secondTranslationId } = usePerformanceSettings.getState();
   const passage = await loadPassage(reader, verseRef, translationId);
   const secondPassage = secondTranslationId
-    ? await loadPassage(reader, verseRef, secondTranslationId)
+    ? await loadPassage(
+        reader,
+        verseRef,
+        getPairedTranslationId(translationId, secondTranslationId),
+      )
     : null;
   return passage && pairPassages(passage, secondPassage);
 }
@@ -35,10 +49,11 @@ function getTranslationId(item: LiveItem | null): string | undefined {
 export function useLivePassage(item: LiveItem | null): LivePassageResult {
   const verseRef = item?.verseRef ?? "";
   const secondTranslationId = usePerformanceSettings((settings) => settings.secondTranslationId);
-  const { data: passage, error, refetch } = usePassage(verseRef, getTranslationId(item));
+  const translationId = getTranslationId(item);
+  const { data: passage, error, refetch } = usePassage(verseRef, translationId);
   const { data: secondPassage = null, isPending } = usePassage(
     secondTranslationId ? verseRef : "",
-    secondTranslationId ?? undefined,
+    getPairedTranslationId(translationId, secondTranslationId),
   );
   const data = useMemo(
     () => (isPending ? undefined : passage && pairPassages(passage, secondPassage)),

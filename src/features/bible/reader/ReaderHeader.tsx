@@ -83,7 +83,6 @@ export function ReaderHeader({
             <Text
               variant="bodyStrong"
               color="textStrong"
-              numberOfLines={2}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               scale={0.94}
             >
