@@ -1,7 +1,6 @@
 import { getChordSemitones } from "../music/chord-notes";
 import { SEMITONES_PER_OCTAVE } from "../music/note";
 import { convertHzToMidi, STANDARD_A4_HZ } from "../music/pitch";
-import { createDecimator, type Decimator } from "./decimator";
 import { Spectrum } from "./spectrum";
 import { FloatCell } from "./float-cell";
 
@@ -60,7 +59,6 @@ const CHROMA_EXPONENT = 0.4;
 /** Names the chord of the latest strum in a stream. It allocates only when constructed. */
 export class ChordRecognizer {
   private readonly a4Hz: number;
-  private readonly decimator: Decimator;
   private readonly spectrum: Spectrum;
   private readonly templates: readonly ChordTemplate[];
   /** A decaying sum of the amplitude spectra since the strum began. */
@@ -83,13 +81,9 @@ export class ChordRecognizer {
     { suffixes = STRUMMED_SUFFIXES, a4Hz = STANDARD_A4_HZ }: RecognizerOptions = {},
   ) {
     this.a4Hz = a4Hz;
-    this.decimator = createDecimator({
-      sampleRate,
-      historyLength: FFT_SIZE,
-      hopLength: HOP_LENGTH,
-      onHop: (energy) => this.analyzeHop(energy),
-    });
-    this.spectrum = new Spectrum(FFT_SIZE, HOP_LENGTH, this.decimator.outputRate);
+    this.spectrum = new Spectrum(sampleRate, FFT_SIZE, HOP_LENGTH, (energy) =>
+      this.analyzeHop(energy),
+    );
     const { binCount } = this.spectrum;
     this.amplitudes = new Float64Array(binCount);
     this.logAmplitudeSums = new Float64Array(binCount + 1);
@@ -108,7 +102,7 @@ export class ChordRecognizer {
 
   /** Consumes a block of any length. The same chord is always returned as the same object. */
   recognizeChord(samples: Float32Array): RecognizedChord | null {
-    this.decimator.addSamples(samples);
+    this.spectrum.addSamples(samples);
     return this.chord;
   }
 
@@ -129,7 +123,7 @@ export class ChordRecognizer {
       energy < FADED_STRUM.energyRatio * this.strumEnergy.get();
     if (hasFaded || this.hopsSinceOnset < WINDOW_HOPS - 1) return;
 
-    spectrum.update(this.decimator.history, Math.min(this.hopsSinceOnset, WINDOW_HOPS));
+    spectrum.update(Math.min(this.hopsSinceOnset, WINDOW_HOPS));
     const retention = this.hopsSinceOnset > WINDOW_HOPS ? SPECTRUM_RETENTION : 0;
     for (let bin = 0; bin < amplitudes.length; bin++) {
       amplitudes[bin] =

@@ -1,4 +1,3 @@
-import { createDecimator, type Decimator } from "./decimator";
 import { FrequencyEstimator } from "./frequency-estimator";
 import { HarmonicSeries } from "./harmonic-series";
 import { MainsHum } from "./mains-hum";
@@ -33,7 +32,6 @@ const ATTACK_HOPS = 12;
 
 /** A streaming monophonic pitch detector for 30 to 1500 Hz. It allocates only when constructed. */
 export class PitchDetector {
-  private readonly decimator: Decimator;
   private readonly spectrum: Spectrum;
   private readonly noiseFloor: NoiseFloor;
   private readonly hum: MainsHum;
@@ -53,13 +51,9 @@ export class PitchDetector {
   private readonly energyEnvelope = new FloatCell();
 
   constructor(sampleRate: number) {
-    this.decimator = createDecimator({
-      sampleRate,
-      historyLength: FFT_SIZE,
-      hopLength: HOP_LENGTH,
-      onHop: (energy) => this.analyzeHop(energy),
-    });
-    this.spectrum = new Spectrum(FFT_SIZE, HOP_LENGTH, this.decimator.outputRate);
+    this.spectrum = new Spectrum(sampleRate, FFT_SIZE, HOP_LENGTH, (energy) =>
+      this.analyzeHop(energy),
+    );
     this.noiseFloor = new NoiseFloor(this.spectrum);
     this.hum = new MainsHum(this.spectrum);
     this.estimator = new FrequencyEstimator(this.spectrum, this.peaks);
@@ -67,7 +61,7 @@ export class PitchDetector {
 
   /** Consumes a block of any length. Returns the first partial in Hz, or null for no note. */
   detectPitch(samples: Float32Array): number | null {
-    this.decimator.addSamples(samples);
+    this.spectrum.addSamples(samples);
     return this.noteHz.get() > 0 ? this.estimator.frequencyHz.get() : null;
   }
 
@@ -93,7 +87,7 @@ export class PitchDetector {
         isShortened ? MOVING_WINDOW_HOPS : FULL_WINDOW_HOPS,
       );
     }
-    this.spectrum.update(this.decimator.history, this.windowHops);
+    this.spectrum.update(this.windowHops);
     if (this.windowHops < MIN_WINDOW_HOPS) return;
 
     if (this.hopsSinceOnset > FULL_WINDOW_HOPS) {

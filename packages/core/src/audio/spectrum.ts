@@ -1,10 +1,10 @@
-import { PASSBAND_HZ } from "./decimator";
+import { createDecimator, type Decimator, PASSBAND_HZ } from "./decimator";
 import { createHannWindow, createRealFft, type RealFft } from "./fft";
 import { FloatCell } from "./float-cell";
 
 const TWO_PI = 2 * Math.PI;
 
-/** The spectrum of the newest samples under a Hann window whose length can change each hop. */
+/** Decimates a stream, and transforms its newest samples under a Hann window of variable length. */
 export class Spectrum {
   readonly binHz: number;
   /** Bins below this index lie in the decimator's passband. */
@@ -16,18 +16,22 @@ export class Spectrum {
   readonly resolutionHz = new FloatCell();
 
   private previousWindowLength = 0;
+  private readonly decimator: Decimator;
   private readonly fft: RealFft;
   private readonly frame: Float64Array;
   private readonly windows: readonly Float64Array[];
   private readonly previousReal: Float64Array;
   private readonly previousImaginary: Float64Array;
 
+  /** `size` and `hopLength` count decimated samples. `onHop` receives the energy of each hop. */
   constructor(
+    sampleRate: number,
     private readonly size: number,
     private readonly hopLength: number,
-    private readonly sampleRate: number,
+    onHop: (energy: number) => void,
   ) {
-    this.binHz = sampleRate / size;
+    this.decimator = createDecimator({ sampleRate, historyLength: size, hopLength, onHop });
+    this.binHz = this.decimator.outputRate / size;
     this.binCount = Math.min(size / 2, Math.floor(PASSBAND_HZ / this.binHz));
     this.power = new Float64Array(this.binCount + 1);
     this.fft = createRealFft(size);
@@ -40,8 +44,14 @@ export class Spectrum {
     });
   }
 
-  /** Analyses the last `hopCount` hops of `history`. Call it once per hop. */
-  update(history: Float64Array, hopCount: number): void {
+  /** Consumes a block of any length, calling `onHop` for each hop that it completes. */
+  addSamples(samples: Float32Array): void {
+    this.decimator.addSamples(samples);
+  }
+
+  /** Analyses the last `hopCount` hops. Call it at most once, from `onHop`. */
+  update(hopCount: number): void {
+    const { history, outputRate } = this.decimator;
     const { frame, power, fft, binCount } = this;
     const { real, imaginary } = fft;
     const weights = this.windows[hopCount - 1]!;
@@ -55,7 +65,7 @@ export class Spectrum {
     this.previousImaginary.set(imaginary);
     this.previousWindowLength = this.windowLength;
     this.windowLength = length;
-    this.resolutionHz.set(this.sampleRate / length);
+    this.resolutionHz.set(outputRate / length);
     fft.transform(frame);
     for (let bin = 0; bin <= binCount; bin++) {
       const re = real[bin]!;
@@ -79,7 +89,7 @@ export class Spectrum {
     const previousRe = this.previousReal[bin]!;
     const previousIm = this.previousImaginary[bin]!;
     const centerShift = (this.windowLength - this.previousWindowLength) / 2;
-    const elapsedSec = (this.hopLength - centerShift) / this.sampleRate;
+    const elapsedSec = (this.hopLength - centerShift) / this.decimator.outputRate;
     const phaseAdvance = Math.atan2(
       im * previousRe - re * previousIm,
       re * previousRe + im * previousIm,
