@@ -2,8 +2,8 @@ import type { KeyboardPreset, StageDevices } from "@worship/core/stage/devices";
 import { type TableDefinition, upsertRows } from "../storage/bulk-rows";
 import type { Database, SqlReader } from "../storage/database";
 
-type DeviceKind = keyof StageDevices;
-type Device<Kind extends DeviceKind> = StageDevices[Kind][number];
+export type DeviceKind = keyof StageDevices;
+export type Device<Kind extends DeviceKind> = StageDevices[Kind][number];
 
 export const DEVICE_TABLES: { readonly [Kind in DeviceKind]: TableDefinition<Device<Kind>> } = {
   mixers: {

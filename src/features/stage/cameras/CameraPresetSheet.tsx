@@ -4,16 +4,12 @@ import { CAMERA_PROTOCOLS } from "@worship/core/stage/camera/camera-protocols";
 import type { CameraSession } from "@worship/core/stage/camera/camera-session";
 import { createCameraPresetFormSchema } from "@worship/core/stage/device-forms";
 import type { Camera, CameraPreset } from "@worship/core/stage/devices";
-import { randomUUID } from "expo-crypto";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
-import { DEVICE_TABLES, saveDevice } from "@/lib/stage/device-repository";
-import { useDatabase } from "@/lib/storage/use-database";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
-import { FormSheet } from "@/src/components/forms/FormSheet";
 import { FormTextField } from "@/src/components/forms/FormTextField";
 import { showToast } from "@/src/components/overlays/toast";
-import { DeleteButton } from "../controls/DeleteButton";
+import { DeviceFormSheet } from "../controls/DeviceFormSheet";
 import { LockedNotice } from "../LockedNotice";
 import { useFormMessages } from "../use-form-messages";
 import { useStageLock } from "../use-stage-lock";
@@ -38,7 +34,6 @@ export function CameraPresetSheet({
   onClose,
 }: CameraPresetSheetProps): ReactNode {
   const { t } = useLingui();
-  const database = useDatabase();
   const isLocked = useStageLock();
   const usedNumbers = presets
     .filter(({ id }) => id !== preset?.id)
@@ -66,30 +61,22 @@ export function CameraPresetSheet({
     );
 
   return (
-    <FormSheet
+    <DeviceFormSheet
+      kind="cameraPresets"
+      device={preset}
       title={preset ? t`Edit preset` : t`Add preset`}
       form={form}
-      secondaryAction={
-        preset && (
-          <DeleteButton
-            table={DEVICE_TABLES.cameraPresets.name}
-            record={preset}
-            onDeleted={onClose}
-          />
-        )
-      }
-      onSubmit={async ({ name, presetNumber, storesView }) => {
-        await saveDevice(database, "cameraPresets", {
-          id: preset?.id ?? randomUUID(),
-          cameraId: camera.id,
-          name,
-          presetNumber,
-        });
+      createDevice={(id, { name, presetNumber }) => ({
+        id,
+        cameraId: camera.id,
+        name,
+        presetNumber,
+      })}
+      onSaved={({ name, presetNumber }, { storesView }) => {
         if (storesView) storeView(name, presetNumber);
       }}
       onClose={onClose}
     >
-      <FormTextField control={control} name="name" label={t`Name`} />
       <FormTextField
         control={control}
         name="presetNumber"
@@ -110,6 +97,6 @@ export function CameraPresetSheet({
           />
         )}
       />
-    </FormSheet>
+    </DeviceFormSheet>
   );
 }

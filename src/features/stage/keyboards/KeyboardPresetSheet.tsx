@@ -8,16 +8,12 @@ import {
   type SoundFieldName,
   type SoundNumbers,
 } from "@worship/core/stage/keyboard/keyboard-models";
-import { randomUUID } from "expo-crypto";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { DEVICE_TABLES, saveDevice } from "@/lib/stage/device-repository";
-import { useDatabase } from "@/lib/storage/use-database";
 import { FieldRow } from "@/src/components/forms/FieldRow";
-import { FormSheet } from "@/src/components/forms/FormSheet";
 import { FormTextField } from "@/src/components/forms/FormTextField";
 import { FormChoiceField } from "../controls/ChoiceField";
-import { DeleteButton } from "../controls/DeleteButton";
+import { DeviceFormSheet } from "../controls/DeviceFormSheet";
 import { useFormMessages } from "../use-form-messages";
 import { describeKeyboardModel, SOUND_FIELD_LABELS } from "./keyboard-labels";
 
@@ -43,7 +39,6 @@ export function KeyboardPresetSheet({
   onClose,
 }: KeyboardPresetSheetProps): ReactNode {
   const { t, i18n } = useLingui();
-  const database = useDatabase();
   const keyboard = preset ?? latestPreset;
   const form = useForm({
     resolver: valibotResolver(createKeyboardPresetFormSchema(useFormMessages())),
@@ -57,24 +52,14 @@ export function KeyboardPresetSheet({
   const { control } = form;
   const model = useWatch({ control, name: "model" });
   return (
-    <FormSheet
+    <DeviceFormSheet
+      kind="keyboardPresets"
+      device={preset}
       title={preset ? t`Edit preset` : t`Add preset`}
       form={form}
-      secondaryAction={
-        preset && (
-          <DeleteButton
-            table={DEVICE_TABLES.keyboardPresets.name}
-            record={preset}
-            onDeleted={onClose}
-          />
-        )
-      }
-      onSubmit={(fields) =>
-        saveDevice(database, "keyboardPresets", { id: preset?.id ?? randomUUID(), ...fields })
-      }
+      createDevice={(id, fields) => ({ id, ...fields })}
       onClose={onClose}
     >
-      <FormTextField control={control} name="name" label={t`Name`} />
       <FormChoiceField
         control={control}
         name="model"
@@ -102,6 +87,6 @@ export function KeyboardPresetSheet({
           inputMode="numeric"
         />
       </FieldRow>
-    </FormSheet>
+    </DeviceFormSheet>
   );
 }

@@ -3,16 +3,12 @@ import { useLingui } from "@lingui/react/macro";
 import { createMixerFormSchema } from "@worship/core/stage/device-forms";
 import type { MixerProfile } from "@worship/core/stage/devices";
 import { MIXER_BRAND_IDS, MIXER_BRANDS } from "@worship/core/stage/mixer/brands";
-import { randomUUID } from "expo-crypto";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { DEVICE_TABLES, saveDevice } from "@/lib/stage/device-repository";
-import { useDatabase } from "@/lib/storage/use-database";
-import { FormSheet } from "@/src/components/forms/FormSheet";
 import { FormTextField } from "@/src/components/forms/FormTextField";
 import { Notice } from "@/src/components/states/Notice";
 import { FormChoiceField } from "../controls/ChoiceField";
-import { DeleteButton } from "../controls/DeleteButton";
+import { AddressFields, DeviceFormSheet } from "../controls/DeviceFormSheet";
 import { useFormMessages } from "../use-form-messages";
 import { disconnectMixer } from "./active-mixer";
 
@@ -25,7 +21,6 @@ interface MixerFormSheetProps {
 
 export function MixerFormSheet({ profile, onSaved, onClose }: MixerFormSheetProps): ReactNode {
   const { t } = useLingui();
-  const database = useDatabase();
   const form = useForm({
     resolver: valibotResolver(createMixerFormSchema(useFormMessages())),
     defaultValues: {
@@ -39,49 +34,34 @@ export function MixerFormSheet({ profile, onSaved, onClose }: MixerFormSheetProp
   });
   const { control } = form;
   const brand = useWatch({ control, name: "brand" });
-  const closeDeletedMixer = (): void => {
-    disconnectMixer();
-    onClose();
-  };
 
   return (
-    <FormSheet
+    <DeviceFormSheet
+      kind="mixers"
+      device={profile}
       title={profile ? t`Edit mixer` : t`Add mixer`}
-      form={form}
       submitLabel={t`Save and connect`}
-      secondaryAction={
-        profile && (
-          <DeleteButton
-            table={DEVICE_TABLES.mixers.name}
-            record={profile}
-            onDeleted={closeDeletedMixer}
-          />
-        )
-      }
-      onSubmit={async (fields) => {
-        const savedProfile = { id: randomUUID(), lastSeen: null, ...profile, ...fields };
-        await saveDevice(database, "mixers", savedProfile);
+      form={form}
+      createDevice={(id, fields) => ({ id, lastSeen: profile?.lastSeen ?? null, ...fields })}
+      onSaved={(savedProfile) => {
         disconnectMixer();
         onSaved(savedProfile);
       }}
+      onDeleted={disconnectMixer}
       onClose={onClose}
     >
-      <FormTextField control={control} name="name" label={t`Name`} />
       <FormChoiceField
         control={control}
         name="brand"
         label={t`Make and model`}
         options={MIXER_BRAND_IDS.map((value) => ({ value, label: MIXER_BRANDS[value].label }))}
-        onChange={(value) => form.setValue("port", String(MIXER_BRANDS[value].defaultPort))}
+        onChange={(value) => {
+          form.setValue("port", String(MIXER_BRANDS[value].defaultPort));
+          // An invalid value in a hidden field would block saving with no visible error.
+          if (value !== "sq") form.resetField("midiChannel");
+        }}
       />
-      <FormTextField
-        control={control}
-        name="host"
-        label={t`IP address`}
-        hint={t`In its network setup`}
-        inputMode="decimal"
-      />
-      <FormTextField control={control} name="port" label={t`Port`} inputMode="numeric" />
+      <AddressFields />
       {brand === "sq" && (
         <>
           <Notice
@@ -110,6 +90,6 @@ export function MixerFormSheet({ profile, onSaved, onClose }: MixerFormSheetProp
           message={t`A Qu accepts one such connection at a time, so disconnect other phones first.`}
         />
       )}
-    </FormSheet>
+    </DeviceFormSheet>
   );
 }
