@@ -81,6 +81,19 @@ test("a monitor mix moves the send and leaves the main fader", async ({ page, si
   expect(desk.getValue(FADER)).toBe(-10);
 });
 
+test("an FX return edits the effect that the desk has loaded", async ({ page, simulators }) => {
+  const { desk } = await connectDesk(page, simulators, "xair");
+  await getButton(page, "Unlock").click();
+  await chooseOption(page, "Faders shown", "FX returns");
+  await getButton(page, "Open Hall").click();
+  await selectRadio(page, "Effect");
+  await expect(getSlider(page, "Reverb time")).toHaveAttribute("aria-valuetext", "1 s");
+  desk.changeValue("main/1/fxType/1", 26);
+  await expect(getSlider(page, "Echo repeats")).toHaveAttribute("aria-valuetext", "50%");
+  await dragBy(getSlider(page, "Echo repeats"), -60);
+  await expect.poll(() => desk.getValue("main/1/fxParameter/3")).toBeLessThan(0.4);
+});
+
 test("a Qu's EQ is shown but cannot be changed", async ({ page, simulators }) => {
   await connectDesk(page, simulators, "qu");
   await getButton(page, "Unlock").click();

@@ -48,16 +48,16 @@ export interface ClientContext {
 const NAMES: Partial<Record<StripKind, readonly string[]>> = {
   channel: ["Pastor", "Lead Vox", "Vox 2", "Guitar", "Bass", "Keys", "Madal", "Cajon"],
   bus: ["Singers", "Band"],
-  fxReturn: ["Hall", "Delay"],
+  fxReturn: ["Hall"],
 };
 
 // prettier-ignore
-const INITIAL_VALUES: Record<Exclude<ParameterName, "name" | "eqFrequency" | "fxSourceBus">, ParameterValue> = {
+const INITIAL_VALUES: Record<Exclude<ParameterName, "name" | "eqFrequency" | "fxSourceBus" | "fxType">, ParameterValue> = {
   fader: -10, mute: false, pan: 0, busSend: -20, busSendOn: true, fxSend: -30, fxSendOn: true,
   eqOn: true, eqModel: "STD", eqBandOn: true, eqType: "peq", eqGain: 0, eqQ: 2, rtaSource: "channel/1",
   gateOn: false, gateModel: "GATE", gateMode: "GATE", gateThreshold: -50, gateRange: 30, gateAttack: 1,
   gateHold: 50, gateRelease: 200, compOn: true, compModel: "COMP", compThreshold: -20, compRatio: 3,
-  compKnee: 2, compGain: 0, compAttack: 10, compHold: 10, compRelease: 150,
+  compKnee: 2, compGain: 0, compAttack: 10, compHold: 10, compRelease: 150, fxParameter: 0.5,
 };
 
 /** The simulated models of the brands that send their whole state. */
@@ -70,6 +70,8 @@ function getInitialValue({ strip, name, index }: Parameter): ParameterValue {
   const { kind, stripNumber } = parseStripId(strip);
   if (name === "name") return NAMES[kind]?.[stripNumber - 1] ?? "";
   if (name === "eqFrequency") return [100, 400, 1600, 6400, 10_000, 15_000][index - 1]!;
+  // A hall reverb, a stereo delay, a plate reverb and a chorus.
+  if (name === "fxType") return [0, 10, 5, 13][index - 1]!;
   return name === "fxSourceBus" ? 12 + index : INITIAL_VALUES[name];
 }
 

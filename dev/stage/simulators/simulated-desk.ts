@@ -32,7 +32,7 @@ export const HANDLER_FACTORIES: Record<MixerBrand, (context: ClientContext) => C
 export interface SimulatedDesk extends Pick<DeskModel, "writes" | "recalledScenes"> {
   readonly port: number;
   readonly getValue: (key: ParameterKey) => ParameterValue | undefined;
-  /** Acts as a hand on the desk's own surface. */
+  /** Simulates a change on the desk's control surface, and pushes it to the clients. */
   readonly changeValue: (key: ParameterKey, value: ParameterValue) => void;
   /** Sends one frame beyond the usual 20 a second. */
   readonly sendMeterFrame: () => void;

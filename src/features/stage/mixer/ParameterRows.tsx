@@ -7,7 +7,11 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
 import { Text } from "@/src/components/text/Text";
-import { formatParameterValue, ParameterSlider } from "./ParameterSlider";
+import {
+  formatParameterValue,
+  ParameterSlider,
+  type ParameterSliderProps,
+} from "./ParameterSlider";
 import { type StripProps, useParameter } from "./use-mixer";
 
 interface RowProps<Name> extends StripProps {
@@ -16,17 +20,10 @@ interface RowProps<Name> extends StripProps {
   readonly label: string;
 }
 
-/** A slider with step buttons. It renders nothing when the desk does not offer the parameter. */
-export function SliderRow({
-  name,
-  index,
-  label,
-  ...stripProps
-}: RowProps<NumericParameterName>): ReactNode {
+/** A labelled slider with its value and step buttons. */
+export function SteppedSlider(props: ParameterSliderProps): ReactNode {
   const { t } = useLingui();
-  const { parameter, ...control } = useParameter<number>(stripProps, name, index);
-  if (!parameter) return null;
-  const { value, isEditable, setValue } = control;
+  const { label, parameter, value, isEditable, setValue } = props;
   const stepValue = (direction: 1 | -1): void => {
     if (value !== undefined) setValue(createControlTravel(parameter).nudgeValue(value, direction));
   };
@@ -47,7 +44,7 @@ export function SliderRow({
           disabled={!isEditable}
           onPress={() => stepValue(-1)}
         />
-        <ParameterSlider {...control} parameter={parameter} label={label} />
+        <ParameterSlider {...props} />
         <IconButton
           icon="plus"
           label={t`Increase ${label}`}
@@ -57,6 +54,17 @@ export function SliderRow({
       </View>
     </View>
   );
+}
+
+/** A slider. It renders nothing when the desk does not offer the parameter. */
+export function SliderRow({
+  name,
+  index,
+  label,
+  ...stripProps
+}: RowProps<NumericParameterName>): ReactNode {
+  const { parameter, ...control } = useParameter<number>(stripProps, name, index);
+  return parameter && <SteppedSlider {...control} parameter={parameter} label={label} />;
 }
 
 /** A switch. It renders nothing when the desk does not offer the parameter. */

@@ -1,6 +1,8 @@
-import { CONTROL_FACTS, createControlTravel } from "@worship/core/stage/mixer/control-travel";
-import type { NumericParameterName } from "@worship/core/stage/mixer/model";
-import type { Parameter } from "@worship/core/stage/mixer/parameter-map";
+import {
+  createControlTravel,
+  getControlFacts,
+  type ScaledControl,
+} from "@worship/core/stage/mixer/control-travel";
 import { RADII, SHADOWS, SIZES } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
@@ -10,9 +12,9 @@ import { createSliderProps } from "@/src/components/controls/slider-props";
 import { useRelativeDrag } from "../controls/use-relative-drag";
 import { VALUE_FORMATTERS } from "./mixer-labels";
 
-interface ParameterSliderProps {
+export interface ParameterSliderProps {
   readonly label: string;
-  readonly parameter: Parameter;
+  readonly parameter: ScaledControl;
   readonly value: number | undefined;
   readonly isEditable: boolean;
   readonly setValue: (value: number) => void;
@@ -21,12 +23,10 @@ interface ParameterSliderProps {
 const THUMB_WIDTH = 20;
 const DRAG_THRESHOLD = 6;
 
-export function formatParameterValue(
-  { name, scale }: Parameter,
-  value: number | undefined,
-): string {
+export function formatParameterValue(parameter: ScaledControl, value: number | undefined): string {
   if (value === undefined) return "–";
-  const text = VALUE_FORMATTERS[CONTROL_FACTS[name as NumericParameterName].unit](value);
+  const { scale } = parameter;
+  const text = VALUE_FORMATTERS[getControlFacts(parameter).unit](value);
   return scale.isUnconfirmed || scale.isApproximate ? `≈${text}` : text;
 }
 

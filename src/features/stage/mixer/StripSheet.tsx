@@ -1,13 +1,15 @@
 import { useLingui } from "@lingui/react/macro";
+import { getEffectSlot } from "@worship/core/stage/mixer/effects";
 import { getSendToMix } from "@worship/core/stage/mixer/mixes";
 import { createParameterKey, type ParameterName } from "@worship/core/stage/mixer/model";
-import { type ComponentType, type ReactNode, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { SegmentedControl } from "@/src/components/controls/SegmentedControl";
 import { Sheet } from "@/src/components/overlays/Sheet";
 import { Notice } from "@/src/components/states/Notice";
 import { LockedNotice } from "../LockedNotice";
 import { STAGE_ERROR_MESSAGES } from "../stage-errors";
 import { CompressorPage, GatePage } from "./DynamicsPages";
+import { EffectPage } from "./EffectPage";
 import { EqPage } from "./EqPage";
 import { useStripOptions } from "./mixer-labels";
 import { SliderRow, ToggleRow } from "./ParameterRows";
@@ -16,10 +18,7 @@ import { useSendOptions } from "./use-send-options";
 
 interface StripPage {
   readonly label: string;
-  readonly Page: ComponentType<StripProps>;
-  /** The page shows when the strip has one of these parameters. */
-  readonly names: readonly ParameterName[];
-  readonly index?: number;
+  readonly content: ReactNode;
 }
 
 function LevelPage(stripProps: StripProps): ReactNode {
@@ -39,6 +38,28 @@ function SendsPage(stripProps: StripProps): ReactNode {
   ));
 }
 
+/** Returns the pages that the desk offers for `strip`. */
+function useStripPages(stripProps: StripProps): StripPage[] {
+  const { t } = useLingui();
+  const { session, strip } = stripProps;
+  const { parameters, effectRack } = session.driver;
+  const hasParameter = (name: ParameterName, index?: number): boolean =>
+    parameters.byKey.has(createParameterKey(strip, name, index));
+  const hasGate = hasParameter("gateOn") || hasParameter("gateThreshold");
+  const slot = effectRack && getEffectSlot(effectRack, strip);
+  return [
+    { label: t`Fader`, content: <LevelPage {...stripProps} /> },
+    { label: t`Effect`, content: slot && <EffectPage session={session} slot={slot} /> },
+    { label: "EQ", content: hasParameter("eqGain", 1) && <EqPage {...stripProps} /> },
+    { label: t`Gate`, content: hasGate && <GatePage {...stripProps} /> },
+    {
+      label: t`Comp`,
+      content: hasParameter("compThreshold") && <CompressorPage {...stripProps} />,
+    },
+    { label: t`Sends`, content: hasParameter("busSend", 1) && <SendsPage {...stripProps} /> },
+  ].filter(({ content }) => content);
+}
+
 export function StripSheet({
   session,
   strip,
@@ -48,19 +69,7 @@ export function StripSheet({
   const { status } = useMixerState(session);
   const [stripOption] = useStripOptions(session, [strip]);
   const [pageIndex, setPageIndex] = useState(0);
-  const allPages: StripPage[] = [
-    { label: t`Fader`, Page: LevelPage, names: ["fader"] },
-    { label: "EQ", Page: EqPage, names: ["eqGain"], index: 1 },
-    { label: t`Gate`, Page: GatePage, names: ["gateOn", "gateThreshold"] },
-    { label: t`Comp`, Page: CompressorPage, names: ["compThreshold"] },
-    { label: t`Sends`, Page: SendsPage, names: ["busSend"], index: 1 },
-  ];
-  const pages = allPages.filter(({ names, index }) =>
-    names.some((name) =>
-      session.driver.parameters.byKey.has(createParameterKey(strip, name, index)),
-    ),
-  );
-  const { Page } = pages[pageIndex]!;
+  const pages = useStripPages({ session, strip });
   return (
     <Sheet title={stripOption!.label} onClose={onClose}>
       {pages.length > 1 && (
@@ -76,7 +85,7 @@ export function StripSheet({
       ) : (
         <Notice tone="error" message={t(STAGE_ERROR_MESSAGES.offline)} />
       )}
-      <Page session={session} strip={strip} />
+      {pages[pageIndex]?.content}
     </Sheet>
   );
 }

@@ -74,6 +74,8 @@ export const VALUE_FORMATTERS: Record<ParameterUnit, (value: number) => string> 
   hz: (value) =>
     value < 999.5 ? `${Math.round(value)} Hz` : `${Number((value / 1000).toPrecision(3))} kHz`,
   ms: (value) => `${Number(value.toPrecision(3))} ms`,
+  seconds: (value) => `${Number(value.toPrecision(3))} s`,
+  percent: (value) => `${Math.round(value)}%`,
   ratio: (value) => `${Number(value.toFixed(1))}:1`,
   plain: (value) => String(Number(value.toPrecision(2))),
 };

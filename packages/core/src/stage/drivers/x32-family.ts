@@ -15,6 +15,7 @@ import {
 } from "../mixer/scales";
 import { listOrdinals } from "../numbers";
 import { decodeOsc, encodeOsc, encodeOscWrite, getOscValue } from "./osc";
+import { EFFECT_TABLE, EFFECT_TYPES } from "./x32-effects";
 
 // What the X32 and X Air share. Source: Maillot, "Unofficial X32/M32 OSC Remote Protocol".
 
@@ -100,13 +101,14 @@ interface FamilyMember {
   readonly tables: readonly StripTable[];
   readonly sceneAddress: string;
   readonly rtaAddress: string;
+  readonly returnsPerEffectSlot: number;
   readonly meteredKinds: readonly StripKind[];
   /** By OSC address. Each takes the blob after its count field. */
   readonly meterDecoders: Readonly<Record<string, (data: Uint8Array) => MeterLevels>>;
 }
 
 export function createX32FamilyDriver(member: FamilyMember): MixerDriver {
-  const parameters = buildParameterMap(member.tables);
+  const parameters = buildParameterMap([...member.tables, EFFECT_TABLE]);
   const encodeIdentify = (): Uint8Array[] => [encodeOsc("/info")];
   const encodeMeterRequest = (address: string): Uint8Array => encodeOsc("/meters", "s", [address]);
 
@@ -138,6 +140,7 @@ export function createX32FamilyDriver(member: FamilyMember): MixerDriver {
     parameters,
     meteredKinds: member.meteredKinds,
     hasSpectrum: true,
+    effectRack: { returnsPerSlot: member.returnsPerEffectSlot, types: EFFECT_TYPES },
     createDecoder: () => decodeDatagram,
     encodeIdentify,
     encodeProbe: encodeIdentify,

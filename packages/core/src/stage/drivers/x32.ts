@@ -66,6 +66,7 @@ export function createX32Driver(): MixerDriver {
     tables: TABLES,
     sceneAddress: "/-action/goscene",
     rtaAddress: "/meters/15",
+    returnsPerEffectSlot: 2,
     meteredKinds: ["channel", "bus", "main"],
     meterDecoders: {
       "/meters/1": (data) => ({ channel: decodeLevels(data, 32) }),

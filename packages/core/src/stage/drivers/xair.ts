@@ -65,6 +65,7 @@ export function createXAirDriver(): MixerDriver {
     tables: TABLES,
     sceneAddress: "/-snap/load",
     rtaAddress: "/meters/4",
+    returnsPerEffectSlot: 1,
     meteredKinds: ["channel", "fxReturn", "bus", "fxSend", "main"],
     meterDecoders: { "/meters/1": decodeMeters },
   });

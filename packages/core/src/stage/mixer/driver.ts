@@ -1,4 +1,5 @@
 import { StageError } from "../stage-error";
+import type { EffectRack } from "./effects";
 import type {
   MeterLevels,
   MixerIdentity,
@@ -53,6 +54,7 @@ export interface MixerDriver {
   readonly pushesState?: boolean;
   readonly meteredKinds: readonly (keyof MeterLevels)[];
   readonly hasSpectrum?: boolean;
+  readonly effectRack?: EffectRack;
   /** EQ bands that may be shelves without the protocol saying so. A feedback cut avoids them. */
   readonly possibleShelfBands?: readonly number[];
   /** The most reads to send in one batch, for a desk that needs a slower pace than the default. */

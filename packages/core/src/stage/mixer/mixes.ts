@@ -19,8 +19,8 @@ export interface MixFader {
   readonly send?: Send;
 }
 
-/** A page of faders: the mix that feeds a strip, or every output and group. */
-export type MixId = StripId | "outputs";
+/** A page of faders: the mix that feeds a strip, every output and group, or the FX returns. */
+export type MixId = StripId | "outputs" | "fxReturns";
 
 const INPUT_KINDS: readonly StripKind[] = ["channel", "aux", "fxReturn"];
 
@@ -54,6 +54,8 @@ export function listMixFaders(
   const isInput = ({ strip }: MixFader): boolean => INPUT_KINDS.includes(parseStripId(strip).kind);
   const faders = strips.map((strip) => ({ strip }));
   if (mix === "outputs") return faders.filter((fader) => !isInput(fader));
+  if (mix === "fxReturns")
+    return faders.filter(({ strip }) => parseStripId(strip).kind === "fxReturn");
   const master = faders.filter(({ strip }) => strip === mix);
   if (mix === MAIN_STRIP) return [...master, ...faders.filter(isInput)];
   const send = getSendToMix(mix);

@@ -8,7 +8,7 @@ export type StripId = `${StripKind}/${number}`;
 
 /**
  * Levels are in dB, with -Infinity for off. Pan is -100 to 100, frequencies are in Hz and times in
- * ms. `busSend*`, `fxSend*` and the EQ band parameters take an index from 1.
+ * ms. `busSend*`, `fx*` and the EQ band parameters take an index from 1.
  */
 export type NumericParameterName =
   | "fader"
@@ -16,6 +16,8 @@ export type NumericParameterName =
   | "busSend"
   | "fxSend"
   | "fxSourceBus"
+  | "fxType"
+  | "fxParameter"
   | `eq${"Frequency" | "Gain" | "Q"}`
   | `gate${"Threshold" | "Range" | "Attack" | "Hold" | "Release"}`
   | `comp${"Threshold" | "Ratio" | "Knee" | "Gain" | "Attack" | "Hold" | "Release"}`;
