@@ -5,13 +5,15 @@ import type { Chord } from "@worship/core/music/chord";
 import { getChordNotes } from "@worship/core/music/chord-notes";
 import { listChordShapes } from "@worship/core/music/chord-shapes";
 import type { Instrument } from "@worship/core/music/instruments";
+import { getNoteName } from "@worship/core/music/pitch";
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../controls/Button";
 import { IconButton } from "../controls/IconButton";
 import { Text } from "../text/Text";
-import { FretboardDiagram } from "./FretboardDiagram";
+import { VoiceOverAnnouncement } from "../text/VoiceOverAnnouncement";
+import { describeFrets, FretboardDiagram } from "./FretboardDiagram";
 import { PianoKeysDiagram } from "./PianoKeysDiagram";
 import { useSoundPlayer } from "./use-sound-player";
 
@@ -53,6 +55,11 @@ export function ChordShapeBrowser({
       <Text variant="bodyStrong">{bass ? t`${notes}, with ${bass} in the bass` : notes}</Text>
       {shape && (
         <View style={styles.controls}>
+          <VoiceOverAnnouncement
+            text={
+              shape.frets ? t(describeFrets(shape.frets)) : shape.notes.map(getNoteName).join(", ")
+            }
+          />
           <View style={styles.pager}>
             <IconButton
               icon="chevron-left"

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { findBarre, MUTED, type Voicing } from "@worship/core/music/fingering";
 import type { ReactNode } from "react";
@@ -23,6 +25,11 @@ const BOARD = {
   dotRadius: 6.5,
 };
 
+export function describeFrets(voicing: Voicing): MessageDescriptor {
+  const frets = voicing.map((fret) => (fret === MUTED ? "x" : fret)).join(" ");
+  return msg`Frets: ${frets}`;
+}
+
 export function FretboardDiagram({
   voicing,
   width = BOARD.size,
@@ -47,10 +54,9 @@ export function FretboardDiagram({
     (_, index) => `M${BOARD.left} ${BOARD.top + index * BOARD.fretHeight}H${BOARD.right}`,
   );
   const barre = findBarre(voicing);
-  const frets = voicing.map((fret) => (fret === MUTED ? "x" : fret)).join(" ");
 
   return (
-    <View accessible role="img" aria-label={t`Frets: ${frets}`}>
+    <View accessible role="img" aria-label={t(describeFrets(voicing))}>
       <Svg width={width} height={width} viewBox={`0 0 ${BOARD.size} ${BOARD.size}`}>
         <Path d={[...stringLines, ...fretLines].join("")} stroke={colors.outline} />
         {firstFret === 1 ? (

@@ -11,6 +11,7 @@ import { StyleSheet, View } from "react-native";
 import { ChordDiagram } from "@/src/components/diagrams/ChordDiagram";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { Text } from "@/src/components/text/Text";
+import { DebouncedAnnouncement } from "./DebouncedAnnouncement";
 import type { TunerSetup } from "./use-tuner-settings";
 
 const DIAGRAM_WIDTH = 220;
@@ -48,6 +49,7 @@ export function ChordDisplay({
   const chord = createChord(recognized.rootPitchClass, recognized.suffix);
   return (
     <View style={styles.display}>
+      <DebouncedAnnouncement text={formatChord(chord)} />
       <Text
         testID="tuner-chord"
         aria-live="polite"

@@ -7,6 +7,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, type IconName } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
+import { DebouncedAnnouncement } from "./DebouncedAnnouncement";
+import { formatCents } from "./format-cents";
 import { StrobeBand } from "./StrobeBand";
 
 interface NoteDisplayProps {
@@ -18,16 +20,12 @@ interface NoteDisplayProps {
 /** The note name's font size as a fraction of the window height. */
 const NOTE_SIZE_FRACTION = 0.2;
 
-function formatCents(cents: number): string {
-  const rounded = Math.round(cents);
-  return rounded > 0 ? `+${rounded}` : String(rounded).replace("-", "−");
-}
-
 export function NoteDisplay({ reading, tuning, isPlayingTone }: NoteDisplayProps): ReactNode {
   const { t } = useLingui();
   const fontSize = Math.round(useWindowDimensions().height * NOTE_SIZE_FRACTION);
   const lineHeight = Math.round(1.15 * fontSize);
   const stringName = tuning.strings.find((name) => parseMidiNote(name) === reading?.targetNote);
+  const noteName = reading && (stringName?.slice(0, -1) ?? getNoteName(reading.targetNote));
 
   function getAdvice(): { icon: IconName | null; text: string } {
     if (isPlayingTone) return { icon: null, text: t`Listen to the tone` };
@@ -52,6 +50,7 @@ export function NoteDisplay({ reading, tuning, isPlayingTone }: NoteDisplayProps
   const advice = getAdvice();
   return (
     <View style={styles.display}>
+      <DebouncedAnnouncement text={noteName ? `${noteName}. ${advice.text}` : ""} />
       <View style={styles.readout}>
         <View style={[styles.note, { height: lineHeight }]}>
           {reading ? (
@@ -63,7 +62,7 @@ export function NoteDisplay({ reading, tuning, isPlayingTone }: NoteDisplayProps
                 allowFontScaling={false}
                 style={{ fontSize, lineHeight }}
               >
-                {stringName?.slice(0, -1) ?? getNoteName(reading.targetNote)}
+                {noteName}
               </Text>
               <Text
                 variant="hero"

@@ -8,6 +8,7 @@ import { holdResource } from "@/lib/network/hold-resource";
 import { lockScreenPitch } from "@/lib/system/lock-screen-pitch";
 import type { PitchContent } from "@/lib/system/system-types";
 import { showToast } from "@/src/components/overlays/toast";
+import { formatCents } from "./format-cents";
 
 type ReadingListener = (reading: TunerReading | null) => void;
 
@@ -28,7 +29,7 @@ function describeReading(reading: TunerReading | null): PitchContent {
     };
   const { targetNote, isLocked } = reading;
   const cents = Math.round(reading.cents);
-  const offset = cents > 0 ? `+${cents}` : `${cents}`;
+  const offset = formatCents(cents);
   const title = `${getNoteName(targetNote)}${getOctave(targetNote)}`;
   return {
     ...labels,

@@ -3,23 +3,35 @@ import { formatReferenceCode } from "@worship/core/bible/reference";
 import type { CardSubject } from "@worship/core/learn/flashcards";
 import { getKeySignature } from "@worship/core/learn/key-signature";
 import { formatChord, parseChord } from "@worship/core/music/chord";
+import { getChordNotes } from "@worship/core/music/chord-notes";
+import { listChordShapes } from "@worship/core/music/chord-shapes";
 import { getDiatonicChord } from "@worship/core/music/diatonic-chords";
 import { formatNashvilleChord } from "@worship/core/music/nashville";
 import { DURATIONS_MS, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import Animated, { FadeIn } from "react-native-reanimated";
+import { usePassage } from "@/lib/bible/use-passage";
 import { useSettings } from "@/lib/settings/use-settings";
 import { PassageView } from "@/src/components/bible/PassageView";
 import { ChordShapeBrowser } from "@/src/components/diagrams/ChordShapeBrowser";
+import { describeFrets } from "@/src/components/diagrams/FretboardDiagram";
 import { Card } from "@/src/components/layout/Card";
 import { Text } from "@/src/components/text/Text";
+import { VoiceOverAnnouncement } from "@/src/components/text/VoiceOverAnnouncement";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
 import { useGlossary } from "../glossary/use-glossary";
+
+interface FlashcardViewProps<Subject = CardSubject> {
+  readonly subject: Subject;
+  readonly isRevealed: boolean;
+}
 
 interface CardFaces {
   readonly question: string;
   readonly front: string;
   readonly back: ReactNode;
+  /** Empty for a verse, whose text has to be loaded. */
+  readonly spokenAnswer: string;
 }
 
 function useCardFaces(subject: CardSubject): CardFaces {
@@ -33,6 +45,7 @@ function useCardFaces(subject: CardSubject): CardFaces {
       return {
         question: t`What does it mean?`,
         front: term?.title[language] ?? "",
+        spokenAnswer: term?.body[language] ?? "",
         back: (
           <Text variant="verse" style={styles.centered}>
             {term?.body[language]}
@@ -41,23 +54,27 @@ function useCardFaces(subject: CardSubject): CardFaces {
       };
     }
     case "chords": {
-      const chord = parseChord(subject.symbol);
+      const chord = parseChord(subject.symbol)!;
+      const frets = listChordShapes(chord, subject.instrument)[0]?.frets;
       return {
         question: t`How do you play it?`,
         front: subject.symbol,
-        back: chord && <ChordShapeBrowser chord={chord} instrument={subject.instrument} />,
+        spokenAnswer: frets ? t(describeFrets(frets)) : getChordNotes(chord).join(", "),
+        back: <ChordShapeBrowser chord={chord} instrument={subject.instrument} />,
       };
     }
     case "keys": {
       const { tonic } = subject;
       const { accidentals, relativeMinor } = getKeySignature(tonic);
+      const signature = accidentals.join(" · ") || t`No sharps or flats`;
       return {
         question: t`Which sharps or flats does it have?`,
         front: t`${tonic} major`,
+        spokenAnswer: signature,
         back: (
           <>
             <Text variant="sheetTitle" color="accent" style={styles.centered}>
-              {accidentals.join(" · ") || t`No sharps or flats`}
+              {signature}
             </Text>
             <Text
               color="textMuted"
@@ -74,6 +91,7 @@ function useCardFaces(subject: CardSubject): CardFaces {
       return {
         question: t`Which chord is it?`,
         front: t`${number} in the key of ${tonic}`,
+        spokenAnswer: formatChord(chord),
         back: (
           <Text variant="hero" color="accent" style={styles.centered}>
             {formatChord(chord)}
@@ -85,22 +103,27 @@ function useCardFaces(subject: CardSubject): CardFaces {
       return {
         question: t`Say it from memory`,
         front: formatReferenceCode(subject.reference, language),
+        spokenAnswer: "",
         back: <PassageView reference={subject.reference} translationId={subject.translationId} />,
       };
   }
 }
 
-export function FlashcardView({
+function VerseAnnouncement({
   subject,
   isRevealed,
-}: {
-  subject: CardSubject;
-  isRevealed: boolean;
-}): ReactNode {
+}: FlashcardViewProps<CardSubject & { deck: "verses" }>): ReactNode {
+  const passage = usePassage(subject.reference, subject.translationId).data;
+  return <VoiceOverAnnouncement text={isRevealed && passage ? passage.text : ""} />;
+}
+
+export function FlashcardView({ subject, isRevealed }: FlashcardViewProps): ReactNode {
   const styles = useStyles();
-  const { question, front, back } = useCardFaces(subject);
+  const { question, front, back, spokenAnswer } = useCardFaces(subject);
   return (
     <Card aria-live="polite" style={styles.card}>
+      <VoiceOverAnnouncement text={isRevealed ? spokenAnswer : `${front}. ${question}`} />
+      {subject.deck === "verses" && <VerseAnnouncement subject={subject} isRevealed={isRevealed} />}
       <Text variant="supporting" color="textMuted" style={styles.centered}>
         {question}
       </Text>

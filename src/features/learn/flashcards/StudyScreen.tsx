@@ -1,17 +1,17 @@
 import { useLingui } from "@lingui/react/macro";
 import { DECKS } from "@worship/core/learn/flashcards";
-import { lazy, type ReactNode, Suspense } from "react";
+import type { ReactNode } from "react";
 import { AppBar } from "@/src/components/layout/AppBar";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
+import { createLazyComponent } from "@/src/components/states/create-lazy-component";
 import { QueryView } from "@/src/components/states/QueryView";
-import { Skeleton } from "@/src/components/states/Skeleton";
 import { DECK_LABELS } from "./deck-labels";
 import { MemoryVerseList } from "./MemoryVerseList";
 import { useDecks } from "./use-decks";
 
 /** Loaded on demand to keep ts-fsrs out of the first bundle. */
-const StudySession = lazy(async () => ({ default: (await import("./StudySession")).StudySession }));
+const StudySession = createLazyComponent(async () => (await import("./StudySession")).StudySession);
 
 export function StudyScreen({ deckId }: { deckId: string }): ReactNode {
   const { t } = useLingui();
@@ -26,9 +26,7 @@ export function StudyScreen({ deckId }: { deckId: string }): ReactNode {
               <MemoryVerseList cards={decks.verses} />
             </ScrollContent>
           ) : (
-            <Suspense fallback={<Skeleton />}>
-              <StudySession key={deck} cards={decks[deck]} />
-            </Suspense>
+            <StudySession key={deck} cards={decks[deck]} />
           )
         }
       </QueryView>

@@ -65,7 +65,14 @@ export function StudySession({ cards }: { cards: readonly Flashcard[] }): ReactN
       >
         <Button label={t`Done`} onPress={navigateBack} />
         {nextCards.length > 0 && (
-          <Button variant="text" label={t`Learn more cards`} onPress={() => setQueue(nextCards)} />
+          <Button
+            variant="text"
+            label={t`Learn more cards`}
+            onPress={() => {
+              setQueue(nextCards);
+              setCompletedCount(0);
+            }}
+          />
         )}
       </EmptyState>
     );
@@ -78,7 +85,7 @@ export function StudySession({ cards }: { cards: readonly Flashcard[] }): ReactN
           fraction={completedCount / (completedCount + queue.length)}
           label={t`Cards finished`}
         />
-        <FlashcardView key={card.id} subject={card.subject} isRevealed={isRevealed} />
+        <FlashcardView subject={card.subject} isRevealed={isRevealed} />
       </ScrollContent>
       <BottomBar style={styles.actions}>
         {!isRevealed && (

@@ -19,6 +19,7 @@ import { ListRow } from "@/src/components/layout/ListRow";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
 import { Text } from "@/src/components/text/Text";
+import { VoiceOverAnnouncement } from "@/src/components/text/VoiceOverAnnouncement";
 import { useLearnSettings } from "../use-learn-settings";
 import { MidiInputList } from "./MidiInputList";
 import { OnScreenKeys } from "./OnScreenKeys";
@@ -104,6 +105,7 @@ export function ChordTrainerScreen(): ReactNode {
             ? t`You are playing ${playedName}`
             : playedName || t`Tap keys to build a chord`}
         </Text>
+        <VoiceOverAnnouncement text={playedChord && !round ? playedName : ""} />
         <OnScreenKeys soundingNotes={keyboard.soundingNotes} onToggle={toggleKey} />
       </BottomBar>
     </Screen>

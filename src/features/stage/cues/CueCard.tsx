@@ -39,7 +39,7 @@ export function CueCard({
     <Card testID="cue" style={[styles.card, isNext && styles.nextCard]}>
       <View style={styles.header}>
         <Touchable
-          aria-label={t`Make ${name} the next cue`}
+          aria-label={isNext ? t`${name} is the next cue` : t`Make ${name} the next cue`}
           style={styles.title}
           onPress={() =>
             useStageSettings.setState({ cueCursor: { cueId: cue.id, hasFired: false } })

@@ -1,11 +1,13 @@
+import { i18n } from "@lingui/core";
 import type { Cue } from "@worship/core/stage/cues/cue";
 import { type ActionResult, type DeviceAction, runCue } from "@worship/core/stage/cues/run-cue";
-import { AppState, Platform } from "react-native";
+import { AccessibilityInfo, AppState, Platform } from "react-native";
 import { create } from "zustand";
 import { playHaptic } from "@/lib/device/haptics";
+import { STAGE_ERROR_MESSAGES } from "../stage-errors";
 import { useStageSettings } from "../use-stage-settings";
 
-/** A second press of Go within this time is a bounce, not a wish to run the next cue. */
+/** A second press of Go within this time is ignored as an accidental double tap. */
 const DOUBLE_GO_GUARD_MS = 700;
 
 interface CueRun {
@@ -55,7 +57,10 @@ export function fireCue(
     onResult: (actionIndex, result) => {
       const run = useCueRuns.getState()[cue.id];
       if (run?.controller !== controller) return;
-      if (result.status === "failed") playHaptic("warning");
+      if (result.status === "failed") {
+        playHaptic("warning");
+        AccessibilityInfo.announceForAccessibility(i18n._(STAGE_ERROR_MESSAGES[result.errorCode]));
+      }
       const results = run.results.map((previous, index) =>
         index === actionIndex ? result : previous,
       );

@@ -6,6 +6,7 @@ import {
 import type { MixerSession } from "@worship/core/stage/mixer/mixer-session";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 import { type MicrophoneState, useMicrophone } from "@/lib/audio/use-microphone";
 import { playHaptic } from "@/lib/device/haptics";
@@ -56,12 +57,11 @@ export function FeedbackListener(): ReactNode {
   const session = useActiveMixer()?.session;
   const isFocused = useIsFocused();
   const announceHowl = useEffectEvent((frequency: string) => {
+    const message = t`Feedback at ${frequency}`;
     playHaptic("warning");
-    if (!isFocused)
-      showToast(t`Feedback at ${frequency}`, {
-        label: t`Stage`,
-        onPress: () => openRoute("/stage"),
-      });
+    // A phone's screen reader does not speak a view with the alert role by itself.
+    if (isFocused) AccessibilityInfo.announceForAccessibility(message);
+    else showToast(message, { label: t`Stage`, onPress: () => openRoute("/stage") });
   });
   useEffect(() => {
     if (howl) announceHowl(VALUE_FORMATTERS.hz(howl.frequencyHz));

@@ -11,6 +11,7 @@ import { IconButton } from "@/src/components/controls/IconButton";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Sheet } from "@/src/components/overlays/Sheet";
 import { Text } from "@/src/components/text/Text";
+import { VoiceOverAnnouncement } from "@/src/components/text/VoiceOverAnnouncement";
 import { UnreachableNotice } from "../NetworkStates";
 import { useStageLock } from "../use-stage-lock";
 import { type ActiveMixer, disconnectMixer } from "./active-mixer";
@@ -37,6 +38,7 @@ export function MixerStatusBar({ mixer, onEdit, children }: MixerStatusBarProps)
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { name, brand, host, port } = mixer.profile;
   const { label, color } = STATUS_LABELS[status];
+  const statusText = status === "online" && isLocked ? t`Connected, locked` : t(label);
   const address = `${host}:${port}`;
 
   return (
@@ -47,8 +49,9 @@ export function MixerStatusBar({ mixer, onEdit, children }: MixerStatusBarProps)
             {name}
           </Text>
           <Text variant="label" color={color} aria-live="polite" maxFontSizeMultiplier={1.3}>
-            {status === "online" && isLocked ? t`Connected, locked` : t(label)}
+            {statusText}
           </Text>
+          <VoiceOverAnnouncement text={statusText} />
         </View>
         <View style={styles.mixSelector}>{children}</View>
         <IconButton
