@@ -10,7 +10,7 @@ export const command: InspectCommand = {
     const file = JSON.parse(decodeText(await readFile(filePath)));
     const vectors: WireVector[] | undefined = Array.isArray(file) ? file : file?.vectors;
     if (!Array.isArray(vectors)) throw new Error(`${filePath} has no "vectors" array`);
-    const output = vectors.map(runVector);
+    const output = await Promise.all(vectors.map(runVector));
     return { output, hasFailure: output.some((result) => "error" in result) };
   },
 };

@@ -45,48 +45,50 @@ describe.each(MIXER_BRAND_IDS)("the %s decoder", (brand) => {
   const driver = createDriver(brand);
   const packets = capturePackets(brand);
   const stream = concatBytes(...packets);
-  const decodeChunks = (chunks) => chunks.flatMap(driver.createDecoder());
+  const decodeChunks = async (chunks) => chunks.flatMap(await driver.createDecoder());
 
   if (driver.transport === "tcp") {
-    it("gives the same events for one byte at a time", () => {
-      const events = decodeChunks([...stream].map((byte) => Uint8Array.of(byte)));
+    it("gives the same events for one byte at a time", async () => {
+      const events = await decodeChunks([...stream].map((byte) => Uint8Array.of(byte)));
       expect(events.length).toBeGreaterThan(15);
-      expect(events).toEqual(decodeChunks([stream]));
+      expect(events).toEqual(await decodeChunks([stream]));
     });
 
-    it("gives the same events however a stream that ends in garbage is split", () => {
-      fc.assert(
-        fc.property(offsetsArbitrary, garbageArbitrary, (offsets, garbage) => {
+    it("gives the same events however a stream that ends in garbage is split", async () => {
+      await fc.assert(
+        fc.asyncProperty(offsetsArbitrary, garbageArbitrary, async (offsets, garbage) => {
           const bytes = concatBytes(stream, garbage);
-          expect(decodeChunks(splitBytes(bytes, offsets))).toEqual(decodeChunks([bytes]));
+          expect(await decodeChunks(splitBytes(bytes, offsets))).toEqual(
+            await decodeChunks([bytes]),
+          );
         }),
       );
     });
   }
 
-  it("decodes again after garbage", () => {
-    const expected = decodeChunks(packets).slice(-10);
-    fc.assert(
-      fc.property(garbageArbitrary, (garbage) => {
-        expect(decodeChunks([garbage, ...packets]).slice(-10)).toEqual(expected);
+  it("decodes again after garbage", async () => {
+    const expected = (await decodeChunks(packets)).slice(-10);
+    await fc.assert(
+      fc.asyncProperty(garbageArbitrary, async (garbage) => {
+        expect((await decodeChunks([garbage, ...packets])).slice(-10)).toEqual(expected);
       }),
     );
   });
 
-  it("gives no NaN value for a corrupted or truncated packet", () => {
-    fc.assert(
-      fc.property(
+  it("gives no NaN value for a corrupted or truncated packet", async () => {
+    await fc.assert(
+      fc.asyncProperty(
         fc.nat(),
         fc.nat(),
         fc.nat(255),
         fc.boolean(),
-        (packetIndex, offset, byte, isTruncated) => {
+        async (packetIndex, offset, byte, isTruncated) => {
           const index = packetIndex % packets.length;
           const damaged = Uint8Array.from(packets[index]);
           damaged[offset % damaged.length] = byte;
           const input = isTruncated ? damaged.subarray(0, offset % damaged.length) : damaged;
           const events = [
-            ...decodeChunks(packets.with(index, input)),
+            ...(await decodeChunks(packets.with(index, input))),
             ...(driver.meterChannel?.decode(input) ?? []),
           ];
           expect(events.map(({ value }) => value)).not.toContain(NaN);

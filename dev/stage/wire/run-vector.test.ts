@@ -72,15 +72,15 @@ function sendOperation(device, operation) {
 describe("runVector", () => {
   it.each(VECTORS.filter(({ direction }) => direction === "send"))(
     "sends $id",
-    ({ hex, text, ...vector }) => {
-      expect(runVector(vector)).toEqual({ id: vector.id, hex, text });
+    async ({ hex, text, ...vector }) => {
+      expect(await runVector(vector)).toEqual({ id: vector.id, hex, text });
     },
   );
 
   it.each(VECTORS.filter(({ direction }) => direction === "receive"))(
     "receives $id",
-    ({ meaning, ...vector }) => {
-      expect(runVector(vector)).toMatchObject({ meaning: allowRounding(meaning) });
+    async ({ meaning, ...vector }) => {
+      expect(await runVector(vector)).toMatchObject({ meaning: allowRounding(meaning) });
     },
   );
 
@@ -102,8 +102,8 @@ describe("runVector", () => {
     ["yamaha-cp88", { op: "recallSound", midiChannel: 3, page: 20, slot: 8 }, { hex: "b2003fb22013c207" }],
     ["roland-fantom", { op: "recallSound", bank: "B", scene: 1 }, { hex: "b00055b02001c000" }],
     ["visca-sony", { op: "identify", sequence: 2 }, { hex: "011000050000000281090002ff" }],
-  ])("encodes for %s %j", (device, operation, expected) => {
-    expect(sendOperation(device, operation)).toMatchObject(expected);
+  ])("encodes for %s %j", async (device, operation, expected) => {
+    expect(await sendOperation(device, operation)).toMatchObject(expected);
   });
 
   it.each([
@@ -111,7 +111,7 @@ describe("runVector", () => {
     ["qu", { op: "setEqGain", channel: 1, band: 1, db: 3 }],
     ["yamaha-dm3", { op: "setEqGain", bus: 1, band: 1, db: 3 }],
     ["studiolive", { op: "setEqQ", channel: 1, band: 1, q: 2 }],
-  ])("refuses the unconfirmed scale of %s %j", (device, operation) => {
-    expect(sendOperation(device, operation).error).toContain("unsupported");
+  ])("refuses the unconfirmed scale of %s %j", async (device, operation) => {
+    expect((await sendOperation(device, operation)).error).toContain("unsupported");
   });
 });

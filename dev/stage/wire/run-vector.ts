@@ -47,7 +47,7 @@ function findMidiChannel(bytes: Uint8Array): number {
   return ((bytes[bytes[offset] === 0xf0 ? offset + 8 : offset] ?? 0) & 0x0f) + 1;
 }
 
-function runMixerVector(brand: MixerBrand, vector: WireVector): WireFields {
+async function runMixerVector(brand: MixerBrand, vector: WireVector): Promise<WireFields> {
   const operation = vector.operation ?? {};
   const faderLaw = (operation.faderLaw ?? vector.faderLaw) === "audio" ? "audio" : "linear";
   if (vector.direction === "send") {
@@ -64,8 +64,13 @@ function runMixerVector(brand: MixerBrand, vector: WireVector): WireFields {
   // A Yamaha capture names no model, so it is read as the family that understands most of it.
   const brands =
     vector.device === "yamaha" ? MIXER_BRAND_IDS.filter((id) => id.startsWith("yamaha")) : [brand];
-  const [events = []] = brands
-    .map((candidate) => createDriver(candidate, { midiChannel, faderLaw }).createDecoder()(bytes))
+  const decoders = await Promise.all(
+    brands.map(async (candidate) =>
+      createDriver(candidate, { midiChannel, faderLaw }).createDecoder(),
+    ),
+  );
+  const [events = []] = decoders
+    .map((decodePacket) => decodePacket(bytes))
     .sort((left, right) => right.length - left.length);
   const context = { midiChannel, faderLaw: brand === "sq" ? faderLaw : undefined };
   return { meaning: events.map((event) => ({ ...describeMixerEvent(event), ...context })) };
@@ -164,11 +169,11 @@ function runKeyboardVector(vector: WireVector): WireFields {
 }
 
 /** Runs `vector` through the app's own drivers. Its expected result is never read. */
-export function runVector(vector: WireVector): WireFields {
+export async function runVector(vector: WireVector): Promise<WireFields> {
   const { id, device } = vector;
   try {
     const brand = findMixerBrand(vector);
-    if (brand) return { id, ...runMixerVector(brand, vector) };
+    if (brand) return { id, ...(await runMixerVector(brand, vector)) };
     return {
       id,
       ...(device.startsWith("visca") ? runCameraVector(vector) : runKeyboardVector(vector)),

@@ -1,4 +1,3 @@
-import { unzlibSync } from "fflate";
 import { concatBytes, decodeNumbers, decodeUtf8 } from "../bytes";
 import { decodeValue, type MixerDecoder, type MixerEvent } from "../mixer/driver";
 import { createParameterKey, createStripId, type StripKind } from "../mixer/model";
@@ -66,14 +65,14 @@ function flattenState(node: unknown, prefix: string, output: Map<string, WireVal
     children.forEach((child, name) => flattenState(child, `${prefix}${name}/`, output));
 }
 
-function decodeState(parameters: ParameterMap, compressed: Uint8Array): MixerEvent[] {
+function decodeState(
+  parameters: ParameterMap,
+  compressed: Uint8Array,
+  decompress: (compressed: Uint8Array) => Uint8Array,
+): MixerEvent[] {
   const state = new Map<string, WireValue>();
   try {
-    flattenState(
-      parseUbjson(unzlibSync(compressed, { out: new Uint8Array(MAX_STATE_LENGTH) })),
-      "",
-      state,
-    );
+    flattenState(parseUbjson(decompress(compressed)), "", state);
   } catch {
     // Without a state the link never comes online, and it reconnects after its timeout.
     return [];
@@ -98,7 +97,11 @@ function decodeValuePacket(
   return decodeValue(parameters, decodeUtf8(body.subarray(0, pathEnd)), wire);
 }
 
-export function createStudioLiveDecoder(parameters: ParameterMap): MixerDecoder {
+export async function createStudioLiveDecoder(parameters: ParameterMap): Promise<MixerDecoder> {
+  // A static import would move fflate into the first JavaScript load.
+  const { unzlibSync } = await import("fflate");
+  const decompress = (compressed: Uint8Array): Uint8Array =>
+    unzlibSync(compressed, { out: new Uint8Array(MAX_STATE_LENGTH) });
   const parsePackets = createPacketParser();
   let partialState: Uint8Array = new Uint8Array();
 
@@ -109,14 +112,14 @@ export function createStudioLiveDecoder(parameters: ParameterMap): MixerDecoder 
     const received = concatBytes(partialState, body.subarray(16));
     const isComplete = received.length >= totalLength;
     partialState = isComplete ? new Uint8Array() : received;
-    return isComplete ? decodeState(parameters, received) : [];
+    return isComplete ? decodeState(parameters, received, decompress) : [];
   }
 
   function decodeEvents(packet: StudioLivePacket): MixerEvent[] {
     const { type, body } = packet;
     if (type === "PV" || type === "PS") return decodeValuePacket(parameters, packet);
     if (type === "MS") return decodeFaders(parameters, body);
-    if (type === "ZB") return decodeState(parameters, body.subarray(4));
+    if (type === "ZB") return decodeState(parameters, body.subarray(4), decompress);
     return type === "CK" ? decodeStateChunk(body) : [];
   }
 

@@ -60,8 +60,8 @@ export interface MixerDriver {
   /** The most reads to send in one batch, for a desk that needs a slower pace than the default. */
   readonly readBatchSize?: number;
   readonly meterChannel?: MeterChannel;
-  /** Returns the stream parser of one connection. It never throws. */
-  readonly createDecoder: () => MixerDecoder;
+  /** Returns the stream parser of one connection. The parser never throws. */
+  readonly createDecoder: () => MixerDecoder | Promise<MixerDecoder>;
   readonly encodeIdentify: () => Packet[];
   /** Sent every second. */
   readonly encodeKeepAlive?: () => Packet[];

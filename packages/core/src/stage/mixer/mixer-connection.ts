@@ -27,7 +27,6 @@ export interface MixerConnection {
 /** One attempt to reach a desk: its sockets, heartbeat, subscriptions and silence timeout. */
 export function openMixerConnection(options: MixerConnectionOptions): MixerConnection {
   const { sockets, address, driver } = options;
-  const decodePacket = driver.createDecoder();
   const openResources = new Set<{ close(): void }>();
   let transport: Transport | null = null;
   let heartbeat: ReturnType<typeof setInterval> | undefined;
@@ -92,9 +91,8 @@ export function openMixerConnection(options: MixerConnectionOptions): MixerConne
       openMeterChannel(driver.meterChannel).catch(() => (renewMeterChannel = null));
   }
 
-  function handlePacket(packet: Packet): void {
+  function handleEvents(events: readonly MixerEvent[]): void {
     if (isClosed) return;
-    const events = decodePacket(packet);
     if (!hasAnswered) {
       // Another kind of device at this address may send bytes too, and must not look like a desk.
       if (!events.some(({ type }) => type === "identity" || type === "value")) return;
@@ -114,14 +112,20 @@ export function openMixerConnection(options: MixerConnectionOptions): MixerConne
     if (hasAnswered && heartbeatCount % HEARTBEATS_PER_RENEWAL === 0) renewSubscriptions();
   }
 
-  const openTransport = TRANSPORT_OPENERS[driver.transport];
-  openTransport(sockets, address, { onData: handlePacket, onClose: reportLoss }).then((opened) => {
+  async function connectDesk(): Promise<void> {
+    const decodePacket = await driver.createDecoder();
+    const opened = await TRANSPORT_OPENERS[driver.transport](sockets, address, {
+      onData: (packet) => handleEvents(decodePacket(packet)),
+      onClose: reportLoss,
+    });
     transport = trackResource(opened);
     if (isClosed) return;
     lastHeardMs = Date.now();
     heartbeat = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     send(driver.encodeIdentify());
-  }, reportLoss);
+  }
+
+  connectDesk().catch(reportLoss);
 
   return { send, close };
 }
