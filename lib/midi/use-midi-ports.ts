@@ -14,6 +14,8 @@ interface PortList {
 }
 
 interface MidiPorts extends PortList {
+  /** Starts the transport that failed again, as after a permission is granted. */
+  readonly retry: () => void;
   readonly isScanningBluetooth: boolean;
   /** Requests the Bluetooth permissions and scans until unmount. Null in a browser. */
   readonly scanBluetooth: (() => void) | null;
@@ -38,14 +40,17 @@ function useTransportPorts(transport: MidiTransport | undefined, attemptCount: n
 /** Lists the ports of one direction while mounted. A browser prompts for permission on mount. */
 export function useMidiPorts(direction: MidiDirection): MidiPorts {
   const [scanCount, setScanCount] = useState(0);
-  const wired = useTransportPorts(wiredTransport, 1);
+  const [wiredAttemptCount, setWiredAttemptCount] = useState(1);
+  const wired = useTransportPorts(wiredTransport, wiredAttemptCount);
   const bluetooth = useTransportPorts(bluetoothTransport, scanCount);
+  const scanBluetooth = (): void => setScanCount((count) => count + 1);
   return {
     ports: [...wired.ports, ...bluetooth.ports].filter((port) =>
       port.directions.includes(direction),
     ),
     errorKind: bluetooth.errorKind ?? wired.errorKind,
     isScanningBluetooth: scanCount > 0 && bluetooth.errorKind === null,
-    scanBluetooth: bluetoothTransport ? () => setScanCount((count) => count + 1) : null,
+    scanBluetooth: bluetoothTransport ? scanBluetooth : null,
+    retry: bluetooth.errorKind ? scanBluetooth : () => setWiredAttemptCount((count) => count + 1),
   };
 }

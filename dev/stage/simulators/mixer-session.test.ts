@@ -137,6 +137,14 @@ describe.concurrent("safety", () => {
     await expect(waitUntilOnline(session)).rejects.toThrow("offline");
   });
 
+  it("keeps a strip's name after its last watcher unsubscribes", async ({ connect }) => {
+    const { session } = await connect("x32");
+    const unwatch = session.watchValue("channel/1/name/0", () => undefined);
+    await waitFor(() => expect(session.getValue("channel/1/name/0")).toBeDefined());
+    unwatch();
+    expect(session.getValue("channel/1/name/0")).toBe("Pastor");
+  });
+
   it("lists only the strips of the connected model", async ({ connect }) => {
     const { session } = await connect("yamaha-clql");
     expect(session.getState().strips.filter((strip) => strip.startsWith("channel"))).toHaveLength(

@@ -52,7 +52,9 @@ export function ChordShapeBrowser({
         {shape?.frets && <FretboardDiagram voicing={shape.frets} width={FRETBOARD_WIDTH} />}
         {shape?.frets === null && <PianoKeysDiagram notes={shape.notes} width={KEYBOARD_WIDTH} />}
       </View>
-      <Text variant="bodyStrong">{bass ? t`${notes}, with ${bass} in the bass` : notes}</Text>
+      <Text variant="bodyStrong" style={styles.notes}>
+        {bass ? t`${notes}, with ${bass} in the bass` : notes}
+      </Text>
       {shape && (
         <View style={styles.controls}>
           <VoiceOverAnnouncement
@@ -95,6 +97,7 @@ export function ChordShapeBrowser({
 const styles = StyleSheet.create({
   browser: { alignItems: "center", gap: SPACING.sm },
   diagram: { minHeight: FRETBOARD_WIDTH, justifyContent: "center" },
+  notes: { textAlign: "center" },
   controls: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: SPACING.lg },
   pager: { flexDirection: "row", alignItems: "center" },
 });

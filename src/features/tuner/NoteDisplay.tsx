@@ -19,6 +19,8 @@ interface NoteDisplayProps {
 
 /** The note name's font size as a fraction of the window height. */
 const NOTE_SIZE_FRACTION = 0.2;
+/** Larger text would push the strobe off a phone's screen. */
+const MAX_FONT_SCALE = 1.3;
 
 export function NoteDisplay({ reading, tuning, isPlayingTone }: NoteDisplayProps): ReactNode {
   const { t } = useLingui();
@@ -83,13 +85,19 @@ export function NoteDisplay({ reading, tuning, isPlayingTone }: NoteDisplayProps
         </View>
         <View style={styles.advice}>
           {advice.icon && <Icon name={advice.icon} color="accent" size={32} />}
-          <Text aria-live="polite" variant="screenTitle" style={styles.centered}>
+          <Text
+            aria-live="polite"
+            variant="screenTitle"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.centered}
+          >
             {advice.text}
           </Text>
         </View>
         <Text
           testID="tuner-cents"
           variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           color="textMuted"
           style={[styles.centered, styles.figures]}
         >

@@ -42,7 +42,11 @@ export function StringButtons({ strings, activeNote, onPress }: StringButtonsPro
           );
         })}
       </View>
-      <Text variant="supporting" color="textMuted">{t`Tap to hear a tone`}</Text>
+      <Text
+        variant="supporting"
+        color="textMuted"
+        maxFontSizeMultiplier={1.5}
+      >{t`Tap to hear a tone`}</Text>
     </View>
   );
 }

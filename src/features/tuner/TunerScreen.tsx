@@ -66,7 +66,7 @@ export function TunerScreen(): ReactNode {
 
   const setupLabel = [
     t(TUNER_INSTRUMENT_NAMES[instrument]),
-    hasStrings && t(TUNING_NAMES[tuning.id]),
+    tuning.id !== "standard" && t(TUNING_NAMES[tuning.id]),
     `${a4Hz} Hz`,
   ]
     .filter(Boolean)

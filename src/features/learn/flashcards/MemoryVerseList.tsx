@@ -32,6 +32,7 @@ export function MemoryVerseList({ cards }: { cards: readonly Flashcard[] }): Rea
         return (
           <ListRow
             key={id}
+            icon="book-heart-outline"
             title={title}
             subtitle={subject.translationId}
             trailing={

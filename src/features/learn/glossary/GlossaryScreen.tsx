@@ -29,7 +29,7 @@ export function GlossaryScreen({ termId }: { termId?: string }): ReactNode {
           const detail = term && (
             <TermDetail key={term.id} term={term} terms={terms} onOpenTerm={openTerm} />
           );
-          const list = <TermList terms={terms} onOpenTerm={openTerm} />;
+          const list = <TermList terms={terms} selectedId={term?.id} onOpenTerm={openTerm} />;
           return isWide ? <ListDetail detail={detail}>{list}</ListDetail> : (detail ?? list);
         }}
       </QueryView>

@@ -8,23 +8,26 @@ import {
 import { foldText } from "@worship/core/search/fold-text";
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSettings } from "@/lib/settings/use-settings";
 import { Touchable } from "@/src/components/controls/Touchable";
 import { SearchField } from "@/src/components/forms/SearchField";
 import { VirtualList } from "@/src/components/layout/VirtualList";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { Text } from "@/src/components/text/Text";
+import { createThemedStyles } from "@/src/components/theme/use-theme";
 import { ChipStrip } from "../ChipStrip";
 import { CATEGORY_NAMES } from "./category-names";
 
 interface TermListProps {
   readonly terms: readonly GlossaryTerm[];
+  readonly selectedId: string | undefined;
   readonly onOpenTerm: (termId: string) => void;
 }
 
-export function TermList({ terms, onOpenTerm }: TermListProps): ReactNode {
+export function TermList({ terms, selectedId, onOpenTerm }: TermListProps): ReactNode {
   const { t } = useLingui();
+  const styles = useStyles();
   const language = useSettings((settings) => settings.uiLang);
   const [query, setQuery] = useState("");
   const [category, setCategory] = useState<GlossaryCategory | null>(null);
@@ -69,7 +72,11 @@ export function TermList({ terms, onOpenTerm }: TermListProps): ReactNode {
           />
         }
         renderItem={({ item }) => (
-          <Touchable testID="glossary-row" style={styles.row} onPress={() => onOpenTerm(item.id)}>
+          <Touchable
+            testID="glossary-row"
+            style={[styles.row, item.id === selectedId && styles.selectedRow]}
+            onPress={() => onOpenTerm(item.id)}
+          >
             <Text variant="title" color="textStrong">
               {item.title[language]}
             </Text>
@@ -83,8 +90,9 @@ export function TermList({ terms, onOpenTerm }: TermListProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   filters: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
   list: { paddingBottom: SPACING.xl },
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-});
+  selectedRow: { backgroundColor: colors.tonal },
+}));

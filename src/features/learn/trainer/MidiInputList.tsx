@@ -53,7 +53,7 @@ function PortRow({ port, listener }: PortRowProps): ReactNode {
 
 export function MidiInputList({ listener }: { listener: MidiInputListener }): ReactNode {
   const { t } = useLingui();
-  const { ports, errorKind, scanBluetooth, isScanningBluetooth } = useMidiPorts("input");
+  const { ports, errorKind, retry, scanBluetooth, isScanningBluetooth } = useMidiPorts("input");
   const errorMessages = {
     poweredOff: t`Switch Bluetooth on, then search again.`,
     unsupported: t`MIDI is not available here. Use the keys on the screen.`,
@@ -72,7 +72,10 @@ export function MidiInputList({ listener }: { listener: MidiInputListener }): Re
         />
       )}
       {errorKind === "denied" && (
-        <PermissionNotice message={t`The app needs your permission to find MIDI keyboards.`} />
+        <PermissionNotice
+          message={t`The app needs your permission to find MIDI keyboards.`}
+          onRetry={retry}
+        />
       )}
       {errorKind && errorKind !== "denied" && (
         <Notice tone="warning" message={errorMessages[errorKind]} />

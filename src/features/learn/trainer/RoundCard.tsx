@@ -30,13 +30,9 @@ function LastOutcome({ round: { targets, responseTimesMs } }: { round: TrainerRo
   const timeMs = responseTimesMs[lastIndex] ?? null;
   if (!chord) return <Text variant="supporting" color="textMuted">{t`Any inversion counts.`}</Text>;
   const symbol = formatChord(chord);
+  const notes = getChordNotes(chord).join(" · ");
   if (timeMs === null)
-    return (
-      <Text
-        variant="supporting"
-        color="textMuted"
-      >{`${symbol}: ${getChordNotes(chord).join(" · ")}`}</Text>
-    );
+    return <Text variant="supporting" color="textMuted">{t`Skipped ${symbol}: ${notes}`}</Text>;
   const seconds = (timeMs / 1000).toFixed(1);
   return <Text variant="supporting" color="success">{t`${symbol} in ${seconds} seconds`}</Text>;
 }

@@ -19,6 +19,9 @@ interface GoBarProps {
   readonly onGo: (cue: Cue) => void;
 }
 
+/** Larger text in this fixed bar would leave no room for the cue list. */
+const MAX_FONT_SCALE = 1.3;
+
 function listSceneNames({ actions }: Cue): string[] {
   return actions.flatMap((action) => (action.type === "scene" ? action.scene : []));
 }
@@ -45,10 +48,20 @@ export function GoBar({ next, onGo }: GoBarProps): ReactNode {
             {t({ message: "Go", context: "cue list" })}
           </Text>
           <View style={styles.texts}>
-            <Text variant="bodyStrong" color="onPrimary" numberOfLines={2}>
+            <Text
+              variant="bodyStrong"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              color="onPrimary"
+              numberOfLines={2}
+            >
               {next.name}
             </Text>
-            <Text variant="supporting" color="onPrimary" numberOfLines={1}>
+            <Text
+              variant="supporting"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              color="onPrimary"
+              numberOfLines={1}
+            >
               {next.itemLabel}
             </Text>
           </View>
@@ -57,10 +70,10 @@ export function GoBar({ next, onGo }: GoBarProps): ReactNode {
         <View style={styles.go}>
           <Icon name={next ? "lock" : "check-all"} size={28} color="textMuted" />
           <View style={styles.texts}>
-            <Text variant="bodyStrong" numberOfLines={2}>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2}>
               {next?.name ?? t`End of the cue list`}
             </Text>
-            <Text variant="supporting" color="textMuted">
+            <Text variant="supporting" maxFontSizeMultiplier={MAX_FONT_SCALE} color="textMuted">
               {next ? t`Unlock to run this cue` : t`Tap a cue to run it again`}
             </Text>
           </View>

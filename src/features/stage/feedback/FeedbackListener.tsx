@@ -15,6 +15,7 @@ import { showToast } from "@/src/components/overlays/toast";
 import { useActiveMixer } from "../mixer/active-mixer";
 import { VALUE_FORMATTERS } from "../mixer/mixer-labels";
 import { useMixerState } from "../mixer/use-mixer";
+import { useStageSettings } from "../use-stage-settings";
 import { useFeedback, useLatestSpectrum } from "./feedback-store";
 
 /** Null unless the microphone is the source. */
@@ -34,10 +35,17 @@ function clearSource(): void {
 
 /** Listens only while the Stage tab is in front, since the tuner needs the microphone too. */
 function MicrophoneSource(): null {
+  const { t } = useLingui();
   const [monitor] = useState(createMonitor);
   const microphone = useMicrophone({ isEnabled: useIsFocused(), onSamples: monitor.pushSamples });
   useEffect(() => useFeedbackMicrophone.setState(microphone, true), [microphone]);
   useEffect(() => clearSource, []);
+  // The Feedback section explains the error itself.
+  const { errorKind } = microphone;
+  useEffect(() => {
+    if (errorKind && useStageSettings.getState().section !== "feedback")
+      showToast(t`Feedback alerts have stopped, because the microphone is not available.`);
+  }, [errorKind, t]);
   return null;
 }
 

@@ -39,17 +39,18 @@ export function FeedbackPanel(): ReactNode {
   const { t } = useLingui();
   const isEnabled = useFeedback((state) => state.isEnabled);
   const mixer = useActiveMixer();
-  const sourceText = useFeedbackMicrophone()
-    ? t`Using this device's microphone`
-    : t`Using the mixer's analyser`;
+  const microphone = useFeedbackMicrophone();
+  const describeSource = (): string => {
+    if (!isEnabled) return t`Alerts you to a howl. It never changes the mixer by itself.`;
+    if (!microphone) return t`Using the mixer's analyser`;
+    return microphone.errorKind ? t`Not listening` : t`Using this device's microphone`;
+  };
   return (
     <ScrollContent>
       <Card style={styles.card}>
         <SwitchRow
           title={t`Listen for feedback`}
-          subtitle={
-            isEnabled ? sourceText : t`Alerts you to a howl. It never changes the mixer by itself.`
-          }
+          subtitle={describeSource()}
           value={isEnabled}
           onChange={(value) => useFeedback.setState({ isEnabled: value, howl: null })}
         />

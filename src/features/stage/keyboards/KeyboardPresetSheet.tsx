@@ -25,7 +25,7 @@ interface KeyboardPresetSheetProps {
   readonly onClose: () => void;
 }
 
-function formatSoundFields(sound: SoundNumbers = {}): Record<SoundFieldName, string> {
+function formatSoundFields(sound: SoundNumbers): Record<SoundFieldName, string> {
   const entries = Object.keys(SOUND_FIELD_LABELS).map((name) => [
     name,
     String(sound[name as SoundFieldName] ?? ""),
@@ -46,7 +46,7 @@ export function KeyboardPresetSheet({
       name: preset?.name ?? "",
       model: keyboard?.model ?? "generic",
       midiChannel: String(keyboard?.midiChannel ?? 1),
-      sound: formatSoundFields(preset?.sound),
+      sound: formatSoundFields(preset?.sound ?? { bankMsb: 0, bankLsb: 0 }),
     },
   });
   const { control } = form;

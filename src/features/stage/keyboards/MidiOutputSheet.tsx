@@ -11,7 +11,7 @@ import { useStageSettings } from "../use-stage-settings";
 
 export function MidiOutputSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useLingui();
-  const { ports, errorKind, scanBluetooth, isScanningBluetooth } = useMidiPorts("output");
+  const { ports, errorKind, retry, scanBluetooth, isScanningBluetooth } = useMidiPorts("output");
   const chosenPort = useStageSettings((settings) => settings.midiOutput);
   const errorMessages = {
     poweredOff: t`Turn on Bluetooth, then search again.`,
@@ -37,7 +37,10 @@ export function MidiOutputSheet({ onClose }: { onClose: () => void }): ReactNode
         </View>
       )}
       {errorKind === "denied" && (
-        <PermissionNotice message={t`The app needs permission to reach your keyboard.`} />
+        <PermissionNotice
+          message={t`The app needs permission to reach your keyboard.`}
+          onRetry={retry}
+        />
       )}
       {errorKind && errorKind !== "denied" && (
         <Notice tone="warning" message={errorMessages[errorKind]} />

@@ -37,6 +37,9 @@ export function MixerConsole({
   const mixOptions: ChoiceOption<MixId>[] = [
     { value: MAIN_STRIP, label: t`Main mix` },
     { value: "outputs", label: t`Outputs and groups` },
+    ...(strips.includes("fxReturn/1")
+      ? [{ value: "fxReturns" as const, label: t`FX returns` }]
+      : []),
     ...useSendOptions({ session, strip: "channel/1" }),
   ];
   const mixName = mixOptions.find(({ value }) => value === mix)?.label ?? "";

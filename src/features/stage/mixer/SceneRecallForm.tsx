@@ -25,13 +25,16 @@ export function SceneRecallForm({
   const [step, setStep] = useState<"typing" | "invalid" | "confirming">("typing");
   const format = MIXER_BRANDS[mixer.profile.brand].scenes;
   const scene = parseScene(format, sceneName);
+  const hint = t(describeSceneFormat(format));
   return (
     <>
       <LockedNotice />
       <TextField
         label={t`Scene`}
-        hint={t(describeSceneFormat(format))}
-        error={step === "invalid" ? t(STAGE_ERROR_MESSAGES["invalid-scene"]) : undefined}
+        hint={hint}
+        error={
+          step === "invalid" ? `${t(STAGE_ERROR_MESSAGES["invalid-scene"])}\n${hint}` : undefined
+        }
         inputMode={format.type === "numbered" ? "numeric" : "text"}
         autoCorrect={false}
         value={sceneName}

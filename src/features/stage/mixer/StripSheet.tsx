@@ -2,7 +2,9 @@ import { useLingui } from "@lingui/react/macro";
 import { getEffectSlot } from "@worship/core/stage/mixer/effects";
 import { getSendToMix } from "@worship/core/stage/mixer/mixes";
 import { createParameterKey, type ParameterName } from "@worship/core/stage/mixer/model";
+import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { SegmentedControl } from "@/src/components/controls/SegmentedControl";
 import { Sheet } from "@/src/components/overlays/Sheet";
 import { Notice } from "@/src/components/states/Notice";
@@ -70,22 +72,42 @@ export function StripSheet({
   const [stripOption] = useStripOptions(session, [strip]);
   const [pageIndex, setPageIndex] = useState(0);
   const pages = useStripPages({ session, strip });
-  return (
-    <Sheet title={stripOption!.label} onClose={onClose}>
-      {pages.length > 1 && (
-        <SegmentedControl
-          label={t`Channel settings`}
-          options={pages.map(({ label }, value) => ({ value, label }))}
-          value={pageIndex}
-          onChange={setPageIndex}
-        />
-      )}
+  const title = stripOption!.label;
+  const page = (
+    <>
       {status === "online" ? (
         <LockedNotice />
       ) : (
         <Notice tone="error" message={t(STAGE_ERROR_MESSAGES.offline)} />
       )}
       {pages[pageIndex]?.content}
+    </>
+  );
+  if (pages.length === 1)
+    return (
+      <Sheet title={title} onClose={onClose}>
+        {page}
+      </Sheet>
+    );
+  // A fixed height keeps the page selector from moving a control under the operator's finger.
+  return (
+    <Sheet hasOwnList title={title} onClose={onClose}>
+      <View style={styles.selector}>
+        <SegmentedControl
+          label={t`Channel settings`}
+          options={pages.map(({ label }, value) => ({ value, label }))}
+          value={pageIndex}
+          onChange={setPageIndex}
+        />
+      </View>
+      <ScrollView key={pageIndex} contentContainerStyle={styles.page}>
+        {page}
+      </ScrollView>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  selector: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
+  page: { gap: SPACING.lg, padding: SPACING.xl, paddingTop: SPACING.md },
+});

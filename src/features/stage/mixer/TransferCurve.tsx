@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Line, Polyline } from "react-native-svg";
 import { Text } from "@/src/components/text/Text";
+import { useHasLargeText } from "@/src/components/text/use-has-large-text";
 import { createThemedStyles, useColors } from "@/src/components/theme/use-theme";
 
 /** Both axes run from this many dB below full scale up to 0, at one unit a dB. */
@@ -25,13 +26,14 @@ export function TransferCurve({
   const { t } = useLingui();
   const colors = useColors();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const points = Array.from(
     { length: 2 * RANGE_DB + 1 },
     (_, step) => `${step / 2},${-getOutputDb(step / 2 - RANGE_DB)}`,
   );
   const thresholdX = RANGE_DB + thresholdDb;
   return (
-    <View style={styles.row}>
+    <View style={[styles.figure, !hasLargeText && styles.row]}>
       <View accessible role="img" aria-label={t`Transfer curve`} style={styles.plot}>
         <Svg width={SIZE} height={SIZE} viewBox={`0 0 ${RANGE_DB} ${RANGE_DB}`}>
           <Line
@@ -60,7 +62,7 @@ export function TransferCurve({
           />
         </Svg>
       </View>
-      <Text variant="supporting" color="textMuted" style={styles.caption}>
+      <Text variant="supporting" color="textMuted" style={!hasLargeText && styles.caption}>
         {isSketch
           ? t`This mixer reports only the threshold, so the slope is a sketch.`
           : t`Input runs across and output runs up. The upright line is the threshold.`}
@@ -70,7 +72,8 @@ export function TransferCurve({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
+  row: { flexDirection: "row" },
+  figure: { alignItems: "center", gap: SPACING.lg },
   plot: { borderRadius: RADII.row, overflow: "hidden", backgroundColor: colors.inset },
   caption: { flex: 1 },
 }));

@@ -56,6 +56,11 @@ export function createParameterStore(
   // A datagram can be lost, so a value stays trustworthy only while it is watched and polled.
   const isLossy = driver.transport === "udp";
 
+  /** The app never writes a name, so a cached one is safe to show until the desk answers again. */
+  function isName(key: ParameterKey): boolean {
+    return driver.parameters.byKey.get(key)?.name === "name";
+  }
+
   function encodeRead(key: ParameterKey): Packet[] {
     const parameter = driver.parameters.byKey.get(key);
     const packet = parameter && driver.encodeRead?.(parameter);
@@ -125,7 +130,7 @@ export function createParameterStore(
       unwatchCondition?.();
       if (watchers.hasListeners(key)) return;
       readQueue.delete(key);
-      if (!driver.pushesState) values.delete(key);
+      if (!driver.pushesState && !isName(key)) values.delete(key);
     };
   }
 
@@ -165,8 +170,7 @@ export function createParameterStore(
       clearTimeout(readTimer);
       readTimer = undefined;
       readQueue.clear();
-      for (const key of [...values.keys()])
-        if (driver.parameters.byKey.get(key)?.name !== "name") values.delete(key);
+      for (const key of [...values.keys()]) if (!isName(key)) values.delete(key);
       cancelWrites();
       for (const key of watchers.listKeys()) watchers.notify(key);
     },
