@@ -25,8 +25,7 @@ test.use({ contextOptions: { reducedMotion: "reduce" } });
 async function addPianoPreset(page) {
   await selectRadio(page, "Keys");
   await addPreset(page, { Name: "Warm piano", "Bank MSB": 1, "Bank LSB": 2, "MIDI program": 3 });
-  await getButton(page, /^MIDI output/).click();
-  await getButton(page, "Stage piano").click();
+  await chooseOption(page, "MIDI output", "Stage piano");
 }
 
 async function addCue(page, itemLabel, name, addActions) {

@@ -31,32 +31,37 @@ async function disconnectDesk(page) {
   await getButton(page, /^Disconnect/).click();
 }
 
-for (const brands of [BRANDS_WITH_EQ, OTHER_BRANDS]) {
-  test(`controls and follows ${brands.join(", ")}`, async ({ page, simulators }) => {
-    for (const brand of brands) {
-      await test.step(brand, async () => {
-        const { desk, fader } = await connectDesk(page, simulators, brand);
-        desk.changeValue(FADER, -20);
-        await expect(fader).toHaveAttribute("aria-valuetext", /−20.0 dB/);
+test.describe("every brand", () => {
+  // The page opens a WebSocket straight to a simulated Ui, not through the socket bridge.
+  test.use({ allowsOtherOrigins: true });
 
-        await getButton(page, "Unlock").click();
-        await dragBy(fader, 75);
-        await expect.poll(() => desk.getValue(FADER)).toBeCloseTo(-7, -0.5);
+  for (const brands of [BRANDS_WITH_EQ, OTHER_BRANDS]) {
+    test(`controls and follows ${brands.join(", ")}`, async ({ page, simulators }) => {
+      for (const brand of brands) {
+        await test.step(brand, async () => {
+          const { desk, fader } = await connectDesk(page, simulators, brand);
+          desk.changeValue(FADER, -20);
+          await expect(fader).toHaveAttribute("aria-valuetext", /−20.0 dB/);
 
-        if (BRANDS_WITH_EQ.includes(brand)) {
-          await getButton(page, "Open Pastor").click();
-          await selectRadio(page, "EQ");
-          await dragBy(page.getByTestId("eq-band-2"), 25, -40);
-          await expect.poll(() => desk.getValue("channel/1/eqGain/2")).toBeGreaterThan(6);
-          expect(desk.getValue("channel/1/eqFrequency/2")).toBeGreaterThan(500);
-          await getButton(page, "Close").click();
-        }
-        await disconnectDesk(page);
-      });
-    }
-    await expect(page.getByText(/Last seen/)).toHaveCount(brands.length);
-  });
-}
+          await getButton(page, "Unlock").click();
+          await dragBy(fader, 75);
+          await expect.poll(() => desk.getValue(FADER)).toBeCloseTo(-7, -0.5);
+
+          if (BRANDS_WITH_EQ.includes(brand)) {
+            await getButton(page, "Open Pastor").click();
+            await selectRadio(page, "EQ");
+            await dragBy(page.getByTestId("eq-band-2"), 25, -40);
+            await expect.poll(() => desk.getValue("channel/1/eqGain/2")).toBeGreaterThan(6);
+            expect(desk.getValue("channel/1/eqFrequency/2")).toBeGreaterThan(500);
+            await getButton(page, "Close").click();
+          }
+          await disconnectDesk(page);
+        });
+      }
+      await expect(page.getByText(/Last seen/)).toHaveCount(brands.length);
+    });
+  }
+});
 
 test("a locked drag, a tap and a vertical swipe leave the fader alone", async ({
   page,

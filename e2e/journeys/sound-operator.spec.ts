@@ -76,7 +76,8 @@ test("a sound operator sets up the stage, runs the cues and reuses them next wee
     await addPreset(page, { Name: "Pulpit", "Preset number on the camera": 3 });
     await selectRadio(page, "Keys");
     await addPreset(page, { Name: "Pad", "Bank MSB": 1, "Bank LSB": 2, "MIDI program": 3 });
-    await tapButtons(page, /^MIDI output/, "Stage piano");
+    await tapButtons(page, /^MIDI output/);
+    await selectRadio(page, "Stage piano");
   });
 
   await test.step("run a cue across every device", async () => {
