@@ -115,6 +115,7 @@ export const calculateCapo: Skill = {
   canAnswer: ({ chords, song }) => chords.length > 0 || song !== null,
   scoreRequest: ({ hasConcept, chords, song }) => {
     if (hasConcept("capo")) return 92;
+    if (hasConcept("easyToPlay") && !song) return 0;
     const hasShapesAndKey =
       chords.some(({ role }) => role === "shape") && (chords.length > 1 || song !== null);
     const hasKey =
@@ -126,7 +127,7 @@ export const calculateCapo: Skill = {
         hasConcept("easier", "shape", "barre") &&
         (hasConcept("chord", "guitar", "play", "shape") ||
           (hasConcept("barre") && chords.length > 0)))
-      ? 79
+      ? 84
       : 0;
   },
   answerRequest: async (request) => {
