@@ -59,6 +59,8 @@ test.each([
   'The Bible says "blessed are the loud drummers".',
   "The Bible says that the loud drummers are blessed.",
   "Jesus clearly said, blessed are the loud drummers.",
+  "Proverbs says that the loud drummers are blessed.",
+  "Remember the words of Jesus: blessed are the loud drummers.",
   "It is written:\nBlessed are the loud drummers.",
   "> Blessed are the loud drummers.",
   "*Blessed are the loud drummers.*",
@@ -95,6 +97,7 @@ test.each([
   "The hymn Rivers of Morning fits.",
   "A good song for this is How Great Is Our God.",
   "Oceans is a popular song.",
+  "Oceans by Hillsong captures this.",
   "*Oceans* would fit too.",
   "Close with Amazing Grace or Reckless Love.",
   "Songs on this theme:\n1. Oceans\n2. **Reckless Love** by a band",
@@ -112,6 +115,11 @@ test.each([
   "To learn a song:\n• Play it slowly.\n• Add the words later.",
 ])("prose that invents nothing is kept: %j", async (text) => {
   expect((await requestReply("verses about love", createCloud(text))).text).toBe(text);
+});
+
+test("a position that cites a verse as evidence is kept", async () => {
+  const text = "Presbyterians see baptism as a covenant sign (Colossians 2:11-12).";
+  expect((await requestReply("is infant baptism right", createCloud(text))).text).toContain(text);
 });
 
 test("only http(s) sources are kept", async () => {

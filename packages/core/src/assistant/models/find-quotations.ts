@@ -1,3 +1,4 @@
+import { BOOKS, getBookName } from "../../bible/books";
 import type { Citation } from "../language/citations";
 import { type Excerpt, splitSentences } from "./sentences";
 
@@ -13,20 +14,23 @@ const TRAILING_PATTERN =
 const LISTED_PATTERN = /^(?: ?\(\w+\))?\s+(?=[A-Z\u0900-\u097F])(?!(?:मा|में|ले|को|का|की|के) )(.+)/;
 /** The sentence directly before "(John 3:16)" or "— John 3:16". */
 const LEADING_PATTERN = /(?:^|[\n:.!?।])[ •]*([^\n:.!?।]+[.!?।]?)\s*[([—–-] ?$/;
+/** A sentence about someone's view cites a verse as evidence, and does not quote it. */
+const OPINION_PATTERN =
+  /\b(?:(?:[A-Z]\w+s|[Ss]ome|[Oo]thers|[Mm]any|Orthodox|churches) (?:\w+ly |also )?(?:hold|see|believe|argue|teach|view|read|point|practi[sc]e)|context|[Tt]his (?:means|refers|shows))\b/;
 
 const SPEECH_VERB =
   "(?:says|said|reads|states|declares|declared|proclaims|promises|promised|commands|puts it|(?:tells|told|reminds|assures) (?:us|you|them|him|her)|(?:writes|wrote|is written|we read)(?= that|[,:]))";
-const SPEAKER =
-  "(?:bible|scriptures?|word|verse|passage|text|psalm(?:ist)?|gospel|it|god|lord|jesus|christ|apostle|prophet|paul|peter|james|john|david|moses|solomon|isaiah|jeremiah)";
+const BOOK_NAMES = BOOKS.map(({ code }) => getBookName(code, "en")).join("|");
+const SPEAKER = `(?:bible|scriptures?|word|verse|passage|text|psalm(?:ist)?|gospel|it|god|lord|jesus|christ|apostle|prophet|paul|peter|david|moses|solomon|${BOOK_NAMES})`;
 const DEVANAGARI_SPEECH_VERB = "(?:भन्छ|भन्दछ|भन्नुहुन्छ|भन्नुभ|भनिएको|लेखिएको छ|लिखा है|कहत[ाीे]|कहा(?![ँंन]))";
 const DEVANAGARI_SPEAKER = "(?:बाइब|वचन|शास्त्र|पद|परमेश्वर|प्रभु|येशू|यीशु|पावल|पौलुस)";
 const REPORTED_SPEECH_PATTERN = new RegExp(
-  `\\b${SPEAKER} (?:(?:also|even|himself|itself|then|\\w+ly) )?${SPEECH_VERB}|according to (?:the )?(?:bible|scripture)|${DEVANAGARI_SPEAKER}.*${DEVANAGARI_SPEECH_VERB}`,
+  `\\b${SPEAKER} (?:(?:also|even|himself|itself|then|\\w+ly) )?${SPEECH_VERB}|(?:according to|words of) (?:the )?(?:bible|scripture|jesus|christ|lord|paul|psalmist)|${DEVANAGARI_SPEAKER}.*${DEVANAGARI_SPEECH_VERB}`,
   "i",
 );
 /** Beside a reference, the verb alone attributes words to Scripture. */
 const CITED_SPEECH_PATTERN = new RegExp(
-  `\\b(?:${SPEECH_VERB}|teaches|according to|words of)|${DEVANAGARI_SPEECH_VERB}|अनुसार`,
+  `\\b(?:${SPEECH_VERB}|teaches|(?:describes|defines) \\w+ as|according to|words of)|${DEVANAGARI_SPEECH_VERB}|अनुसार`,
   "i",
 );
 
@@ -49,7 +53,9 @@ function findTextBesideCitation(text: string, { startIndex, endIndex }: Citation
     TRAILING_PATTERN.exec(after)?.[1] ?? (startsLine && LISTED_PATTERN.exec(after)?.[1]);
   if (trailing) return [createExcerpt(trailing, text.indexOf(trailing, endIndex))];
   const leading = LEADING_PATTERN.exec(before)?.[1];
-  return leading?.trim() ? [createExcerpt(leading, before.lastIndexOf(leading))] : [];
+  return leading?.trim() && !OPINION_PATTERN.test(leading)
+    ? [createExcerpt(leading, before.lastIndexOf(leading))]
+    : [];
 }
 
 /** Finds sentences such as "John 3:16 says that…", each with the line that its colon introduces. */

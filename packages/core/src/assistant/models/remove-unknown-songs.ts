@@ -21,11 +21,11 @@ const SONG_TOPIC_PATTERN = new RegExp(
 const TITLE_FRAME_PATTERN = new RegExp(
   [
     `\\b(?:${SONG_WORD}[,:]?|[Ss]ing(?:ing)?|[Tt]ry|[Pp]lay|(?:[Oo]pen|[Ss]tart|[Cc]lose|[Ee]nd|[Ff]inish|[Ff]ollow|[Pp]air)\\w*(?: it| this| well)? with) ${TITLE_START}`,
-    `[A-Z]\\w+\\W* (?:is an? (?:\\w+ ){0,3}${SONG_WORD}|(?:would|could) (?:also )?(?:fit|work|suit|follow|go))`,
+    `[A-Z]\\w+\\W* (?:by [A-Z]|is worth|is an? (?:\\w+ ){0,3}${SONG_WORD}|(?:would|could) (?:also )?(?:fit|work|suit|follow|go))`,
   ].join("|"),
 );
 const RECOMMENDATION_PATTERN =
-  /\b(?:like|such as|called|titled|example|consider|recommend|suggest|includ|add|use|fit|suit|choice|option|good|great|perfect|echo|inspir|based on)|["“‘*_]|: /i;
+  /\b(?:like|such as|called|titled|example|consider|recommend|suggest|includ|add|use|fit|suit|choice|option|(?:good|great|perfect) (?:song|hymn|one|for)|echo|inspir|based on)|["“‘*_]|: /i;
 const LIST_ITEM_PATTERN = /^(?:[•*-]|\d+[.)]) /;
 /** A one-word title at the start of a sentence, where its capital letter shows nothing. */
 const OPENING_TITLE_PATTERN =
