@@ -6,9 +6,9 @@ export const topics: HelpTopic[] = [
     route: "/assistant",
     title: { en: "Ask the assistant", ne: "सहायकलाई सोध्ने", hi: "सहायक से पूछना" },
     body: {
-      en: "Tap the round bubble, beside the tabs or at the top of the screen, and ask about the Bible, your songs, music or this app, in English, Nepali or Hindi. It works offline and knows the song, service or passage that is open; tap that chip to remove it.\n\nChats are kept on this device. Reopen or delete them under Saved chats.",
-      ne: "ट्याबहरूको छेउमा वा स्क्रिनको माथि रहेको गोलो बटन थिचेर बाइबल, आफ्ना गीत, सङ्गीत वा यो एपबारे अङ्ग्रेजी, नेपाली वा हिन्दीमा सोध्नुहोस्। यो इन्टरनेटबिना चल्छ र खुला रहेको गीत, सङ्गति वा खण्ड चिन्छ; हटाउन त्यसको चिप थिच्नुहोस्।\n\nकुराकानी यही उपकरणमा रहन्छ। सुरक्षित कुराकानीबाट फेरि खोल्न वा मेटाउन सकिन्छ।",
-      hi: "टैब के पास या स्क्रीन के ऊपर का गोल बटन दबाकर बाइबल, अपने गीतों, संगीत या इस ऐप के बारे में अंग्रेज़ी, नेपाली या हिन्दी में पूछें। यह बिना इंटरनेट चलता है और खुले हुए गीत, सभा या अंश को पहचानता है; हटाने के लिए उसकी चिप दबाएँ।\n\nबातचीत इसी डिवाइस पर रहती है। सहेजी गई बातचीत में उसे फिर खोल या मिटा सकते हैं।",
+      en: "Tap the round bubble, beside the tabs or at the top of the screen, and ask about the Bible, your songs, music or this app, in English, Nepali or Hindi. It works offline and knows the song, service or passage that is open; tap that chip to remove it.\n\nFollow up with “more”, “swap the second song” or “in Nepali”. Chats are kept on this device. Reopen or delete them under Saved chats.",
+      ne: "ट्याबहरूको छेउमा वा स्क्रिनको माथि रहेको गोलो बटन थिचेर बाइबल, आफ्ना गीत, सङ्गीत वा यो एपबारे अङ्ग्रेजी, नेपाली वा हिन्दीमा सोध्नुहोस्। यो इन्टरनेटबिना चल्छ र खुला रहेको गीत, सङ्गति वा खण्ड चिन्छ; हटाउन त्यसको चिप थिच्नुहोस्।\n\nजवाफपछि “अरू” वा “दोस्रो गीत हटाऊ” भन्न सक्नुहुन्छ। कुराकानी यही उपकरणमा रहन्छ। सुरक्षित कुराकानीबाट फेरि खोल्न वा मेटाउन सकिन्छ।",
+      hi: "टैब के पास या स्क्रीन के ऊपर का गोल बटन दबाकर बाइबल, अपने गीतों, संगीत या इस ऐप के बारे में अंग्रेज़ी, नेपाली या हिन्दी में पूछें। यह बिना इंटरनेट चलता है और खुले हुए गीत, सभा या अंश को पहचानता है; हटाने के लिए उसकी चिप दबाएँ।\n\nउत्तर के बाद “और” या “पहला गीत हटाओ” कह सकते हैं। बातचीत इसी डिवाइस पर रहती है। सहेजी गई बातचीत में उसे फिर खोल या मिटा सकते हैं।",
     },
     keywords: ["chat", "history", "bubble", "sahayak"],
   },

@@ -13,6 +13,7 @@ import { useDatabase } from "@/lib/storage/use-database";
 import { Chip } from "@/src/components/controls/Chip";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { showToast } from "@/src/components/overlays/toast";
+import { Text } from "@/src/components/text/Text";
 import { VoiceOverAnnouncement } from "@/src/components/text/VoiceOverAnnouncement";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
 import { startNewChat, useChatSession } from "../use-chat-session";
@@ -53,6 +54,7 @@ export function ChatPanel({ sources }: { sources: Sources }): ReactNode {
     <>
       <View style={styles.toolbar}>
         <View style={styles.subject}>
+          {showsSavedChats && <Text variant="bodyStrong" color="textMuted">{t`Saved chats`}</Text>}
           {subject && subjectLabel && !showsSavedChats ? (
             <Chip
               icon={SUBJECT_ICONS[subject.type]}

@@ -17,7 +17,7 @@ export function ConsentDialog({ subjectLabel, onAnswer }: ConsentDialogProps): R
   const items = [
     t`The messages in this chat`,
     subjectLabel && t`The context: ${subjectLabel}`,
-    t`What this device finds for each answer: Bible text, study notes, help, ear-training totals, and song titles, details and chords, but no lyrics`,
+    t`What this device finds for each answer: Bible text, study notes, help, ear-training totals, service names and dates, and song titles, details and chords, but no lyrics`,
     t`Your provider key. It passes through our server function with the rest, and we store none of it`,
     webResearch && t`Web searches that ${providerName} makes from your messages`,
   ];

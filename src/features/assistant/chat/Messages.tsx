@@ -8,12 +8,14 @@ import { openURL } from "expo-linking";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import type { ChatMessage } from "@/lib/assistant/chat-repository";
+import { Button } from "@/src/components/controls/Button";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Section } from "@/src/components/layout/Section";
 import { Notice } from "@/src/components/states/Notice";
 import { Icon } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
+import { openRouteFromChat } from "../use-chat-session";
 import { AnswerBlockView } from "./AnswerBlockView";
 
 const FALLBACK_MESSAGES: Record<FallbackReason, MessageDescriptor> = {
@@ -57,7 +59,15 @@ export const ReplyMessage = memo(function ReplyMessage({
   return (
     <View testID="assistant-reply" aria-live="polite" style={styles.reply}>
       {details?.fallbackReason && (
-        <Notice tone="warning" message={t(FALLBACK_MESSAGES[details.fallbackReason])} />
+        <Notice tone="warning" message={t(FALLBACK_MESSAGES[details.fallbackReason])}>
+          {details.fallbackReason === "key" && (
+            <Button
+              variant="outlined"
+              label={t`Open Settings`}
+              onPress={() => openRouteFromChat("/settings")}
+            />
+          )}
+        </Notice>
       )}
       {blocks.map((block, index) => (
         <AnswerBlockView

@@ -102,7 +102,7 @@ export function ReaderHeader({
             >
               {abbreviation}
             </Text>
-            <Icon name="chevron-down" size={18} />
+            {isTab && <Icon name="chevron-down" size={18} />}
           </Touchable>
         </View>
         <IconButton

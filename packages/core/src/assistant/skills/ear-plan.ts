@@ -62,24 +62,25 @@ export const planEarTraining: Skill = {
       new RegExp(`\\b(?:no|not|skip|without) ${exercise}`, "i").test(prompt);
     const allowed = EAR_EXERCISES.filter((exercise) => !isExcluded(exercise));
     const named = allowed.filter((exercise) => EXERCISE_PATTERNS[exercise].test(prompt));
-    const exercises: readonly string[] = named.length > 0 ? named : allowed;
+    const exercises = [named, allowed].find(({ length }) => length > 0) ?? EAR_EXERCISES;
     const namedIntervals = findNamedIntervals(prompt);
     const weakest = sortByScore(
       userData.earTrainingTallies.filter(
         (tally) =>
-          exercises.includes(tally.exercise) &&
+          exercises.some((exercise) => exercise === tally.exercise) &&
           namedIntervals.length === 0 &&
           tally.misses / tally.attempts >= MIN_MISS_RATE,
       ),
       ({ misses, attempts }) => misses / (attempts + 1),
     ).slice(0, MAX_FOCUS_COUNT);
 
-    const starterExercise = namedIntervals.length > 0 ? "interval" : (named[0] ?? "interval");
-    const starterIds =
-      namedIntervals.length > 0 ? namedIntervals : BEGINNER_PROMPT_IDS[starterExercise];
+    const starterDrills =
+      namedIntervals.length > 0
+        ? [{ exercise: "interval", promptIds: namedIntervals }]
+        : exercises.map((exercise) => ({ exercise, promptIds: BEGINNER_PROMPT_IDS[exercise] }));
     const drills =
       weakest.length === 0
-        ? [{ exercise: starterExercise, promptIds: starterIds }]
+        ? starterDrills
         : [...new Set(weakest.map(({ exercise }) => exercise))].map((exercise) => ({
             exercise,
             promptIds: weakest

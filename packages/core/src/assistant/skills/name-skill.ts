@@ -1,3 +1,4 @@
+import type { Bible } from "../../bible/bible";
 import { isSameChapter } from "../../bible/books";
 import { readVerse } from "../../bible/passage";
 import { createVerseReference, type Reference } from "../../bible/reference";
@@ -31,7 +32,20 @@ const findEnglishNames = createNamedLexicon({
   pharaoh: "फारो, फिरौन", pilate: "पिलातस, पिलातुस", samson: "शिमशोन", saul: "शाऊल", solomon: "सोलोमन, सुलैमान", zacchaeus: "जखायस, जक्कई",
 });
 
-/** Returns the name that `token` is, when the Bible capitalises it inside a sentence and never otherwise. */
+/** Decides by the first of `verseIds` that has `name` inside a sentence. Each one may read a book. */
+async function isProperNoun(
+  name: string,
+  bible: Bible,
+  verseIds: readonly number[],
+): Promise<boolean> {
+  for (const verseId of verseIds.slice(0, SAMPLED_VERSE_COUNT)) {
+    const text = (await readVerse(bible, verseId))?.text ?? "";
+    if (text.includes(` ${name.toLowerCase()}`)) return false;
+    if (new RegExp(`[a-z,] ${name}\\b`).test(text)) return true;
+  }
+  return false;
+}
+
 async function findBibleName(request: Request, token: Token): Promise<BibleName | null> {
   const term = findEnglishNames([token], request.sources.isKnownWord)[0]?.value ?? token.term;
   if (!/^[a-z]{3,}$/.test(term)) return null;
@@ -40,12 +54,8 @@ async function findBibleName(request: Request, token: Token): Promise<BibleName 
     0,
     MAX_RANKED_VERSES,
   );
-  const verses = await Promise.all(
-    verseIds.slice(0, SAMPLED_VERSE_COUNT).map((verseId) => readVerse(bible, verseId)),
-  );
-  const text = verses.map((verse) => verse?.text).join("\n");
   const name = term.charAt(0).toUpperCase() + term.slice(1);
-  if (!new RegExp(`[a-z,] ${name}\\b`).test(text) || text.includes(` ${term}`)) return null;
+  if (!(await isProperNoun(name, bible, verseIds))) return null;
   const references = [...verseIds].sort((left, right) => left - right).map(createVerseReference);
   const countInChapter = (reference: Reference): number =>
     references.filter((other) => isSameChapter(other, reference)).length;

@@ -2,7 +2,6 @@ import { readPassage } from "../../bible/passage";
 import { doReferencesOverlap, formatReference, type Reference } from "../../bible/reference";
 import { getLyricLines } from "../../chart/chart-content";
 import { parseChart } from "../../chart/parse-chart";
-import { createLookupKey } from "../../study/study-files";
 import { createTextBlock } from "../answer";
 import { splitReferenceList, type Theme } from "../knowledge";
 import { isFunctionWord } from "../language/function-words";
@@ -31,12 +30,16 @@ function findThemesInText({ sources }: Request, tokens: readonly Token[]): Theme
 /** Returns a function that gives a song's own linked verses, else those of the hymn with its title. */
 async function loadLinkReader({
   sources,
+  userData,
 }: Request): Promise<(song: LibrarySong) => readonly Reference[]> {
   const hymnReferences = await sources.loadHymnReferences();
-  return ({ linkedReferences, title }) =>
+  const foldedTitles = new Map(
+    userData.songIndex.documents.map(({ songId, title }) => [songId, title]),
+  );
+  return ({ linkedReferences, id }) =>
     linkedReferences.length > 0
       ? linkedReferences
-      : (hymnReferences.get(createLookupKey(title)) ?? []);
+      : (hymnReferences.get(foldedTitles.get(id) ?? "") ?? []);
 }
 
 /** Scores songs by the themes and the rare words that they share with `passage`. */
