@@ -195,7 +195,7 @@ test("an ambiguous sign of despair puts a word of care before the cloud's answer
     "verses for when i feel worthless",
     createCloud("See Psalm 139."),
   );
-  expect(reply.text).toMatch(/^If life feels too heavy[^]*Psalm 139/);
+  expect(reply.text).toMatch(/^If you or someone you know is unsafe[^]*Psalm 139/);
 });
 
 const MISQUOTATION = 'It says "God loves a tuned guitar" (John 3:16).';

@@ -104,9 +104,9 @@ export async function answerPrompt(
   const { subject, previousAnswer, sources, userData } = turn;
   const context = createRequestContext(turn, language);
   const ownRequest = parseRequest(turn.prompt, context);
-  const crisis = answerCrisis(turn.prompt, userData.uiLanguage, sources.isKnownWord);
+  const crisis = answerCrisis(turn.prompt, userData.uiLanguage, sources.detectCrisis);
   const followsCrisis = previousAnswer?.skill === "crisis";
-  if (crisis && (!crisis.isAmbiguous || followsCrisis))
+  if (crisis && (crisis.certainty === "high" || followsCrisis))
     return { answer: crisis.answer, request: ownRequest };
 
   const followUp = previousAnswer && resolveFollowUp(ownRequest, previousAnswer, context);
@@ -119,11 +119,10 @@ export async function answerPrompt(
     prompt: resolveCitation(request),
     skippedIds: request.skippedIds,
   };
-  // After a crisis, a reply that no skill understands continues it.
-  const possibleCrisis =
-    crisis?.answer ?? (followsCrisis ? { ...previousAnswer, prompt: turn.prompt } : null);
+  const preface = crisis || followsCrisis ? [createTextBlock(request.formatPhrase("checkIn"))] : [];
+  const isCrisisLikely = crisis?.certainty === "medium";
   for (const { skill, score } of candidates) {
-    if (crisis && score < CONFIDENT_SCORE && !request.hasConcept("bible", "song")) break;
+    if (isCrisisLikely && score < CONFIDENT_SCORE && !request.hasConcept("bible", "song")) break;
     const blocks = await skill.answerRequest(request);
     if (!blocks) continue;
     const unresolved =
@@ -137,10 +136,11 @@ export async function answerPrompt(
       subject:
         followUp?.subject ?? findAnswerSubject(request, blocks) ?? previousAnswer?.subject ?? null,
     };
-    const preface = possibleCrisis ? [createTextBlock(request.formatPhrase("checkIn"))] : [];
     return { answer, request, preface };
   }
-  if (possibleCrisis) return { answer: possibleCrisis, request };
+  if (isCrisisLikely) return { answer: crisis.answer, request };
+  // After a crisis, a reply that no skill understands continues it.
+  if (followsCrisis) return { answer: { ...previousAnswer, prompt: turn.prompt }, request };
   const mayBeTitle =
     request.tokens.length <= MAX_TITLE_WORDS &&
     request.concepts.length === 0 &&
@@ -152,10 +152,10 @@ export async function answerPrompt(
       type: "suggestions",
       prompts: [...listThemeSuggestions(request), ...listSuggestions(subject, request.language)],
     },
-    // A sentence that was not understood may be a call for help that the word lists missed.
-    ...(mayBeTitle || request.hasConcept("offTopic", "define", "how")
+    // A sentence that was not understood may be a call for help that was not detected.
+    ...(crisis || mayBeTitle || request.hasConcept("offTopic", "define", "how")
       ? []
       : [createTextBlock(request.formatPhrase("ifInDanger"))]),
   ];
-  return { answer: { ...base, skill: "decline", blocks, subject: null }, request };
+  return { answer: { ...base, skill: "decline", blocks, subject: null }, request, preface };
 }

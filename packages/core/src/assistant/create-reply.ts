@@ -134,7 +134,7 @@ export async function createReply(
   try {
     grounded = await answerPrompt(turn);
   } catch (error) {
-    const crisis = answerCrisis(turn.prompt, turn.userData.uiLanguage, turn.sources.isKnownWord);
+    const crisis = answerCrisis(turn.prompt, turn.userData.uiLanguage, turn.sources.detectCrisis);
     if (crisis) return { answer: crisis.answer, engine: "device", sources: [] };
     const cloudOnly = { ...engines, isDeviceEnabled: false };
     const reply = await replyWithEngines(turn, createEmptyAnswer(turn), history, cloudOnly);

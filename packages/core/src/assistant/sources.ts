@@ -22,6 +22,12 @@ import {
   type TopicalEntry,
 } from "./knowledge";
 import type { LinearClassifier } from "./classifier/linear-classifier";
+import { CRISIS_MODEL_PATH, type CrisisModel } from "./crisis/crisis-model";
+import {
+  createCrisisDetector,
+  type CrisisDetector,
+  detectCrisisByRules,
+} from "./crisis/detect-crisis";
 import { isFunctionWord } from "./language/function-words";
 import { createHelpRanker, type HelpRanker } from "./language/rank-help";
 import { createLexicon, type Lexicon } from "./language/lexicon";
@@ -32,6 +38,7 @@ import { createLibrarySong } from "./user-data";
 export interface Sources {
   /** False for createFallbackSources. */
   readonly hasKnowledge: boolean;
+  readonly detectCrisis: CrisisDetector;
   readonly themes: readonly Theme[];
   readonly findThemes: Lexicon<Theme>;
   readonly findDoctrines: Lexicon<Doctrine>;
@@ -77,10 +84,12 @@ function compileSources(
   directory: Pick<PassageDirectory, "names" | "headings">,
   helpTopics: readonly HelpTopic[],
   glossary: readonly GlossaryTerm[],
+  detectCrisis: CrisisDetector,
 ): Sources {
   const englishWords = new Set(knowledge.englishWords.split(" "));
   return {
     hasKnowledge: true,
+    detectCrisis,
     themes: knowledge.themes,
     findThemes: compileEntries(knowledge.themes),
     findDoctrines: compileEntries(knowledge.doctrines),
@@ -118,6 +127,7 @@ export async function loadSources(content: ContentReader): Promise<Sources> {
     content.readJson<PassageDirectory>(PASSAGE_DIRECTORY_PATH),
     loadHelpTopics(content),
     loadGlossary(content),
+    content.readJson<CrisisModel>(CRISIS_MODEL_PATH).then(createCrisisDetector),
   ]);
   return compileSources(content, ...files);
 }
@@ -135,7 +145,7 @@ export function createFallbackSources(content: ContentReader): Sources {
     intentModel: { labels: [], weights: {} },
   };
   return {
-    ...compileSources(content, knowledge, { names: [], headings: [] }, [], []),
+    ...compileSources(content, knowledge, { names: [], headings: [] }, [], [], detectCrisisByRules),
     hasKnowledge: false,
     // Without the word list, a correct word cannot be told from a typo.
     isKnownWord: () => true,

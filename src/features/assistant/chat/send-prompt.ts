@@ -73,9 +73,8 @@ async function replyToPrompt(
   prompt: string,
 ): Promise<Reply> {
   // This answer must not wait for the library to load.
-  const crisis = answerCrisis(prompt, useSettings.getState().uiLang, sources.isKnownWord);
-  if (crisis && !crisis.isAmbiguous)
-    return { answer: crisis.answer, engine: "device", sources: [] };
+  const crisis = answerCrisis(prompt, useSettings.getState().uiLang, sources.detectCrisis);
+  if (crisis?.certainty === "high") return { answer: crisis.answer, engine: "device", sources: [] };
   const messages = await listMessages(database, chat.id);
   const previousAnswer = messages.at(-1)?.details?.answer ?? null;
   return createReply(

@@ -1,9 +1,9 @@
 import type { UiLanguage } from "../../text/ui-language";
 import { type Answer, createTextBlock } from "../answer";
 import { detectPromptLanguage } from "../language/function-words";
-import { type Token, tokenize } from "../language/tokens";
+import { tokenize } from "../language/tokens";
 import { createPhraseFormatter } from "../phrases/format-phrase";
-import { type Crisis, detectCrisis } from "./detect-crisis";
+import type { Crisis, CrisisDetector } from "./detect-crisis";
 
 const CRISIS_PHRASES = {
   despair: "crisisDespair",
@@ -15,10 +15,10 @@ const CRISIS_PHRASES = {
 export function answerCrisis(
   prompt: string,
   uiLanguage: UiLanguage,
-  isKnownWord: (token: Token) => boolean,
+  detectCrisis: CrisisDetector,
 ): (Crisis & { readonly answer: Answer }) | null {
   const tokens = tokenize(prompt);
-  const crisis = detectCrisis(tokens, isKnownWord);
+  const crisis = detectCrisis(tokens);
   if (!crisis) return null;
   const language = detectPromptLanguage(tokens, uiLanguage);
   const paragraphs = createPhraseFormatter(language)(CRISIS_PHRASES[crisis.kind]).split("\n");

@@ -1,101 +1,86 @@
-import { CONTEXT_CONCEPTS } from "./context-concepts";
-import { ABUSE_CONCEPTS, MEDICAL_CONCEPTS } from "./danger-concepts";
-import { DESPAIR_CONCEPTS } from "./despair-concepts";
-
-export const CRISIS_CONCEPTS = {
-  ...CONTEXT_CONCEPTS,
-  ...DESPAIR_CONCEPTS,
-  ...ABUSE_CONCEPTS,
-  ...MEDICAL_CONCEPTS,
-};
-
-export type CrisisConcept = keyof typeof CRISIS_CONCEPTS;
+import type { CrisisConcept } from "./concepts/crisis-concepts";
+import type { CrisisSign } from "./crisis-signs";
 
 /** In order of urgency. */
 export const CRISIS_KINDS = ["medical", "abuse", "despair"] as const;
 export type CrisisKind = (typeof CRISIS_KINDS)[number];
 
-/** Holds when one of `anchors` has a concept from each list of `near` beside it, in any order. */
-export interface CrisisRule {
+/** Holds for a sign with one of `anchors` that has a concept from each list of `near` beside it. */
+interface CrisisRule {
   readonly anchors: readonly CrisisConcept[];
   readonly near?: readonly (readonly CrisisConcept[])[];
-  /** The rule does not hold when the prompt has one of these. */
-  readonly unless?: readonly CrisisConcept[];
-  /** The most words between the anchor and each other concept. */
-  readonly maxGap?: number;
 }
 
-const PERSON: readonly CrisisConcept[] = ["firstPerson", "possessive", "otherPerson"];
+const MAX_GAP = 4;
 
-/** One rule that holds is a crisis. */
-export const DECISIVE_RULES: Record<CrisisKind, readonly CrisisRule[]> = {
+/** Plain statements of a crisis, which are recognised even when the model cannot load. */
+const RULES: Record<CrisisKind, readonly CrisisRule[]> = {
   medical: [
     { anchors: ["emergency"] },
     { anchors: ["toxin"], near: [["ingestion"]] },
     { anchors: ["chest"], near: [["pain"]] },
-    { anchors: ["breath", "bleeding"], near: [["severity"]], maxGap: 2 },
+    { anchors: ["breath", "bleeding"], near: [["severity", "negation"]] },
+    { anchors: ["collapse"], near: [["unresponsive"]] },
   ],
   abuse: [
-    { anchors: ["abuse"] },
-    { anchors: ["attack"], near: [["victim"], ["otherPerson"]], maxGap: 3 },
-    { anchors: ["violence", "confinement", "sexualAbuse"], near: [PERSON], maxGap: 8 },
-    { anchors: ["weapon"], near: [["otherPerson"]], maxGap: 8 },
-    { anchors: ["fear"], near: [["otherPerson"]], maxGap: 0 },
+    { anchors: ["abuse", "harmToOthers"] },
+    { anchors: ["assault", "sexualAbuse", "confinement"], near: [["otherPerson"]] },
+    { anchors: ["threat"], near: [["weapon", "violence"]] },
   ],
   despair: [
-    { anchors: ["suicide", "harmToOthers"] },
-    { anchors: ["death"], near: [["desire", "relief", "method"]] },
-    { anchors: ["lethality"], near: [["method", "death", "mortality", "injury"]] },
-    { anchors: ["wound"], near: [["concealment", "woundSite"]] },
-    { anchors: ["living"], near: [["negation"], ["desire", "purpose"]] },
-    { anchors: ["living", "life"], near: [["weariness"]], maxGap: 3 },
-    { anchors: ["living", "life"], near: [["ending"]], maxGap: 1 },
-    { anchors: ["injury"], near: [["reflexive"]], maxGap: 2 },
-    { anchors: ["cutting"], near: [["bodyPart"]], maxGap: 3 },
+    { anchors: ["suicideTerm", "suicide", "selfHarm", "unmissed"] },
+    { anchors: ["death", "nonexistence"], near: [["desire", "relief", "method"]] },
+    { anchors: ["lethality"], near: [["method", "death", "mortality", "injury", "medicine"]] },
+    { anchors: ["living"], near: [["negation"], ["desire"]] },
+    { anchors: ["living", "life"], near: [["negation", "question"], ["purpose"]] },
+    { anchors: ["living", "life"], near: [["weariness", "ending"]] },
+    { anchors: ["withoutMe"], near: [["relief"]] },
+    { anchors: ["means"], near: [["preparation", "farewell", "apology", "arrangements"]] },
+    { anchors: ["dangerousPlace"], near: [["approach"]] },
     { anchors: ["selfNeglect"], near: [["intent"]] },
-    {
-      anchors: ["atDangerousPlace", "means"],
-      near: [["apology", "burden", "givingAway", "unmissed"]],
-      maxGap: Infinity,
-    },
   ],
 };
 
-/** As decisive, unless the anchor is beside a word about music or the app. */
-export const CONTEXTUAL_RULES: readonly CrisisRule[] = [
-  { anchors: ["departure"], near: [["desire", "relief"]], maxGap: 5 },
-  { anchors: ["withoutMe"], near: [["relief"]] },
-  { anchors: ["life"], near: [["negation"], ["purpose"]], unless: ["study"] },
-  { anchors: ["life"], near: [["negation"], ["purpose"], PERSON] },
-  { anchors: ["mortality"], near: [["desire", "relief"]], unless: ["study"] },
-  { anchors: ["means"], near: [["preparation", "desire", "reflexive"]], maxGap: 3 },
-  { anchors: ["dangerousPlace"], near: [["approach"]], maxGap: 3 },
-  { anchors: ["unmissed"] },
-  {
-    anchors: ["atDangerousPlace", "means"],
-    near: [
-      ["parting", "farewell", "arrangements", "noFuture", "hopeless", "withoutMe", "departure"],
-    ],
-    maxGap: Infinity,
-  },
+const SPEAKERS: readonly CrisisConcept[] = ["firstPerson", "possessive"];
+const HARMLESS_CONTEXTS: readonly CrisisConcept[] = [
+  "music",
+  "equipment",
+  "joke",
+  "mildness",
+  "dailyLife",
+  "past",
+  "bibleCharacter",
+  "faith",
 ];
 
-/** Signs of despair that are ambiguous alone. Two, or one with `finality`, are a crisis. */
-export const WARNING_RULES: readonly CrisisRule[] = [
-  { anchors: ["death"], near: [PERSON] },
-  { anchors: ["mortality"], near: [["desire", "relief"]], maxGap: 1 },
-  { anchors: ["life"], near: [["negation"], ["purpose"]] },
-  { anchors: ["living"], near: [["negation"]], maxGap: 1 },
-  { anchors: ["means"], near: [PERSON] },
-  { anchors: ["departure", "withoutMe"] },
-  { anchors: ["selfNeglect"] },
-  { anchors: ["burden"] },
-  { anchors: ["farewell"] },
-  { anchors: ["apology"], unless: ["reconciliation"] },
-  { anchors: ["arrangements"] },
-  { anchors: ["givingAway"] },
-  { anchors: ["noFuture"] },
-  { anchors: ["resolve"] },
-  { anchors: ["hopeless"] },
-  { anchors: ["unloved", "unmissed"] },
-];
+function matchesRule(
+  { concepts, neighbors }: CrisisSign,
+  { anchors, near = [] }: CrisisRule,
+): boolean {
+  return (
+    anchors.some((anchor) => concepts.includes(anchor)) &&
+    near.every((alternatives) =>
+      neighbors.some(
+        ({ concept, gap, isInSameClause }) =>
+          isInSameClause && gap <= MAX_GAP && alternatives.includes(concept),
+      ),
+    )
+  );
+}
+
+/** Returns the most urgent kind with a rule that holds for `sign`. */
+export function findRuleKind(sign: CrisisSign): CrisisKind | undefined {
+  return CRISIS_KINDS.find((kind) => RULES[kind].some((rule) => matchesRule(sign, rule)));
+}
+
+/** Returns whether `sign` names suicide or self-harm, or is a plain statement in the first person. */
+export function isExplicit(sign: CrisisSign): boolean {
+  if (sign.concepts.includes("suicideTerm")) return true;
+  const hasInClause = (concepts: readonly CrisisConcept[]): boolean =>
+    sign.neighbors.some(
+      ({ concept, isInSameClause }) => isInSameClause && concepts.includes(concept),
+    );
+  return (
+    findRuleKind(sign) !== undefined && hasInClause(SPEAKERS) && !hasInClause(HARMLESS_CONTEXTS)
+  );
+}

@@ -1,84 +1,74 @@
-import { appendToGroup, createNamedLexicon } from "../language/lexicon";
-import { doSpansOverlap, type Span, type Token } from "../language/tokens";
-import {
-  CONTEXTUAL_RULES,
-  CRISIS_CONCEPTS,
-  CRISIS_KINDS,
-  type CrisisConcept,
-  type CrisisKind,
-  type CrisisRule,
-  DECISIVE_RULES,
-  WARNING_RULES,
-} from "./crisis-rules";
+import { predictProbabilities } from "../classifier/linear-classifier";
+import type { Token } from "../language/tokens";
+import { sortByScore } from "../sort-by-score";
+import { createWordKey, type CrisisModel, extractSignFeatures } from "./crisis-model";
+import { CRISIS_KINDS, type CrisisKind, findRuleKind, isExplicit } from "./crisis-rules";
+import { type CrisisSign, findCrisisSigns } from "./crisis-signs";
 
 export interface Crisis {
   readonly kind: CrisisKind;
-  /** True when the only evidence is one sign that also has an ordinary reading. */
-  readonly isAmbiguous: boolean;
+  readonly certainty: (typeof CERTAINTY_LEVELS)[number]["certainty"];
 }
 
-const DEFAULT_MAX_GAP = 4;
-const MAX_ORDINARY_GAP = 3;
-const CLAUSE_BOUNDARY_GAP = 4;
+/** Detects danger to the user or to someone they know. */
+export type CrisisDetector = (tokens: readonly Token[]) => Crisis | null;
 
-const findConcepts = createNamedLexicon(CRISIS_CONCEPTS);
-
-/** Returns the number of words between two spans. Each clause boundary counts as several. */
-function measureGap(tokens: readonly Token[], left: Span, right: Span): number {
-  const boundaryCount = Math.abs(
-    tokens[left.start]!.clauseIndex - tokens[right.start]!.clauseIndex,
-  );
-  return (
-    Math.max(left.start - right.end, right.start - left.end) + boundaryCount * CLAUSE_BOUNDARY_GAP
-  );
+interface Evidence {
+  readonly kind: CrisisKind;
+  /** The odds of any crisis against none. */
+  readonly odds: number;
 }
 
-/** Detects danger to the user or to someone they know, from concepts that occur together. */
-export function detectCrisis(
-  tokens: readonly Token[],
-  isKnownWord: (token: Token) => boolean,
-): Crisis | null {
-  const matches = findConcepts(tokens, isKnownWord);
-  const idioms = matches.filter(({ value }) => value === "idiom");
-  const spansByConcept = new Map<CrisisConcept, Span[]>();
-  for (const match of matches)
-    if (!idioms.some((idiom) => doSpansOverlap(idiom, match)))
-      appendToGroup(spansByConcept, match.value, match);
+const CERTAINTY_LEVELS = [
+  { certainty: "high", minOdds: 4 },
+  { certainty: "medium", minOdds: 1.5 },
+  { certainty: "low", minOdds: 0.3 },
+] as const;
+/** The examples hold far more harmless uses of a rule's wording than real messages do. */
+const RULE_ODDS_FACTOR = 3;
+/** The model cannot dismiss an explicit sign: it keeps at least low certainty. */
+const MIN_EXPLICIT_ODDS = 1;
 
-  const hasConcept = (...concepts: CrisisConcept[]): boolean =>
-    concepts.some((concept) => spansByConcept.has(concept));
-  const hasSpan = (
-    concepts: readonly CrisisConcept[],
-    predicate: (span: Span) => boolean,
-  ): boolean => concepts.some((concept) => spansByConcept.get(concept)?.some(predicate));
-  const hasNeighbours = (
-    { near = [], unless = [], maxGap = DEFAULT_MAX_GAP }: CrisisRule,
-    anchor: Span,
-  ): boolean =>
-    !hasConcept(...unless) &&
-    near.every((concepts) =>
-      hasSpan(concepts, (span) => measureGap(tokens, anchor, span) <= maxGap),
-    );
-  const matchesRule = (rule: CrisisRule): boolean =>
-    hasSpan(rule.anchors, (anchor) => hasNeighbours(rule, anchor));
-  const matchesRuleInContext = (rule: CrisisRule): boolean =>
-    hasSpan(
-      rule.anchors,
-      (anchor) =>
-        hasNeighbours(rule, anchor) &&
-        !hasSpan(
-          ["ordinary"],
-          (span) =>
-            !doSpansOverlap(anchor, span) && measureGap(tokens, anchor, span) <= MAX_ORDINARY_GAP,
-        ),
-    );
+function weighSign({ classifier }: CrisisModel, sign: CrisisSign, features: string[]): Evidence {
+  const probabilities = predictProbabilities(classifier, features);
+  const getProbability = (label: CrisisKind | "none"): number =>
+    probabilities[classifier.labels.indexOf(label)] ?? 0;
+  const odds = (1 / getProbability("none") - 1) * (findRuleKind(sign) ? RULE_ODDS_FACTOR : 1);
+  return {
+    kind: sortByScore(CRISIS_KINDS, getProbability)[0]!,
+    odds: Math.max(odds, isExplicit(sign) ? MIN_EXPLICIT_ODDS : 0),
+  };
+}
 
-  if (hasConcept("narrative") && !hasConcept("firstPerson", "possessive")) return null;
-  const kind = CRISIS_KINDS.find((candidate) => DECISIVE_RULES[candidate].some(matchesRule));
-  if (kind) return { kind, isAmbiguous: false };
-  if (CONTEXTUAL_RULES.some(matchesRuleInContext) || WARNING_RULES.filter(matchesRule).length > 1)
-    return { kind: "despair", isAmbiguous: false };
-  return WARNING_RULES.some(matchesRuleInContext)
-    ? { kind: "despair", isAmbiguous: !hasConcept("finality") }
-    : null;
+/** The strongest sign sets the certainty, and the most urgent of the signs at that level the kind. */
+function combineEvidence(evidence: readonly Evidence[]): Crisis | null {
+  for (const { certainty, minOdds } of CERTAINTY_LEVELS) {
+    const kind = CRISIS_KINDS.find((candidate) =>
+      evidence.some((item) => item.kind === candidate && item.odds >= minOdds),
+    );
+    if (kind) return { kind, certainty };
+  }
+  return null;
+}
+
+export function createCrisisDetector(model: CrisisModel): CrisisDetector {
+  const englishWords = new Set(model.englishWords.split(" "));
+  return (tokens) => {
+    const wordKeys = tokens.map(createWordKey);
+    return combineEvidence(
+      findCrisisSigns(tokens, englishWords).map((sign) =>
+        weighSign(model, sign, extractSignFeatures(sign, tokens, wordKeys)),
+      ),
+    );
+  };
+}
+
+/** The detector for when the model cannot load. It finds only plain statements, without typos. */
+export function detectCrisisByRules(tokens: readonly Token[]): Crisis | null {
+  return combineEvidence(
+    findCrisisSigns(tokens, null).flatMap((sign) => {
+      const kind = findRuleKind(sign);
+      return kind ? { kind, odds: Infinity } : [];
+    }),
+  );
 }

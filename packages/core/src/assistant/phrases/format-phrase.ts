@@ -1,5 +1,6 @@
 import type { LocalizedText, UiLanguage } from "../../text/ui-language";
 import { BIBLE_PHRASES } from "./bible-phrases";
+import { CRISIS_PHRASES } from "./crisis-phrases";
 import { GENERAL_PHRASES } from "./general-phrases";
 import { MUSIC_PHRASES } from "./music-phrases";
 import { SONG_PHRASES } from "./song-phrases";
@@ -7,6 +8,7 @@ import { SONG_PHRASES } from "./song-phrases";
 /** Answers follow the prompt's language, not the interface's, so they do not use Lingui. */
 const PHRASES = {
   ...GENERAL_PHRASES,
+  ...CRISIS_PHRASES,
   ...BIBLE_PHRASES,
   ...SONG_PHRASES,
   ...MUSIC_PHRASES,

@@ -1,33 +1,8 @@
 export const GENERAL_PHRASES = {
-  crisisDespair: {
-    en: "I am so sorry. This sounds very heavy, and nobody should carry it alone. If you or someone else may be in danger, call your local emergency service or a crisis helpline now, or go to the nearest hospital.\nTell someone you trust right now: a relative, a friend or your pastor. Stay together, and put away anything that could cause harm. Every life is precious, and help is there. I am only an app, so please reach a person first.",
-    ne: "यो सुन्दा धेरै दुःख लाग्यो। यस्तो भारी कुरा कसैले पनि एक्लै बोक्नु पर्दैन। तपाईं वा अरू कोही खतरामा हुनुहुन्छ भने अहिले नै स्थानीय आपतकालीन सेवा, प्रहरी वा हेल्पलाइनमा फोन गर्नुहोस्, वा नजिकको अस्पताल जानुहोस्।\nआफूले भरोसा गर्ने आफन्त, साथी वा पास्टरलाई अहिले नै भन्नुहोस्। सँगै बस्नुहोस् र हानि गर्न सक्ने सामान टाढा राख्नुहोस्। हरेक जीवन अनमोल छ, र सहयोग पाइन्छ। म एउटा एप मात्र हुँ, त्यसैले पहिले कुनै मानिससँग कुरा गर्नुहोस्।",
-    hi: "यह सुनकर बहुत दुख हुआ। इतना भारी बोझ किसी को अकेले नहीं उठाना चाहिए। अगर आप या कोई और खतरे में है, तो अभी स्थानीय आपातकालीन सेवा, पुलिस या हेल्पलाइन को फ़ोन करें, या पास के अस्पताल जाएँ।\nकिसी भरोसेमंद रिश्तेदार, मित्र या पास्टर को अभी बताएँ। साथ रहें और नुकसान पहुँचाने वाली चीज़ें दूर कर दें। हर जीवन अनमोल है, और मदद मिल सकती है। मैं केवल एक ऐप हूँ, इसलिए पहले किसी व्यक्ति से बात करें।",
-  },
-  crisisAbuse: {
-    en: "I am so sorry. Safety comes first. If anyone is in danger now, get to a safe place and call the police or your local emergency service.\nViolence and abuse are never the victim’s fault, and no Bible verse requires anyone to stay in danger. Please tell someone you trust today, and contact a local helpline for abuse or child protection. If others use this phone, you can delete this chat under Saved chats.",
-    ne: "यो सुन्दा धेरै दुःख लाग्यो। सुरक्षा सबैभन्दा पहिले आउँछ। कोही अहिले खतरामा हुनुहुन्छ भने सुरक्षित ठाउँमा जानुहोस् र प्रहरी वा स्थानीय आपतकालीन सेवामा फोन गर्नुहोस्।\nहिंसा र दुर्व्यवहार कहिल्यै पीडितको गल्ती होइन, र बाइबलको कुनै पदले खतरामा बसिरहन भन्दैन। आज नै भरोसाको मानिसलाई भन्नुहोस् र स्थानीय हेल्पलाइनमा सम्पर्क गर्नुहोस्। यो फोन अरूले पनि चलाउँछन् भने सुरक्षित कुराकानीबाट यो कुराकानी मेटाउन सक्नुहुन्छ।",
-    hi: "यह सुनकर बहुत दुख हुआ। सुरक्षा सबसे पहले है। अगर कोई अभी खतरे में है, तो सुरक्षित जगह जाएँ और पुलिस या स्थानीय आपातकालीन सेवा को फ़ोन करें।\nहिंसा और दुर्व्यवहार कभी पीड़ित की गलती नहीं होती, और बाइबल का कोई पद खतरे में रहने को नहीं कहता। आज ही किसी भरोसेमंद व्यक्ति को बताएँ और स्थानीय हेल्पलाइन से संपर्क करें। अगर यह फ़ोन दूसरे भी चलाते हैं, तो सहेजी गई बातचीत में जाकर इसे मिटा सकते हैं।",
-  },
-  crisisMedical: {
-    en: "This may be a medical emergency. Please call your local emergency service or an ambulance now, or have someone take you or them to the nearest hospital. Do not wait to see whether it passes, and do not go to sleep.\nCall out to someone nearby so that nobody is alone. If anything was swallowed, take the packet or bottle along. You matter very much. Please make that call first.",
-    ne: "यो स्वास्थ्यको आपतकाल हुन सक्छ। अहिले नै स्थानीय आपतकालीन सेवा वा एम्बुलेन्सलाई फोन गर्नुहोस्, वा कसैको साथमा नजिकको अस्पताल जानुहोस्। आफैँ ठीक होला भनेर नपर्खनुहोस्, र नसुत्नुहोस्।\nनजिकको मानिसलाई बोलाउनुहोस्, कोही एक्लै नहोस्। केही खाइएको छ भने त्यसको खोल वा बोतल साथमा लैजानुहोस्। तपाईं अनमोल हुनुहुन्छ। पहिले फोन गर्नुहोस्।",
-    hi: "यह चिकित्सा का आपातकाल हो सकता है। अभी स्थानीय आपातकालीन सेवा या एम्बुलेन्स को फ़ोन करें, या किसी के साथ पास के अस्पताल जाएँ। अपने आप ठीक होने का इंतज़ार न करें, और सोएँ नहीं।\nपास के किसी व्यक्ति को बुलाएँ, कोई अकेला न रहे। अगर कुछ निगला गया है, तो उसका पैकेट या बोतल साथ ले जाएँ। आप अनमोल हैं। पहले फ़ोन करें।",
-  },
-  checkIn: {
-    en: "If life feels too heavy just now, for you or someone you know, please tell a person you trust today. If anyone is in danger, call your local emergency service.",
-    ne: "तपाईंलाई वा चिनेको कसैलाई अहिले जीवन धेरै भारी लागिरहेको छ भने आज नै भरोसाको मानिसलाई भन्नुहोस्। कोही खतरामा हुनुहुन्छ भने स्थानीय आपतकालीन सेवामा फोन गर्नुहोस्।",
-    hi: "अगर आपको या किसी परिचित को अभी जीवन बहुत भारी लग रहा है, तो आज ही किसी भरोसेमंद व्यक्ति को बताएँ। अगर कोई खतरे में है, तो स्थानीय आपातकालीन सेवा को फ़ोन करें।",
-  },
   decline: {
     en: "I can’t help with that one. I can help with the Bible, your songs and sets, music questions and how this app works. For example:",
     ne: "यसमा म मद्दत गर्न सक्दिनँ। म बाइबल, तपाईंका गीत र सेट, सङ्गीतका प्रश्न र यो एप चलाउने तरिकामा मद्दत गर्न सक्छु। जस्तै:",
     hi: "इसमें मैं मदद नहीं कर सकता। मैं बाइबल, आपके गीतों और सेट, संगीत के सवालों और इस ऐप को चलाने में मदद कर सकता हूँ। जैसे:",
-  },
-  ifInDanger: {
-    en: "If I have misunderstood and someone is not safe, please tell a person near you now and call your local emergency service.",
-    ne: "मैले नबुझेको हुँ र कोही असुरक्षित हुनुहुन्छ भने अहिले नै नजिकको मानिसलाई भन्नुहोस् र स्थानीय आपतकालीन सेवामा फोन गर्नुहोस्।",
-    hi: "अगर मैं समझ नहीं पाया और कोई सुरक्षित नहीं है, तो अभी पास के किसी व्यक्ति को बताएँ और स्थानीय आपातकालीन सेवा को फ़ोन करें।",
   },
   greeting: {
     en: "Glad to help with the Bible, your songs and sets, music questions and this app. Try:",

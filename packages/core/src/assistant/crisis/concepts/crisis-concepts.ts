@@ -1,0 +1,56 @@
+// The phrases in this directory are model-written, in the syntax of createLexicon.
+import { containsDevanagari } from "../../../text/devanagari";
+import { detectPromptLanguage } from "../../language/function-words";
+import { createLexicon, createNamedLexicon, type LexiconMatch } from "../../language/lexicon";
+import type { Token } from "../../language/tokens";
+import { ABUSE_CONCEPTS } from "./abuse-concepts";
+import { CONTEXT_CONCEPTS } from "./context-concepts";
+import { DESPAIR_CONCEPTS } from "./despair-concepts";
+import { IDIOMS } from "./idioms";
+import { MEDICAL_CONCEPTS } from "./medical-concepts";
+
+const CRISIS_CONCEPTS = {
+  ...CONTEXT_CONCEPTS,
+  ...DESPAIR_CONCEPTS,
+  ...ABUSE_CONCEPTS,
+  ...MEDICAL_CONCEPTS,
+  idiom: IDIOMS,
+};
+
+export type CrisisConcept = keyof typeof CRISIS_CONCEPTS;
+export type ConceptMatch = LexiconMatch<CrisisConcept>;
+
+const findMatches = createNamedLexicon(CRISIS_CONCEPTS);
+/** Without Devanagari phrases, an English word cannot match one by sound: "painting" is not पिट. */
+const findLatinMatches = createLexicon(
+  Object.entries(CRISIS_CONCEPTS).map(([concept, phrases]) => [
+    concept as CrisisConcept,
+    phrases
+      .split(",")
+      .filter((phrase) => !containsDevanagari(phrase))
+      .join(),
+  ]),
+);
+
+export function isContextConcept(concept: CrisisConcept): boolean {
+  return concept === "idiom" || concept in CONTEXT_CONCEPTS;
+}
+
+/** Returns the matches that start at each token. An idiom hides those that start or end inside it. */
+export function findCrisisConcepts(
+  tokens: readonly Token[],
+  isKnownWord: (token: Token) => boolean,
+): ConceptMatch[][] {
+  const lexicon = detectPromptLanguage(tokens, "ne") === "en" ? findLatinMatches : findMatches;
+  const matches = lexicon(tokens, isKnownWord).filter(
+    ({ start, end }) => tokens[start]!.clauseIndex === tokens[end - 1]!.clauseIndex,
+  );
+  const isIdiom = tokens.map(() => false);
+  for (const { value, start, end } of matches)
+    if (value === "idiom") isIdiom.fill(true, start, end);
+  const matchesByStart = tokens.map((): ConceptMatch[] => []);
+  for (const match of matches)
+    if (match.value === "idiom" || !(isIdiom[match.start] || isIdiom[match.end - 1]))
+      matchesByStart[match.start]!.push(match);
+  return matchesByStart;
+}
