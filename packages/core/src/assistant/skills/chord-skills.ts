@@ -120,6 +120,7 @@ export const transposeProgression: Skill = {
     if (getShiftSemitones(request) !== 0) return chords.length > 0 || song ? 77 : 0;
     if (!findKeyByRole(request, "target", "key")) return 0;
     return hasProgression ||
+      (findKeyByRole(request, "origin") && chords.length > 2) ||
       (song && hasConcept("transpose", "chord", "up", "down")) ||
       hasConcept("transpose")
       ? 77

@@ -64,16 +64,19 @@ async function planPassages(
   topic: string,
 ): Promise<Plan> {
   const { dayCount: requestedDays, chapterCount: chaptersPerDay } = request.quantities;
-  const chapterCount = passages.reduce(
-    (sum, { chapter, endChapter }) => sum + endChapter - chapter + 1,
-    0,
+  const chapters = passages.flatMap(({ book, chapter, endChapter }) =>
+    Array.from({ length: endChapter - chapter + 1 }, (_, offset) =>
+      createReference(book, chapter + offset),
+    ),
   );
   const dayCount = Math.min(
     MAX_DAY_COUNT,
     requestedDays && requestedDays > 1
       ? requestedDays
-      : Math.min(365, Math.ceil(chapterCount / (chaptersPerDay || 1))),
+      : Math.min(365, Math.ceil(chapters.length / (chaptersPerDay || 1))),
   );
+  if (dayCount === chapters.length && passages.every(({ verse }) => verse === null))
+    return { topic, days: chapters.map((chapter) => [encodeReference(chapter)]) };
   // A prebuilt plan saves reading every book to weigh it.
   const templates = passages.length > 1 ? await request.sources.loadPlanTemplates() : [];
   const template = templates.find(({ days }) => {

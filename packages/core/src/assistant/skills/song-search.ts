@@ -8,7 +8,7 @@ import { isFunctionWord } from "../language/function-words";
 import { selectQuotedTokens } from "../language/quoted-tokens";
 import { findAppFeatures } from "../language/rank-help";
 import { isInsideSpans, type Token } from "../language/tokens";
-import { extractSongCriteria } from "../music/song-criteria";
+import { extractSongCriteria, MAX_SINGLE_SONG_MINUTES } from "../music/song-criteria";
 import { findSongsWithTerm, scoreSongsByThemes, THEME_SCORES } from "../music/theme-scores";
 import { sortByScore } from "../sort-by-score";
 import type { Request } from "../request";
@@ -194,6 +194,7 @@ export const searchSongs: Skill = {
       (!hasConcept("song") && (quantities.dayCount ?? 0) > DAYS_PER_WEEK)
     )
       return 0;
+    if ((quantities.minutes ?? 0) > MAX_SINGLE_SONG_MINUTES) return 35;
     const namesFeature = findAppFeatures(tokens, sources.isKnownWord).some(
       ({ value }) => value !== "import files",
     );
@@ -244,7 +245,7 @@ export const searchSongs: Skill = {
         (hasConcept("something") &&
           !hasConcept("chord", "check") &&
           extractSongCriteria(request).hasFilter);
-    const asksForTitle = request.likelySkill === "searchSongs" && hasConcept("search");
+    const asksForTitle = request.likelySkill === "searchSongs" && hasConcept("search", "lyric");
     if (songs.length === 0 && !asksForSong && !asksForTitle && request.skippedIds.length === 0)
       return null;
     const entries = songs

@@ -56,9 +56,14 @@ function listHeadwords(request: Request): string[] {
 /** Finds passages by the curated themes, else in the topical indexes. */
 export async function findTopic(request: Request): Promise<Topic | null> {
   const { sources, language } = request;
+  // In "scripture for a widow", "scripture" is what is asked for and not its topic.
+  const topicTokens =
+    request.hasConcept("bible") && request.contentTokens.length > 0
+      ? request.contentTokens
+      : request.tokens;
   const incidentalTheme = request.hasConcept("debate")
     ? undefined
-    : request.findBestMatch(sources.findThemes)?.value;
+    : rankMatches(sources.findThemes(topicTokens, sources.isKnownWord))[0]?.value;
   const [theme = incidentalTheme, secondTheme] = rankThemes(request);
   if (theme) {
     const codes = splitReferenceList(theme.references);
