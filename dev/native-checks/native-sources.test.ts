@@ -115,6 +115,10 @@ describe("actions", () => {
     );
   });
 
+  test.each(ACTION_NAMES)("%s has a browser test", (name) => {
+    expect(readText("e2e/links.spec.ts")).toMatch(new RegExp(`(/action/|\\[")${name}`));
+  });
+
   test("every action has an App Intent", () => {
     expect(listMatches(intentSource, /openAction\("([^"]+)"/g)).toEqual([...ACTION_NAMES].sort());
   });

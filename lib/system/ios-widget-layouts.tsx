@@ -36,6 +36,7 @@ function CardLayout(props: CardProps, environment: WidgetEnvironment): JSX.Eleme
   "widget";
   const isOnLockScreen = environment.widgetFamily.startsWith("accessory");
   const colors = isOnLockScreen ? undefined : props[environment.colorScheme ?? "light"];
+  const titleLineCount = environment.widgetFamily === "systemSmall" ? 2 : 1;
   const rootModifiers = [
     containerBackground(colors?.page ?? "clear", "widget"),
     widgetURL(props.url ?? "worshipmusicbible://"),
@@ -58,7 +59,13 @@ function CardLayout(props: CardProps, environment: WidgetEnvironment): JSX.Eleme
           {props.heading}
         </Text>
       )}
-      <Text modifiers={[font({ textStyle: "headline" }), lineLimit(1), minimumScaleFactor(0.7)]}>
+      <Text
+        modifiers={[
+          font({ textStyle: "headline" }),
+          lineLimit(titleLineCount),
+          minimumScaleFactor(0.7),
+        ]}
+      >
         {props.title}
       </Text>
       <Text
