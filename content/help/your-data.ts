@@ -40,9 +40,9 @@ export const topics: HelpTopic[] = [
       hi: "बोल का अनुवाद या रोमन लिपि",
     },
     body: {
-      en: "In a song's menu, choose Translate lyrics. Your device translates into up to 20 languages, and each shows whether it is ready or needs a download. No device translates Nepali: type it in, or ask the cloud assistant. Devanagari can always be romanised.\n\nCheck the lines and save. They appear under the original, and can be projected as the second language.",
-      ne: "गीतको मेनुमा “गीत अनुवाद गर्नुहोस्” छान्नुहोस्। उपकरणले २० भाषासम्म अनुवाद गर्छ, र कुन तयार छ वा डाउनलोड चाहिन्छ देखाउँछ। नेपाली कुनै उपकरणले अनुवाद गर्दैन: आफैँ लेख्नुहोस् वा क्लाउड सहायकलाई सोध्नुहोस्। देवनागरीलाई सधैँ रोमनमा देखाउन सकिन्छ।\n\nहरफ जाँचेर सेभ गर्नुहोस्। ती मूल हरफमुनि देखिन्छन् र दोस्रो भाषाका रूपमा पर्दामा देखाउन मिल्छ।",
-      hi: "गीत के मेनू में “बोल का अनुवाद” चुनें। डिवाइस 20 भाषाओं तक अनुवाद करता है, और दिखाता है कि कौन तैयार है या किसे डाउनलोड करना है। नेपाली का अनुवाद कोई डिवाइस नहीं करता: खुद लिखें या क्लाउड सहायक से पूछें। देवनागरी को हमेशा रोमन में दिखाया जा सकता है।\n\nपंक्तियाँ जाँचकर सहेजें। वे मूल के नीचे दिखती हैं और दूसरी भाषा के रूप में पर्दे पर दिखाई जा सकती हैं।",
+      en: "In a song's menu, choose Translate lyrics. Your device translates into up to 20 languages, and each shows whether it is ready or needs a download. No device translates Nepali: type it in, or ask the cloud assistant. Paste all lines fills every box from text that you copied. Devanagari can always be romanised.\n\nCheck the lines and save. They appear under the original, and can be projected as the second language.",
+      ne: "गीतको मेनुमा “गीत अनुवाद गर्नुहोस्” छान्नुहोस्। उपकरणले २० भाषासम्म अनुवाद गर्छ, र कुन तयार छ वा डाउनलोड चाहिन्छ देखाउँछ। नेपाली कुनै उपकरणले अनुवाद गर्दैन: आफैँ लेख्नुहोस् वा क्लाउड सहायकलाई सोध्नुहोस्। “सबै हरफ टाँस्नुहोस्” ले कपी गरेको पाठबाट सबै कोठा भर्छ। देवनागरीलाई सधैँ रोमनमा देखाउन सकिन्छ।\n\nहरफ जाँचेर सेभ गर्नुहोस्। ती मूल हरफमुनि देखिन्छन् र दोस्रो भाषाका रूपमा पर्दामा देखाउन मिल्छ।",
+      hi: "गीत के मेनू में “बोल का अनुवाद” चुनें। डिवाइस 20 भाषाओं तक अनुवाद करता है, और दिखाता है कि कौन तैयार है या किसे डाउनलोड करना है। नेपाली का अनुवाद कोई डिवाइस नहीं करता: खुद लिखें या क्लाउड सहायक से पूछें। “सभी पंक्तियाँ चिपकाएँ” कॉपी किए पाठ से सारे खाने भरता है। देवनागरी को हमेशा रोमन में दिखाया जा सकता है।\n\nपंक्तियाँ जाँचकर सहेजें। वे मूल के नीचे दिखती हैं और दूसरी भाषा के रूप में पर्दे पर दिखाई जा सकती हैं।",
     },
     keywords: ["translation", "bilingual", "roman", "transliterate", "anuwad", "anuvad"],
   },

@@ -1,8 +1,6 @@
 export const DURATIONS_MS = {
-  exit: 150,
   enter: 200,
   sheet: 280,
-  move: 300,
   skeletonPulse: 700,
 } as const;
 
