@@ -48,3 +48,9 @@ test("a new song takes its language from its lyrics", async ({ page }) => {
   await page.getByLabel("Lyrics and chords").fill("[D]मेरो प्रभु येशू");
   await expect(page.getByRole("radio", { name: "नेपाली" })).toBeChecked();
 });
+
+test("a new song takes its title from pasted ChordPro", async ({ page }) => {
+  await page.goto("/song/new");
+  await page.getByLabel("Lyrics and chords").fill(AMAZING_GRACE);
+  await expect(page.getByLabel("Title", { exact: true })).toHaveValue("Amazing Grace");
+});

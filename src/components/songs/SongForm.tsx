@@ -1,7 +1,5 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useLingui } from "@lingui/react/macro";
-import { getLyricLines } from "@worship/core/chart/chart-content";
-import { parseChart } from "@worship/core/chart/parse-chart";
 import { mergeBodyMetadata } from "@worship/core/songs/merge-body-metadata";
 import type { SongFields } from "@worship/core/songs/song";
 import {
@@ -9,7 +7,6 @@ import {
   songFormSchema,
   type SongFormValues,
 } from "@worship/core/songs/song-form";
-import { detectLyricLanguage } from "@worship/core/text/detect-language";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
@@ -23,6 +20,7 @@ import { useIsWide } from "../layout/use-is-wide";
 import { SongBodyField } from "./SongBodyField";
 import { SongMetadataFields } from "./SongMetadataFields";
 import { SongPreview } from "./SongPreview";
+import { useFieldDetection } from "./use-field-detection";
 
 interface SongFormProps {
   readonly title: string;
@@ -39,27 +37,6 @@ interface SongFormProps {
   readonly aside?: ReactNode;
   /** Content below the fields. */
   readonly children?: ReactNode;
-}
-
-/** Sets a new song's language from its lyrics, until the user chooses one. */
-function useLanguageDetection(
-  { subscribe, getFieldState, setValue }: UseFormReturn<SongFormValues, unknown, SongFields>,
-  isEnabled: boolean,
-): void {
-  useEffect(() => {
-    if (!isEnabled) return;
-    return subscribe({
-      name: "body",
-      formState: { values: true },
-      callback: ({ values }) => {
-        if (getFieldState("language").isTouched) return;
-        setValue(
-          "language",
-          detectLyricLanguage(getLyricLines(parseChart(values.body)).join("\n")),
-        );
-      },
-    });
-  }, [isEnabled, subscribe, getFieldState, setValue]);
 }
 
 /** The song editor: its app bar, every field and a live preview. Render it inside a Screen. */
@@ -84,7 +61,7 @@ export function SongForm({
   const submitForm = form.handleSubmit((fields) =>
     onSave(mergeBodyMetadata(fields)).then(() => setIsSaved(true), reportWriteFailure),
   );
-  useLanguageDetection(form, initialFields.body === "");
+  useFieldDetection(form, initialFields.body === "");
 
   const notifySaved = useEffectEvent(onSaved);
   useEffect(() => {
