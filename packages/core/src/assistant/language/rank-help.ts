@@ -54,6 +54,7 @@ export const findAppFeatures = createNamedLexicon({
   mixer: `mixer, x 32, xr 18, behringer, fader, soundboard, sound desk, मिक्सर`,
   "cut feedback": `feedback|squeal*|ring* ~ mixer|desk|x|xr`,
   "name strummed chord": `what|which chord im|i playing|am|strum*`,
+  "search library filter": `how ~ find|search|filter a|for|my|the song|library`,
   camera: `ptz, camera, क्यामेरा, कैमरा`,
   "chats saved": `chat`,
   cue: `cue`,
