@@ -23,7 +23,7 @@ interface ReaderHeaderProps {
   readonly onOpenSheet: (sheet: ReaderSheet) => void;
 }
 
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.2;
 
 function TabLinks(): ReactNode {
   const { t } = useLingui();
@@ -157,7 +157,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.row,
   },
 }));

@@ -110,11 +110,7 @@ export function TranslationsScreen({ initialLanguage }: { initialLanguage?: stri
       <AppBar title={t`More translations`} />
       <View style={styles.column}>
         <View style={styles.filters}>
-          <SearchField
-            label={t`Search by name or language`}
-            value={query}
-            onChangeText={setQuery}
-          />
+          <SearchField label={t`Name or language`} value={query} onChangeText={setQuery} />
           <View style={styles.chips}>
             {language ? (
               <Chip
