@@ -6,6 +6,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-to
 import { Touchable } from "../controls/Touchable";
 import { useBottomBarsHeight } from "../layout/BottomBar";
 import { Text } from "../text/Text";
+import { useHasLargeText } from "../text/use-has-large-text";
 import { createThemedStyles } from "../theme/use-theme";
 import { hideToast, presentActiveToast, type ToastAction } from "./toast";
 
@@ -18,6 +19,7 @@ function Snackbar({
   props: { action },
 }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   if (!isVisible) return null;
   const runAction = (): void => {
     hideToast();
@@ -25,7 +27,11 @@ function Snackbar({
   };
   return (
     <View role="status" pointerEvents={action ? "auto" : "none"} style={styles.snackbar}>
-      <Text variant="supporting" color="onSnackbar" style={styles.message}>
+      <Text
+        variant="supporting"
+        color="onSnackbar"
+        style={[styles.message, hasLargeText && styles.fullWidth]}
+      >
         {text1}
       </Text>
       {action && (
@@ -62,11 +68,19 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: MAX_WIDTHS.form,
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
+    justifyContent: "flex-end",
     borderRadius: RADII.field,
     backgroundColor: colors.snackbar,
     boxShadow: SHADOWS.toolbar,
   },
-  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  message: {
+    flexGrow: 1,
+    flexBasis: 0,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  fullWidth: { flexBasis: "100%" },
   action: { minHeight: SIZES.touchTarget, justifyContent: "center", paddingHorizontal: SPACING.lg },
 }));
