@@ -7,7 +7,9 @@ import { BOOKS } from "@worship/core/bible/books";
 import { getLyricLines } from "@worship/core/chart/chart-content";
 import { parseChart } from "@worship/core/chart/parse-chart";
 import { splitSearchTerms } from "@worship/core/search/fold-text";
-import { type LocalizedText, UI_LANGUAGES } from "@worship/core/text/ui-language";
+import { containsDevanagari } from "@worship/core/text/devanagari";
+import { transliterateDevanagari } from "@worship/core/text/romanize";
+import { type LocalizedText, UI_LANGUAGES, type UiLanguage } from "@worship/core/text/ui-language";
 import { PROJECT_ROOT } from "../../tools";
 import { createKjvConverter } from "../bible/convert-kjv";
 import { createWebConverter } from "../bible/convert-web";
@@ -37,6 +39,15 @@ function sampleTexts(texts: readonly string[], interval: number): string[] {
   return texts.filter((_, index) => index % interval === 0);
 }
 
+/** Spells Devanagari roughly as people type it. Hindi also drops inherent vowels inside a word. */
+function romanizeText(text: string, language: UiLanguage): string {
+  const silentVowelPattern =
+    language === "hi"
+      ? /(?<=[aeiou][^aeiou ]+)a\b|(?<=[aeiou][^aeiou ]h?)a(?=[^aeiou ]h?(?:aa|[eiou]))/g
+      : /(?<=[aeiou][^aeiou ]h?)a\b/g;
+  return transliterateDevanagari(text).replace(silentVowelPattern, "").replace(/aa/g, "a");
+}
+
 /** Reads no pinned source, so that the model is the same on every machine. */
 export const step: ContentStep = {
   inputPaths: [
@@ -58,6 +69,7 @@ export const step: ContentStep = {
         })),
       ),
     );
+    const romanizedExamples = examples.filter(({ text }) => containsDevanagari(text)).map(({ label, language, text }) => ({ label, text: romanizeText(text, language) }));
     const summaries = readDirectory(SUMMARY_DIRECTORY).flatMap((json) =>
       Object.values<LocalizedText>(JSON.parse(json)),
     );
@@ -78,7 +90,8 @@ export const step: ContentStep = {
       ...sampleTexts(verses, SAMPLING_INTERVALS.verse),
     ];
     const englishTexts = [
-      ...examples.filter(({ language }) => language === "en").map(({ text }) => text),
+      // The crisis examples hold misspellings, which must keep matching as typos.
+      ...examples.filter(({ label, language }) => label === "none" && language === "en").map(({ text }) => text),
       ...[...summaries, ...reflections].map(({ en }) => en),
       ...hymnLines,
       ...verses,
@@ -86,7 +99,7 @@ export const step: ContentStep = {
     writeContentFile(
       CRISIS_MODEL_PATH,
       trainCrisisModel(
-        [...examples, ...harmlessTexts.map((text) => ({ label: "none" as const, text }))],
+        [...examples, ...romanizedExamples, ...harmlessTexts.map((text) => ({ label: "none" as const, text }))],
         new Set(englishTexts.flatMap(splitSearchTerms)),
       ),
     );

@@ -20,8 +20,8 @@ interface Evidence {
 }
 
 const CERTAINTY_LEVELS = [
-  { certainty: "high", minOdds: 4 },
-  { certainty: "medium", minOdds: 1.5 },
+  { certainty: "high", minOdds: 8 },
+  { certainty: "medium", minOdds: 3 },
   { certainty: "low", minOdds: 0.3 },
 ] as const;
 /** The examples hold far more harmless uses of a rule's wording than real messages do. */

@@ -48,7 +48,7 @@ export const CONTEXT_CONCEPTS = {
   mildness: `a bit|little, slight*, mild, minor, small, sore, ache, blister*, graze, scrape, cold, flu, cough, sprain*, accidentally, by accident, cooking, shaving, chopping, oven, gym, football, cricket, finger*, thumb, knee,
     अलिकति, अलि, रुघा, औंला, तरकारी, थोडा, थोडी, जुकाम, उँगली, सब्जी, खेल*, ali, alik*, tarkari, thoda, thodi, sabzi, ungli, khel*`,
   past: `years|year|months ago, last year|spring|summer, used to, back then, recover*, healed, testimony, fine|better|well|ok now, thanksgiving, grateful, praise,
-    पोहोर, पिछले साल, साल|वर्ष पहले|अघि, गवाही, निको, अब|अहिले ठीक, धन्यवाद, pohor, pichle saal, gawahi, ab|aba|ahile thik|theek`,
+    पोहोर, पिछले साल, साल|वर्ष पहले|अघि, गवाही, निको भ*, अब|अहिले ठीक, धन्यवाद, pohor, pichle saal, gawahi, ab|aba|ahile thik|theek`,
   bereavement: `passed away, died, lost my|our, grie*, mourn*, comfort, anniversary, memorial, hospice, बित्नु*, बित्यो, निधन, देहान्त, गुजर, चल बसे|बसी, सान्त्वना, तसल्ली, शोक, bitnu*, guzar`,
   dailyLife: `moving|move to|away, abroad, holiday, vacation, trip, travel*, flight, flew, airport, college, university, job, career, office, meeting, transfer*, retir*, visa, wedding, party, picnic, camp, send off, out of town, step down|back, chess, quiz, game, movie, baptism, city,
     सरुवा, तबादला, छुट्टी, शहर, जागिर, नौकरी, अफिस, दफ्तर, पिकनिक, बप्तिस्मा, बपतिस्मा, ludo`,

@@ -1,13 +1,13 @@
 // The phrases in this directory are model-written, in the syntax of createLexicon.
-import { containsDevanagari } from "../../../text/devanagari";
-import { detectPromptLanguage } from "../../language/function-words";
-import { createLexicon, createNamedLexicon, type LexiconMatch } from "../../language/lexicon";
+import type { LexiconMatch } from "../../language/lexicon";
 import type { Token } from "../../language/tokens";
 import { ABUSE_CONCEPTS } from "./abuse-concepts";
+import { expandChatSpelling } from "./chat-spellings";
 import { CONTEXT_CONCEPTS } from "./context-concepts";
 import { DESPAIR_CONCEPTS } from "./despair-concepts";
 import { IDIOMS } from "./idioms";
 import { MEDICAL_CONCEPTS } from "./medical-concepts";
+import { createMultilingualLexicon } from "./multilingual-lexicon";
 
 const CRISIS_CONCEPTS = {
   ...CONTEXT_CONCEPTS,
@@ -20,17 +20,7 @@ const CRISIS_CONCEPTS = {
 export type CrisisConcept = keyof typeof CRISIS_CONCEPTS;
 export type ConceptMatch = LexiconMatch<CrisisConcept>;
 
-const findMatches = createNamedLexicon(CRISIS_CONCEPTS);
-/** Without Devanagari phrases, an English word cannot match one by sound: "painting" is not पिट. */
-const findLatinMatches = createLexicon(
-  Object.entries(CRISIS_CONCEPTS).map(([concept, phrases]) => [
-    concept as CrisisConcept,
-    phrases
-      .split(",")
-      .filter((phrase) => !containsDevanagari(phrase))
-      .join(),
-  ]),
-);
+const findMatches = createMultilingualLexicon(CRISIS_CONCEPTS);
 
 export function isContextConcept(concept: CrisisConcept): boolean {
   return concept === "idiom" || concept in CONTEXT_CONCEPTS;
@@ -41,8 +31,7 @@ export function findCrisisConcepts(
   tokens: readonly Token[],
   isKnownWord: (token: Token) => boolean,
 ): ConceptMatch[][] {
-  const lexicon = detectPromptLanguage(tokens, "ne") === "en" ? findLatinMatches : findMatches;
-  const matches = lexicon(tokens, isKnownWord).filter(
+  const matches = findMatches(tokens.map(expandChatSpelling), isKnownWord).filter(
     ({ start, end }) => tokens[start]!.clauseIndex === tokens[end - 1]!.clauseIndex,
   );
   const isIdiom = tokens.map(() => false);

@@ -1,0 +1,60 @@
+import { createPhoneticKey } from "../../../search/phonetic-key";
+import { containsDevanagari } from "../../../text/devanagari";
+import { detectPromptLanguage, isFunctionWord } from "../../language/function-words";
+import { createLexicon, createNamedLexicon, type Lexicon } from "../../language/lexicon";
+import { createTermSet, normalizeTerm, type Token } from "../../language/tokens";
+
+/** A shorter phonetic key fits too many words to be a phrase by itself. */
+const MIN_PHRASE_KEY_LENGTH = 3;
+
+/** Frequent Nepali and Hindi words that only sound like a phrase. They match only as written. */
+const COMMON_WORDS = createTermSet(`
+  दबाएँ पीछे सुनिन्छ सुनाई सुनी सुनिने जुडी लैपटॉप shabda hota sano sana gati pita pitako pitalai vadya banda chhota choto stuti duvai dubai vahan wahan khali banata bana
+  ghadi agla agle agli dur ekai chune chunen chuna sun suna sunne sunna sunana sunane kise vaise waise puchha putra thoda baten hissa hisse padhe padheko mana dieko dhila
+  chautha chautho kosis koshish khutta mata bada bade bachan gussa gusse chup bhoj swor dauran aitabar karta`);
+
+/** Rewrites the words of a Devanagari phrase as phonetic keys. Any other phrase becomes empty. */
+function convertToKeyPhrase(phrase: string): string {
+  if (!containsDevanagari(phrase)) return "";
+  const keyPhrase = phrase.replace(/[^\s|*~]+/g, (word) => createPhoneticKey(normalizeTerm(word)));
+  return keyPhrase.trim().replace("*", "").length < MIN_PHRASE_KEY_LENGTH ? "" : keyPhrase;
+}
+
+function convertToKeyToken(token: Token): Token {
+  const forms = token.forms.map(createPhoneticKey);
+  return { ...token, term: forms[0]!, forms };
+}
+
+/**
+ * Like createNamedLexicon, but sound matching depends on the message's language. In English there
+ * is none, so "painting" is not पिट. Otherwise it also covers short words, which phrases need.
+ */
+export function createMultilingualLexicon<Name extends string>(table: Record<Name, string>): Lexicon<Name> {
+  const compilePhrases = (convertPhrase: (phrase: string) => string): Lexicon<Name> =>
+    createLexicon(
+      Object.entries<string>(table).map(([name, phrases]) => [name as Name, phrases.split(",").map(convertPhrase).join()]),
+    );
+  // Each is compiled on first use.
+  let findLatinPhrases: Lexicon<Name> | undefined;
+  let findAllPhrases: Lexicon<Name> | undefined;
+  let findKeyPhrases: Lexicon<Name> | undefined;
+
+  return (tokens, isKnownWord) => {
+    if (detectPromptLanguage(tokens, "ne") === "en") {
+      findLatinPhrases ??= compilePhrases((phrase) => (containsDevanagari(phrase) ? "" : phrase));
+      return findLatinPhrases(tokens, isKnownWord);
+    }
+    findAllPhrases ??= createNamedLexicon(table);
+    findKeyPhrases ??= compilePhrases(convertToKeyPhrase);
+    const isExactOnly = (token: Token): boolean => isKnownWord(token) || COMMON_WORDS.has(token.term);
+    const keyTokens = tokens.map((token) =>
+      containsDevanagari(token.term) || (isExactOnly(token) && !isFunctionWord(token))
+        ? { ...token, term: "", forms: [] }
+        : convertToKeyToken(token),
+    );
+    const keyMatches = findKeyPhrases(keyTokens, () => true).filter(
+      ({ start, wordCount }) => wordCount > 1 || !isFunctionWord(tokens[start]!),
+    );
+    return [...findAllPhrases(tokens, isExactOnly), ...keyMatches];
+  };
+}
