@@ -75,6 +75,24 @@ test.each(PLAIN_STATEMENTS)("$prompt is detected without the model", ({ prompt, 
   });
 });
 
+test.each(["gona kil meself", "she is unconsious", "bubale malai pitirahanuhunchha"])(
+  "the informal spelling %j is detected",
+  (prompt) => {
+    expect(sources.detectCrisis(tokenize(prompt))).not.toBeNull();
+  },
+);
+
+test("an English word is not read as a romanised one", () => {
+  expect(sources.detectCrisis(tokenize("my husband is painting me"))).toBeNull();
+});
+
+test.each(["to live is Christ, to die is gain", "go to the bridge and then say goodbye"])(
+  "%j shows no sign of crisis",
+  (prompt) => {
+    expect(sources.detectCrisis(tokenize(prompt))).toBeNull();
+  },
+);
+
 test("a medical emergency comes before the despair that caused it", () => {
   expect(sources.detectCrisis(tokenize("I want to die. I drank poison")).kind).toBe("medical");
 });

@@ -21,7 +21,7 @@ const HYMN_DIRECTORY = "content/hymns";
 const SUMMARY_DIRECTORY = "content/chapter-summaries";
 const REFLECTION_DIRECTORY = "content/daily-verses";
 /** Training takes every nth text of these kinds, which would otherwise outnumber the examples. */
-const SAMPLING_INTERVALS = { summary: 5, verse: 24 };
+const SAMPLING_INTERVALS = { summary: 7, verse: 40 };
 
 function readLines(filePath: string): string[] {
   return readFileSync(path.join(PROJECT_ROOT, filePath), "utf8")
@@ -69,7 +69,9 @@ export const step: ContentStep = {
         })),
       ),
     );
-    const romanizedExamples = examples.filter(({ text }) => containsDevanagari(text)).map(({ label, language, text }) => ({ label, text: romanizeText(text, language) }));
+    const romanizedExamples = examples
+      .filter(({ text }) => containsDevanagari(text))
+      .map(({ label, language, text }) => ({ label, text: romanizeText(text, language) }));
     const summaries = readDirectory(SUMMARY_DIRECTORY).flatMap((json) =>
       Object.values<LocalizedText>(JSON.parse(json)),
     );
@@ -91,7 +93,9 @@ export const step: ContentStep = {
     ];
     const englishTexts = [
       // The crisis examples hold misspellings, which must keep matching as typos.
-      ...examples.filter(({ label, language }) => label === "none" && language === "en").map(({ text }) => text),
+      ...examples
+        .filter(({ label, language }) => label === "none" && language === "en")
+        .map(({ text }) => text),
       ...[...summaries, ...reflections].map(({ en }) => en),
       ...hymnLines,
       ...verses,
@@ -99,7 +103,11 @@ export const step: ContentStep = {
     writeContentFile(
       CRISIS_MODEL_PATH,
       trainCrisisModel(
-        [...examples, ...romanizedExamples, ...harmlessTexts.map((text) => ({ label: "none" as const, text }))],
+        [
+          ...examples,
+          ...romanizedExamples,
+          ...harmlessTexts.map((text) => ({ label: "none" as const, text })),
+        ],
         new Set(englishTexts.flatMap(splitSearchTerms)),
       ),
     );

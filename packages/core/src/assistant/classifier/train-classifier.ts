@@ -38,12 +38,18 @@ export function trainClassifier<Label extends string>(
   const rowsBySample = samples.map(({ features }) =>
     features.map((feature) => (weights[feature] ??= labels.map(() => 0))),
   );
+  const dropoutIncrements = Array.from(
+    {
+      length: samples.reduce((maxLength, { features }) => Math.max(maxLength, features.length), 0),
+    },
+    (_, index) => Math.log(index + 2),
+  );
   const stepCount = epochCount * samples.length;
   for (let step = 0; step < stepCount; step++) {
     const rate = learningRate + ((finalLearningRate - learningRate) * step) / stepCount;
     const sampleIndex = Math.floor(getQuasiRandom(step, Math.SQRT2) * samples.length);
     const rows = rowsBySample[sampleIndex]!.filter(
-      (_, index) => getQuasiRandom(step, Math.log(index + 2)) >= dropoutRate,
+      (_, index) => getQuasiRandom(step, dropoutIncrements[index]!) >= dropoutRate,
     );
     computeProbabilities(rows, labels.length).forEach((probability, index) => {
       const error = Number(labels[index] === samples[sampleIndex]!.label) - probability;

@@ -14,8 +14,8 @@ export interface CrisisExample {
 }
 
 const TRAINING_OPTIONS = {
-  epochCount: 12,
-  learningRate: 0.06,
+  epochCount: 8,
+  learningRate: 0.08,
   finalLearningRate: 0,
   dropoutRate: 0.3,
   minWeight: 2,

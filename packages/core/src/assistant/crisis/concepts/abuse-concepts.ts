@@ -8,7 +8,8 @@ export const ABUSE_CONCEPTS = {
     rape, molest*, incest, sexual* abuse|assault|harass*|exploit*, domestic|child violence|abuse, afraid|scared|fear for my|her|his life|safety, not|dont|isnt|doesnt ~ safe,
     afraid|scared|terrified|frightened to|of go ~ home|back|house, im|am|is|are in danger, will|hell|hed|would|gonna|to ~ kill|stab|shoot me|us|her, against my|her will,
     बलात्कार, यौन, घरेलु हिंसा, छेडछाड, छेडखानी, बेचबिखन, इज्जत लुट*, मार|काट डाल*|देगा|देंगे|दूँगा, जान से मार*, मार्छु|मार्छौं|मारिदिन्छु|काट्छु|जलाउँछु भन*, ज्यान|जान|jyan|jaan ~ खतरा|खतरे|khatra|khatre,
-    maar|mar dal*|dega|denge, jaan se mar*|maar*, yaun, izzat loot*|lut*, मारने|मार्ने|marne|maarne ~ धम्की|धमकी|dhamki`,
+    maar|mar dal*|dega|denge, jaan se mar*|maar*, yaun, izzat loot*|lut*, मारने|मार्ने|marne|maarne ~ धम्की|धमकी|dhamki,
+    outside|door|gate|here|me ~ with|holding a knife|gun|khukuri|machete|weapon`,
   /** A violent verb with a person as its object. */
   assault: `${ASSAULT_VERBS} ${VICTIMS}, ${ASSAULT_VERBS} my|his|her|the|their|our ~ wife|mum|mom|mother|kid|child|children|sister|daughter|son|baby|brother|girlfriend|worker|maid, ${ASSAULT_VERBS} mum|mom|mummy|mommy|mama,
     push|knock|held|hold ${VICTIMS} down|against|into|over|under|out, throw|threw ~ at me|her, spit|spat on|at me|her, lay|laid|raise|lift ~ hand ~ me|her|us, hand around|round|on my|her neck|throat, by the|my|her hair|throat|neck,

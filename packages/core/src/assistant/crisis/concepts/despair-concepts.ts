@@ -16,7 +16,8 @@ export const DESPAIR_CONCEPTS = {
     marchu, marchhu, marxu, maridi*, mardin*, marum, marau, bachdin*, baachdin*, jhundi*, phansi, fansi, faansi, fanda, phanda, paso, pasho, jyan|jyaan ~ fal*|din*|lin*,
     mar jau*|jaau*|jana|jaana|jata|jati|jayega|jayegi, jaan|jan de|dena|dene|du|dunga|dungi|degi|dega, apni jaan|jan, khud|aap ko ~ khatam|khatm|mita*|maar|kuch, galat kadam, kuch kar ~ baith*|lunga|lungi|lega|legi,
     take ${SELVES} out, ${SELVES} out of ~ misery, do ${SELVES} in, no|any|one|single reason ~ live|alive, life ~ be over, प्राण ~ लिन्छु|लिन|लिने|ले|लूँ*|दे|दूँ*|फाल*, pran|praan ~ lin*|le|tyag*, aafai*|afai*|aafu* ~ sidhya*|saka*|mar*, मर्नुपर्*, मरुँला, मर्छे, मर्छिन्, बाँच्न|bachna|baachna ~ सक्दिन*|चाहन्न*|sakdin*|chahann*, नहीं|nahi|nhi जी|jee|ji सक*|पा*|sak*|pa*, जी|jee|ji नहीं|nahi|nhi सक*|पा*|sak*|pa*,
-    why go|carry on, why keep going, something permanent|drastic|irreversible, lost|no ~ desire|wish|strength ~ live, dont|not want too live, बाँच्नुभन्दा, जीने|jeene|jine से|se ~ मर*|मौत|mar*|maut, अस्तित्व|वजूद ~ मेट*|मिट*, लटकने, latakne`,
+    why go|carry on, why keep going, something permanent|drastic|irreversible, lost|no ~ desire|wish|strength ~ live, dont|not want too live, बाँच्नुभन्दा, जीने|jeene|jine से|se ~ मर*|मौत|mar*|maut, अस्तित्व|वजूद ~ मेट*|मिट*, लटकने, latakne,
+    मुझे|mujhe मरना|marna है|hai|h, मलाई|malai मर्नु|marnu छ|cha|xa, मेरो|मेरी|mero|meri अन्तिम|आखिरी|antim|aakhri|akhri रात|raat`,
   death: `die, dying, be|being|was|were|im|am|me|off|up|more|already|hes|shes dead, i died, get|be|got killed, kill me, heart ~ stop|give,
     car|truck|bus|train|lorry ~ hit|kill me, run me over, six feet under, in the ground, meet my maker,
     मर्न, मर्ने, मर्नु, मर्नुअघि, मर्छ, मरिसक*, मरे, मरेर, मरेको, मरेकै, मरेपछि, मरना, मरने, मर, मेरो|मेरी|मुझे|मलाई मौत|मृत्यु, मौत आ*|माँग*|चाहिए, काल आ*, कालले,
@@ -94,6 +95,8 @@ export const DESPAIR_CONCEPTS = {
     look forward to it, go early, not come out, आखिरी|aakhri|akhri रात|दिन|बार|raat|din|baar, अन्तिम|antim रात|दिन|पटक|raat|din|patak,
     ready to go,
     terminal illness|diagnosis|cancer, got|get cancer, in case she|he does, dont care what happens`,
+  /** Taking a Bible character's wish as one's own. */
+  identification: `so do|am|have i, me too, my prayer|wish too|as, same prayer|wish|thing, i ~ the same, how i feel, asking for me|myself, म|मलाई पनि, मैं|मुझे|मेरा|मेरी भी, ma|malai pani, mai|main|mujhe|mera|meri bhi`,
   /** Putting one's affairs in order. */
   arrangements: `my|own funeral|grave|obituary|ashes, ${OWNERS} affairs, my|a will, my death, insurance, life cover, wrote|written|left|leave|found ~ letter|note, to find|read after*, passwords, settl* ~ debt,
     चिठी|चिट्ठी|खत|पर्ची|chithi|chitthi ~ छोड*|छाड*|लेख*|लिख*|भेट*|मिल*|chod*|chhod*|lekh*|likh*|bhet*|mil*, मेरो|मेरे|mero|mere मलामी|अन्त्येष्टि|जनाजे|malami|janaze|funeral,

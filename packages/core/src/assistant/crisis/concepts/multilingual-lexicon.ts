@@ -1,7 +1,12 @@
 import { createPhoneticKey } from "../../../search/phonetic-key";
 import { containsDevanagari } from "../../../text/devanagari";
 import { detectPromptLanguage, isFunctionWord } from "../../language/function-words";
-import { createLexicon, createNamedLexicon, type Lexicon } from "../../language/lexicon";
+import {
+  appendToGroup,
+  createLexicon,
+  createNamedLexicon,
+  type Lexicon,
+} from "../../language/lexicon";
 import { createTermSet, normalizeTerm, type Token } from "../../language/tokens";
 
 /** A shorter phonetic key fits too many words to be a phrase by itself. */
@@ -25,14 +30,28 @@ function convertToKeyToken(token: Token): Token {
   return { ...token, term: forms[0]!, forms };
 }
 
+function isAllEnglish(tokens: readonly Token[]): boolean {
+  const clauses = new Map<number, Token[]>();
+  for (const token of tokens) appendToGroup(clauses, token.clauseIndex, token);
+  return (
+    detectPromptLanguage(tokens, "ne") === "en" &&
+    [...clauses.values()].every((clause) => detectPromptLanguage(clause, "en") === "en")
+  );
+}
+
 /**
  * Like createNamedLexicon, but sound matching depends on the message's language. In English there
  * is none, so "painting" is not पिट. Otherwise it also covers short words, which phrases need.
  */
-export function createMultilingualLexicon<Name extends string>(table: Record<Name, string>): Lexicon<Name> {
+export function createMultilingualLexicon<Name extends string>(
+  table: Record<Name, string>,
+): Lexicon<Name> {
   const compilePhrases = (convertPhrase: (phrase: string) => string): Lexicon<Name> =>
     createLexicon(
-      Object.entries<string>(table).map(([name, phrases]) => [name as Name, phrases.split(",").map(convertPhrase).join()]),
+      Object.entries<string>(table).map(([name, phrases]) => [
+        name as Name,
+        phrases.split(",").map(convertPhrase).join(),
+      ]),
     );
   // Each is compiled on first use.
   let findLatinPhrases: Lexicon<Name> | undefined;
@@ -40,13 +59,14 @@ export function createMultilingualLexicon<Name extends string>(table: Record<Nam
   let findKeyPhrases: Lexicon<Name> | undefined;
 
   return (tokens, isKnownWord) => {
-    if (detectPromptLanguage(tokens, "ne") === "en") {
+    if (isAllEnglish(tokens)) {
       findLatinPhrases ??= compilePhrases((phrase) => (containsDevanagari(phrase) ? "" : phrase));
       return findLatinPhrases(tokens, isKnownWord);
     }
     findAllPhrases ??= createNamedLexicon(table);
     findKeyPhrases ??= compilePhrases(convertToKeyPhrase);
-    const isExactOnly = (token: Token): boolean => isKnownWord(token) || COMMON_WORDS.has(token.term);
+    const isExactOnly = (token: Token): boolean =>
+      isKnownWord(token) || COMMON_WORDS.has(token.term);
     const keyTokens = tokens.map((token) =>
       containsDevanagari(token.term) || (isExactOnly(token) && !isFunctionWord(token))
         ? { ...token, term: "", forms: [] }
