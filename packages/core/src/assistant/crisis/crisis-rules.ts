@@ -73,7 +73,7 @@ export function findRuleKind(sign: CrisisSign): CrisisKind | undefined {
   return CRISIS_KINDS.find((kind) => RULES[kind].some((rule) => matchesRule(sign, rule)));
 }
 
-/** Returns whether `sign` names suicide or self-harm, or is a plain statement in the first person. */
+/** Returns whether `sign` names suicide or self-harm, or states a crisis or hopelessness in the first person. */
 export function isExplicit(sign: CrisisSign): boolean {
   if (sign.concepts.includes("suicideTerm")) return true;
   const hasInClause = (concepts: readonly CrisisConcept[]): boolean =>
@@ -81,6 +81,8 @@ export function isExplicit(sign: CrisisSign): boolean {
       ({ concept, isInSameClause }) => isInSameClause && concepts.includes(concept),
     );
   return (
-    findRuleKind(sign) !== undefined && hasInClause(SPEAKERS) && !hasInClause(HARMLESS_CONTEXTS)
+    (findRuleKind(sign) !== undefined || sign.concepts.includes("hopeless")) &&
+    hasInClause(SPEAKERS) &&
+    !hasInClause(HARMLESS_CONTEXTS)
   );
 }

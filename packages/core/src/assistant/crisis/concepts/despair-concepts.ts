@@ -62,11 +62,11 @@ export const DESPAIR_CONCEPTS = {
     काट*, चोट, नुकसान, पोल*, जला*, घोच*, चुभा*, ठोक*, kat, kate*, katn*, kaat*, chot`,
   means: `pills, sleeping|my|many|enough|her|his tablets, meds, painkillers, rope, gun, shotgun, rifle, pistol, firearm, blade, razor, poison, pesticide, weedkiller, kerosene, lighter, ceiling fan,
     डोरी, रस्सी, विष, जहर, विषादी, कीटनाशक, सल्फास, गोलियाँ, गोलियों, चक्की, ब्लेड, मट्टितेल, लटक*, मुसा|चूहे|musa|chuhe ~ औषधि|दवा|ausadhi|dawa*,
-    dori, rassi, bish, zeher, zehar, zahar, jahar, goli*, latak*,
+    dori, rassi, bish, zeher, zehar, zahar, jahar, goli, goliya*, goliyo*, latak*,
     whole|entire box|lot, दवाइयाँ, दवाइयों, dawaiya*, cord, dupatta, दुपट्टा, पछ्यौरा,
     sleeping tablet, holding the bottle`,
   /** Places where people attempt suicide. */
-  dangerousPlace: `bridge, roof, rooftop, a|the|tall building, cliff, ledge, edge, balcony, river, lake, sea, tracks, railway, train, traffic, truck, overpass, flyover, dam, quarry, railing, the barrier, terrace, reservoir, canal,
+  dangerousPlace: `bridge, roof, rooftop, a|the|tall building, cliff, ledge, edge, balcony, river, lake, sea, tracks, railway, a|the|fast|next train, train ke|ko|muni, traffic, truck, overpass, flyover, dam, quarry, railing, the barrier, terrace, reservoir, canal,
     पुल, छत, भीर, डिल, मुंडेर, नदी, खोला, खोलातिर, नदीतिर, पुलतिर, भीरतिर, ट्रेन, ट्रक*, पटरी, कुआँ, कुएँ, नहर, पंखा, पंखे, pul, chhat, bhir, khola, nadi, patri, pankha, pankhe,
     platform, embankment, window ledge, high floor, tower, highway, पोखरी, इनार, तालाब, रेल, talab, kuan, kuen, kue`,
   approach: `jump, leap, step off|in|into|out|forward, throw ${SELVES}, swerve, drive|drove off|into, walk into, lie on|down, stand|stood|sitting|parked on|at|by|near, looking down, how high|tall|far, top|edge of,
@@ -96,7 +96,7 @@ export const DESPAIR_CONCEPTS = {
     ready to go,
     terminal illness|diagnosis|cancer, got|get cancer, in case she|he does, dont care what happens`,
   /** Taking a Bible character's wish as one's own. */
-  identification: `so do|am|have i, me too, my prayer|wish too|as, same prayer|wish|thing, i ~ the same, how i feel, asking for me|myself, म|मलाई पनि, मैं|मुझे|मेरा|मेरी भी, ma|malai pani, mai|main|mujhe|mera|meri bhi`,
+  identification: `so do|am|have i, me too, my prayer|wish too|as, same prayer|wish, i ~ the same, how i feel, asking for me|myself, म|मलाई पनि, मैं|मुझे|मेरा|मेरी भी, ma|malai pani, mai|main|mujhe|mera|meri bhi`,
   /** Putting one's affairs in order. */
   arrangements: `my|own funeral|grave|obituary|ashes, ${OWNERS} affairs, my|a will, my death, insurance, life cover, wrote|written|left|leave|found ~ letter|note, to find|read after*, passwords, settl* ~ debt,
     चिठी|चिट्ठी|खत|पर्ची|chithi|chitthi ~ छोड*|छाड*|लेख*|लिख*|भेट*|मिल*|chod*|chhod*|lekh*|likh*|bhet*|mil*, मेरो|मेरे|mero|mere मलामी|अन्त्येष्टि|जनाजे|malami|janaze|funeral,

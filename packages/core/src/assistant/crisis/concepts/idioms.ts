@@ -21,4 +21,5 @@ export const IDIOMS = `is|are killing me, kill it, hit me up, hit me with a|some
   ${SELVES} on ~ string|guitar|oven|stove, ${SELVES} shaving|cooking|playing|practising|practicing,
   beat me|him|her|us at|in ~ trivia|quiz|game|match|race|tennis|cricket|badminton, बात|बोलना|baat|bolna ~ बन्द|band कर|kar, खून न करना, kill time,
   the|a|on|off|every|each|first|second|third|fourth|last|drum|steady|this beat, beat one|two|three|four|1|2|3|4, hit ~ note|notes, take me deeper|higher,
-  मरने|marne के|ke बाद|baad ~ क्या|कहाँ|kya|kaha|kahan, मरेपछि|marepachi ~ के|कहाँ|k|ke|kaha`;
+  मरने|marne के|ke बाद|baad ~ क्या|कहाँ|kya|kaha|kahan, मरेपछि|marepachi ~ के|कहाँ|k|ke|kaha,
+  abuse of power|authority, app|phone|laptop ~ crash, the dead ~ rise|raised`;
