@@ -1,11 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
 import { PRESSED_SCALES, RADII, SHADOWS, SIZES } from "@worship/tokens";
 import type { ReactNode } from "react";
-import { useCurrentSubject } from "@/lib/assistant/use-assistant-subject";
 import { Touchable } from "@/src/components/controls/Touchable";
 import { Icon } from "@/src/components/text/Icon";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
-import { openAssistant } from "./use-chat-session";
+import { openAssistantForScreen } from "./use-chat-session";
 
 export function AssistantBubble(): ReactNode {
   const { t } = useLingui();
@@ -14,7 +13,7 @@ export function AssistantBubble(): ReactNode {
     <Touchable
       aria-label={t`Open the assistant`}
       pressedScale={PRESSED_SCALES.button}
-      onPress={() => openAssistant(useCurrentSubject.getState())}
+      onPress={openAssistantForScreen}
       style={styles.bubble}
     >
       <Icon name="creation" color="onFab" />

@@ -1,6 +1,7 @@
 import type { Subject } from "@worship/core/assistant/subject";
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
+import { useCurrentSubject } from "@/lib/assistant/use-assistant-subject";
 import { openRoute } from "@/src/components/layout/open-route";
 
 /** Outlives the sheet, so that closing it loses neither the chat nor unsent text. */
@@ -36,6 +37,18 @@ export function openAssistant(subject: Subject | null): void {
   const session = useChatSession.getState();
   if (!session.chatId || session.subject?.id !== subject?.id) startNewChat(subject);
   useChatSession.setState({ isOpen: true });
+}
+
+/** Opens the sheet on the screen's subject, which arrives later if the screen is still loading. */
+export function openAssistantForScreen(): void {
+  const currentSubject = useCurrentSubject.getState();
+  openAssistant(currentSubject);
+  if (currentSubject) return;
+  const unsubscribe = useCurrentSubject.subscribe((subject) => {
+    unsubscribe();
+    const session = useChatSession.getState();
+    if (session.isOpen && !session.subject) useChatSession.setState({ subject });
+  });
 }
 
 /** Closing withholds a consent that is still being asked for. */

@@ -30,9 +30,9 @@ function formatPromptName({ language }: Request, promptId: string): string {
   const prompt = Object.values(EAR_PROMPTS)
     .flat()
     .find(({ id }) => id === promptId);
-  return !prompt || prompt.name[language] === prompt.name.en
-    ? promptId
-    : `${prompt.name[language]} (${promptId})`;
+  if (!prompt || prompt.name[language] === prompt.name.en) return promptId;
+  const name = prompt.name[language];
+  return name.includes(promptId) ? name : `${name} (${promptId})`;
 }
 
 /** Returns the intervals of "I can't tell 4ths from 5ths". */

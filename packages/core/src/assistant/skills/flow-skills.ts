@@ -29,7 +29,15 @@ function describeTransition(
 export const suggestNextSong: Skill = {
   name: "suggestNextSong",
   canAnswer: ({ song, setlist }) => song !== null || setlist !== null,
-  scoreRequest: ({ hasConcept, song, setlist, songMentions, contentTokens, quantities }) => {
+  scoreRequest: ({
+    hasConcept,
+    song,
+    setlist,
+    songMentions,
+    contentTokens,
+    quantities,
+    passage,
+  }) => {
     if (hasConcept("bible", "read", "chord", "capo", "app")) return 0;
     // "20 minutes, end with Doxology" places a song in a new set.
     const hasSetSize =
@@ -38,7 +46,7 @@ export const suggestNextSong: Skill = {
     if (!setlist && hasSetSize) return 0;
     if (!song && !setlist)
       return hasConcept("next") &&
-        hasConcept("song") &&
+        (hasConcept("song") || (hasConcept("what") && !passage)) &&
         !hasConcept("how") &&
         contentTokens.length === 0
         ? 53
