@@ -1,4 +1,5 @@
 import { decodeBackup } from "@worship/core/backup/decode-backup";
+import { computeChecksum } from "../dev/testing/node-checksum";
 import { getButton } from "./support/app";
 import { chooseBackupFile, downloadBackup, FULL_BACKUP, restoreBackup } from "./support/backup";
 import { expect, test } from "./support/test";
@@ -14,9 +15,9 @@ test("a full library restores in a fresh profile with every table equal", async 
   await restoreBackup(page, FULL_BACKUP);
   const freshPage = await browser.newPage();
   await restoreBackup(freshPage, await downloadBackup(page));
-  const { tables } = await decodeBackup(await downloadBackup(freshPage), null);
+  const { tables } = await decodeBackup(await downloadBackup(freshPage), null, computeChecksum);
   await freshPage.close();
-  expect(tables).toEqual((await decodeBackup(FULL_BACKUP, null)).tables);
+  expect(tables).toEqual((await decodeBackup(FULL_BACKUP, null, computeChecksum)).tables);
 });
 
 test("version 1 settings are restored on request", async ({ page }) => {

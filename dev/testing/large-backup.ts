@@ -1,5 +1,6 @@
 import type { BackupContent } from "@worship/core/backup/backup-content";
 import { encodeBackup } from "@worship/core/backup/encode-backup";
+import { computeChecksum } from "./node-checksum";
 import { generateSongs } from "./sample-songs";
 
 export const LARGE_BACKUP_SERVICE = { name: "Generated service", itemCount: 8 };
@@ -49,5 +50,7 @@ export function createLargeBackupContent(rowCount: number): BackupContent {
 
 /** Returns the result of createLargeBackupContent as a backup file. */
 export async function createLargeBackup(rowCount: number): Promise<Buffer> {
-  return Buffer.from(await encodeBackup(createLargeBackupContent(rowCount), null));
+  return Buffer.from(
+    await encodeBackup(createLargeBackupContent(rowCount), null, { computeChecksum }),
+  );
 }
