@@ -92,7 +92,7 @@ export function TranslationEditor({
         )}
         {draft.lines.every(({ translation }) => !translation) && (
           <Notice
-            message={t`This device cannot translate this song into ${languageName}. Type the lines in, or ask the cloud assistant for a draft.`}
+            message={t`This device has not translated this song into ${languageName}. Type the lines in, or ask the cloud assistant for a draft.`}
           >
             <Button
               variant="outlined"
