@@ -8,15 +8,20 @@ import { useDatabase } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { VersePickerSheet } from "@/src/components/bible/VersePickerSheet";
 import { Button } from "@/src/components/controls/Button";
+import { showToast } from "@/src/components/overlays/toast";
 
 export function AddVerseButton({ plan }: { plan: ServicePlan }): ReactNode {
   const { t, i18n } = useLingui();
   const database = useDatabase();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const addVerse = (reference: Reference, translationId?: string): void =>
-    void addSetItems(database, plan.setlist.id, [
-      createVerseItemFields(reference, i18n.locale, translationId),
-    ]).catch(reportWriteFailure);
+  const addVerse = (reference: Reference, translationId?: string): void => {
+    const fields = createVerseItemFields(reference, i18n.locale, translationId);
+    const title = fields.label;
+    addSetItems(database, plan.setlist.id, [fields]).then(
+      () => showToast(t`Added “${title}”`),
+      reportWriteFailure,
+    );
+  };
   return (
     <>
       <Button

@@ -10,6 +10,7 @@ import { useSettings } from "@/lib/settings/use-settings";
 import { useDatabase } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { Button } from "@/src/components/controls/Button";
+import { showToast } from "@/src/components/overlays/toast";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { AddSongSheet } from "./AddSongSheet";
 import { SetItemSheet } from "./SetItemSheet";
@@ -24,6 +25,11 @@ export function AddItemActions({ plan }: { plan: ServicePlan }): ReactNode {
   const closeSheet = (): void => setOpenSheet(null);
   const addItems = (items: readonly SetItemFields[]): Promise<void> =>
     addSetItems(database, plan.setlist.id, items);
+  const addSegment = async (fields: SetItemFields): Promise<void> => {
+    const title = fields.label;
+    await addItems([fields]);
+    showToast(t`Added “${title}”`);
+  };
 
   return (
     <View style={styles.actions}>
@@ -53,7 +59,7 @@ export function AddItemActions({ plan }: { plan: ServicePlan }): ReactNode {
         <SetItemSheet
           title={t`Add segment`}
           fields={NEW_SEGMENT}
-          onSubmit={(fields) => addItems([fields])}
+          onSubmit={addSegment}
           onClose={closeSheet}
         />
       )}
