@@ -7,9 +7,9 @@ import Animated, { useAnimatedRef } from "react-native-reanimated";
 import { useAssistantSubject } from "@/lib/assistant/use-assistant-subject";
 import type { ServicePlan } from "@/lib/sets/service-plan";
 import { useServicePlan } from "@/lib/sets/use-setlists";
-import { Button } from "@/src/components/controls/Button";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { AppBar } from "@/src/components/layout/AppBar";
+import { AppBarButton } from "@/src/components/layout/AppBarButton";
 import { navigateBack } from "@/src/components/layout/navigate-back";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { createLazyComponent } from "@/src/components/states/create-lazy-component";
@@ -48,7 +48,7 @@ function LoadedServiceEditor({
           label={t`More actions`}
           onPress={() => setIsMenuOpen(true)}
         />
-        <Button
+        <AppBarButton
           icon="play"
           label={t`Perform`}
           disabled={isEmpty}

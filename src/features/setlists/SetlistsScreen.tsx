@@ -1,7 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
 import { sortSetlistsByRelevance } from "@worship/core/sets/service-dates";
+import { MAX_WIDTHS, SPACING } from "@worship/tokens";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSetlistSummaries } from "@/lib/sets/use-setlists";
 import { Button } from "@/src/components/controls/Button";
 import { IconButton } from "@/src/components/controls/IconButton";
@@ -55,7 +57,9 @@ export function SetlistsScreen(): ReactNode {
             onPress={() => setIsNewSheetOpen(true)}
           />
         </TabHeader>
-        <FeatureSlot name="setlistsHeader" props={{}} />
+        <View style={styles.header}>
+          <FeatureSlot name="setlistsHeader" props={{}} />
+        </View>
         <QueryView query={setlistsQuery}>
           {() =>
             setlists.length > 0 ? (
@@ -90,3 +94,7 @@ export function SetlistsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { width: "100%", maxWidth: MAX_WIDTHS.form + 2 * SPACING.lg, alignSelf: "center" },
+});
