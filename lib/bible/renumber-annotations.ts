@@ -1,18 +1,9 @@
 import { STANDARD_NUMBERING_ID } from "@worship/core/bible/annotations";
 import type { Bible } from "@worship/core/bible/bible";
 import type { BookCode } from "@worship/core/bible/books";
-import { decodeReference, encodeReference } from "@worship/core/bible/reference";
+import { convertToStandardCode } from "@worship/core/bible/numbering/standard-code";
 import type { Database } from "../storage/database";
 import { listAnnotations } from "./annotation-repository";
-
-async function convertToStandardCode(bible: Bible, printedCode: string): Promise<string> {
-  const printed = decodeReference(printedCode);
-  if (!bible.findStandardVerse || !printed?.verse || !printed.endVerse) return printedCode;
-  const { book, chapter, verse, endChapter, endVerse } = printed;
-  const start = await bible.findStandardVerse({ book, chapter, verse });
-  const end = await bible.findStandardVerse({ book, chapter: endChapter, verse: endVerse });
-  return encodeReference({ ...start, endChapter: end.chapter, endVerse: end.verse });
-}
 
 /**
  * Rewrites the annotations of `book` that are stored under the printed numbers of `bible`, so that

@@ -84,7 +84,11 @@ export const cardSubjectSchema = createUnionSchema<"deck", CardSubject>("deck", 
   chords: v.object({ instrument, symbol: text }),
   keys: v.object({ tonic: text }),
   nashville: v.object({ tonic: text, degree: number }),
-  verses: v.object({ translationId: text, reference: text }),
+  verses: v.object({
+    translationId: text,
+    reference: text,
+    numbering: v.optional(v.literal("standard")),
+  }),
 });
 
 export const cardScheduleSchema: Schema<CardSchedule> = v.object({

@@ -9,7 +9,15 @@ export type CardSubject =
   | { readonly deck: "chords"; readonly instrument: Instrument; readonly symbol: string }
   | { readonly deck: "keys"; readonly tonic: string }
   | { readonly deck: "nashville"; readonly tonic: string; readonly degree: number }
-  | { readonly deck: "verses"; readonly translationId: string; readonly reference: string };
+  | MemoryVerse;
+
+export interface MemoryVerse {
+  readonly deck: "verses";
+  readonly translationId: string;
+  readonly reference: string;
+  /** Without it, `reference` is in the numbers that the translation prints. */
+  readonly numbering?: "standard";
+}
 
 /** The FSRS memory state after a review. Instants are ISO 8601. */
 export interface CardSchedule {

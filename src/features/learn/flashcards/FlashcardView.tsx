@@ -10,19 +10,18 @@ import { formatNashvilleChord } from "@worship/core/music/nashville";
 import { DURATIONS_MS, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import Animated, { FadeIn } from "react-native-reanimated";
-import { usePassage } from "@/lib/bible/use-passage";
 import { useSettings } from "@/lib/settings/use-settings";
-import { PassageView } from "@/src/components/bible/PassageView";
 import { ChordShapeBrowser } from "@/src/components/diagrams/ChordShapeBrowser";
 import { describeFrets } from "@/src/components/diagrams/FretboardDiagram";
 import { Card } from "@/src/components/layout/Card";
 import { Text } from "@/src/components/text/Text";
 import { VoiceOverAnnouncement } from "@/src/components/text/VoiceOverAnnouncement";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
+import { MemoryVerseAnnouncement, MemoryVerseAnswer } from "./MemoryVerseAnswer";
 import { useGlossary } from "../glossary/use-glossary";
 
-interface FlashcardViewProps<Subject = CardSubject> {
-  readonly subject: Subject;
+interface FlashcardViewProps {
+  readonly subject: CardSubject;
   readonly isRevealed: boolean;
 }
 
@@ -104,17 +103,9 @@ function useCardFaces(subject: CardSubject): CardFaces {
         question: t`Say it from memory`,
         front: formatReferenceCode(subject.reference, language),
         spokenAnswer: "",
-        back: <PassageView reference={subject.reference} translationId={subject.translationId} />,
+        back: <MemoryVerseAnswer verse={subject} />,
       };
   }
-}
-
-function VerseAnnouncement({
-  subject,
-  isRevealed,
-}: FlashcardViewProps<CardSubject & { deck: "verses" }>): ReactNode {
-  const passage = usePassage(subject.reference, subject.translationId).data;
-  return <VoiceOverAnnouncement text={isRevealed && passage ? passage.text : ""} />;
 }
 
 export function FlashcardView({ subject, isRevealed }: FlashcardViewProps): ReactNode {
@@ -123,7 +114,9 @@ export function FlashcardView({ subject, isRevealed }: FlashcardViewProps): Reac
   return (
     <Card aria-live="polite" style={styles.card}>
       <VoiceOverAnnouncement text={isRevealed ? spokenAnswer : `${front}. ${question}`} />
-      {subject.deck === "verses" && <VerseAnnouncement subject={subject} isRevealed={isRevealed} />}
+      {subject.deck === "verses" && (
+        <MemoryVerseAnnouncement verse={subject} isRevealed={isRevealed} />
+      )}
       <Text variant="supporting" color="textMuted" style={styles.centered}>
         {question}
       </Text>

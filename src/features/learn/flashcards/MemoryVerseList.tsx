@@ -54,8 +54,8 @@ export function MemoryVerseList({ cards }: { cards: readonly Flashcard[] }): Rea
       {isPickerOpen && (
         <VersePickerSheet
           title={t`Add a verse to learn`}
-          onPick={(reference) => {
-            addMemoryVerse(encodeReference(reference));
+          onPick={(reference, translationId) => {
+            addMemoryVerse(encodeReference(reference), translationId);
             setIsPickerOpen(false);
           }}
           onClose={() => setIsPickerOpen(false)}

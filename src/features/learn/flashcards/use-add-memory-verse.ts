@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { createFlashcard } from "@worship/core/learn/flashcards";
+import { createMemoryVerse } from "@worship/core/learn/memory-verse";
 import { addFlashcard } from "@/lib/learn/flashcard-repository";
 import { openLocalBible } from "@/lib/bible/local-bibles";
 import { useDatabase } from "@/lib/storage/use-database";
@@ -12,12 +13,8 @@ export function useAddMemoryVerse(): (reference: string, translationId?: string)
   const database = useDatabase();
   return (reference, translationId) => {
     openLocalBible(database, translationId)
-      .then(({ translation }) =>
-        addFlashcard(
-          database,
-          createFlashcard({ deck: "verses", reference, translationId: translation.id }),
-        ),
-      )
+      .then((bible) => createMemoryVerse(bible, reference))
+      .then((verse) => addFlashcard(database, createFlashcard(verse)))
       .then(() => showToast(t`Added to your memory verses in Learn`), reportWriteFailure);
   };
 }
