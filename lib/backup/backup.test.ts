@@ -16,8 +16,8 @@ const EDITED_AT = "2027-02-01T00:00:00.000Z";
 let database;
 
 const readFixture = (name) => readFileSync(`lib/backup/fixtures/${name}`);
-const openDatabaseFixture = () =>
-  openMemoryConnection(gunzipSync(readFixture("database-7.sqlite.gz")));
+const openDatabaseFixture = (version) =>
+  openMemoryConnection(gunzipSync(readFixture(`database-${version}.sqlite.gz`)));
 const readTables = async (source = database) => (await readBackupTables(source)).tables;
 const restoreBackup = (backup = BACKUP) => restoreBackupTables(database, backup, "From backup");
 const runSql = (sql) => database.write([], (transaction) => transaction.run(sql));
@@ -50,14 +50,14 @@ describe("stored formats", () => {
     expect(await readTables()).toMatchObject(BACKUP.tables);
   });
 
-  test("database version 7 opens whole", async () => {
-    expect(await readTables(await migrateDatabase(await openDatabaseFixture()))).toMatchObject(
-      BACKUP.tables,
-    );
+  test.each([7, 8])("database version %i opens whole", async (version) => {
+    expect(
+      await readTables(await migrateDatabase(await openDatabaseFixture(version))),
+    ).toMatchObject(BACKUP.tables);
   });
 
   test("a database whose migration failed can still be exported", async () => {
-    const error = await migrateDatabase(await openDatabaseFixture(), [
+    const error = await migrateDatabase(await openDatabaseFixture(7), [
       ...MIGRATIONS,
       "DELETE FROM songs; INVALID",
     ]).catch((reason) => reason);

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { beforeEach, expect, test } from "vitest";
-import { parseSetFile } from "@worship/core/export/set-file";
+import { hashRecordContent } from "@worship/core/export/content-hash";
+import { parseSetFile, serializeSetFile } from "@worship/core/export/set-file";
 import { createMemoryDatabase } from "@/dev/testing/memory-database";
 import { getServicePlan } from "../sets/service-plan";
 import { listSetItems, saveSetItems } from "../sets/set-item-repository";
@@ -45,6 +46,18 @@ test("a newer file updates and removes unedited records", async () => {
   expect((await getServicePlan(database, "set-1")).items).toMatchObject([
     { keyOverride: "F", song: { tempo: 100 } },
   ]);
+});
+
+test("a verse item keeps its translation", async () => {
+  const items = [{ ...verseItem, translationId: "NPIULB" }];
+  await openFile(parseSetFile(serializeSetFile({ ...setFile, items })));
+  expect(await listSetItems(database, "set-1")).toEqual(items);
+});
+
+test("an item has the hash that database version 7 stored in its receipt", async () => {
+  expect(await hashRecordContent(verseItem)).toBe(
+    "19fed33487ca343392569fe6e786e86d296e3c64836bb93cd47d13c1cf075697",
+  );
 });
 
 test("an older file does not undo a newer one", async () => {

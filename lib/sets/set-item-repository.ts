@@ -13,8 +13,8 @@ const SET_ITEMS_TABLE: TableDefinition<SetItem> = {
   primaryKey: ["id"],
   // prettier-ignore
   columns: [
-    "id", "setlistId", "position", "type", "songId", "verseRef", "label", "durationSec",
-    "isDurationEstimated", "keyOverride", "notes", "servingPeople",
+    "id", "setlistId", "position", "type", "songId", "verseRef", "translationId", "label",
+    "durationSec", "isDurationEstimated", "keyOverride", "notes", "servingPeople",
   ],
 };
 

@@ -5,6 +5,7 @@ import { IMPORT } from "./004-import";
 import { LEARN } from "./005-learn";
 import { ASSISTANT } from "./006-assistant";
 import { STAGE } from "./007-stage";
+import { VERSE_ITEM_TRANSLATION } from "./008-verse-item-translation";
 
 /** Entry N upgrades `user_version` N to N + 1. Append only: never edit a released entry. */
 export const MIGRATIONS: readonly string[] = [
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly string[] = [
   LEARN,
   ASSISTANT,
   STAGE,
+  VERSE_ITEM_TRANSLATION,
 ];

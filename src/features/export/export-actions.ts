@@ -1,5 +1,4 @@
 import type { I18n } from "@lingui/core";
-import { getVerseItemTranslationId } from "@worship/core/bible/verse-set-item";
 import { createLibraryArchive } from "@worship/core/export/library-archive";
 import type { PrintablePage } from "@worship/core/export/printable-document";
 import { renderChordPro } from "@worship/core/export/render-chordpro";
@@ -44,7 +43,7 @@ async function loadServicePages(
     const song = arrangeItem(item);
     if (song) pages.push(createChartPage(i18n, song));
     const passage =
-      item.verseRef && (await loadPassage(reader, item.verseRef, getVerseItemTranslationId(item)));
+      item.verseRef && (await loadPassage(reader, item.verseRef, item.translationId ?? undefined));
     if (passage) pages.push(createReadingPage(passage));
   }
   return pages;

@@ -1,4 +1,3 @@
-import { getVerseItemTranslationId } from "@worship/core/bible/verse-set-item";
 import { buildSongSlides, buildVerseSlides } from "@worship/core/slides/build-slides";
 import type { PlannedItem } from "@/lib/sets/service-plan";
 import type { SqlReader } from "@/lib/storage/database";
@@ -13,7 +12,7 @@ export async function showItemSlide(
   slideIndex: number,
 ): Promise<boolean> {
   const passage = item.verseRef
-    ? await loadLivePassage(reader, item.verseRef, getVerseItemTranslationId(item))
+    ? await loadLivePassage(reader, item.verseRef, item.translationId ?? undefined)
     : null;
   const slides = item.song ? buildSongSlides(item.song) : buildVerseSlides(passage?.verses ?? []);
   const slide = slides[slideIndex];

@@ -37,12 +37,13 @@ async function loadUnplannedItem(
   const target = parseUnplannedId(id);
   if (!target) return null;
   if (target.type === "verse") {
-    const { verseRef } = target;
+    const { verseRef, translationId } = target;
     return createLiveItem({
       id,
       type: "verse",
       label: formatReferenceCode(verseRef, language),
       verseRef,
+      translationId,
     });
   }
   const song =

@@ -1,6 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { getVerseItemTranslationId } from "@worship/core/bible/verse-set-item";
-import { type LiveItem, parseUnplannedId } from "@worship/core/performance/live-set";
+import type { LiveItem } from "@worship/core/performance/live-set";
 import { type LivePassage, pairPassages } from "@worship/core/performance/pair-passages";
 import { loadPassage } from "@/lib/bible/local-bibles";
 import { usePassage } from "@/lib/bible/use-passage";
@@ -39,17 +38,11 @@ export async function loadLivePassage(
   return passage && pairPassages(passage, secondPassage);
 }
 
-function getTranslationId(item: LiveItem | null): string | undefined {
-  if (!item?.verseRef) return undefined;
-  const target = parseUnplannedId(item.id);
-  return target?.type === "verse" ? target.translationId : getVerseItemTranslationId(item);
-}
-
 /** Reads a verse item from the Bibles on this device, so that no licensed text is shown or sent. */
 export function useLivePassage(item: LiveItem | null): LivePassageResult {
   const verseRef = item?.verseRef ?? "";
   const secondTranslationId = usePerformanceSettings((settings) => settings.secondTranslationId);
-  const translationId = getTranslationId(item);
+  const translationId = item?.translationId ?? undefined;
   const { data: passage, error, refetch } = usePassage(verseRef, translationId);
   const { data: secondPassage = null, isPending } = usePassage(
     secondTranslationId ? verseRef : "",

@@ -1,5 +1,4 @@
 import { useLingui } from "@lingui/react/macro";
-import { getVerseItemTranslationId } from "@worship/core/bible/verse-set-item";
 import type { SetItemType } from "@worship/core/sets/setlist";
 import { formatDuration } from "@worship/core/text/duration";
 import { RADII, SHADOWS, SIZES, SPACING } from "@worship/tokens";
@@ -49,7 +48,7 @@ export function SetItemRow({
   ];
   const badge =
     item.type === "verse" ? (
-      <TranslationBadge translationId={getVerseItemTranslationId(item)} />
+      <TranslationBadge translationId={item.translationId ?? undefined} />
     ) : (
       <KeyBadge keyName={item.keyOverride ?? item.song?.key ?? ""} />
     );

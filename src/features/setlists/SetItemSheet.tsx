@@ -45,6 +45,7 @@ export function SetItemSheet({
       label: fields.label,
       durationSec: formatDuration(fields.durationSec),
       keyOverride: fields.keyOverride ?? "",
+      translationId: fields.translationId ?? "",
       servingPeople: fields.servingPeople.join(", "),
       notes: fields.notes,
     },
@@ -95,7 +96,7 @@ export function SetItemSheet({
       {fields.type === "verse" && (
         <Controller
           control={control}
-          name="keyOverride"
+          name="translationId"
           render={({ field }) => <TranslationField value={field.value} onChange={field.onChange} />}
         />
       )}

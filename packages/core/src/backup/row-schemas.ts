@@ -83,6 +83,7 @@ export const ROW_SCHEMAS: Readonly<Record<string, v.GenericSchema>> = {
     type: v.picklist(["song", "verse", "segment"]),
     songId: createNullableSchema(id),
     verseRef: nullableText,
+    translationId: v.optional(nullableText),
     label: textOrEmpty,
     durationSec: v.fallback(createRangeSchema(0, Infinity), 0),
     isDurationEstimated: number,

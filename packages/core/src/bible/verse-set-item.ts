@@ -26,13 +26,6 @@ export function createVerseItemFields(
     label: formatReference(reference, language),
     durationSec: Math.max(MIN_DURATION_SEC, countVerses(reference) * SECONDS_PER_VERSE),
     isDurationEstimated: true,
-    keyOverride: translationId ?? null,
+    translationId: translationId ?? null,
   });
-}
-
-/** Returns the `translationId` of a verse item. */
-export function getVerseItemTranslationId({
-  keyOverride,
-}: Pick<SetItemFields, "keyOverride">): string | undefined {
-  return keyOverride ?? undefined;
 }

@@ -4,7 +4,14 @@ import { hashText } from "../crypto/sha256";
 export function hashRecordContent(record: object): Promise<string> {
   // A song item's label only mirrors the song's title.
   const isSongItem = "type" in record && record.type === "song";
-  const ignoredKeys = ["createdAt", "updatedAt", ...(isSongItem ? ["label"] : [])];
+  // Hashes stored before database version 8 have no `translationId`.
+  const hasTranslation = "translationId" in record && record.translationId !== null;
+  const ignoredKeys = [
+    "createdAt",
+    "updatedAt",
+    ...(isSongItem ? ["label"] : []),
+    ...(hasTranslation ? [] : ["translationId"]),
+  ];
   const keys = Object.keys(record).filter((key) => !ignoredKeys.includes(key));
   return hashText(JSON.stringify(record, keys.sort()));
 }

@@ -67,6 +67,7 @@ const itemSchema = v.object({
   type: v.picklist(["song", "verse", "segment"]),
   songId: v.nullable(idSchema),
   verseRef: v.nullable(textSchema),
+  translationId: v.nullish(idSchema, null),
   label: textSchema,
   durationSec: countSchema,
   isDurationEstimated: v.boolean(),

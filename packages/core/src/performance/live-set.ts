@@ -35,6 +35,7 @@ export const liveItemSchema = v.object({
   song: v.nullable(songSchema),
   /** A verse travels as its reference. Each device reads the text from its own Bible. */
   verseRef: v.nullable(idSchema),
+  translationId: v.nullish(idSchema, null),
 });
 
 export const liveSetSchema = v.object({
@@ -91,6 +92,7 @@ export function createLiveItem(
     servingPeople: [],
     song: null,
     verseRef: null,
+    translationId: null,
     ...fields,
   };
 }

@@ -28,6 +28,7 @@ export const setItemFormSchema = v.object({
     v.maxValue(MAX_ITEM_DURATION_SEC, "invalid-duration"),
   ),
   keyOverride: optionalTextSchema,
+  translationId: optionalTextSchema,
   servingPeople: v.pipe(textSchema, v.transform(parseCommaList)),
   notes: notesSchema,
 });

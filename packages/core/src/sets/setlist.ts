@@ -16,12 +16,13 @@ export interface SetItemFields {
   readonly songId: string | null;
   /** A reference such as `"JHN 3:16-18"`. */
   readonly verseRef: string | null;
+  /** The translation of a verse item. Null means each device's default. */
+  readonly translationId: string | null;
   /** For a song item, the song's current title. */
   readonly label: string;
   readonly durationSec: number;
   /** True until the user or the chart states the duration. */
   readonly isDurationEstimated: boolean;
-  /** Replaces the item's default: the key of a song, or the translation id of a verse. */
   readonly keyOverride: string | null;
   readonly notes: string;
   readonly servingPeople: readonly string[];
@@ -40,6 +41,7 @@ export function createSetItemFields(
   return {
     songId: null,
     verseRef: null,
+    translationId: null,
     isDurationEstimated: false,
     keyOverride: null,
     notes: "",

@@ -1,0 +1,1 @@
+export const VERSE_ITEM_TRANSLATION = "ALTER TABLE setItems ADD COLUMN translationId TEXT";
