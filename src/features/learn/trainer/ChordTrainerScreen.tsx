@@ -99,6 +99,7 @@ export function ChordTrainerScreen(): ReactNode {
           aria-live="polite"
           variant="title"
           color={playedChord ? "accent" : "textMuted"}
+          maxFontSizeMultiplier={1.3}
           style={styles.played}
         >
           {playedChord

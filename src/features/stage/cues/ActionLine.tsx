@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
+import { useHasLargeText } from "@/src/components/text/use-has-large-text";
 import { STAGE_ERROR_MESSAGES } from "../stage-errors";
 import { ACTION_TYPES, useActionDescription } from "./cue-labels";
 
@@ -18,6 +19,7 @@ interface ActionLineProps {
 
 export function ActionLine({ action, devices, result }: ActionLineProps): ReactNode {
   const { t } = useLingui();
+  const hasLargeText = useHasLargeText();
   const description = useActionDescription(action, devices);
   const statuses: Record<ActionResult["status"], { label: string; color: ColorRole }> = {
     pending: { label: t({ message: "Waiting", context: "cue action" }), color: "textMuted" },
@@ -26,6 +28,11 @@ export function ActionLine({ action, devices, result }: ActionLineProps): ReactN
     failed: { label: t({ message: "Failed", context: "cue action" }), color: "error" },
   };
   const status = result && statuses[result.status];
+  const statusText = status && (
+    <Text variant="button" color={status.color}>
+      {status.label}
+    </Text>
+  );
   const isUnmute = action.type === "mute" && !action.isMuted;
   return (
     <View testID="cue-action" style={styles.line}>
@@ -41,12 +48,9 @@ export function ActionLine({ action, devices, result }: ActionLineProps): ReactN
             {t(STAGE_ERROR_MESSAGES[result.errorCode])}
           </Text>
         )}
+        {hasLargeText && statusText}
       </View>
-      {status && (
-        <Text variant="button" color={status.color}>
-          {status.label}
-        </Text>
-      )}
+      {!hasLargeText && statusText}
     </View>
   );
 }

@@ -149,7 +149,13 @@ export function CueList({ plan, cues, devices }: CueListProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, width: "100%", maxWidth: MAX_WIDTHS.content, alignSelf: "center" },
+  frame: {
+    flex: 1,
+    paddingTop: SPACING.xs,
+    width: "100%",
+    maxWidth: MAX_WIDTHS.content,
+    alignSelf: "center",
+  },
   list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
   heading: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.md },
   itemLabel: { flex: 1 },
