@@ -27,14 +27,8 @@ export function OperatorBar({ isLarge, onStepSlide }: OperatorBarProps): ReactNo
   const styles = useStyles();
   const frame = useAudienceFrame();
   const isBlack = useAudienceOutput((output) => output.isBlack);
-  const { cueFrames, cueFrameIndex } = useAudienceContent();
-
-  function stepSlide(direction: 1 | -1): void {
-    if (cueFrames.length === 0) onStepSlide(direction);
-    else if (cueFrames[cueFrameIndex + direction])
-      useAudienceContent.setState({ cueFrameIndex: cueFrameIndex + direction });
-    else showAudienceLyrics();
-  }
+  const hasVideo = useAudienceContent((content) => content.videoFrame !== null);
+  const stepSlide = hasVideo ? showAudienceLyrics : onStepSlide;
 
   const preview = (
     <View
@@ -64,7 +58,7 @@ export function OperatorBar({ isLarge, onStepSlide }: OperatorBarProps): ReactNo
         label={isBlack ? t`End the black screen` : t`Black screen`}
         onPress={() => setAudienceBlack(!isBlack)}
       />
-      {cueFrames.length > 0 && (
+      {hasVideo && (
         <Button variant="text" label={t`Back to the words`} onPress={showAudienceLyrics} />
       )}
     </View>

@@ -1,5 +1,4 @@
 import { type AudienceFrame, BLACK_FRAME } from "@worship/core/slides/audience-frame";
-import { buildTextSlides } from "@worship/core/slides/build-slides";
 import * as v from "valibot";
 import { create } from "zustand";
 import { secondWindow } from "@/lib/display/second-window";
@@ -18,15 +17,13 @@ export const useAudienceOutput = createSettingsStore(
 interface AudienceContent {
   /** The performance's own slide. Null until it has loaded, which leaves the outputs as they are. */
   readonly programFrame: AudienceFrame | null;
-  /** A cue's text or video, shown instead of `programFrame`. */
-  readonly cueFrames: readonly AudienceFrame[];
-  readonly cueFrameIndex: number;
+  /** A cue's video, shown instead of `programFrame`. */
+  readonly videoFrame: AudienceFrame | null;
 }
 
 export const useAudienceContent = create<AudienceContent>(() => ({
   programFrame: null,
-  cueFrames: [],
-  cueFrameIndex: 0,
+  videoFrame: null,
 }));
 
 interface OutputStatus {
@@ -44,9 +41,7 @@ export const useOutputStatus = create<OutputStatus>(() => ({
 /** Returns what every output shows, or null while that is unknown. */
 export function useAudienceFrame(): AudienceFrame | null {
   const isVisible = useAudienceOutput(({ isOn, isBlack }) => isOn && !isBlack);
-  const frame = useAudienceContent(
-    ({ cueFrames, cueFrameIndex, programFrame }) => cueFrames[cueFrameIndex] ?? programFrame,
-  );
+  const frame = useAudienceContent(({ videoFrame, programFrame }) => videoFrame ?? programFrame);
   return isVisible ? frame : BLACK_FRAME;
 }
 
@@ -62,28 +57,23 @@ export function setProgramFrame(programFrame: AudienceFrame): void {
   useAudienceContent.setState({ programFrame });
 }
 
-export function clearCueFrames(): void {
-  useAudienceContent.setState({ cueFrames: [], cueFrameIndex: 0 });
+export function stopAudienceVideo(): void {
+  useAudienceContent.setState({ videoFrame: null });
 }
 
-function showCueFrames(cueFrames: readonly AudienceFrame[]): void {
-  useAudienceContent.setState({ cueFrames, cueFrameIndex: 0 });
+function startAudienceOutput(videoFrame: AudienceFrame | null): void {
+  useAudienceContent.setState({ videoFrame });
   useAudienceOutput.setState({ isOn: true, isBlack: false });
 }
 
 /** Turns the output on and shows the performance's own slide. */
 export function showAudienceLyrics(): void {
-  showCueFrames([]);
-}
-
-/** Shows `text` until the next item. Long text becomes several slides. */
-export function showAudienceText(text: string, credit: string = ""): void {
-  showCueFrames(buildTextSlides(text, credit));
+  startAudienceOutput(null);
 }
 
 /** Plays on this device's external display or second window. Other devices show black. */
 export function playAudienceVideo(uri: string): void {
-  showCueFrames([{ type: "video", uri }]);
+  startAudienceOutput({ type: "video", uri });
 }
 
 export function setAudienceBlack(isBlack: boolean): void {
@@ -91,6 +81,6 @@ export function setAudienceBlack(isBlack: boolean): void {
 }
 
 export function stopAudienceOutput(): void {
-  clearCueFrames();
+  stopAudienceVideo();
   useAudienceOutput.setState({ isOn: false, isBlack: false });
 }

@@ -1,12 +1,11 @@
 export {
-  clearCueFrames,
   hasOwnOutput,
   playAudienceVideo,
   setAudienceBlack,
   setProgramFrame,
   showAudienceLyrics,
-  showAudienceText,
   stopAudienceOutput,
+  stopAudienceVideo,
   useAudienceFrame,
   useAudienceOutput,
 } from "./audience-store";

@@ -20,12 +20,15 @@ const STATUS_LABELS: Record<MemberStatus, MessageDescriptor> = {
   incompatible: msg`Update the app`,
 };
 
+/** The badge shares a row with the song's title. */
+const MAX_FONT_SCALE = 1.2;
+
 function Badge({ label, isHealthy }: { label: string; isHealthy: boolean }): ReactNode {
   const color = isHealthy ? "success" : "accent";
   return (
-    <View testID="connection-badge" role="status" style={useStyles().badge}>
+    <View testID="connection-badge" style={useStyles().badge}>
       <Icon name={isHealthy ? "access-point" : "access-point-off"} size={16} color={color} />
-      <Text variant="label" color={color}>
+      <Text aria-live="polite" variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
     </View>

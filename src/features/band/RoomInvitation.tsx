@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-qr-code";
 import { Text } from "@/src/components/text/Text";
+import { useHasLargeText } from "@/src/components/text/use-has-large-text";
 
 interface RoomInvitationProps {
   readonly code: string;
@@ -18,6 +19,7 @@ const QR_CODE_SIZE = 120;
 
 export function RoomInvitation({ code, transport, address }: RoomInvitationProps): ReactNode {
   const { t } = useLingui();
+  const hasLargeText = useHasLargeText();
   const link = createURL("/band/join", {
     queryParams: { code, transport, ...(address && { address }) },
   });
@@ -26,9 +28,16 @@ export function RoomInvitation({ code, transport, address }: RoomInvitationProps
       <View accessible role="img" aria-label={t`QR code for joining`} style={styles.qrCode}>
         <QRCode value={link} size={QR_CODE_SIZE} />
       </View>
-      <View style={styles.details}>
+      <View style={[styles.details, hasLargeText && styles.ownRow]}>
         <Text variant="eyebrow" color="textMuted">{t`Room code`}</Text>
-        <Text testID="room-code" selectable variant="chord" color="textStrong" scale={1.75}>
+        <Text
+          testID="room-code"
+          selectable
+          variant="chord"
+          color="textStrong"
+          scale={1.75}
+          maxFontSizeMultiplier={1.5}
+        >
           {code}
         </Text>
         {address && (
@@ -49,4 +58,5 @@ const styles = StyleSheet.create({
   // A scanner needs a light margin in every theme.
   qrCode: { padding: SPACING.md, borderRadius: RADII.row, backgroundColor: "white" },
   details: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: SPACING.xs },
+  ownRow: { flexBasis: "100%" },
 });

@@ -36,11 +36,13 @@ export function AudienceDeviceView(): ReactNode {
           <View style={styles.badge}>
             <ConnectionBadge />
           </View>
-          <Text variant="supporting" color="textMuted">
-            {isRemote
-              ? t`Words appear for sets that are on this device.`
-              : t`Words appear when the leader turns on “Show the words”.`}
-          </Text>
+          {frame?.type !== "slide" && (
+            <Text variant="supporting" color="textMuted">
+              {isRemote
+                ? t`Words appear for sets that are on this device.`
+                : t`Words appear when the leader turns on “Show the words”.`}
+            </Text>
+          )}
           <EndPerformanceRow />
         </View>
       )}

@@ -32,7 +32,7 @@ export function ItemHeading({ title, details, notes }: ItemHeadingProps): ReactN
       </Text>
       {notes ? (
         <ScrollView tabIndex={0} style={styles.notes}>
-          <Text variant="quote" color="textMuted">
+          <Text variant="quote" color="textMuted" maxFontSizeMultiplier={1.25}>
             {notes}
           </Text>
         </ScrollView>

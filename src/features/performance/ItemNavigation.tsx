@@ -1,10 +1,12 @@
 import { useLingui } from "@lingui/react/macro";
+import { isJoinedStatus } from "@worship/core/band/member-machine";
 import { SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/src/components/controls/Button";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { Text } from "@/src/components/text/Text";
+import { useJoinedRoom } from "@/src/features/band";
 import { followLeader, goToNextItem, goToPreviousItem } from "./session-commands";
 import { useSession } from "./session-store";
 import type { LiveItemResult } from "./use-live-item";
@@ -17,7 +19,8 @@ export function ItemNavigation({
 }): ReactNode {
   const { t } = useLingui();
   const isFollower = useSession((session) => session.role === "follower");
-  const isLookingAhead = useSession((session) => !session.isFollowing) && isFollower;
+  const hasLeader = useJoinedRoom(({ status }) => isJoinedStatus(status));
+  const isLookingAhead = useSession((session) => !session.isFollowing) && hasLeader;
   const nextKey = useRunningPerformance((performance) => performance?.next?.key);
   if (!set?.items.length && !isLookingAhead) return null;
   const nextLabel = [next?.label, nextKey].filter(Boolean).join(" · ");
@@ -42,6 +45,7 @@ export function ItemNavigation({
           variant="supporting"
           color="textMuted"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
           style={[styles.center, styles.nextLabel]}
         >
           {next ? t`Next: ${nextLabel}` : t`End of the service`}

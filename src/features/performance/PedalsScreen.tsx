@@ -28,6 +28,11 @@ const ACTION_NAMES: Record<PedalAction, MessageDescriptor> = {
   toggleBlack: msg`Black screen`,
 };
 
+/** `"KeyN"` gives "N", and `"PageDown"` gives "Page Down". */
+function formatKeyCode(keyCode: string): string {
+  return keyCode.replace(/^(Key|Digit)/, "").replace(/([a-z])([A-Z])/g, "$1 $2");
+}
+
 export function PedalsScreen(): ReactNode {
   const { t } = useLingui();
   const bindings = usePerformanceSettings((settings) => settings.pedalBindings);
@@ -47,9 +52,7 @@ export function PedalsScreen(): ReactNode {
         <Card>
           {PEDAL_ACTIONS.map((action) => {
             const isPending = action === pendingAction;
-            const keyNames = listBoundKeys(bindings, action).map((keyCode) =>
-              keyCode.replace(/^(Key|Digit)/, ""),
-            );
+            const keyNames = listBoundKeys(bindings, action).map(formatKeyCode);
             return (
               <ListRow
                 key={action}

@@ -12,7 +12,13 @@ export function PerformedSegment({ item }: { item: LiveItem }): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <ConnectionBadge />
-      <Text role="heading" variant="hero" color="textStrong" style={styles.centered}>
+      <Text
+        role="heading"
+        variant="hero"
+        maxFontSizeMultiplier={1}
+        color="textStrong"
+        style={styles.centered}
+      >
         {item.label}
       </Text>
       <Text variant="title" color="accent" style={styles.centered}>
@@ -35,5 +41,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.xl,
   },
-  centered: { textAlign: "center" },
+  centered: { maxWidth: "100%", textAlign: "center" },
 });

@@ -118,5 +118,11 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: "row", paddingRight: SPACING.md, paddingVertical: SPACING.xs },
+  tools: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
 });

@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import type { LiveItem } from "@worship/core/performance/live-set";
+import { preventBreakBeforeDanda } from "@worship/core/text/devanagari";
 import { MAX_WIDTHS, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -28,11 +29,11 @@ export function PerformedVerse({ item }: { item: LiveItem }): ReactNode {
         {labels[index]}
       </Text>
       <Text variant="verse" scale={scale}>
-        {primary}
+        {preventBreakBeforeDanda(primary)}
       </Text>
       {secondary ? (
         <Text variant="verse" color="accent" scale={scale}>
-          {secondary}
+          {preventBreakBeforeDanda(secondary)}
         </Text>
       ) : null}
     </View>

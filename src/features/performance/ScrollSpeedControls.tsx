@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import Slider from "@react-native-community/slider";
-import { SIZES, SPACING } from "@worship/tokens";
+import { MAX_WIDTHS, SIZES, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { MAX_SCROLL_SPEED } from "@/lib/songs/song-preferences";
@@ -59,6 +59,9 @@ export function ScrollSpeedControls({ speed, onChangeSpeed }: ScrollSpeedControl
 
 const styles = StyleSheet.create({
   controls: {
+    width: "100%",
+    maxWidth: MAX_WIDTHS.form,
+    alignSelf: "center",
     flexDirection: "row",
     alignItems: "center",
     paddingHorizontal: SPACING.md,

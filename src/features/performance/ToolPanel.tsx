@@ -64,5 +64,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: SPACING.xs,
   },
   title: { flex: 1 },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
 }));

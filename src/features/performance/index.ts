@@ -1,14 +1,4 @@
-export {
-  goToItem,
-  goToNextItem,
-  goToPreviousItem,
-  showPassage,
-  startPerformance,
-} from "./session-commands";
+export { goToNextItem, goToPreviousItem } from "./session-commands";
 export { hasAudienceDisplay } from "./has-audience-display";
 export { showItemSlide } from "./show-item-slide";
-export {
-  type RunningItem,
-  type RunningPerformance,
-  useRunningPerformance,
-} from "./use-running-performance";
+export { type RunningItem, useRunningPerformance } from "./use-running-performance";

@@ -14,7 +14,7 @@ import {
 } from "@worship/core/slides/slide-navigation";
 import { create } from "zustand";
 import {
-  clearCueFrames,
+  stopAudienceVideo,
   setProgramFrame,
   stopAudienceOutput,
   useAudienceOutput,
@@ -63,7 +63,7 @@ function moveToPosition(position: Position, isFollowing: boolean): void {
   const session = useSession.getState();
   if (!session.role) return;
   const isNewItem = currentItemId !== session.position.currentItemId;
-  if (isNewItem) clearCueFrames();
+  if (isNewItem) stopAudienceVideo();
   const isNewPlannedItem =
     currentItemId !== session.lastPlannedItemId && parseUnplannedId(currentItemId) === null;
   useSession.setState({
@@ -128,7 +128,7 @@ export function showPassage(verseRef: string, translationId: string): void {
   goToItem(formatUnplannedId({ type: "verse", translationId, verseRef }));
 }
 
-export function stepItem(direction: 1 | -1): void {
+function stepItem(direction: 1 | -1): void {
   const { position, lastPlannedItemId } = useSession.getState();
   const { items } = useLoadedContent.getState();
   const { previous, next } = findNeighbors(items, position.currentItemId, lastPlannedItemId);

@@ -13,7 +13,7 @@ export interface RunningItem extends Pick<LiveItem, "id" | "type" | "label"> {
   readonly tempo: number | null;
 }
 
-export interface RunningPerformance {
+interface RunningPerformance {
   readonly setlistId: string | null;
   readonly current: RunningItem | null;
   readonly next: RunningItem | null;

@@ -40,7 +40,8 @@ export function useSessionPersistence(): void {
   // A layout effect runs before the effect in which a Performance route starts its session.
   useLayoutEffect(() => {
     const { session, savedAtMs } = useSavedSession.getState();
-    if (session?.role && Date.now() - savedAtMs < MAX_RESUME_AGE_MS) useSession.setState(session);
+    if (session?.role && Date.now() - savedAtMs < MAX_RESUME_AGE_MS)
+      useSession.setState({ ...session, isFollowing: true });
     else endPerformance();
     // A join that never completed must not take over a leader's session later.
     if (session?.role === "leader") useBandSession.setState({ membership: null });

@@ -39,6 +39,7 @@ openStream();`;
 export function renderAudiencePage(colors: AudienceColors): string {
   const { widthEm, heightEm, lineHeightEm, secondaryScale, creditScale } = SLIDE_METRICS;
   return `<!doctype html>
+<html lang="mul">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Worship Music Bible</title>

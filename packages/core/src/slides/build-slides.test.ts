@@ -68,10 +68,16 @@ test("Esther 8:9 splits at the ends of clauses", () => {
   expect(slides.map(({ slide }) => slide.lines[0].at(-1))).toEqual([";", ",", ",", "."]);
 });
 
+test("a danda never starts a row or a slide", () => {
+  const primary = "तपाईंको महिमा सदासर्वदा होस् । ".repeat(20);
+  const slides = buildVerseSlides([{ primary, secondary: "", credit: "" }]);
+  expect(slides.flatMap(({ slide }) => slide.lines).join("\n")).not.toMatch(/[ \n]।/);
+});
+
 test("any text in two languages fits its slides and loses no character", () => {
   const word = fc.stringMatching(/^[a-zक-हा्,.।]{1,50}$/);
   const text = fc.array(word, { maxLength: 80, size: "max" }).map((words) => words.join(" "));
-  const joinWithoutSpaces = (lines) => lines.join("").replaceAll(" ", "");
+  const joinWithoutSpaces = (lines) => lines.join("").replace(/\s/g, "");
   fc.assert(
     fc.property(text, text, (primary, secondary) => {
       const slides = buildVerseSlides([{ primary, secondary, credit: "" }]).map(

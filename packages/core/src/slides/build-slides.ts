@@ -4,6 +4,7 @@ import { parseChart } from "../chart/parse-chart";
 import { hasPlayableLines, resolveRepeats } from "../chart/section-order";
 import { findSectionRange, getPerformanceOrder } from "../performance/performance-order";
 import type { SongFields } from "../songs/song";
+import { preventBreakBeforeDanda } from "../text/devanagari";
 import type { Slide } from "./audience-frame";
 import { type LinePair, paginateLines } from "./paginate-lines";
 import { getSungText } from "./sung-text";
@@ -33,8 +34,10 @@ function createSectionSlides(
     rangeStartIndex,
     slide: {
       type: "slide",
-      lines: page.map(({ primary }) => primary).filter(Boolean),
-      secondaryLines: page.map(({ secondary }) => secondary).filter(Boolean),
+      lines: page.map(({ primary }) => preventBreakBeforeDanda(primary)).filter(Boolean),
+      secondaryLines: page
+        .map(({ secondary }) => preventBreakBeforeDanda(secondary))
+        .filter(Boolean),
       credit,
     },
   }));
@@ -87,9 +90,4 @@ export function buildVerseSlides(verses: readonly CreditedText[]): PositionedSli
   return verses.flatMap((verse, index) =>
     createSectionSlides(paginateLines([verse]), index, verse.credit),
   );
-}
-
-export function buildTextSlides(text: string, credit: string): Slide[] {
-  const pairs = text.split("\n").map((line) => ({ primary: line.trim(), secondary: "" }));
-  return createSectionSlides(paginateLines(pairs), 0, credit).map(({ slide }) => slide);
 }

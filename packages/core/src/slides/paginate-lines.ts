@@ -10,13 +10,15 @@ export interface LinePair {
 const MAX_ROW_LENGTH = 35;
 export const MAX_ROW_COUNT = 6;
 
+/** Nepali writes a space before a danda, which still belongs to the word that it follows. */
+const WORD_PATTERN = /\S+(?: [।॥]\S*)?/g;
 const CLAUSE_END_PATTERN = /[,;:.!?।॥][”’"')]*$/;
 /** A split moves by up to this fraction of a part to fall at the end of a clause. */
 const MAX_SHIFT_FRACTION = 0.4;
 
 function splitWords(text: string): string[] {
   const words: string[] = [];
-  for (let word of text.match(/\S+/g) ?? []) {
+  for (let word of text.match(WORD_PATTERN) ?? []) {
     while (word.length > MAX_ROW_LENGTH) {
       const endIndex = findClusterStart(word, MAX_ROW_LENGTH) || MAX_ROW_LENGTH;
       words.push(word.slice(0, endIndex));
