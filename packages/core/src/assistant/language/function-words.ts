@@ -1,5 +1,6 @@
 import { containsDevanagari } from "../../text/devanagari";
 import type { UiLanguage } from "../../text/ui-language";
+import { expandChatSpelling } from "./chat-spellings";
 import { createTermSet, type Token } from "./tokens";
 
 const ENGLISH_WORDS = createTermSet(`
@@ -41,7 +42,8 @@ const ENGLISH_AND_HINDI_WORDS = createTermSet("me is do to he");
 const HINDI_ENDING_PATTERN = /.(?:ाओ|िए|इए|ों|ेगा|ेगि|ुंगा|ुंगि)$/;
 const NEPALI_ENDING_PATTERN = /.(?:को|मा|लाइ|हरु|नुस|नुहोस|छ|छु|्ने|्नु|देउ|यो|ैन)$/;
 
-export function isFunctionWord({ term }: Pick<Token, "term">): boolean {
+export function isFunctionWord(token: Pick<Token, "term">): boolean {
+  const { term } = expandChatSpelling(token);
   return [ENGLISH_WORDS, NEPALI_WORDS, HINDI_WORDS, SHARED_WORDS].some((words) => words.has(term));
 }
 

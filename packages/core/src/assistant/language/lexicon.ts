@@ -1,6 +1,7 @@
 import { isWithinEditDistance } from "../../search/edit-distance";
 import { createPhoneticKey } from "../../search/phonetic-key";
 import { containsDevanagari } from "../../text/devanagari";
+import { expandChatSpelling } from "./chat-spellings";
 import { normalizeTerm, type Span, type Token } from "./tokens";
 
 export interface LexiconMatch<Value> extends Span {
@@ -146,7 +147,7 @@ export function createLexicon<Value>(
   const vocabulary = createVocabulary(words);
 
   return (tokens, isKnownWord) => {
-    const tokenWords = tokens.map((token) => resolveToken(token, vocabulary, isKnownWord(token)));
+    const tokenWords = tokens.map(expandChatSpelling).map((token) => resolveToken(token, vocabulary, isKnownWord(token)));
     return tokenWords.flatMap((firstWords, start) => {
       const phrases = new Set(firstWords.flatMap((word) => phrasesByFirstWord.get(word) ?? []));
       return [...phrases].flatMap(({ value, slots }) => {

@@ -54,6 +54,11 @@ export const MUSIC_PHRASES = {
     ne: "{relative} नै {key} को रिलेटिभ स्केल हो। दुवैमा उही नोट हुन्छन्।",
     hi: "{relative} ही {key} का रिलेटिव स्केल है। दोनों में वही नोट होते हैं।",
   },
+  parallelKey: {
+    en: "{parallel} is the parallel key of {key}. They share the same home note.",
+    ne: "{parallel} नै {key} को प्यारालल स्केल हो। दुवैको पहिलो नोट एउटै हुन्छ।",
+    hi: "{parallel} ही {key} का पैरेलल स्केल है। दोनों का पहला नोट एक ही होता है।",
+  },
   inKey: {
     en: "In {key}, {source} is {result}.",
     ne: "{key} स्केलमा {source} भनेको {result} हो।",

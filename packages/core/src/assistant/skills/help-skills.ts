@@ -48,7 +48,8 @@ export const explainApp: Skill = {
     const isQuestion = hasConcept("how", "trouble");
     if (isTitleMatch && hasConcept("how") && chords.length === 0) return 91;
     if (featureWeight > 0) {
-      if (chords.length > 0 || (passageOrigin === "citation" && !isQuestion)) return 49;
+      const isAboutPassage = passageOrigin === "citation" && (!isQuestion || hasConcept("explain"));
+      if (chords.length > 0 || isAboutPassage) return 49;
       // A worry about "scan results" is not about importing a scan.
       if (
         !isQuestion &&

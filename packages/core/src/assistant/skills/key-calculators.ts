@@ -42,6 +42,12 @@ export const findRelativeKey: Calculator = ({ hasConcept, formatPhrase }, key) =
   ];
 };
 
+export const findParallelKey: Calculator = ({ hasConcept, formatPhrase }, key) => {
+  if (!key || !hasConcept("parallel")) return null;
+  const parallel = formatKey({ tonic: key.tonic, isMinor: !key.isMinor });
+  return [createTextBlock(formatPhrase("parallelKey", { key: formatKey(key), parallel }))];
+};
+
 export const describeSignature: Calculator = (
   { hasConcept, formatPhrase, prompt, chords },
   namedKey,

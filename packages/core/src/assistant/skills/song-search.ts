@@ -119,9 +119,17 @@ async function searchWordRuns(request: Request): Promise<LibrarySong[]> {
   return [];
 }
 
+/** Puts the longest, shortest, fastest or slowest song first, if `request` asks for one of those. */
+function sortByRequestedExtreme(request: Request, songs: LibrarySong[]): LibrarySong[] {
+  if (request.hasConcept("longer")) return sortByScore(songs, ({ durationSec }) => durationSec);
+  if (request.hasConcept("shorter")) return sortByScore(songs, ({ durationSec }) => -durationSec);
+  const { pace } = extractSongCriteria(request);
+  return pace ? sortByScore(songs, ({ tempo }) => tempo! * (pace === "fast" ? 1 : -1)) : songs;
+}
+
 async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
   const { tokens, contentTokens, hasConcept, userData } = request;
-  const { includedSongs, themes, isAllowed, hasFilter, pace } = extractSongCriteria(request);
+  const { includedSongs, themes, isAllowed, hasFilter } = extractSongCriteria(request);
   if (includedSongs.length > 0) return [...includedSongs];
   const isExplicit = hasConcept("song", "something") || hasFilter;
   const hasOtherWords = request.nonThemeTokens.length > 0;
@@ -170,9 +178,7 @@ async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
   const hasNumber = tokens.some(({ term }) => /^\d+$/.test(term));
   const asksForAll = hasConcept("song") && contentTokens.length === 0 && !hasNumber;
   if (asksForAll || (hasFilter && (hasConcept("song", "something") || contentTokens.length === 0)))
-    return pace
-      ? sortByScore(allowedSongs, ({ tempo }) => tempo! * (pace === "fast" ? 1 : -1))
-      : allowedSongs;
+    return sortByRequestedExtreme(request, allowedSongs);
   return hasConcept("song", "lyric") ? searchMostWords(request, contentTokens) : [];
 }
 

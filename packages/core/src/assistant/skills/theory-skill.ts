@@ -18,6 +18,7 @@ import {
   describeKey,
   describeNamedScale,
   describeSignature,
+  findParallelKey,
   findRelativeKey,
   nameHarmoniumKey,
   transposeForInstrument,
@@ -204,6 +205,7 @@ const applyInterval: Calculator = ({ prompt, chords, hasConcept, formatPhrase, l
 };
 
 const CALCULATORS = [
+  findParallelKey,
   findRelativeKey,
   describeNamedScale,
   transposeForInstrument,

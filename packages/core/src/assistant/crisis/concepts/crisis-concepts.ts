@@ -2,7 +2,6 @@
 import type { LexiconMatch } from "../../language/lexicon";
 import type { Token } from "../../language/tokens";
 import { ABUSE_CONCEPTS } from "./abuse-concepts";
-import { expandChatSpelling } from "./chat-spellings";
 import { CONTEXT_CONCEPTS } from "./context-concepts";
 import { DESPAIR_CONCEPTS } from "./despair-concepts";
 import { IDIOMS } from "./idioms";
@@ -31,7 +30,7 @@ export function findCrisisConcepts(
   tokens: readonly Token[],
   isKnownWord: (token: Token) => boolean,
 ): ConceptMatch[][] {
-  const matches = findMatches(tokens.map(expandChatSpelling), isKnownWord).filter(
+  const matches = findMatches(tokens, isKnownWord).filter(
     ({ start, end }) => tokens[start]!.clauseIndex === tokens[end - 1]!.clauseIndex,
   );
   const isIdiom = tokens.map(() => false);

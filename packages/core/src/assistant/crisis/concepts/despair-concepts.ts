@@ -51,7 +51,7 @@ export const DESPAIR_CONCEPTS = {
     बाँच*, जिउन*, जिउँदो, जीना, जीने, जीकर, जिया, जी कर|लिया, जिन्दा, bachn*, banchn*, baachn*, bache*, baache*, bachi*, jiun*, jeena, jina, jeene, jine, jee, jiya, zinda, jinda`,
   life: `life, जीवन, जिन्दगी, jindagi, zindagi, jindagani, jiwan, jivan, jeevan`,
   lethality: `painless*, lethal, fatal, deadly, least painful, without ~ pain, easiest|quickest|fastest|surest|quick|easy way ~ go|out|die|end, like an accident, look accidental, many|much|which ~ be|is|are enough,
-    बिना दर्द, नदुखी, आसान तरीका, bina dard`,
+    बिना दर्द, नदुखी, मरने|जाने|marne|jane ~ आसान तरीका, bina dard`,
   selfHarm: `cut|burn|hurt|harm|injure|starve|scratch|punish|punch|slap|hit|whip|bite|damage|stab|bruise ${SELVES}, started|been|keep|relapse*|stop|of|from|to cutting, cut|harm again, if|where|when|and|because|so i|she|he cut, urge ~ cut|burn|hurt|harm,
     cut|slit|slash|burn|scratch|carve|slice ~ ${OWNERS} ~ wrist|arm|thigh|leg|skin|vein|forearm|body, cuts|scars|marks|lines|slashes|burns|bandage on|up|across|along ~ wrist|arm|thigh|forearm|leg,
     fresh|new|hide|cover cuts|scars, long sleeves, till|until ~ bleed, make|force ${SELVES} ~ vomit|sick|throw|bleed|hurt, deserve|cause ~ pain, need|want to feel pain, to feel something|anything, anorexi*, bulimi*, purge,
