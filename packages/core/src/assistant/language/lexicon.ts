@@ -147,7 +147,9 @@ export function createLexicon<Value>(
   const vocabulary = createVocabulary(words);
 
   return (tokens, isKnownWord) => {
-    const tokenWords = tokens.map(expandChatSpelling).map((token) => resolveToken(token, vocabulary, isKnownWord(token)));
+    const tokenWords = tokens
+      .map(expandChatSpelling)
+      .map((token) => resolveToken(token, vocabulary, isKnownWord(token)));
     return tokenWords.flatMap((firstWords, start) => {
       const phrases = new Set(firstWords.flatMap((word) => phrasesByFirstWord.get(word) ?? []));
       return [...phrases].flatMap(({ value, slots }) => {

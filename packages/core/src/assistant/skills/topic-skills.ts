@@ -188,7 +188,10 @@ export const findPassagesByTopic: Skill = {
       return isExplicit ? [createTextBlock(formatPhrase("noVerse"))] : null;
     }
     // A verse that merely has all the words of a situation is no better than the theme's own.
-    const describesOneVerse = hasConcept("about") && themes.length === 1 && request.nonThemeTokens.every(request.sources.isKnownWord);
+    const describesOneVerse =
+      hasConcept("about") &&
+      themes.length === 1 &&
+      request.nonThemeTokens.every(request.sources.isKnownWord);
     const minWordingQuality =
       WORDING_QUALITY[themes.length > 0 && !describesOneVerse ? "phrase" : "allWords"];
     return [
