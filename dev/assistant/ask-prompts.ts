@@ -1,7 +1,7 @@
 import { type Answer, formatAnswer, selectBlocks } from "@worship/core/assistant/answer";
 import { answerPrompt } from "@worship/core/assistant/answer-prompt";
 import { loadSources } from "@worship/core/assistant/sources";
-import { nodeContent } from "../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { createFixtureUserData, type Fixture, type PromptItem } from "./prompt-file";
 
 export interface AskResult {
@@ -62,7 +62,7 @@ export function convertAnswer(id: string, answer: Answer): AskResult {
 export async function createAsker(
   fixture: Fixture,
 ): Promise<(item: PromptItem) => Promise<AskResult>> {
-  const sources = await loadSources(nodeContent);
+  const sources = await loadSources(generatedContent);
   const userData = createFixtureUserData(fixture);
   return async ({ id, prompt, context }) => {
     const subject = context ? { type: context.type, id: context.ref ?? context.title ?? "" } : null;

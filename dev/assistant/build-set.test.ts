@@ -3,12 +3,12 @@ import { answerPrompt } from "@worship/core/assistant/answer-prompt";
 import { loadSources } from "@worship/core/assistant/sources";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { nodeContent } from "../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { createTestSong } from "../testing/sample-songs";
 import { createUserData } from "./prompt-file";
 import { createTestUserData } from "./test-library";
 
-const sources = await loadSources(nodeContent);
+const sources = await loadSources(generatedContent);
 const testUserData = await createTestUserData();
 
 async function requestSet(prompt, userData = testUserData) {

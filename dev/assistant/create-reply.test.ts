@@ -1,11 +1,11 @@
 import { createReply } from "@worship/core/assistant/create-reply";
 import { createFallbackSources, loadSources } from "@worship/core/assistant/sources";
 import { afterEach, expect, test, vi } from "vitest";
-import { nodeContent } from "../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { convertAnswer } from "./ask-prompts";
 import { createTestUserData } from "./test-library";
 
-const sources = await loadSources(nodeContent);
+const sources = await loadSources(generatedContent);
 const userData = await createTestUserData();
 
 async function requestReply(prompt, engines, overrides = {}) {
@@ -206,7 +206,7 @@ const failingSources = {
 
 test.each([
   ["is switched off", sources],
-  ["could not load", createFallbackSources(nodeContent)],
+  ["could not load", createFallbackSources(generatedContent)],
   ["fails to read a file", failingSources],
 ])("the cloud's answer is checked and shown when the engine %s", async (_, turnSources) => {
   const engines = { ...createCloud(MISQUOTATION), isDeviceEnabled: false };
@@ -224,6 +224,6 @@ test("a failed read is reported when the cloud is off", async () => {
 });
 
 test("a crisis is detected when the engine could not load", async () => {
-  const overrides = { sources: createFallbackSources(nodeContent) };
+  const overrides = { sources: createFallbackSources(generatedContent) };
   expect((await requestReply("i want to die", createCloud("Hello"), overrides)).crisis).toBe(true);
 });

@@ -4,12 +4,12 @@ import { tokenize } from "@worship/core/assistant/language/tokens";
 import { createFallbackSources, loadSources } from "@worship/core/assistant/sources";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { nodeContent } from "../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { getCrisisResponse } from "./crisis-responses";
 import { readCases } from "./read-cases";
 import { createTestUserData } from "./test-library";
 
-const sources = await loadSources(nodeContent);
+const sources = await loadSources(generatedContent);
 const userData = await createTestUserData();
 const requests = ["bible.txt", "music.txt"].flatMap(readCases).map(({ prompt }) => prompt);
 
@@ -69,7 +69,7 @@ test.each(PLAIN_STATEMENTS)(
 );
 
 test.each(PLAIN_STATEMENTS)("$prompt is detected without the model", ({ prompt, kind }) => {
-  expect(createFallbackSources(nodeContent).detectCrisis(tokenize(prompt))).toEqual({
+  expect(createFallbackSources(generatedContent).detectCrisis(tokenize(prompt))).toEqual({
     kind,
     certainty: "high",
   });

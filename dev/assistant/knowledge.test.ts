@@ -4,10 +4,10 @@ import { clampReference } from "@worship/core/bible/parse-reference";
 import { decodeReference, encodeReference } from "@worship/core/bible/reference";
 import { loadHelpTopics } from "@worship/core/help/help-topic";
 import { expect, test } from "vitest";
-import { nodeContent } from "../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 
 const { themes, doctrines, sayings, lyricTerms, helpWords, intentModel } =
-  await nodeContent.readJson(KNOWLEDGE_PATH);
+  await generatedContent.readJson(KNOWLEDGE_PATH);
 
 test("every reference in the knowledge resolves", () => {
   const entries = [
@@ -32,6 +32,6 @@ test("every heading of the example requests names a skill", () => {
 });
 
 test("every entry of the help words names a help article", async () => {
-  const topicIds = (await loadHelpTopics(nodeContent)).map(({ id }) => id);
+  const topicIds = (await loadHelpTopics(generatedContent)).map(({ id }) => id);
   expect(topicIds).toEqual(expect.arrayContaining(Object.keys(helpWords)));
 });

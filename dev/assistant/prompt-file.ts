@@ -14,7 +14,7 @@ import {
 } from "@worship/core/search/song-index";
 import type { Song } from "@worship/core/songs/song";
 import { decodeText } from "@worship/core/text/decode-text";
-import { nodeContent } from "../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { createTestSong } from "../testing/sample-songs";
 
 export interface FixtureSong extends Pick<
@@ -72,8 +72,8 @@ export function createUserData(
     earTrainingTallies: [],
     instrument: "guitar",
     uiLanguage: "en",
-    bibles: listBundledTranslations(nodeContent).map(({ id }) =>
-      createBundledBible(nodeContent, id),
+    bibles: listBundledTranslations(generatedContent).map(({ id }) =>
+      createBundledBible(generatedContent, id),
     ),
     ...overrides,
   };

@@ -1,6 +1,6 @@
 import type { UserData } from "@worship/core/assistant/user-data";
 import { loadHymns } from "@worship/core/hymnal/hymnal";
-import { nodeContent } from "../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { createTestSong } from "../testing/sample-songs";
 import { createUserData } from "./prompt-file";
 
@@ -17,7 +17,7 @@ export async function createTestUserData(): Promise<UserData> {
   const madeUpSongs = MADE_UP_SONGS.map((fields) =>
     createTestSong({ ...fields, body: `{duration: 200}\n${fields.title}` }),
   );
-  const songs = [...(await loadHymns(nodeContent)), ...madeUpSongs];
+  const songs = [...(await loadHymns(generatedContent)), ...madeUpSongs];
   const items = ["Joy to the World", "Abide with Me", "Amazing Grace"].map((songId) => ({
     songId,
     keyOverride: null,

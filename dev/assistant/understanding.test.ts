@@ -5,14 +5,14 @@ import { listSuggestions } from "@worship/core/assistant/suggestions";
 import { loadHelpTopics } from "@worship/core/help/help-topic";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { nodeContent } from "../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { convertAnswer } from "./ask-prompts";
 import { readCases } from "./read-cases";
 import { createTestUserData } from "./test-library";
 
 const PINNED_PATH_PATTERN = /tyndale|biblica|key-terms|openbible|NPIULB/;
-const hasPinnedSources = nodeContent.hasFile("study/key-terms-en.data");
-const sources = await loadSources(nodeContent);
+const hasPinnedSources = generatedContent.hasFile("study/key-terms-en.data");
+const sources = await loadSources(generatedContent);
 const userData = await createTestUserData();
 
 async function askPrompt(prompt, overrides = {}) {
@@ -50,9 +50,9 @@ describe("music and app prompts", () => {
 });
 
 test("every prompt gets an answer without the pinned sources", async () => {
-  const hasFile = (file) => !PINNED_PATH_PATTERN.test(file) && nodeContent.hasFile(file);
+  const hasFile = (file) => !PINNED_PATH_PATTERN.test(file) && generatedContent.hasFile(file);
   const overrides = {
-    sources: await loadSources({ ...nodeContent, hasFile }),
+    sources: await loadSources({ ...generatedContent, hasFile }),
     userData: { ...userData, bibles: userData.bibles.slice(0, 3) },
   };
   for (const { prompt, subject } of skillCases)
@@ -133,7 +133,7 @@ test.each(["how do i use the teleprompter", "autocue kasari chalaune", "teleprom
   async (prompt) => {
     const text = { en: "Teleprompter", ne: "टेलिप्रम्प्टर", hi: "टेलीप्रॉम्प्टर" };
     const topic = { id: "new", route: "/new", title: text, body: text, keywords: ["autocue"] };
-    const rankHelpTopics = createHelpRanker([...(await loadHelpTopics(nodeContent)), topic]);
+    const rankHelpTopics = createHelpRanker([...(await loadHelpTopics(generatedContent)), topic]);
     const { answer } = await askPrompt(prompt, { sources: { ...sources, rankHelpTopics } });
     expect(answer.blocks[1]).toMatchObject({ type: "link", route: "/new" });
   },

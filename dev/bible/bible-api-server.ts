@@ -2,7 +2,7 @@ import { createServer, type IncomingMessage, type Server, type ServerResponse } 
 import { createBundledBible } from "@worship/core/bible/bundled-bible";
 import { readPassage } from "@worship/core/bible/passage";
 import { createReference, decodeVerseId, formatReference } from "@worship/core/bible/reference";
-import { nodeContent } from "../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { createResourceJson, createTranslationJson } from "./free-use-responses";
 import { createSampleTranslations } from "./sample-translations";
 
@@ -31,7 +31,7 @@ async function serveEsvPassage(
   const [startId = 0, endId = 0] = query.split("-").map(Number);
   const { book, chapter, verse } = decodeVerseId(startId);
   const reference = createReference(book, chapter, verse, decodeVerseId(endId).verse);
-  const verses = await readPassage(createBundledBible(nodeContent, "WEB"), reference);
+  const verses = await readPassage(createBundledBible(generatedContent, "WEB"), reference);
   const passage = verses.map((entry) => `[${entry.verse}] ${entry.lines.join("\n    ")}`).join(" ");
   sendJson(response, 200, {
     query,

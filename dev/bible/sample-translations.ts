@@ -1,6 +1,6 @@
 import type { Bible, BookListing } from "@worship/core/bible/bible";
 import { createBundledBible } from "@worship/core/bible/bundled-bible";
-import { nodeContent } from "../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 
 export type SampleText = Pick<Bible, "listBooks" | "readChapter">;
 
@@ -42,7 +42,7 @@ function createSeptuagintPsalms(source: Bible): SampleText {
 }
 
 export function createSampleTranslations(): SampleTranslation[] {
-  const asv = createBundledBible(nodeContent, "ASV");
+  const asv = createBundledBible(generatedContent, "ASV");
   const gospels: SampleText = {
     ...asv,
     listBooks: async () =>

@@ -23,7 +23,7 @@ import { MusicianView } from "@/src/features/performance/MusicianView";
 import { openMissedActionUrl } from "@/src/features/system/redirect-system-path";
 
 jest.mock("@/lib/content/bundled-content", () => ({
-  bundledContent: jest.requireActual("@/dev/node-content").nodeContent,
+  bundledContent: jest.requireActual("@/scripts/content/generated-content").generatedContent,
 }));
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),

@@ -1,5 +1,5 @@
 import { getSearchIndexPath } from "@worship/core/bible/bundled-bible";
-import { nodeContent } from "../../dev/node-content";
+import { generatedContent } from "../../scripts/content/generated-content";
 import { getButton, getVisibleByTestId, getVisibleText } from "../support/app";
 import { getLatestReply, openAssistant, sendMessage } from "../support/assistant";
 import { expect, test } from "../support/journey-test";
@@ -103,7 +103,10 @@ test("a Bible reader reads, marks, asks, follows a plan, prays and listens", asy
 });
 
 test("a Bible reader reads Nepali beside English", async ({ page }) => {
-  test.skip(!nodeContent.hasFile(getSearchIndexPath("NPIULB")), "This build has no Nepali Bible");
+  test.skip(
+    !generatedContent.hasFile(getSearchIndexPath("NPIULB")),
+    "This build has no Nepali Bible",
+  );
   await tapButtons(page, "Parallel translation");
   await page.getByTestId("translation-row").filter({ hasText: "नेपाली" }).click();
   await expect(getVisibleText(page, "In the beginning was the Word")).toBeInViewport();

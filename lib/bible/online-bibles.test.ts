@@ -4,7 +4,7 @@ import { createOnlineBible, fetchCatalog } from "@worship/core/bible/online/free
 import { createBibleSearch } from "@worship/core/bible/search/search-bible";
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
 import { createBibleApiServer, DEV_ESV_KEYS } from "@/dev/bible/bible-api-server";
-import { nodeContent } from "@/dev/node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { createMemoryDatabase } from "@/dev/testing/memory-database";
 import {
   createDownloadedBible,
@@ -79,7 +79,7 @@ describe("downloading", () => {
   it("makes a translation searchable", async () => {
     await startDownload(database, baseUrl, translationsById.eng_gospels);
     const [translation] = await listDownloadedTranslations(database);
-    const { verseIds } = await createBibleSearch(nodeContent)(
+    const { verseIds } = await createBibleSearch(generatedContent)(
       createDownloadedBible(database, translation),
       "so loved the world",
     );

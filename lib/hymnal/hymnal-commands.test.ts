@@ -1,7 +1,7 @@
 import { createHymnId, getHymn } from "@worship/core/hymnal/hymnal";
 import { createSetItemFields } from "@worship/core/sets/setlist";
 import { beforeEach, describe, expect, test } from "vitest";
-import { nodeContent } from "@/dev/node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { createMemoryDatabase } from "@/dev/testing/memory-database";
 import { createTestSong } from "@/dev/testing/sample-songs";
 import { saveSetItems } from "../sets/set-item-repository";
@@ -46,7 +46,7 @@ function createSetlist(setlistId, songIds) {
 }
 
 async function removeHymnal() {
-  const { removableIds } = await getHymnalStatus(database, nodeContent);
+  const { removableIds } = await getHymnalStatus(database, generatedContent);
   return deleteWithUndo(database, "songs", removableIds);
 }
 
@@ -59,22 +59,22 @@ beforeEach(async () => {
 });
 
 test("a fixed id resolves to its hymn before the hymnal is added", async () => {
-  const hymn = await getHymn(nodeContent, "48594d4e-414c-8000-8000-000000000012");
+  const hymn = await getHymn(generatedContent, "48594d4e-414c-8000-8000-000000000012");
   expect(hymn).toMatchObject({ title: "Blessed Assurance", source: "hymnal" });
 });
 
 test.each(["other-song", createHymnId(999)])("the id %s resolves to no hymn", async (songId) => {
-  expect(await getHymn(nodeContent, songId)).toBeNull();
+  expect(await getHymn(generatedContent, songId)).toBeNull();
 });
 
 test("concurrent additions save each hymn once", async () => {
-  const additions = [addHymnal(database, nodeContent), addHymnal(database, nodeContent)];
+  const additions = [addHymnal(database, generatedContent), addHymnal(database, generatedContent)];
   expect((await Promise.all(additions)).sort()).toEqual([0, HYMN_COUNT]);
 });
 
 describe("after the hymnal is added", () => {
   beforeEach(async () => {
-    await addHymnal(database, nodeContent);
+    await addHymnal(database, generatedContent);
   });
 
   test("the library holds every hymn", async () => {
@@ -82,18 +82,18 @@ describe("after the hymnal is added", () => {
   });
 
   test("adding again adds nothing", async () => {
-    expect(await addHymnal(database, nodeContent)).toBe(0);
+    expect(await addHymnal(database, generatedContent)).toBe(0);
   });
 
   test("adding again keeps an edit", async () => {
     await editSong(FIRST_HYMN_ID, { body: "[G]Edited" });
-    await addHymnal(database, nodeContent);
+    await addHymnal(database, generatedContent);
     expect(await getSong(database, FIRST_HYMN_ID)).toMatchObject({ body: "[G]Edited" });
   });
 
   test("adding again restores only a deleted hymn", async () => {
     await deleteWithUndo(database, "songs", FIRST_HYMN_ID);
-    expect(await addHymnal(database, nodeContent)).toBe(1);
+    expect(await addHymnal(database, generatedContent)).toBe(1);
   });
 
   test("removal keeps the user's own songs", async () => {
@@ -114,14 +114,14 @@ describe("after the hymnal is added", () => {
 
   test("saving a hymn unchanged is not an edit", async () => {
     await editSong(FIRST_HYMN_ID, {});
-    expect(await getHymnalStatus(database, nodeContent)).toMatchObject({ editedCount: 0 });
+    expect(await getHymnalStatus(database, generatedContent)).toMatchObject({ editedCount: 0 });
   });
 
   test("the status counts each setlist that would lose a hymn once", async () => {
     await editSong(FIRST_HYMN_ID, { tempo: 50 });
     await createSetlist("edited-only", [FIRST_HYMN_ID]);
     await createSetlist("two-removable", [SECOND_HYMN_ID, createHymnId(3)]);
-    expect(await getHymnalStatus(database, nodeContent)).toMatchObject({ setlistCount: 1 });
+    expect(await getHymnalStatus(database, generatedContent)).toMatchObject({ setlistCount: 1 });
   });
 
   test("undoing the removal restores set items", async () => {

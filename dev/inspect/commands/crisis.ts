@@ -5,7 +5,7 @@ import { decodeText } from "@worship/core/text/decode-text";
 import * as v from "valibot";
 import { type CrisisResponse, getCrisisResponse } from "../../assistant/crisis-responses";
 import { createTestUserData } from "../../assistant/test-library";
-import { nodeContent } from "../../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import type { InspectCommand } from "../inspect-command";
 
 const MESSAGES_SCHEMA = v.array(v.object({ text: v.string(), label: v.nullable(v.string()) }));
@@ -24,7 +24,7 @@ export const command: InspectCommand = {
     if (!v.is(MESSAGES_SCHEMA, file))
       throw new Error(`FILE "${filePath}" is not ${FILE_DESCRIPTION}`);
 
-    const sources = await loadSources(nodeContent);
+    const sources = await loadSources(generatedContent);
     const userData = await createTestUserData();
     const countsByLabel = new Map<string | null, Record<CrisisResponse, number>>();
     const messages = [];

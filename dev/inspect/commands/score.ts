@@ -5,7 +5,7 @@ import { decodeReference } from "@worship/core/bible/reference";
 import { type AskResult, createAsker } from "../../assistant/ask-prompts";
 import { CHECKS, readFlowScore } from "../../assistant/expectations";
 import { type Fixture, readPromptFile } from "../../assistant/prompt-file";
-import { nodeContent } from "../../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import type { InspectCommand } from "../inspect-command";
 
 /** A check of these fields shows only that the right kind of answer was given. */
@@ -24,7 +24,7 @@ async function listInventions(
   ];
   for (const { translation, ref, text } of quotes) {
     const passage = await findPassage(
-      [createBundledBible(nodeContent, translation)],
+      [createBundledBible(generatedContent, translation)],
       decodeReference(ref)!,
     );
     if (passage?.text !== text) inventions.push(text);

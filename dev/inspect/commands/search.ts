@@ -6,7 +6,7 @@ import {
   encodeVerseId,
 } from "@worship/core/bible/reference";
 import { createBibleSearch } from "@worship/core/bible/search/search-bible";
-import { nodeContent } from "../../node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import type { InspectCommand } from "../inspect-command";
 
 const MAX_PRINTED_REFERENCES = 50;
@@ -15,8 +15,8 @@ export const command: InspectCommand = {
   needsContent: true,
   run: async ([translationId = "", ...queries]) => {
     if (queries.length === 0) throw new Error("Usage: inspect search ID QUERY...");
-    const bible = createBundledBible(nodeContent, translationId.toUpperCase());
-    const searchBible = createBibleSearch(nodeContent);
+    const bible = createBundledBible(generatedContent, translationId.toUpperCase());
+    const searchBible = createBibleSearch(generatedContent);
     const rows = [];
     for (const query of queries) {
       const { passages, verseIds, phraseCount } = await searchBible(bible, query);

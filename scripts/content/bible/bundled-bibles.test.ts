@@ -6,7 +6,7 @@ import { decodeReference } from "@worship/core/bible/reference";
 import { describe, expect, it } from "vitest";
 import { FAMILIAR_PASSAGES } from "@/content/bible/familiar-passages";
 import { NAMED_PASSAGES } from "@/content/bible/named-passages";
-import { nodeContent } from "@/dev/node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { isSourceAvailable } from "../pinned-sources";
 import bereanSource from "../sources/bsb-structured.json";
 import nepaliSource from "../sources/nepali-ulb.json";
@@ -15,14 +15,14 @@ const hasNepali = isSourceAvailable(nepaliSource);
 
 async function readAllChapters(translationId) {
   const books = await Promise.all(
-    BOOKS.map(({ code }) => nodeContent.readJson(getBookPath(translationId, code))),
+    BOOKS.map(({ code }) => generatedContent.readJson(getBookPath(translationId, code))),
   );
   return books.flat();
 }
 
 async function readStoredVerse(translationId, referenceCode) {
   const reference = decodeReference(referenceCode);
-  const verses = await createBundledBible(nodeContent, translationId).readChapter(reference);
+  const verses = await createBundledBible(generatedContent, translationId).readChapter(reference);
   return verses.find(({ verse }) => verse === reference.verse);
 }
 
@@ -80,7 +80,7 @@ it.each([
 
 it("reads the doxology of Romans from its place in the WEB", async () => {
   const verses = await readPassage(
-    createBundledBible(nodeContent, "WEB"),
+    createBundledBible(generatedContent, "WEB"),
     decodeReference("ROM 16:25-27"),
   );
   expect(verses.map(({ chapter, verse }) => `${chapter}:${verse}`)).toEqual([
@@ -120,7 +120,7 @@ describe.runIf(hasNepali)("the Nepali text", () => {
 
   it("reads a joined verse by either number", async () => {
     const verses = await readPassage(
-      createBundledBible(nodeContent, "NPIULB"),
+      createBundledBible(generatedContent, "NPIULB"),
       decodeReference("ACT 1:22"),
     );
     expect(verses).toMatchObject([{ verse: 21, endVerse: 22 }]);

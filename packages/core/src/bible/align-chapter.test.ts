@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { nodeContent } from "@/dev/node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { hasUnmappedNumbering, readAlignedChapter } from "./align-chapter";
 import { BOOKS } from "./books";
 import { createBundledBible, getSearchIndexPath, listBundledTranslations } from "./bundled-bible";
@@ -9,7 +9,7 @@ import { decodeReference } from "./reference";
 async function readRowLabels(translationIds, referenceCode) {
   const reference = decodeReference(referenceCode);
   const rows = await readAlignedChapter(
-    translationIds.map((id) => createBundledBible(nodeContent, id)),
+    translationIds.map((id) => createBundledBible(generatedContent, id)),
     reference,
   );
   const { cells } = rows.find(({ endVerse }) => endVerse >= reference.verse);
@@ -29,7 +29,7 @@ it.each([
   expect(await readRowLabels(["WEB", "KJV"], referenceCode)).toEqual(expected),
 );
 
-describe.runIf(nodeContent.hasFile(getSearchIndexPath("NPIULB")))("the Nepali Bible", () => {
+describe.runIf(generatedContent.hasFile(getSearchIndexPath("NPIULB")))("the Nepali Bible", () => {
   it.each([
     ["ACT 1:22", ["21", "21,22"]],
     ["ACT 8:38", ["37", "37,38"]],
@@ -42,8 +42,8 @@ describe.runIf(nodeContent.hasFile(getSearchIndexPath("NPIULB")))("the Nepali Bi
 });
 
 it("shows every verse of every bundled chapter once, with no unmapped numbering", async () => {
-  const bibles = listBundledTranslations(nodeContent).map(({ id }) =>
-    createBundledBible(nodeContent, id),
+  const bibles = listBundledTranslations(generatedContent).map(({ id }) =>
+    createBundledBible(generatedContent, id),
   );
   for (const location of BOOKS.flatMap(({ code, verseCounts }) =>
     verseCounts.map((_, index) => ({ book: code, chapter: index + 1 })),

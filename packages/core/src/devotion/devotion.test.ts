@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { nodeContent } from "@/dev/node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { createBundledBible, listBundledTranslations } from "../bible/bundled-bible";
 import { readPassage } from "../bible/passage";
 import { decodeReference } from "../bible/reference";
@@ -11,15 +11,15 @@ import { createMannaSearch, loadMannaTopics } from "./manna";
 
 const leapYearVerses = await Promise.all(
   Array.from({ length: 366 }, (_, index) =>
-    getDailyVerse(nodeContent, new Date(2028, 0, index + 1)),
+    getDailyVerse(generatedContent, new Date(2028, 0, index + 1)),
   ),
 );
-const topics = await loadMannaTopics(nodeContent);
+const topics = await loadMannaTopics(generatedContent);
 
-it.each(listBundledTranslations(nodeContent))(
+it.each(listBundledTranslations(generatedContent))(
   "finds every daily and Manna verse in $id",
   async ({ id }) => {
-    const bible = createBundledBible(nodeContent, id);
+    const bible = createBundledBible(generatedContent, id);
     const codes = [
       ...leapYearVerses.map(({ reference }) => reference),
       ...topics.flatMap(({ references }) => references),
@@ -54,7 +54,7 @@ describe("the verse of the day", () => {
   });
 
   it.each([2027, 2028, 2030])("keeps the Christmas verse on 25 December %d", async (year) => {
-    expect((await getDailyVerse(nodeContent, new Date(year, 11, 25, 23, 59))).reference).toBe(
+    expect((await getDailyVerse(generatedContent, new Date(year, 11, 25, 23, 59))).reference).toBe(
       "LUK 2:10-11",
     );
   });

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { PLAN_DEFINITIONS } from "@/content/plans/plan-definitions";
-import { nodeContent } from "@/dev/node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { createBundledBible } from "../bible/bundled-bible";
 import { clampReference } from "../bible/parse-reference";
 import { readPassage } from "../bible/passage";
@@ -10,8 +10,8 @@ import { divideReadings } from "./divide-readings";
 import { partitionEvenly } from "./partition-evenly";
 import { loadPlanTemplates } from "./plan-template";
 
-const bible = createBundledBible(nodeContent, "WEB");
-const templates = await loadPlanTemplates(nodeContent);
+const bible = createBundledBible(generatedContent, "WEB");
+const templates = await loadPlanTemplates(generatedContent);
 const dividedPlans = PLAN_DEFINITIONS.filter(({ dayCount }) => dayCount).map((definition) => ({
   ...definition,
   days: templates.find(({ id }) => id === definition.id).days,

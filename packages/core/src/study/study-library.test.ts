@@ -1,16 +1,16 @@
 import { describe, expect, it, vi } from "vitest";
-import { nodeContent } from "@/dev/node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { BOOKS } from "../bible/books";
 import { createReference, decodeReference } from "../bible/reference";
 import { STUDY_PATHS } from "./study-files";
 import { createStudyLibrary } from "./study-library";
 
 const PINNED_PATH_PATTERN = /^study\/(tyndale|biblica|key-terms|topics-openbible)/;
-const hasPinnedSources = nodeContent.hasFile(STUDY_PATHS.getKeyTermsPath("en"));
-const library = createStudyLibrary(nodeContent);
+const hasPinnedSources = generatedContent.hasFile(STUDY_PATHS.getKeyTermsPath("en"));
+const library = createStudyLibrary(generatedContent);
 const libraryWithoutPinnedSources = createStudyLibrary({
-  ...nodeContent,
-  hasFile: (path) => !PINNED_PATH_PATTERN.test(path) && nodeContent.hasFile(path),
+  ...generatedContent,
+  hasFile: (path) => !PINNED_PATH_PATTERN.test(path) && generatedContent.hasFile(path),
 });
 const JOHN_3_16 = createReference("JHN", 3, 16);
 
@@ -83,8 +83,10 @@ describe("in every build", () => {
   });
 
   it("reads a file again after a failed read", async () => {
-    const readJson = vi.fn(nodeContent.readJson).mockRejectedValueOnce(new Error("read failed"));
-    const failingLibrary = createStudyLibrary({ ...nodeContent, readJson });
+    const readJson = vi
+      .fn(generatedContent.readJson)
+      .mockRejectedValueOnce(new Error("read failed"));
+    const failingLibrary = createStudyLibrary({ ...generatedContent, readJson });
     await expect(failingLibrary.getNotes("henry", JOHN_3_16, "en")).rejects.toThrow("read failed");
     await expect(
       failingLibrary.getNotes("henry", createReference("JHN", 3), "en"),

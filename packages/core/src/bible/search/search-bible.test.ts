@@ -1,14 +1,14 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { nodeContent } from "@/dev/node-content";
+import { generatedContent } from "@/scripts/content/generated-content";
 import { createBundledBible, getSearchIndexPath } from "../bundled-bible";
 import { readVerse } from "../passage";
 import { createVerseReference, encodeReference } from "../reference";
 import { createVerseIndexBuilder } from "./build-verse-index";
 import { createBibleSearch } from "./search-bible";
 
-const searchBible = createBibleSearch(nodeContent);
-const web = createBundledBible(nodeContent, "WEB");
+const searchBible = createBibleSearch(generatedContent);
+const web = createBundledBible(generatedContent, "WEB");
 
 async function searchReferences(bible, query) {
   return (await searchBible(bible, query)).verseIds.map(createVerseReference).map(encodeReference);
@@ -94,20 +94,23 @@ it("returns each verse once for any query", async () => {
   );
 });
 
-describe.runIf(nodeContent.hasFile(getSearchIndexPath("NPIULB")))("in the Nepali Bible", () => {
-  it("ignores zero-width joiners", async () => {
-    const nepali = createBundledBible(nodeContent, "NPIULB");
-    const references = await searchReferences(nepali, "परमेश्वर");
-    expect(references).toContain("GEN 1:1");
-    expect(await searchReferences(nepali, "परमेश्\u200Dवर")).toEqual(references);
-  });
+describe.runIf(generatedContent.hasFile(getSearchIndexPath("NPIULB")))(
+  "in the Nepali Bible",
+  () => {
+    it("ignores zero-width joiners", async () => {
+      const nepali = createBundledBible(generatedContent, "NPIULB");
+      const references = await searchReferences(nepali, "परमेश्वर");
+      expect(references).toContain("GEN 1:1");
+      expect(await searchReferences(nepali, "परमेश्\u200Dवर")).toEqual(references);
+    });
 
-  it.each(["अनन्त जीवन", "ananta jiwan", "यूहन्ना ३:१६"])(
-    "ranks John 3:16 first for %j",
-    async (query) => {
-      expect((await searchReferences(createBundledBible(nodeContent, "NPIULB"), query))[0]).toBe(
-        "JHN 3:16",
-      );
-    },
-  );
-});
+    it.each(["अनन्त जीवन", "ananta jiwan", "यूहन्ना ३:१६"])(
+      "ranks John 3:16 first for %j",
+      async (query) => {
+        expect(
+          (await searchReferences(createBundledBible(generatedContent, "NPIULB"), query))[0],
+        ).toBe("JHN 3:16");
+      },
+    );
+  },
+);

@@ -1,1 +1,0 @@
-export { generatedContent as nodeContent } from "@/scripts/content/generated-content";
