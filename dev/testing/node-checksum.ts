@@ -1,6 +1,4 @@
-import { createHash } from "node:crypto";
-
 /** SHA-256 for browser tests, whose loader cannot follow the core's import() of a TypeScript file. */
 export async function computeChecksum(bytes: Uint8Array): Promise<Uint8Array> {
-  return createHash("sha256").update(bytes).digest();
+  return new Uint8Array(await crypto.subtle.digest("SHA-256", new Uint8Array(bytes)));
 }

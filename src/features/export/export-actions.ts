@@ -70,7 +70,7 @@ export async function exportCharts(
     : [createChartPage(i18n, source)];
   if (format === "text")
     return shareText(`${title}.txt`, "text/plain", renderText({ title, pages }));
-  const html = renderHtml({ title, pages });
+  const html = renderHtml({ title, pages }, i18n.locale);
   if (format === "print" || !createPdf) return printHtml(html);
   return shareFile({
     name: `${title}.pdf`,

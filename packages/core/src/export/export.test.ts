@@ -50,11 +50,11 @@ test("text keeps a wide chord above its own syllable", () => {
 test("HTML escapes every text of the user", () => {
   const markup = "<img src=x>";
   const body = `[${markup}]${markup}\n${markup}\n{c: ${markup}}\n{sot}\n${markup}\n{eot}`;
-  expect(renderHtml(createDocument(body, markup))).not.toContain("<img");
+  expect(renderHtml(createDocument(body, markup), "en")).not.toContain("<img");
 });
 
 test("HTML does not split a conjunct at a chord", () => {
-  expect(renderHtml(createDocument("धन्[G]यवाद"))).toContain("<span>न्यवाद</span>");
+  expect(renderHtml(createDocument("धन्[G]यवाद"), "ne")).toContain("<span>न्यवाद</span>");
 });
 
 test("the library archive gives songs with one title separate entries", async () => {

@@ -74,9 +74,9 @@ ${sections.map(renderSection).join("\n")}
 }
 
 /** Renders a self-contained HTML document for printing. Each page starts on a new sheet. */
-export function renderHtml({ title, pages }: PrintableDocument): string {
+export function renderHtml({ title, pages }: PrintableDocument, language: string): string {
   return `<!DOCTYPE html>
-<html>
+<html lang="${escapeHtml(language)}">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escapeHtml(title)}</title><style>${STYLE_SHEET}</style></head>
 <body>${pages.map(renderPage).join("\n")}</body>
 </html>`;
