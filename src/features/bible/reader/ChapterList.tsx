@@ -20,6 +20,7 @@ import { VirtualList } from "@/src/components/layout/VirtualList";
 import { NoteSheet } from "../annotations/NoteSheet";
 import { ChapterEnd } from "./ChapterEnd";
 import { ChapterTitle } from "./ChapterTitle";
+import { type ParallelPassages, ParallelPassagesSheet } from "./ParallelPassagesSheet";
 import type { ChapterContent } from "./use-chapter";
 import type { ReaderTarget } from "./use-reader-position";
 import { VerseRow } from "./VerseRow";
@@ -34,6 +35,11 @@ interface ChapterListProps {
   readonly onTopVerseChange: (location: VerseLocation) => void;
   readonly onPressVerses: (verses: Reference) => void;
   readonly onLongPressVerses: (verses: Reference) => void;
+}
+
+interface VerseListProps extends ChapterListProps {
+  readonly onEditNote: (note: Annotation) => void;
+  readonly onOpenParallels: (passages: ParallelPassages) => void;
 }
 
 /** The title and the end are items, so that they are virtualised and scrolled to like verses. */
@@ -62,7 +68,8 @@ function VerseList({
   onPressVerses,
   onLongPressVerses,
   onEditNote,
-}: ChapterListProps & { onEditNote: (note: Annotation) => void }): ReactNode {
+  onOpenParallels,
+}: VerseListProps): ReactNode {
   const { book, chapter, rows, translations } = content;
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const { width, fontScale } = useWindowDimensions();
@@ -111,6 +118,7 @@ function VerseList({
         onPress={onPressVerses}
         onLongPress={onLongPressVerses}
         onEditNote={onEditNote}
+        onOpenParallels={onOpenParallels}
       />
     );
   };
@@ -144,6 +152,7 @@ function VerseList({
 export function ChapterList(props: ChapterListProps): ReactNode {
   const { content, target } = props;
   const [editedNote, setEditedNote] = useState<Annotation | null>(null);
+  const [parallelPassages, setParallelPassages] = useState<ParallelPassages | null>(null);
   const { width } = useWindowDimensions();
   const { textPercent, lineSpacing, face } = useBibleSettings();
   const isCoveredInBrowser = !useIsFocused() && Platform.OS === "web";
@@ -166,8 +175,12 @@ export function ChapterList(props: ChapterListProps): ReactNode {
         ].join()}
         {...props}
         onEditNote={setEditedNote}
+        onOpenParallels={setParallelPassages}
       />
       {editedNote && <NoteSheet note={editedNote} onClose={() => setEditedNote(null)} />}
+      {parallelPassages && (
+        <ParallelPassagesSheet {...parallelPassages} onClose={() => setParallelPassages(null)} />
+      )}
     </>
   );
 }

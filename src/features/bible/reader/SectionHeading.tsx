@@ -1,20 +1,19 @@
 import { useLingui } from "@lingui/react/macro";
 import type { Translation } from "@worship/core/bible/bible";
 import { SIZES, SPACING } from "@worship/tokens";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { openPassage } from "@/src/components/bible/open-passage";
 import { getDirectionStyle } from "@/src/components/bible/VerseText";
 import { IconButton } from "@/src/components/controls/IconButton";
-import { Sheet } from "@/src/components/overlays/Sheet";
 import { Text } from "@/src/components/text/Text";
-import { PassageLink } from "../PassageLink";
+import type { ParallelPassages } from "./ParallelPassagesSheet";
 
 interface SectionHeadingProps {
   readonly heading: string;
   readonly parallels: readonly string[] | undefined;
   readonly translation: Translation;
   readonly scale: number | undefined;
+  readonly onOpenParallels: (passages: ParallelPassages) => void;
 }
 
 export function SectionHeading({
@@ -22,13 +21,9 @@ export function SectionHeading({
   parallels,
   translation,
   scale,
+  onOpenParallels,
 }: SectionHeadingProps): ReactNode {
   const { t } = useLingui();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const openParallel = (reference: string): void => {
-    setIsSheetOpen(false);
-    openPassage(reference, { translationId: translation.id });
-  };
   return (
     <View style={styles.row}>
       <Text
@@ -45,20 +40,8 @@ export function SectionHeading({
         <IconButton
           icon="link-variant"
           label={t`Parallel passages`}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() => onOpenParallels({ references: parallels, translationId: translation.id })}
         />
-      )}
-      {isSheetOpen && (
-        <Sheet title={t`Parallel passages`} onClose={() => setIsSheetOpen(false)}>
-          {parallels?.map((reference) => (
-            <PassageLink
-              key={reference}
-              reference={reference}
-              translationId={translation.id}
-              onPress={() => openParallel(reference)}
-            />
-          ))}
-        </Sheet>
       )}
     </View>
   );

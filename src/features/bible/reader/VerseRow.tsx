@@ -12,6 +12,7 @@ import { Text } from "@/src/components/text/Text";
 import { createThemedStyles, useColors } from "@/src/components/theme/use-theme";
 import { getHighlightStyle } from "../annotations/highlight-styles";
 import { HighlightBadge } from "../annotations/HighlightBadge";
+import type { ParallelPassages } from "./ParallelPassagesSheet";
 import { SectionHeading } from "./SectionHeading";
 import type { ChapterContent } from "./use-chapter";
 import { VerseCell } from "./VerseCell";
@@ -28,6 +29,7 @@ interface VerseRowProps {
   readonly onPress: (verses: Reference) => void;
   readonly onLongPress: (verses: Reference) => void;
   readonly onEditNote: (note: Annotation) => void;
+  readonly onOpenParallels: (passages: ParallelPassages) => void;
 }
 
 const LONG_PRESS_DELAY_MS = 350;
@@ -44,6 +46,7 @@ export const VerseRow = memo(function VerseRow({
   onPress,
   onLongPress,
   onEditNote,
+  onOpenParallels,
 }: VerseRowProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
@@ -74,6 +77,7 @@ export const VerseRow = memo(function VerseRow({
           parallels={parallels}
           translation={translations[headingColumn]!}
           scale={typography.scale}
+          onOpenParallels={onOpenParallels}
         />
       ) : null}
       <Touchable
