@@ -56,13 +56,16 @@ export function ListeningSheet({
   const ownVoices = filterVoicesByLanguage(voices ?? [], lang);
   // A Hindi voice can read Nepali, which has the same script.
   const substituteVoices = lang === "ne" ? filterVoicesByLanguage(voices ?? [], "hi") : [];
-  const voiceOptions = [
-    ...ownVoices.map(({ identifier, name }) => ({ value: identifier, label: name })),
-    ...substituteVoices.map(({ identifier, name }) => ({
-      value: identifier,
-      label: t`${name} (Hindi accent)`,
-    })),
-  ];
+  const voiceOptions = [...ownVoices, ...substituteVoices].map((voice, index) => {
+    const voiceNumber = index + 1;
+    // Android's voice names are identifiers, such as "en-us-x-sfg-local".
+    const name =
+      Platform.OS === "android" ? `${t`Voice ${voiceNumber}`} · ${voice.language}` : voice.name;
+    return {
+      value: voice.identifier,
+      label: ownVoices.includes(voice) ? name : t`${name} (Hindi accent)`,
+    };
+  });
   const activeVoice = selectVoice(voices ?? [], lang, voiceIdsByLanguage[lang]);
   const [isVoiceListOpen, setIsVoiceListOpen] = useState(false);
   const voiceLabel = t({ message: "Voice", context: "read-aloud" });

@@ -79,6 +79,7 @@ export function Reader({ library, isTab, request }: ReaderProps): ReactNode {
     parallelBible,
     target.reference,
   );
+  const hasVerses = content !== undefined && content.rows.length > 0;
   const books = content?.books ?? listAllBooks(language);
   const { book, chapter } = target.reference;
   useAssistantSubject({
@@ -132,7 +133,7 @@ export function Reader({ library, isTab, request }: ReaderProps): ReactNode {
       />
       <View style={styles.body}>
         <ChapterSwipe direction={bible.translation.direction} {...chapterTurns}>
-          {content && content.rows.length > 0 ? (
+          {hasVerses ? (
             <ChapterList
               content={content}
               target={target}
@@ -171,7 +172,7 @@ export function Reader({ library, isTab, request }: ReaderProps): ReactNode {
             <ReaderToolbar
               {...chapterTurns}
               isParallel={parallelBible !== undefined}
-              onPlay={() => readAloudFrom(getTopVerse())}
+              onPlay={hasVerses ? () => readAloudFrom(getTopVerse()) : undefined}
               onOpenSheet={setOpenSheet}
               onOpenReference={openReference}
             />

@@ -24,6 +24,8 @@ interface ReaderHeaderProps {
 }
 
 const MAX_FONT_SCALE = 1.2;
+/** A longer chapter name already fills its button on a phone that is 360 wide. */
+const MAX_SCALED_NAME_LENGTH = 13;
 
 function TabLinks(): ReactNode {
   const { t } = useLingui();
@@ -70,6 +72,7 @@ export function ReaderHeader({
     useReferenceLanguage(translation),
   );
   const { abbreviation } = translation;
+  const maxFontScale = chapterName.length > MAX_SCALED_NAME_LENGTH ? 1 : MAX_FONT_SCALE;
   return (
     <View style={styles.header}>
       <View style={[styles.bar, isTab && styles.tabBar]}>
@@ -83,7 +86,7 @@ export function ReaderHeader({
             <Text
               variant="bodyStrong"
               color="textStrong"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               scale={0.94}
             >
               {chapterName}
@@ -97,7 +100,7 @@ export function ReaderHeader({
             <Text
               variant="button"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.shrink}
             >
               {abbreviation}
@@ -130,11 +133,16 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: "row", alignItems: "center", padding: SPACING.sm, paddingLeft: SPACING.xs },
   tabBar: { paddingLeft: SPACING.lg, paddingBottom: 0 },
   pickers: { flex: 1, flexDirection: "row", gap: 2 },
-  picker: { minHeight: SIZES.touchTarget, justifyContent: "center", backgroundColor: colors.tonal },
+  picker: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    justifyContent: "center",
+    backgroundColor: colors.tonal,
+  },
   chapterPicker: {
     flexShrink: 1,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
     borderTopLeftRadius: SIZES.touchTarget / 2,
     borderBottomLeftRadius: SIZES.touchTarget / 2,
   },
@@ -142,8 +150,7 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: "45%",
     flexDirection: "row",
     alignItems: "center",
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
     borderTopRightRadius: SIZES.touchTarget / 2,
     borderBottomRightRadius: SIZES.touchTarget / 2,
   },

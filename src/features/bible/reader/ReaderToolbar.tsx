@@ -10,7 +10,8 @@ import type { ReaderSheet } from "./Reader";
 
 interface ReaderToolbarProps extends ChapterTurns {
   readonly isParallel: boolean;
-  readonly onPlay: () => void;
+  /** Undefined while the reader shows no verses. */
+  readonly onPlay: (() => void) | undefined;
   readonly onOpenSheet: (sheet: ReaderSheet) => void;
   readonly onOpenReference: (reference: Reference) => void;
 }
@@ -48,6 +49,7 @@ export function ReaderToolbar({
         variant="filled"
         icon="play"
         label={t`Read aloud`}
+        disabled={!onPlay}
         onPress={onPlay}
         onLongPress={() => onOpenSheet("listening")}
       />

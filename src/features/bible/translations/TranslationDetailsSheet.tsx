@@ -33,7 +33,7 @@ export function TranslationDetailsSheet({
   const isPinned = useIsPinned(translation);
   const [, beginDownload] = useDownload(translation);
   const [isRemovalDialogOpen, setIsRemovalDialogOpen] = useState(false);
-  const { id, name, storage } = translation;
+  const { id, name, abbreviation, storage } = translation;
   const isSavedOnline = useBibleSettings(({ onlineTranslations }) =>
     onlineTranslations.some((saved) => saved.id === id),
   );
@@ -102,8 +102,8 @@ export function TranslationDetailsSheet({
         <Dialog
           isDestructive
           icon="delete-outline"
-          title={t`Remove the download`}
-          message={t`You will need a connection to read ${name} again. Your highlights and notes stay.`}
+          title={t`Remove the download?`}
+          message={t`You will need a connection to read ${abbreviation} again. Your highlights and notes stay.`}
           confirmLabel={t`Remove`}
           onConfirm={() =>
             void deleteDownload(database, id).then(removeFromList, reportWriteFailure)

@@ -10,10 +10,11 @@ export function useDownload(translation: Translation): [DownloadState | undefine
   const { t } = useLingui();
   const database = useDatabase();
   const { bibleEndpoints } = useServices();
-  const { id, name } = translation;
+  // A right-to-left name at the start of the toast would reverse the whole sentence.
+  const { id, abbreviation } = translation;
   const runDownload = async (): Promise<void> => {
     if (await startDownload(database, bibleEndpoints.freeUseApi, translation))
-      showToast(t`${name} now works offline`);
+      showToast(t`${abbreviation} now works offline`);
   };
   return [useDownloads((downloads) => downloads[id]), () => void runDownload()];
 }
