@@ -84,6 +84,18 @@ test("a song is the chat's context, and a doubtful chord is underlined after tra
   await expect(getButton(page, /Remove the context/)).toBeHidden();
 });
 
+test("Page Down scrolls to the end of a long reply", async ({ page }) => {
+  await page.goto("/assistant?draft=outline of Romans");
+  await getButton(page, "Send").click();
+  const lastLine = page.getByText("Answered on this device");
+  await expect(lastLine).toBeAttached();
+  await expect(lastLine).not.toBeInViewport();
+  await expect(async () => {
+    await page.getByRole("region", { name: "Conversation" }).press("PageDown");
+    await expect(lastLine).toBeInViewport({ timeout: 250 });
+  }).toPass({ intervals: [0] });
+});
+
 test("a chat is saved, reopened and deleted", async ({ page }) => {
   await page.goto("/assistant?draft=3 day plan on peace");
   await getButton(page, "Send").click();

@@ -6,6 +6,7 @@ import {
 import { formatKey } from "@worship/core/music/key";
 import type { ReactNode } from "react";
 import { Notice } from "@/src/components/states/Notice";
+import { Text } from "@/src/components/text/Text";
 
 /** Gives the reason for each underlined chord of a chart. */
 export function ChordDoubtsNotice({ doubts }: { doubts: readonly ChordDoubt[] }): ReactNode {
@@ -20,9 +21,12 @@ export function ChordDoubtsNotice({ doubts }: { doubts: readonly ChordDoubt[] })
     return suggestion ? `${cause} ${t`Did you mean ${suggestion}?`}` : cause;
   });
   return (
-    <Notice
-      tone="warning"
-      message={[t`Check the underlined chords. None was corrected.`, ...lines].join("\n")}
-    />
+    <Notice tone="warning" message={t`Check the underlined chords. None was corrected.`}>
+      {lines.map((line, index) => (
+        <Text key={index} variant="supporting">
+          {line}
+        </Text>
+      ))}
+    </Notice>
   );
 }

@@ -7,9 +7,11 @@ import { Card } from "@/src/components/layout/Card";
 import { Section } from "@/src/components/layout/Section";
 import type { SlotProps } from "@/src/components/slots/FeatureSlot";
 import { Text } from "@/src/components/text/Text";
+import { useHasLargeText } from "@/src/components/text/use-has-large-text";
 
 export function FlowCard({ plan }: SlotProps["setlistFooter"]): ReactNode {
   const { t } = useLingui();
+  const hasLargeText = useHasLargeText();
   const rating = rateFlow(
     plan.items.flatMap(({ song, keyOverride }) =>
       song ? { ...song, key: keyOverride ?? song.key } : [],
@@ -29,10 +31,10 @@ export function FlowCard({ plan }: SlotProps["setlistFooter"]): ReactNode {
   ].filter(Boolean);
   return (
     <Section title={t`Flow`}>
-      <Card testID="flow-card" style={styles.card}>
+      <Card testID="flow-card" style={hasLargeText ? styles.column : styles.row}>
         <Text variant="sheetTitle" color="accent">{`${rating.score}/10`}</Text>
         <View style={styles.details}>
-          <Text variant="bodyStrong">{t`Weakest join: ${fromTitle} to ${toTitle}`}</Text>
+          <Text variant="bodyStrong">{t`Weakest join: “${fromTitle}” to “${toTitle}”`}</Text>
           <Text variant="supporting" color="textMuted">
             {reasons.join(" ") || t`Even this one has no big change of key or tempo.`}
           </Text>
@@ -43,6 +45,7 @@ export function FlowCard({ plan }: SlotProps["setlistFooter"]): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
+  column: { gap: SPACING.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
   details: { flex: 1, gap: SPACING.xs },
 });

@@ -12,6 +12,7 @@ import { Touchable } from "@/src/components/controls/Touchable";
 import { ChordDiagram } from "@/src/components/diagrams/ChordDiagram";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Notice } from "@/src/components/states/Notice";
+import { Icon } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
 import { closeAssistant, openRouteFromChat } from "../use-chat-session";
@@ -86,6 +87,7 @@ export function AnswerBlockView({ block, language, onSend }: AnswerBlockViewProp
               role="link"
               title={text}
               subtitle={formatReferenceCode(reference, language)}
+              trailing={<Icon name="chevron-right" color="textMuted" />}
               onPress={() => openPassageFromChat(reference)}
             />
           ))}

@@ -60,6 +60,7 @@ export function ChatPanel({ sources }: { sources: Sources }): ReactNode {
               icon={SUBJECT_ICONS[subject.type]}
               trailingIcon="close"
               label={subjectLabel}
+              numberOfLines={1}
               aria-label={t`Remove the context: ${subjectLabel}`}
               onPress={() => useChatSession.setState({ subject: null })}
             />

@@ -7,6 +7,7 @@ import { GiftedChat, type IMessage } from "react-native-gifted-chat";
 import { CHAT_TABLES, type ChatMessage, listMessages } from "@/lib/assistant/chat-repository";
 import { useSettings } from "@/lib/settings/use-settings";
 import { useDatabaseQuery } from "@/lib/storage/use-database";
+import { createKeyBindingProps } from "@/src/components/controls/key-bindings";
 import { QueryView } from "@/src/components/states/QueryView";
 import { Text } from "@/src/components/text/Text";
 import { useChatSession } from "../use-chat-session";
@@ -21,6 +22,7 @@ interface ListMessage extends IMessage {
 type ListRef = NonNullable<ComponentProps<typeof GiftedChat<ListMessage>>["messagesContainerRef"]>;
 
 const USER = { _id: "user" };
+const SCROLL_STEPS = { line: 48, page: 240 };
 
 function convertMessage(message: ChatMessage): ListMessage {
   const { id, text, role, createdAt } = message;
@@ -47,6 +49,7 @@ export function Conversation({
     pendingPrompt?.chatId === chatId ? pendingPrompt.text : null,
   );
   const listRef = useRef(null) as unknown as ListRef;
+  const scrollOffset = useRef(0);
   const messagesQuery = useDatabaseQuery({
     queryKey: ["messages", chatId],
     tables: CHAT_TABLES,
@@ -56,6 +59,7 @@ export function Conversation({
   const messages = pendingText
     ? [{ _id: "pending", text: pendingText, createdAt: 0, user: USER }, ...savedMessages]
     : savedMessages;
+  const isInverted = messages.length > 0;
 
   /** Shows a long reply from its prompt down, where the inverted list would show its end. */
   const scrollToLatestPrompt = (): void => {
@@ -67,13 +71,20 @@ export function Conversation({
       });
   };
 
+  /** Replaces the browser's key handling, which scrolls an inverted list backwards. */
+  const scrollDownBy = (distance: number): void =>
+    listRef.current?.scrollToOffset({
+      offset: scrollOffset.current + (isInverted ? -distance : distance),
+      animated: false,
+    });
+
   return (
     <QueryView query={messagesQuery}>
       {() => (
         <GiftedChat<ListMessage>
           messages={messages}
           user={USER}
-          isInverted={messages.length > 0}
+          isInverted={isInverted}
           renderFooter={() =>
             pendingText === null ? null : (
               <Text
@@ -90,6 +101,17 @@ export function Conversation({
           keyboardAvoidingViewProps={{ enabled: false }}
           messagesContainerRef={listRef}
           listProps={{
+            ...createKeyBindingProps({
+              ArrowDown: () => scrollDownBy(SCROLL_STEPS.line),
+              ArrowUp: () => scrollDownBy(-SCROLL_STEPS.line),
+              PageDown: () => scrollDownBy(SCROLL_STEPS.page),
+              PageUp: () => scrollDownBy(-SCROLL_STEPS.page),
+            }),
+            role: "region",
+            "aria-label": t`Conversation`,
+            onScroll: ({ contentOffset }) => {
+              scrollOffset.current = contentOffset.y;
+            },
             // renderChatEmpty would be drawn upside down.
             ListEmptyComponent: (
               <View style={styles.welcome}>

@@ -17,6 +17,7 @@ import { Text } from "@/src/components/text/Text";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
 import { openRouteFromChat } from "../use-chat-session";
 import { AnswerBlockView } from "./AnswerBlockView";
+import { describeSource } from "./describe-source";
 
 const FALLBACK_MESSAGES: Record<FallbackReason, MessageDescriptor> = {
   key: msg`The cloud needs a valid provider key and model. Check them in Settings.`,
@@ -33,6 +34,19 @@ export function PromptMessage({ text }: { text: string }): ReactNode {
     <View style={styles.prompt}>
       <Text selectable>{text}</Text>
     </View>
+  );
+}
+
+function SourceRow({ url }: { url: string }): ReactNode {
+  const { host, pageName } = describeSource(url);
+  return (
+    <ListRow
+      role="link"
+      icon="open-in-new"
+      title={host}
+      subtitle={pageName}
+      onPress={() => void openURL(url)}
+    />
   );
 }
 
@@ -80,13 +94,7 @@ export const ReplyMessage = memo(function ReplyMessage({
       {sources.length > 0 && (
         <Section title={t`Sources`}>
           {sources.map((url) => (
-            <ListRow
-              key={url}
-              role="link"
-              icon="open-in-new"
-              title={url.replace(/^\w+:\/\/|[?#].*/g, "")}
-              onPress={() => void openURL(url)}
-            />
+            <SourceRow key={url} url={url} />
           ))}
         </Section>
       )}

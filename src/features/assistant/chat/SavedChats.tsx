@@ -59,13 +59,11 @@ export function SavedChats({ onOpened }: { onOpened: () => void }): ReactNode {
         chats.length > 0 ? (
           <VirtualList data={chats} keyExtractor={({ id }) => id} renderItem={renderChat} />
         ) : (
-          <View style={styles.empty}>
-            <EmptyState
-              icon="history"
-              title={t`No saved chats`}
-              message={t`Ask something, and the chat is kept here on this device.`}
-            />
-          </View>
+          <EmptyState
+            icon="history"
+            title={t`No saved chats`}
+            message={t`Ask something, and the chat is kept here on this device.`}
+          />
         )
       }
     </QueryView>
@@ -80,5 +78,4 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   title: { flex: 1 },
-  empty: { padding: SPACING.xl },
 });
