@@ -41,6 +41,7 @@ export function BackupReminder(): ReactNode {
   return (
     <View style={styles.frame}>
       <Notice
+        tone={hasDailyBackupFailed ? "error" : "info"}
         message={
           hasDailyBackupFailed
             ? t`The daily backup did not finish.`

@@ -5,12 +5,11 @@ import { type ReactNode, useState } from "react";
 import type { PickedFile } from "@/lib/device/pick-files";
 import { useSongSummaries } from "@/lib/songs/use-songs";
 import { Button } from "@/src/components/controls/Button";
+import { ActivityRow } from "@/src/components/states/ActivityRow";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
 import { TextField } from "@/src/components/forms/TextField";
 import { Sheet } from "@/src/components/overlays/Sheet";
 import { Notice } from "@/src/components/states/Notice";
-import { Skeleton } from "@/src/components/states/Skeleton";
-import { Text } from "@/src/components/text/Text";
 import { describeBackupError } from "./backup-error-messages";
 import { BackupSummary } from "./BackupSummary";
 import { useOpenBackup, useRestoreBackup } from "./use-restore";
@@ -38,8 +37,7 @@ export function RestoreSheet({
     return (
       // A running restore cannot be stopped, and closing would hide its result.
       <Sheet {...sheetProps} onClose={restore.isPending ? () => undefined : onClose}>
-        <Text aria-live="polite">{restore.isPending ? t`Restoring…` : t`Opening the backup…`}</Text>
-        <Skeleton />
+        <ActivityRow message={restore.isPending ? t`Restoring…` : t`Opening the backup…`} />
       </Sheet>
     );
   if (restore.isSuccess) {

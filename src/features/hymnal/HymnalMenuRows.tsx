@@ -4,6 +4,8 @@ import type { ReactNode } from "react";
 import { bundledContent } from "@/lib/content/bundled-content";
 import { getHymnalStatus } from "@/lib/hymnal/hymnal-commands";
 import { useDatabaseQuery } from "@/lib/storage/use-database";
+import { Button } from "@/src/components/controls/Button";
+import { Notice } from "@/src/components/states/Notice";
 import { ListRow } from "@/src/components/layout/ListRow";
 import type { SlotProps } from "@/src/components/slots/FeatureSlot";
 import { RemoveHymnalRow } from "./RemoveHymnalRow";
@@ -31,12 +33,13 @@ export function HymnalMenuRows({ closeMenu }: SlotProps["libraryMenu"]): ReactNo
     );
   if (statusQuery.isError)
     return (
-      <ListRow
-        icon="alert-circle-outline"
-        title={t`The hymnal could not be opened`}
-        subtitle={t`Tap to try again`}
-        onPress={() => void statusQuery.refetch()}
-      />
+      <Notice tone="error" message={t`The hymnal could not be opened.`}>
+        <Button
+          variant="outlined"
+          label={t`Try again`}
+          onPress={() => void statusQuery.refetch()}
+        />
+      </Notice>
     );
 
   const status = statusQuery.data;

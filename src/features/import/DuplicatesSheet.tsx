@@ -30,7 +30,9 @@ export function DuplicatesSheet({
       title={t`${plural(duplicateCount, { one: "# duplicate", other: "# duplicates" })}`}
       onClose={onClose}
     >
-      <Text color="textMuted">{t`Choose for all of them here, or open a song in the list to decide on it alone.`}</Text>
+      {duplicateCount > 1 && (
+        <Text color="textMuted">{t`Choose for all of them here, or open a song in the list to decide on it alone.`}</Text>
+      )}
       <View>
         <ListRow
           icon="minus-circle-outline"

@@ -1,28 +1,14 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { SIZES, SPACING } from "@worship/tokens";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
 import type { JobCounts } from "@/lib/import/job-repository";
 import { Button } from "@/src/components/controls/Button";
+import { ActivityRow } from "@/src/components/states/ActivityRow";
 import { FieldRow } from "@/src/components/forms/FieldRow";
 import { Text } from "@/src/components/text/Text";
-import { useColors } from "@/src/components/theme/use-theme";
 import { DuplicatesSheet } from "./DuplicatesSheet";
 import { useImportActions, useImportActivity } from "./use-import-actions";
-
-function ActivityRow({ message, children }: { message: string; children?: ReactNode }): ReactNode {
-  return (
-    <View style={styles.activity}>
-      <ActivityIndicator aria-label={message} color={useColors().primary} />
-      <Text aria-live="polite" style={styles.message}>
-        {message}
-      </Text>
-      {children}
-    </View>
-  );
-}
 
 /** The next step of the import: read, save the clean drafts, settle the rest, finish. */
 export function ImportActionBar({ counts }: { counts: JobCounts }): ReactNode {
@@ -84,13 +70,3 @@ export function ImportActionBar({ counts }: { counts: JobCounts }): ReactNode {
   };
   return <Button label={t`Open the Library`} onPress={openLibrary} />;
 }
-
-const styles = StyleSheet.create({
-  activity: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-  },
-  message: { flex: 1 },
-});

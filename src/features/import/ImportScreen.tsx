@@ -112,7 +112,7 @@ export function ImportScreen(): ReactNode {
           icon="playlist-remove"
           title={t`Discard the unsaved drafts?`}
           message={t`Songs that you saved stay in your library, and your files are not changed.`}
-          confirmLabel={t`Discard`}
+          confirmLabel={t({ message: "Discard", context: "import drafts" })}
           onConfirm={clearList}
           onCancel={closeOverlay}
         />

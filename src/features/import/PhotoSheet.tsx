@@ -42,7 +42,13 @@ export function PhotoSheet({ onClose }: { onClose: () => void }): ReactNode {
   if (!photo) {
     return (
       <Sheet title={t`Scan a page`} onClose={onClose}>
-        <Text color="textMuted">{t`Lay a printed sheet flat and fill the frame with it. The photo is read on this device.`}</Text>
+        {isCameraDenied ? (
+          <PermissionNotice
+            message={t`The camera is needed to photograph a chord sheet. Allow it in settings, or choose a photo that you already have.`}
+          />
+        ) : (
+          <Text color="textMuted">{t`Lay a printed sheet flat and fill the frame with it. The photo is read on this device.`}</Text>
+        )}
         <View>
           <ListRow
             icon="camera-outline"
@@ -57,11 +63,6 @@ export function PhotoSheet({ onClose }: { onClose: () => void }): ReactNode {
             onPress={() => runTask(() => choosePhoto("gallery"))}
           />
         </View>
-        {isCameraDenied && (
-          <PermissionNotice
-            message={t`The camera is needed to photograph a chord sheet. Allow it in settings, or choose a photo that you already have.`}
-          />
-        )}
       </Sheet>
     );
   }

@@ -10,7 +10,7 @@ import type {
 // A browser registers the app's own families; phones use their system's Devanagari font.
 const STYLE_SHEET = `
 @page { margin: 15mm }
-body { margin: 0; color: #000; font: 12pt/1.45 Inter, Devanagari, system-ui, sans-serif; font-variant-ligatures: no-common-ligatures no-contextual }
+body { margin: 0; color: #000; background: #fff; font: 12pt/1.45 Inter, Devanagari, system-ui, sans-serif; font-variant-ligatures: no-common-ligatures no-contextual }
 article + article { break-before: page }
 h1 { margin: 0; font: 22pt/1.4 Lora, Devanagari, Georgia, serif }
 h2 { margin: 0 0 2pt; font-size: 11pt; break-after: avoid }
