@@ -17,18 +17,20 @@ export const ChordGrid = memo(function ChordGrid({
   chords: readonly Chord[];
 }): ReactNode {
   const instrument = useSettings((settings) => settings.instrument);
-  const [openChord, setOpenChord] = useState<Chord | null>(null);
+  // An index, because changing the instrument in the sheet can transpose `chords` by the capo.
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const openChord = openIndex === null ? undefined : chords[openIndex];
   return (
     <View style={styles.grid}>
-      {chords.map((chord) => (
-        <Touchable key={formatChord(chord)} style={styles.cell} onPress={() => setOpenChord(chord)}>
+      {chords.map((chord, index) => (
+        <Touchable key={formatChord(chord)} style={styles.cell} onPress={() => setOpenIndex(index)}>
           <Text variant="chord" color="accent">
             {formatChord(chord)}
           </Text>
           <ChordDiagram chord={chord} instrument={instrument} width={DIAGRAM_WIDTH} />
         </Touchable>
       ))}
-      {openChord && <ChordSheet chord={openChord} onClose={() => setOpenChord(null)} />}
+      {openChord && <ChordSheet chord={openChord} onClose={() => setOpenIndex(null)} />}
     </View>
   );
 });
