@@ -100,7 +100,7 @@ function useCardFaces(subject: CardSubject): CardFaces {
     }
     case "verses":
       return {
-        question: t`Say it from memory`,
+        question: `${t`Say it from memory`} · ${subject.translationId}`,
         front: formatReferenceCode(subject.reference, language),
         spokenAnswer: "",
         back: <MemoryVerseAnswer verse={subject} />,

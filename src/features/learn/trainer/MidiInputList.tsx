@@ -1,10 +1,12 @@
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import type { MidiPort } from "@/lib/midi/midi-transport";
 import { useMidiPorts } from "@/lib/midi/use-midi-ports";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Notice } from "@/src/components/states/Notice";
 import { PermissionNotice } from "@/src/components/states/PermissionNotice";
+import { VoiceOverAnnouncement } from "@/src/components/text/VoiceOverAnnouncement";
 import { type MidiInputListener, useMidiInput } from "./use-midi-input";
 
 interface PortRowProps {
@@ -25,12 +27,15 @@ function ConnectionRow({
     disconnected: t`Disconnected. Tap to connect again.`,
   };
   return (
-    <ListRow
-      icon={status === "connected" ? "piano" : "piano-off"}
-      title={port.name}
-      subtitle={subtitles[status]}
-      onPress={status === "disconnected" ? onRetry : undefined}
-    />
+    <View aria-live="polite">
+      <ListRow
+        icon={status === "connected" ? "piano" : "piano-off"}
+        title={port.name}
+        subtitle={subtitles[status]}
+        onPress={status === "disconnected" ? onRetry : undefined}
+      />
+      <VoiceOverAnnouncement text={`${port.name}: ${subtitles[status]}`} />
+    </View>
   );
 }
 
