@@ -1,6 +1,8 @@
 export interface ChoiceOption<Value> {
   readonly value: Value;
   readonly label: string;
+  /** A second line, which only a ChoiceSheet shows. */
+  readonly subtitle?: string;
 }
 
 /** Props of a control that selects one of several values. */

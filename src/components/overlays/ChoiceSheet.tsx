@@ -20,6 +20,7 @@ export function ChoiceSheet<Value>({
             key={String(option.value)}
             isChecked={option.value === value}
             title={option.label}
+            subtitle={option.subtitle}
             onPress={() => {
               onChange(option.value);
               onClose();

@@ -13,6 +13,7 @@ import { useIsWide } from "@/src/components/layout/use-is-wide";
 import { QueryView } from "@/src/components/states/QueryView";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
 import { CamerasPanel } from "./cameras/CamerasPanel";
+import { CuePreloader } from "./cues/CuePreloader";
 import { CuesPanel } from "./cues/CuesPanel";
 import { FeedbackAlert } from "./feedback/FeedbackAlert";
 import { FeedbackListener } from "./feedback/FeedbackListener";
@@ -88,6 +89,7 @@ export function StageScreen(): ReactNode {
         <FeedbackAlert />
       </View>
       <FeedbackListener />
+      <CuePreloader />
     </Screen>
   );
 }

@@ -3,18 +3,14 @@ import { SPACING } from "@worship/tokens";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { create } from "zustand";
 import { useServicePlan, useSetlistSummaries } from "@/lib/sets/use-setlists";
 import { Button } from "@/src/components/controls/Button";
 import { Chip } from "@/src/components/controls/Chip";
 import { ChoiceSheet } from "@/src/components/overlays/ChoiceSheet";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { QueryView } from "@/src/components/states/QueryView";
-import { listServiceOptions } from "./service-options";
 import { ServiceCues } from "./ServiceCues";
-
-/** Outlives the panel, which unmounts when the operator looks at the mixer. */
-const useChosenSetlistId = create<string | null>(() => null);
+import { useServiceSelection } from "./use-service-selection";
 
 function SetlistCues({ setlistId }: { setlistId: string }): ReactNode {
   return (
@@ -25,12 +21,10 @@ function SetlistCues({ setlistId }: { setlistId: string }): ReactNode {
 }
 
 export function CuesPanel(): ReactNode {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const setlistsQuery = useSetlistSummaries();
-  const chosenId = useChosenSetlistId();
+  const { options, service, selectService } = useServiceSelection();
   const [isChoosing, setIsChoosing] = useState(false);
-  const options = listServiceOptions(i18n, setlistsQuery.data ?? []);
-  const service = options.find(({ value }) => value === chosenId) ?? options[0];
 
   if (!service)
     return (
@@ -52,7 +46,8 @@ export function CuesPanel(): ReactNode {
         <Chip
           icon="calendar-heart"
           trailingIcon="menu-down"
-          label={service.label}
+          label={service.subtitle ? `${service.label} · ${service.subtitle}` : service.label}
+          numberOfLines={2}
           onPress={() => setIsChoosing(true)}
         />
       </View>
@@ -62,7 +57,7 @@ export function CuesPanel(): ReactNode {
           label={t`Show the cues of`}
           options={options}
           value={service.value}
-          onChange={(setlistId) => useChosenSetlistId.setState(setlistId)}
+          onChange={selectService}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -2,9 +2,8 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { ServicePlan } from "@/lib/sets/service-plan";
-import { listCues } from "@/lib/stage/cue-repository";
+import { useCues } from "@/lib/stage/use-cues";
 import { useStageDevices } from "@/lib/stage/use-stage-devices";
-import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { Button } from "@/src/components/controls/Button";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { QueryView } from "@/src/components/states/QueryView";
@@ -15,11 +14,7 @@ export function ServiceCues({ plan }: { plan: ServicePlan }): ReactNode {
   const { t } = useLingui();
   const { id } = plan.setlist;
   const devicesQuery = useStageDevices();
-  const cuesQuery = useDatabaseQuery({
-    queryKey: ["cues", id],
-    tables: ["cues", "setItems"],
-    load: (database) => listCues(database, id),
-  });
+  const cuesQuery = useCues(id);
   if (plan.items.length === 0)
     return (
       <EmptyState

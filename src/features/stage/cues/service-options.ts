@@ -17,6 +17,7 @@ export function listServiceOptions(
     .slice(0, MAX_OPTION_COUNT)
     .map(({ id, name, serviceDate }) => ({
       value: id,
-      label: serviceDate ? `${name} · ${formatDate(i18n, parseISO(serviceDate))}` : name,
+      label: name,
+      subtitle: serviceDate ? formatDate(i18n, parseISO(serviceDate)) : undefined,
     }));
 }

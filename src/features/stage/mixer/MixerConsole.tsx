@@ -63,6 +63,7 @@ export function MixerConsole({
         )}
       </MixerStatusBar>
       {status === "connecting" && <Skeleton />}
+      {/* Without a remount, FlashList keeps stale row layouts when `columnCount` changes. */}
       <VirtualList
         key={`${mix} ${columnCount}`}
         data={faders}
