@@ -1,10 +1,12 @@
 import { useLingui } from "@lingui/react/macro";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { isLocalNetworkDenied } from "@/lib/network/bonjour";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { Notice } from "@/src/components/states/Notice";
 import { PermissionNotice } from "@/src/components/states/PermissionNotice";
+import { VoiceOverAnnouncement } from "@/src/components/text/VoiceOverAnnouncement";
 
 export function NoSocketsState(): ReactNode {
   const { t } = useLingui();
@@ -17,14 +19,19 @@ export function NoSocketsState(): ReactNode {
   );
 }
 
+interface UnreachableNoticeProps {
+  readonly message: string;
+  /** Connects again after a change of permission. Absent for a link that retries by itself. */
+  readonly onRetry?: () => void;
+  readonly children?: ReactNode;
+}
+
 /** Shows `message`, unless the real cause is a refused local-network permission. */
 export function UnreachableNotice({
   message,
+  onRetry,
   children,
-}: {
-  message: string;
-  children?: ReactNode;
-}): ReactNode {
+}: UnreachableNoticeProps): ReactNode {
   const { t } = useLingui();
   const { data: isDenied, refetch } = useQuery({
     queryKey: ["local-network-denied"],
@@ -37,10 +44,17 @@ export function UnreachableNotice({
         {children}
       </Notice>
     );
+  const deniedMessage = t`Local network access is off for this app. Allow it in the settings to reach mixers and cameras.`;
   return (
-    <PermissionNotice
-      message={t`Local network access is off for this app. Allow it in the settings to reach mixers and cameras.`}
-      onRetry={() => void refetch()}
-    />
+    <View role="alert">
+      <PermissionNotice
+        message={deniedMessage}
+        onRetry={() => {
+          void refetch();
+          onRetry?.();
+        }}
+      />
+      <VoiceOverAnnouncement speaksOnMount text={deniedMessage} />
+    </View>
   );
 }

@@ -9,14 +9,16 @@ import {
   type SoundFieldName,
 } from "./keyboard/keyboard-models";
 import { MIXER_BRAND_IDS } from "./mixer/brands";
+import type { SceneFormat } from "./mixer/scenes";
 import type { NumberRange } from "./numbers";
 
 /** Translated error texts. */
 export interface StageFormMessages {
   readonly invalidHost: string;
-  readonly invalidScene: string;
+  readonly missingVideo: string;
   readonly unavailablePreset: string;
   readonly describeRange: (range: NumberRange) => string;
+  readonly describeInvalidScene: (format: SceneFormat) => string;
 }
 
 /** A record as its form holds it, with numbers as typed text. */

@@ -23,6 +23,7 @@ export function CameraControls(props: CameraProps): ReactNode {
     gcTime: 0,
   });
   const address = `${camera.host}:${camera.port}`;
+  const retryConnection = (): void => void connection.refetch();
   const recallPreset = ({ presetNumber, name }: CameraPreset): void =>
     void session
       .recallPreset(presetNumber)
@@ -32,13 +33,10 @@ export function CameraControls(props: CameraProps): ReactNode {
     <>
       {connection.isError && (
         <UnreachableNotice
-          message={t`No camera answers at ${address}. Check its protocol and address, and that this phone is on the same Wi-Fi.`}
+          message={t`No camera answers at ${address}. Check its protocol and address, and that this device is on the same Wi-Fi.`}
+          onRetry={retryConnection}
         >
-          <Button
-            variant="outlined"
-            label={t`Try again`}
-            onPress={() => void connection.refetch()}
-          />
+          <Button variant="outlined" label={t`Try again`} onPress={retryConnection} />
         </UnreachableNotice>
       )}
       <CameraPad session={session} />

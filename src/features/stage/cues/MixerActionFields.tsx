@@ -49,6 +49,7 @@ export function MixerActionFields({ type, form, mixers }: MixerActionFieldsProps
   const activeMixer = useActiveMixer();
   const mixerId = useWatch({ control, name: "mixerId" });
   const brand = mixers.find(({ id }) => id === mixerId)?.brand;
+  const sceneFormat = brand && MIXER_BRANDS[brand].scenes;
   const strips = useMemo(() => (brand ? createDriver(brand).parameters.strips : []), [brand]);
   const stripOptions = useStripOptions(
     activeMixer?.profile.id === mixerId ? activeMixer.session : undefined,
@@ -71,7 +72,8 @@ export function MixerActionFields({ type, form, mixers }: MixerActionFieldsProps
           control={control}
           name="scene"
           label={t`Scene`}
-          hint={brand && t(describeSceneFormat(MIXER_BRANDS[brand].scenes))}
+          hint={sceneFormat && t(describeSceneFormat(sceneFormat))}
+          inputMode={sceneFormat?.type === "numbered" ? "numeric" : "text"}
           autoCorrect={false}
         />
       ) : (

@@ -5,7 +5,7 @@ import { MIXER_BRANDS } from "@worship/core/stage/mixer/brands";
 import type { MixerStatus } from "@worship/core/stage/mixer/mixer-session";
 import { type ColorRole, SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/src/components/controls/Button";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { ListRow } from "@/src/components/layout/ListRow";
@@ -60,18 +60,20 @@ export function MixerStatusBar({ mixer, onEdit, children }: MixerStatusBarProps)
           onPress={() => setIsMenuOpen(true)}
         />
       </View>
-      {status === "reconnecting" && (
-        <UnreachableNotice
-          message={t`The link to the mixer was lost. The mixer keeps playing, and nothing is sent until it is back.`}
-        />
-      )}
-      {status === "unreachable" && (
-        <UnreachableNotice
-          message={t`No mixer answers at ${address}. Check its make and address, and that this phone is on the same Wi-Fi.`}
-        >
-          <Button variant="outlined" label={t`Edit mixer`} onPress={onEdit} />
-        </UnreachableNotice>
-      )}
+      <ScrollView style={styles.notices}>
+        {status === "reconnecting" && (
+          <UnreachableNotice
+            message={t`The link to the mixer was lost. The mixer keeps playing, and nothing is sent until it is back.`}
+          />
+        )}
+        {status === "unreachable" && (
+          <UnreachableNotice
+            message={t`No mixer answers at ${address}. Check its make and address, and that this device is on the same Wi-Fi.`}
+          >
+            <Button variant="outlined" label={t`Edit mixer`} onPress={onEdit} />
+          </UnreachableNotice>
+        )}
+      </ScrollView>
       {isMenuOpen && (
         <Sheet title={name} onClose={() => setIsMenuOpen(false)}>
           {status === "online" && (
@@ -90,8 +92,9 @@ export function MixerStatusBar({ mixer, onEdit, children }: MixerStatusBarProps)
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  frame: { flexShrink: 1, gap: SPACING.xs, paddingHorizontal: SPACING.lg },
   bar: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, marginRight: -SPACING.md },
   titles: { flex: 1 },
+  notices: { flexGrow: 0 },
   mixSelector: { maxWidth: "50%" },
 });

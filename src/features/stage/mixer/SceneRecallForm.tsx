@@ -6,7 +6,8 @@ import { Button } from "@/src/components/controls/Button";
 import { TextField } from "@/src/components/forms/TextField";
 import { showToast } from "@/src/components/overlays/toast";
 import { LockedNotice } from "../LockedNotice";
-import { reportStageError, STAGE_ERROR_MESSAGES } from "../stage-errors";
+import { reportStageError } from "../stage-errors";
+import { useFormMessages } from "../use-form-messages";
 import { useStageLock } from "../use-stage-lock";
 import type { ActiveMixer } from "./active-mixer";
 import { describeSceneFormat } from "./mixer-labels";
@@ -20,21 +21,20 @@ export function SceneRecallForm({
   onSent: () => void;
 }): ReactNode {
   const { t } = useLingui();
+  const { describeInvalidScene } = useFormMessages();
   const isLocked = useStageLock();
   const [sceneName, setSceneName] = useState("");
   const [step, setStep] = useState<"typing" | "invalid" | "confirming">("typing");
   const format = MIXER_BRANDS[mixer.profile.brand].scenes;
   const scene = parseScene(format, sceneName);
-  const hint = t(describeSceneFormat(format));
+
   return (
     <>
       <LockedNotice />
       <TextField
         label={t`Scene`}
-        hint={hint}
-        error={
-          step === "invalid" ? `${t(STAGE_ERROR_MESSAGES["invalid-scene"])}\n${hint}` : undefined
-        }
+        hint={t(describeSceneFormat(format))}
+        error={step === "invalid" ? describeInvalidScene(format) : undefined}
         inputMode={format.type === "numbered" ? "numeric" : "text"}
         autoCorrect={false}
         value={sceneName}

@@ -4,7 +4,7 @@ import { createIntegerSchema, createNumberSchema, type StageFormMessages } from 
 import type { MixerProfile } from "../devices";
 import { MIXER_BRANDS } from "../mixer/brands";
 import type { StripId } from "../mixer/model";
-import { parseScene } from "../mixer/scenes";
+import { parseScene, type SceneFormat } from "../mixer/scenes";
 import type { CueAction, CueActionType } from "./cue";
 
 const DURATION_RANGE_SEC = { min: 0, max: 600 };
@@ -31,6 +31,16 @@ export const cueFormSchema = v.object({
   actions: v.pipe(v.custom<CueAction[]>(Array.isArray), v.nonEmpty("required")),
 });
 
+function createSceneSchema(
+  format: SceneFormat,
+  messages: StageFormMessages,
+): v.GenericSchema<string> {
+  return v.pipe(
+    textSchema,
+    v.check((text) => Boolean(parseScene(format, text)), messages.describeInvalidScene(format)),
+  );
+}
+
 export function createActionFormSchema(
   type: CueActionType,
   mixers: readonly MixerProfile[],
@@ -43,17 +53,21 @@ export function createActionFormSchema(
   );
   const getEntries = (values: ActionFormValues): Record<CueActionType, v.ObjectEntries> => {
     const brand = mixers.find(({ id }) => id === values.mixerId)?.brand;
-    const isScene = (text: string): boolean =>
-      Boolean(brand && parseScene(MIXER_BRANDS[brand].scenes, text));
     return {
-      scene: { mixerId, scene: v.pipe(textSchema, v.check(isScene, messages.invalidScene)) },
+      scene: {
+        mixerId,
+        scene: brand ? createSceneSchema(MIXER_BRANDS[brand].scenes, messages) : textSchema,
+      },
       mute: { mixerId, strip: v.string(), isMuted: v.boolean() },
       fade: { mixerId, strip: v.string(), levelDb: v.nullable(v.number()), durationSec },
       keyboard: { presetId: requiredTextSchema },
       camera: { presetId: requiredTextSchema },
       slide: { slideNumber: createIntegerSchema({ min: 1, max: 999 }, messages) },
       black: {},
-      video: { videoId: v.string(), fileName: requiredTextSchema },
+      video: {
+        videoId: v.string(),
+        fileName: v.pipe(textSchema, v.nonEmpty(messages.missingVideo)),
+      },
       wait: { durationSec },
     };
   };
