@@ -6,6 +6,7 @@ import { Button } from "@/src/components/controls/Button";
 import { Sheet } from "@/src/components/overlays/Sheet";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { QueryView } from "@/src/components/states/QueryView";
+import { SafetyNote } from "./SafetyNote";
 import { useAssistantSettings } from "./use-assistant-settings";
 import { closeAssistant, openRouteFromChat, useChatSession } from "./use-chat-session";
 
@@ -54,6 +55,7 @@ function AssistantSheet(): ReactNode {
           )}
         </EmptyState>
       )}
+      {(!isAvailable || query.isError) && <SafetyNote />}
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { createKeyBindingProps } from "@/src/components/controls/key-bindings";
 import { QueryView } from "@/src/components/states/QueryView";
 import { Text } from "@/src/components/text/Text";
+import { SafetyNote } from "../SafetyNote";
 import { useChatSession } from "../use-chat-session";
 import { Composer } from "./Composer";
 import { PromptMessage, ReplyMessage } from "./Messages";
@@ -120,6 +121,7 @@ export function Conversation({
                   color="textMuted"
                 >{t`Ask about the Bible, your songs, music or this app, in English, Nepali or Hindi.`}</Text>
                 <Suggestions prompts={listSuggestions(subject, language)} onSend={onSend} />
+                <SafetyNote />
               </View>
             ),
             // Cells report their layout after the list's content size changes.
