@@ -20,6 +20,18 @@ test("a verse sent before any room exists shows the new room's code", async ({ p
   await expect(page.getByTestId("room-code")).toBeVisible();
 });
 
+test("selecting another transport cancels the unfinished join", async ({ page }) => {
+  await page.clock.install();
+  await submitInvitation(page, { code: "AAAAAA" });
+  const notice = page.getByText("Still looking");
+  await expect(async () => {
+    await page.clock.runFor(11_000);
+    expect(await notice.isVisible()).toBe(true);
+  }).toPass();
+  await page.getByRole("radio", { name: "Internet" }).click();
+  await expect(notice).toBeHidden();
+});
+
 test.describe("in a local room", () => {
   let invitation;
   let member;

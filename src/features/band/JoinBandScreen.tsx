@@ -2,7 +2,7 @@ import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useLingui } from "@lingui/react/macro";
 import { isJoinedStatus } from "@worship/core/band/member-machine";
 import { MAX_NAME_LENGTH } from "@worship/core/band/messages";
-import { parseRoomAddress } from "@worship/core/band/room-address";
+import { parseRoomAddress, type Transport } from "@worship/core/band/room-address";
 import { parseRoomCode } from "@worship/core/band/room-code";
 import { MAX_WIDTHS } from "@worship/tokens";
 import { Redirect } from "expo-router";
@@ -69,6 +69,12 @@ export function JoinBandScreen({ invitation }: { invitation: Invitation }): Reac
     setHasSubmitted(true);
   });
 
+  /** Also cancels a join over the previous transport, whose notice no longer applies. */
+  function selectTransport(selectedTransport: Transport): void {
+    if (selectedTransport !== transport) setHasSubmitted(false);
+    setTransport(selectedTransport);
+  }
+
   useEffect(() => (hasSubmitted ? cancelUnfinishedJoin : undefined), [hasSubmitted]);
   useEffect(() => {
     if (status === "wrong-code")
@@ -86,7 +92,7 @@ export function JoinBandScreen({ invitation }: { invitation: Invitation }): Reac
             label={t`Join over`}
             options={transports.map((value) => ({ value, label: t(TRANSPORT_NAMES[value]) }))}
             value={transport}
-            onChange={setTransport}
+            onChange={selectTransport}
           />
         ) : (
           <Notice message={t`Wi-Fi and Bluetooth sync need the phone app.`} />
