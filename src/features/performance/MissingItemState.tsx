@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { SPACING } from "@worship/tokens";
+import { MAX_WIDTHS, SPACING } from "@worship/tokens";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -20,7 +20,9 @@ function FollowerState(): ReactNode {
       <View style={styles.badge}>
         <ConnectionBadge />
       </View>
-      <MembershipNotice />
+      <View style={styles.notice}>
+        <MembershipNotice />
+      </View>
       {isRemote && hasItemId ? (
         <EmptyState
           icon="file-question-outline"
@@ -61,6 +63,7 @@ export function MissingItemState({ live }: { live: LiveItemResult }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  content: { width: "100%", maxWidth: MAX_WIDTHS.form, alignSelf: "center" },
+  notice: { paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
   badge: { alignItems: "center" },
 });

@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import { localizeDigits } from "@worship/core/bible/reference";
 import type { LiveItem } from "@worship/core/performance/live-set";
 import { preventBreakBeforeDanda } from "@worship/core/text/devanagari";
 import { MAX_WIDTHS, SPACING } from "@worship/tokens";
@@ -12,17 +13,35 @@ import { ItemHeading } from "./ItemHeading";
 import { ItemToolbar } from "./ItemToolbar";
 import { SectionButtons } from "./SectionButtons";
 import { SectionScroller } from "./SectionScroller";
-import { useLivePassage } from "./use-live-passage";
+import { type LivePassageResult, useLivePassage } from "./use-live-passage";
+import { usePedals } from "./use-pedals";
 
 /** A verse is read from a music stand, further away than in the Bible tab. */
 const VERSE_SCALE = 1.25;
 
+/** The loading, error or empty state of a passage. Pedals still move to the adjacent items. */
+function PassageStatus({ query }: { query: LivePassageResult }): ReactNode {
+  const { t } = useLingui();
+  usePedals();
+  return (
+    <View style={styles.status}>
+      <QueryView query={query}>
+        {() => (
+          <View style={styles.notice}>
+            <Notice message={t`No Bible on this device has this passage.`} />
+          </View>
+        )}
+      </QueryView>
+    </View>
+  );
+}
+
 export function PerformedVerse({ item }: { item: LiveItem }): ReactNode {
-  const { t, i18n } = useLingui();
+  const { i18n } = useLingui();
   const scale = useSettings((settings) => (settings.chartTextPercent / 100) * VERSE_SCALE);
   const passageQuery = useLivePassage(item);
   const { verses = [], translationNames = [] } = passageQuery.data ?? {};
-  const labels = verses.map(({ verseNumber }) => i18n.number(verseNumber));
+  const labels = verses.map(({ verseNumber }) => localizeDigits(verseNumber, i18n.locale));
   const verseViews = verses.map(({ primary, secondary }, index) => (
     <View key={index} style={styles.verse}>
       <Text variant="eyebrow" color="textMuted">
@@ -38,11 +57,6 @@ export function PerformedVerse({ item }: { item: LiveItem }): ReactNode {
       ) : null}
     </View>
   ));
-  const statusView = (
-    <QueryView query={passageQuery}>
-      {() => <Notice message={t`No Bible on this device has this passage.`} />}
-    </QueryView>
-  );
   return (
     <>
       <ItemHeading
@@ -50,12 +64,18 @@ export function PerformedVerse({ item }: { item: LiveItem }): ReactNode {
         details={[...translationNames, ...item.servingPeople].join(" · ")}
         notes={item.notes}
       />
-      <SectionScroller sections={verses.length > 0 ? verseViews : [statusView]} />
+      {verses.length > 0 ? (
+        <SectionScroller sections={verseViews} />
+      ) : (
+        <PassageStatus query={passageQuery} />
+      )}
       <ItemToolbar>{verses.length > 1 && <SectionButtons labels={labels} />}</ItemToolbar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  status: { flex: 1, overflow: "hidden" },
+  notice: { padding: SPACING.lg },
   verse: { maxWidth: MAX_WIDTHS.content * VERSE_SCALE, gap: SPACING.xs },
 });

@@ -7,7 +7,7 @@ import type { SqlReader } from "@/lib/storage/database";
 import { useMemo } from "react";
 import { usePerformanceSettings } from "./use-performance-settings";
 
-type LivePassageResult = Pick<UseQueryResult<LivePassage | null>, "data" | "error"> & {
+export type LivePassageResult = Pick<UseQueryResult<LivePassage | null>, "data" | "error"> & {
   readonly refetch: () => unknown;
 };
 
