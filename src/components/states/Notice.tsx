@@ -11,6 +11,8 @@ type NoticeTone = "info" | "success" | "warning" | "error";
 interface NoticeProps {
   readonly tone?: NoticeTone;
   readonly message: string;
+  /** Whether screen readers speak `message` when it appears. Defaults to true for an error or a success. */
+  readonly isAnnounced?: boolean;
   /** Buttons below the message. */
   readonly children?: ReactNode;
 }
@@ -22,10 +24,14 @@ const TONE_ICONS: Record<NoticeTone, { name: IconName; color: ColorRole }> = {
   error: { name: "alert-circle-outline", color: "error" },
 };
 
-/** A message that stays in the flow of a screen. Screen readers announce an error or a success. */
-export function Notice({ tone = "info", message, children }: NoticeProps): ReactNode {
+/** A message that stays in the flow of a screen. */
+export function Notice({
+  tone = "info",
+  message,
+  isAnnounced = tone === "error" || tone === "success",
+  children,
+}: NoticeProps): ReactNode {
   const styles = useStyles();
-  const isAnnounced = tone === "error" || tone === "success";
   return (
     <View
       role={tone === "error" ? "alert" : undefined}

@@ -18,7 +18,7 @@ export function PermissionNotice({ message, onRetry }: PermissionNoticeProps): R
   // A page cannot open the browser's settings, so it gives directions instead.
   const [showsBrowserSteps, setShowsBrowserSteps] = useState(false);
   return (
-    <Notice tone="warning" message={message}>
+    <Notice tone="warning" isAnnounced message={message}>
       <Button
         icon="cog-outline"
         label={t`Open settings`}

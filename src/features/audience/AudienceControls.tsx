@@ -1,11 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { secondWindow } from "@/lib/display/second-window";
 import { useServices } from "@/lib/services/services";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Notice } from "@/src/components/states/Notice";
 import { PermissionNotice } from "@/src/components/states/PermissionNotice";
+import { VoiceOverAnnouncement } from "@/src/components/text/VoiceOverAnnouncement";
 import {
   showAudienceLyrics,
   stopAudienceOutput,
@@ -32,7 +34,13 @@ function BrowserAddress({ localHost }: AudienceControlsProps): ReactNode {
       />
     );
   if (serverError)
-    return <Notice tone="warning" message={t`The page could not be started. Trying again.`} />;
+    return (
+      <Notice
+        tone="warning"
+        isAnnounced
+        message={t`The page could not be started. Trying again.`}
+      />
+    );
   if (serverPort === null) return null;
   const pageUrl = `http://${localHost}:${serverPort}`;
   // A string keeps the port free of digit grouping.
@@ -48,12 +56,29 @@ function BrowserAddress({ localHost }: AudienceControlsProps): ReactNode {
   );
 }
 
+function ExternalDisplayRow(): ReactNode {
+  const { t } = useLingui();
+  const hasExternalDisplay = useOutputStatus((status) => status.hasExternalDisplay);
+  const statusText = hasExternalDisplay
+    ? t`Showing the words`
+    : t`Plug in a cable or start screen mirroring.`;
+  return (
+    <View aria-live="polite">
+      <ListRow
+        icon={hasExternalDisplay ? "check-circle-outline" : "video-input-hdmi"}
+        title={t`TV or projector`}
+        subtitle={statusText}
+      />
+      <VoiceOverAnnouncement text={statusText} />
+    </View>
+  );
+}
+
 /** The audience output's switch, and the ways to put it on a screen. */
 export function AudienceControls({ localHost }: AudienceControlsProps): ReactNode {
   const { t } = useLingui();
   const { sockets } = useServices();
   const { isOn, isServingBrowsers } = useAudienceOutput();
-  const hasExternalDisplay = useOutputStatus((status) => status.hasExternalDisplay);
   return (
     <>
       <SwitchRow
@@ -71,17 +96,7 @@ export function AudienceControls({ localHost }: AudienceControlsProps): ReactNod
           onPress={openAudienceWindow}
         />
       )}
-      {isOn && !secondWindow && (
-        <ListRow
-          icon={hasExternalDisplay ? "check-circle-outline" : "video-input-hdmi"}
-          title={t`TV or projector`}
-          subtitle={
-            hasExternalDisplay
-              ? t`Showing the words`
-              : t`Plug in a cable or start screen mirroring.`
-          }
-        />
-      )}
+      {isOn && !secondWindow && <ExternalDisplayRow />}
       {isOn && sockets && (
         <SwitchRow
           icon="web"

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/src/components/controls/Button";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { Icon } from "@/src/components/text/Icon";
+import { Text } from "@/src/components/text/Text";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
 import {
   setAudienceBlack,
@@ -39,6 +40,7 @@ export function OperatorBar({ isLarge, onStepSlide }: OperatorBarProps): ReactNo
       {frame?.type === "video" ? (
         <View style={styles.videoMark}>
           <Icon name="movie-open-play-outline" />
+          <Text variant="supporting">{t`Video`}</Text>
         </View>
       ) : (
         <AudienceView frame={frame} />

@@ -24,6 +24,7 @@ export function MembershipNotice(): ReactNode {
   return (
     <Notice
       tone="warning"
+      isAnnounced
       message={
         transport === "wifi"
           ? t`Still looking. Check the code, and join the leader's hotspot or Wi-Fi. If it has no internet, turn off mobile data.`

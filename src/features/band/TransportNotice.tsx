@@ -35,7 +35,7 @@ export function TransportNotice({ transport, problem }: TransportNoticeProps): R
     remote: t`Needs connection. Wi-Fi and Bluetooth sync work without the internet.`,
   };
   return (
-    <Notice tone="warning" message={messages[transport]}>
+    <Notice tone="warning" isAnnounced message={messages[transport]}>
       <Button variant="text" label={t`Try again`} onPress={retryConnection} />
     </Notice>
   );
