@@ -17,7 +17,10 @@ test("a full library restores in a fresh profile with every table equal", async 
   await restoreBackup(freshPage, await downloadBackup(page));
   const { tables } = await decodeBackup(await downloadBackup(freshPage), null, computeChecksum);
   await freshPage.close();
-  expect(tables).toEqual((await decodeBackup(FULL_BACKUP, null, computeChecksum)).tables);
+  const { tables: fixtureTables } = await decodeBackup(FULL_BACKUP, null, computeChecksum);
+  // The fixture is from database version 7, which has no translationId column.
+  const setItems = fixtureTables.setItems.map((row) => ({ ...row, translationId: null }));
+  expect(tables).toEqual({ ...fixtureTables, setItems });
 });
 
 test("version 1 settings are restored on request", async ({ page }) => {
