@@ -15,6 +15,8 @@ import type { OverlayWindowProps } from "./OverlayWindow";
 interface SheetProps extends Pick<OverlayWindowProps, "opensSystemScreen"> {
   readonly title: string;
   readonly onClose: () => void;
+  /** Disables the Close button and ignores every other request to close. */
+  readonly isCloseDisabled?: boolean;
   /** Gives the content a fixed height and no scroll view or padding, for a FlashList. */
   readonly hasOwnList?: boolean;
   /** Buttons that stay visible below the content. */
@@ -29,6 +31,7 @@ const CLOSE_DRAG_VELOCITY = 520;
 export function Sheet({
   title,
   onClose,
+  isCloseDisabled,
   hasOwnList,
   opensSystemScreen,
   footer,
@@ -38,6 +41,9 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCard = useWindowDimensions().width >= BREAKPOINTS.tablet;
+  const requestClose = (): void => {
+    if (!isCloseDisabled) onClose();
+  };
   const dragOffset = useSharedValue(0);
   const dragGesture = Gesture.Pan()
     .activeOffsetY(SPACING.sm)
@@ -45,7 +51,7 @@ export function Sheet({
     .onEnd(({ translationY, velocityY }) => {
       dragOffset.set(withTiming(0));
       if (translationY > CLOSE_DRAG_DISTANCE || velocityY > CLOSE_DRAG_VELOCITY)
-        scheduleOnRN(onClose);
+        scheduleOnRN(requestClose);
     });
 
   return (
@@ -59,7 +65,7 @@ export function Sheet({
       ]}
       dragOffset={dragOffset}
       opensSystemScreen={opensSystemScreen}
-      onClose={onClose}
+      onClose={requestClose}
     >
       <GestureDetector gesture={dragGesture}>
         <View>
@@ -75,7 +81,12 @@ export function Sheet({
             >
               {title}
             </Text>
-            <IconButton icon="close" label={t`Close`} onPress={onClose} />
+            <IconButton
+              icon="close"
+              label={t`Close`}
+              disabled={isCloseDisabled}
+              onPress={onClose}
+            />
           </View>
         </View>
       </GestureDetector>

@@ -36,7 +36,7 @@ export function RestoreSheet({
   if (opening.isIdle || opening.isPending || summariesQuery.isPending || restore.isPending)
     return (
       // A running restore cannot be stopped, and closing would hide its result.
-      <Sheet {...sheetProps} onClose={restore.isPending ? () => undefined : onClose}>
+      <Sheet {...sheetProps} isCloseDisabled={restore.isPending}>
         <ActivityRow message={restore.isPending ? t`Restoring…` : t`Opening the backup…`} />
       </Sheet>
     );
