@@ -10,6 +10,8 @@ import { sortByScore } from "../sort-by-score";
 import { createOutlineBlocks } from "./study-blocks";
 
 const MIN_OUTLINE_ENTRIES = 3;
+/** Some headings continue the sentence of the one before them. */
+const SENTENCE_PATTERN = /^(?![a-z]|And ).*[^,;]$/;
 const SAMPLED_HEADING_COUNT = 3;
 const MAX_NAME_COUNT = 8;
 /** A capitalised word that does not start a sentence. */
@@ -33,8 +35,9 @@ function listHeadingWords({ text }: PassageText): string[] {
 /** Adds to a long section the most typical heading of each of its parts. */
 function appendHeadings(section: PassageText, headings: readonly PassageText[]): PassageText {
   const range = decodeReference(section.reference)!;
-  const inside = headings.filter(({ reference }) =>
-    doReferencesOverlap(decodeReference(reference)!, range),
+  const inside = headings.filter(
+    ({ reference, text }) =>
+      SENTENCE_PATTERN.test(text) && doReferencesOverlap(decodeReference(reference)!, range),
   );
   if (inside.length < 3 * SAMPLED_HEADING_COUNT) return section;
   const wordsByHeading = new Map(inside.map((heading) => [heading, listHeadingWords(heading)]));
