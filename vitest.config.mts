@@ -5,6 +5,8 @@ const CLOUD_TESTS = "**/*.cloud.test.ts";
 export default defineConfig({
   resolve: { alias: { "@": import.meta.dirname } },
   test: {
+    // The default leaves one core idle, which is half of a two-core machine.
+    maxWorkers: "100%",
     testTimeout: 60_000,
     hookTimeout: 60_000,
     setupFiles: ["dev/testing/setup-property-tests.ts"],
