@@ -1,9 +1,9 @@
 import { SIZES, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "../text/Text";
 import { VoiceOverAnnouncement } from "../text/VoiceOverAnnouncement";
-import { useColors } from "../theme/use-theme";
+import { Spinner } from "./Spinner";
 
 interface ActivityRowProps {
   readonly message: string;
@@ -13,10 +13,9 @@ interface ActivityRowProps {
 
 /** A spinner beside the name of a running task, which screen readers announce. */
 export function ActivityRow({ message, children }: ActivityRowProps): ReactNode {
-  const colors = useColors();
   return (
     <View style={styles.row}>
-      <ActivityIndicator aria-hidden color={colors.primary} />
+      <Spinner />
       <View aria-live="polite" style={styles.message}>
         <Text>{message}</Text>
       </View>

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
-import { ActivityIndicator } from "react-native";
 import { ListRow, type ListRowProps } from "@/src/components/layout/ListRow";
-import { useColors } from "@/src/components/theme/use-theme";
+import { Spinner } from "@/src/components/states/Spinner";
 import { type ExportAction, runExport } from "./run-export";
 
 interface ExportRowProps extends Pick<ListRowProps, "icon" | "title" | "subtitle"> {
@@ -11,7 +10,6 @@ interface ExportRowProps extends Pick<ListRowProps, "icon" | "title" | "subtitle
 
 /** Its sheet stays open during `action`, because iOS cannot present from a modal that is closing. */
 export function ExportRow({ action, onExported, ...rowProps }: ExportRowProps): ReactNode {
-  const colors = useColors();
   const [isExporting, setIsExporting] = useState(false);
   const startExport = async (): Promise<void> => {
     setIsExporting(true);
@@ -24,7 +22,7 @@ export function ExportRow({ action, onExported, ...rowProps }: ExportRowProps): 
       {...rowProps}
       aria-busy={isExporting}
       disabled={isExporting}
-      trailing={isExporting && <ActivityIndicator aria-hidden color={colors.primary} />}
+      trailing={isExporting && <Spinner />}
       onPress={() => void startExport()}
     />
   );

@@ -1,0 +1,13 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { Icon } from "../text/Icon";
+import { useColors } from "../theme/use-theme";
+
+/** Hidden from screen readers, so the caller names the task. It is static with reduced motion. */
+export function Spinner(): ReactNode {
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+  if (isMotionReduced) return <Icon name="timer-sand" color="primary" />;
+  return <ActivityIndicator aria-hidden color={colors.primary} />;
+}
