@@ -8,6 +8,10 @@ import { FlashcardView } from "@/src/features/learn/flashcards/FlashcardView";
 jest.mock("@/lib/bible/use-passage", () => ({
   usePassage: () => ({ data: { text: "Jesus wept." } }),
 }));
+jest.mock("@/lib/storage/use-database", () => ({
+  useDatabaseQuery: () => ({ data: "JHN 11:35" }),
+}));
+jest.mock("@/lib/bible/local-bibles", () => ({}));
 jest.mock("@/src/components/bible/PassageView", () => ({ PassageView: () => null }));
 jest.mock("@/src/components/diagrams/ChordShapeBrowser", () => ({ ChordShapeBrowser: () => null }));
 jest.mock("@/src/features/learn/glossary/use-glossary", () => ({
