@@ -64,6 +64,25 @@ function listThemeSuggestions(request: Request): string[] {
   return [formatPhrase("suggestThemeVerses", values), formatPhrase("suggestThemeSongs", values)];
 }
 
+/** A sentence that was not understood may be a call for help that was not detected. */
+function createSafetyAdvice({ hasConcept, formatPhrase }: Request): AnswerBlock[] {
+  return hasConcept("offTopic", "define", "how")
+    ? []
+    : [createTextBlock(formatPhrase("ifInDanger"))];
+}
+
+/** Returns whether `blocks` report no match for more words than a title has. */
+function isFailedSearch(
+  { contentTokens, formatPhrase }: Request,
+  blocks: readonly AnswerBlock[],
+): boolean {
+  const firstText = selectBlocks(blocks, "text")[0]?.text;
+  return (
+    contentTokens.length > MAX_TITLE_WORDS &&
+    (firstText === formatPhrase("noSong") || firstText === formatPhrase("noVerse"))
+  );
+}
+
 function findAnswerSubject(request: Request, blocks: readonly AnswerBlock[]): Subject | null {
   const { passage, passageOrigin, songMentions } = request;
   if (passage && passageOrigin !== "subject")
@@ -132,7 +151,13 @@ export async function answerPrompt(
     const answer = {
       ...base,
       skill: skill.name,
-      blocks: [...unresolved.map((citation) => describeUnresolved(request, citation)), ...blocks],
+      blocks: [
+        ...unresolved.map((citation) => describeUnresolved(request, citation)),
+        ...blocks,
+        ...(preface.length === 0 && isFailedSearch(request, blocks)
+          ? createSafetyAdvice(request)
+          : []),
+      ],
       subject:
         followUp?.subject ?? findAnswerSubject(request, blocks) ?? previousAnswer?.subject ?? null,
     };
@@ -152,10 +177,7 @@ export async function answerPrompt(
       type: "suggestions",
       prompts: [...listThemeSuggestions(request), ...listSuggestions(subject, request.language)],
     },
-    // A sentence that was not understood may be a call for help that was not detected.
-    ...(crisis || mayBeTitle || request.hasConcept("offTopic", "define", "how")
-      ? []
-      : [createTextBlock(request.formatPhrase("ifInDanger"))]),
+    ...(crisis || mayBeTitle ? [] : createSafetyAdvice(request)),
   ];
   return { answer: { ...base, skill: "decline", blocks, subject: null }, request, preface };
 }

@@ -39,7 +39,7 @@ export const BOOK_NAME_ROWS = [
   ["HAG", "Haggai", "हाग्गै", "हाग्गै", "hg"],
   ["ZEC", "Zechariah", "जकरिया", "जकर्याह", "zech"],
   ["MAL", "Malachi", "मलाकी", "मलाकी"],
-  ["MAT", "Matthew", "मत्ती", "मत्ती", "mt", "matt"],
+  ["MAT", "Matthew", "मत्ती", "मत्ती", "mt", "matt", "matti"],
   ["MRK", "Mark", "मर्कूस", "मरकुस", "mk"],
   ["LUK", "Luke", "लुका", "लूका", "lk"],
   ["JHN", "John", "यूहन्ना", "यूहन्ना", "jn", "jo", "joh"],

@@ -63,7 +63,7 @@ const BIBLE_CONCEPTS = {
 const SONG_CONCEPTS = {
   song: `song, hymn, sing, chorus, choruses, carol, tune, music, library, lyric, anthem, whats suitable, we got, do we have, is ~ in here,
     गीत, गीतों, गाना, गाने, गानों, भजन, कोरस, गाउ*, गाएं, गायें, geet, git, geeto*, gaano*, gano, gana, gaana, gaane, gane, gaun*, gaye,
-    tagged`,
+    tagged, which|any of ours|mine`,
   search: `find, search, look|pull|bring up, dig out, looking for, खोज*, ढूँढ*, khoj*, dhund*, dhoond*`,
   recall: `remember, recall, forgot*, the title|name, बिर्स*, याद नहीं, भूल गया|गई, birse*, yaad nahi`,
   something: `something, anything, whatever, everything in, list all, stuff, ones, kehi, kuch, केही, कुछ,

@@ -39,7 +39,7 @@ export const findAppFeatures = createNamedLexicon({
     anthropic, ai, track me|us, tracking, web research, my data|chats, what|anything i type, go|goes|sent|stored ~ server, leave my|the|this phone|device, गोपनीयता, क्लाउड`,
   "language theme settings": `dark|light|night mode|theme|look|background, screen ~ bright|blinding, change|switch ~ language, change|switch to hindi|nepali|english, app ~ language|nepali|hindi, font,
     text|words|lyric|letters ~ size|bigger|small|tiny|larger, bigger, cant see|read the letters|text|words|writing, भाषा ~ फेर*|बदल*|परिवर्तन, भाषा ~ change|fer*|pher*|badal*, अक्षर, डार्क`,
-  "performance scroll": `autoscroll, scroll*, performance mode, full screen, hands free, screen ~ sleep|dims|awake|locks, स्क्रोल`,
+  "performance scroll": `autoscroll, scroll*, performance mode, full screen, hands free, words|lyrics|chart|page ~ move|turn ~ own|itself|themselves|automatically, screen ~ sleep|dims|awake|locks, स्क्रोल`,
   pedal: `foot pedal|switch, page turn*, footswitch`,
   "aloud sleep timer": `aloud, out loud, audio bible, listen ~ bible, sleep timer, asleep ~ listen, stop ~ reading|narration|audio, reading|audio|voice|narration ~ stop|off, doze|nod|drift off, fall asleep ~ bible|audio|play|read, read to me, बाइबल|bible ~ सुन*|sunn*, सुन्न*, सुन्ने`,
   "highlight bookmark note": `highlight*, bookmark*, note ~ verse, where|find|see ~ my note, colo*|mark|underline ~ verse, पद|वचन|आयत ~ रङ|रंग|चिनो|निशान, हाइलाइट, बुकमार्क`,

@@ -42,6 +42,7 @@ const LANGUAGE_CODES: Partial<Record<Concept, string[]>> = {
   bilingual: ["en", "ne"],
 };
 const MAX_MODIFIER_DISTANCE = 3;
+const DOUBLE_NEGATION_PATTERN = /\b(?:nothing|none) (?:except|other than)(?: \w+){0,2}$/;
 const BPM_MARGIN = 8;
 const SHORT_SONG_MINUTES = 3;
 /** A time up to this is the length of one song, not of a set. */
@@ -64,6 +65,11 @@ function getGap({ tokens }: Request, left: Span, right: Span): number {
 /** English negates before a phrase ("no carols"); Nepali and Hindi negate after it. */
 function isNegated(request: Request, span: Span): boolean {
   const { concepts, songMentions, themes, tokens } = request;
+  const precedingText = tokens
+    .slice(0, span.start)
+    .map(({ term }) => term)
+    .join(" ");
+  if (DOUBLE_NEGATION_PATTERN.test(precedingText)) return false;
   const entities = [...songMentions, ...themes];
   const isAdjacent = (left: Span, right: Span): boolean =>
     getGap(request, left, right) < MAX_MODIFIER_DISTANCE &&
@@ -137,18 +143,27 @@ function listPaces(request: Request): { pace: Pace; position: "first" | "last" |
   const contrast = paces.find(({ pace }) => pace !== paces[0]!.pace);
   if (!contrast) return paces;
   // "Fast then slow" gives the shape by word order alone.
-  const isReversed = paces[0]!.position === "last" || contrast.position === "first";
+  const isReversed = paces[0]!.position
+    ? paces[0]!.position === "last"
+    : contrast.position === "first";
   return [
     { pace: paces[0]!.pace, position: isReversed ? "last" : "first" },
     { pace: contrast.pace, position: isReversed ? "first" : "last" },
   ];
 }
 
-/** "A worship set" and "calm songs" name no theme, nor does the aside in "20 min, the band is tired". */
+/** "A worship set", "calm songs", "sick of it" and the aside in "20 min, the band is tired" name no theme. */
 function isSongTheme(
   { concepts, tokens, quantities, language }: Request,
   theme: LexiconMatch<Theme>,
 ): boolean {
+  if (
+    concepts.some(
+      (word) =>
+        word.value === "negationBefore" && word.start === theme.start && word.end > theme.end,
+    )
+  )
+    return false;
   if (theme.wordCount > 1 || tokens[theme.start]!.forms.includes("carol")) return true;
   const genericWords = concepts.filter(({ value }) =>
     ["worship", "song", "set", "slow"].includes(value),

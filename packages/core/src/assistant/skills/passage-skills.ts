@@ -226,7 +226,7 @@ export const summarizePassage: Skill = {
 
 export const describeWholeBook: Skill = {
   name: "describeWholeBook",
-  canAnswer: ({ books }) => books.length > 0,
+  canAnswer: ({ books, hasConcept }) => books.length > 0 && !hasConcept("offTopic"),
   scoreRequest: ({
     books,
     passage,
@@ -242,6 +242,7 @@ export const describeWholeBook: Skill = {
       if (hasConcept("book") && (isAsked || hasConcept("about", "explain"))) return 79;
       return hasConcept("overview", "outline") ? 60 : 0;
     }
+    if (hasConcept("offTopic") && AMBIGUOUS_BOOKS.includes(books[0]!)) return 0;
     if (isAsked && passageOrigin !== "name") return 79;
     const fallbackScore = hasConcept("offTopic") || AMBIGUOUS_BOOKS.includes(books[0]!) ? 0 : 16;
     if (themes.length > 0 || contentTokens.length > 2)
