@@ -7,5 +7,7 @@ module.exports = function createMetroConfig(projectRoot) {
   config.resolver.assetExts.push("wasm", "bible", "idx", "data");
   config.resolver.sourceExts.push("po");
   config.transformer.babelTransformerPath = require.resolve("@lingui/metro-transformer/expo");
+  // The default leaves one core idle, which is half of a two-core machine.
+  config.maxWorkers = Math.max(config.maxWorkers, 2);
   return config;
 };

@@ -9,7 +9,7 @@ const ROUTE_GROUP_COUNT = 4;
 const NO_BUBBLE_URL_PATTERN = /\/(perform|audience|lampstand|\+not-found)$/;
 
 // The /translations route lists the online catalogue.
-test.use({ contextOptions: { reducedMotion: "reduce" }, allowsOtherOrigins: true });
+test.use({ allowsOtherOrigins: true });
 
 async function expectBubbleClearOfControls(page, screenName) {
   const bubble = getButton(page, "Open the assistant");

@@ -20,8 +20,6 @@ import { expect, test } from "./support/stage-test";
 
 const PIANO_BYTES = [0xb0, 0x00, 1, 0xb0, 0x20, 2, 0xc0, 3];
 
-test.use({ contextOptions: { reducedMotion: "reduce" } });
-
 async function addPianoPreset(page) {
   await selectRadio(page, "Keys");
   await addPreset(page, { Name: "Warm piano", "Bank MSB": 1, "Bank LSB": 2, "MIDI program": 3 });

@@ -15,7 +15,6 @@ const FADER = "channel/1/fader/0";
 const BRANDS_WITH_EQ = ["x32", "xair", "wing", "ui", "studiolive"];
 const OTHER_BRANDS = ["qu", "sq", "yamaha-tf", "yamaha-clql", "yamaha-dm3"];
 
-test.use({ contextOptions: { reducedMotion: "reduce" } });
 test.beforeEach(({ page }) => page.goto("/stage"));
 
 async function connectDesk(page, simulators, brand) {

@@ -4,6 +4,7 @@ import { test as stageTest } from "./stage-test";
 
 /** Also fails on any console error, and on a connection to the socket bridge. */
 export const test = mergeTests(multiDeviceTest, stageTest).extend({
+  contextOptions: { reducedMotion: "no-preference" },
   allowsSocketBridge: [false, { option: true }],
   allowsConsoleErrors: [false, { option: true }],
 });
