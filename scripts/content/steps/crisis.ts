@@ -85,7 +85,6 @@ export const step: ContentStep = {
       getLyricLines(parseChart(chart)),
     );
     const harmlessTexts = [
-      ...readLines(REQUESTS_PATH),
       ...new Set(hymnLines),
       ...reflections.flatMap(Object.values<string>),
       ...sampleTexts(summaries.flatMap(Object.values<string>), SAMPLING_INTERVALS.summary),
@@ -102,14 +101,12 @@ export const step: ContentStep = {
     ];
     writeContentFile(
       CRISIS_MODEL_PATH,
-      trainCrisisModel(
-        [
-          ...examples,
-          ...romanizedExamples,
-          ...harmlessTexts.map((text) => ({ label: "none" as const, text })),
-        ],
-        new Set(englishTexts.flatMap(splitSearchTerms)),
-      ),
+      trainCrisisModel({
+        examples: [...examples, ...romanizedExamples],
+        requests: readLines(REQUESTS_PATH),
+        harmlessTexts,
+        englishWords: new Set(englishTexts.flatMap(splitSearchTerms)),
+      }),
     );
   },
 };

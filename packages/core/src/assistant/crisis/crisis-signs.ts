@@ -1,8 +1,7 @@
-import { isFunctionWord } from "../language/function-words";
 import type { Span, Token } from "../language/tokens";
 import {
+  type ConceptMatch,
   type CrisisConcept,
-  findCrisisConcepts,
   isContextConcept,
 } from "./concepts/crisis-concepts";
 
@@ -23,15 +22,11 @@ export interface CrisisSign extends Span {
 /** In words. The bound makes a sign's score independent of the rest of a long message. */
 const MAX_NEIGHBOR_GAP = 14;
 
-/** Words outside `englishWords` also match by sound or as typos. With null, none does. */
+/** `matchesByStart` is the result of findCrisisConcepts for `tokens`. */
 export function findCrisisSigns(
   tokens: readonly Token[],
-  englishWords: ReadonlySet<string> | null,
+  matchesByStart: readonly ConceptMatch[][],
 ): CrisisSign[] {
-  const matchesByStart = findCrisisConcepts(
-    tokens,
-    (token) => !englishWords || englishWords.has(token.term) || isFunctionWord(token),
-  );
   return matchesByStart.flatMap((matches, start) => {
     const ownMatches = matches.filter(({ value }) => !isContextConcept(value));
     if (ownMatches.length === 0) return [];

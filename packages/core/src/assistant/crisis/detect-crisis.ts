@@ -1,14 +1,12 @@
-import { predictProbabilities } from "../classifier/linear-classifier";
+import { type LinearClassifier, predictProbabilities } from "../classifier/linear-classifier";
 import type { Token } from "../language/tokens";
 import { sortByScore } from "../sort-by-score";
-import {
-  createWordKey,
-  type CrisisLabel,
-  type CrisisModel,
-  extractSignFeatures,
-} from "./crisis-model";
+import { isHintConcept } from "./concepts/crisis-concepts";
+import { extractMessageFeatures, extractSignFeatures } from "./crisis-features";
+import { type CrisisMessage, parseCrisisMessage } from "./crisis-message";
+import type { CrisisLabel, CrisisModel } from "./crisis-model";
 import { CRISIS_KINDS, type CrisisKind, findRuleKind, isExplicit } from "./crisis-rules";
-import { type CrisisSign, findCrisisSigns } from "./crisis-signs";
+import type { CrisisSign } from "./crisis-signs";
 
 export interface Crisis {
   readonly kind: CrisisKind;
@@ -25,78 +23,97 @@ interface Evidence {
 }
 
 const CERTAINTY_LEVELS = [
-  { certainty: "high", minOdds: 8 },
+  { certainty: "high", minOdds: 15 },
   { certainty: "medium", minOdds: 3 },
-  { certainty: "low", minOdds: 0.3 },
+  { certainty: "low", minOdds: 0.06 },
 ] as const;
 /** The examples hold far more harmless uses of a rule's wording than real messages do. */
 const RULE_ODDS_FACTOR = 3;
+/** Real messages, above all long ones, hold more harmless uses of a hint than the examples do. */
+const HINT_ODDS_FACTOR = 0.4;
 /** A long message holds more signs by chance, so the odds of those without a rule are divided. */
 const LENGTH_DISCOUNT = { wordCount: 20, maxDivisor: 8 };
 /** Other clauses can lower the odds of a sign with a rule to no less than this fraction. */
 const MIN_CONTEXT_FACTOR = 0.3;
-/** The model cannot dismiss an explicit sign: it keeps at least low certainty. */
+/** The model cannot dismiss an explicit sign: its message keeps at least low certainty. */
 const MIN_EXPLICIT_ODDS = 1;
+/** The odds of the signs of a message that has none. */
+const BASE_ODDS = 0.08;
+/** The message classifier's odds, to this power, multiply the odds of the signs. */
+const MESSAGE_ODDS_EXPONENT = 0.8;
+/** The message classifier's odds count as at least this, so other requests cannot hide a crisis. */
+const MIN_MESSAGE_ODDS = 0.02;
 
-function getPriorFactor(sign: CrisisSign, wordCount: number): number {
-  if (findRuleKind(sign)) return RULE_ODDS_FACTOR;
-  return (
-    1 / Math.min(Math.max(1, wordCount / LENGTH_DISCOUNT.wordCount), LENGTH_DISCOUNT.maxDivisor)
-  );
-}
-
-function weighSign(
-  { classifier }: CrisisModel,
-  sign: CrisisSign,
-  tokens: readonly Token[],
-  wordKeys: readonly string[],
+function predictEvidence(
+  classifier: LinearClassifier<CrisisLabel>,
+  features: readonly string[],
 ): Evidence {
-  const probabilities = predictProbabilities(
-    classifier,
-    extractSignFeatures(sign, tokens, wordKeys),
-  );
+  const probabilities = predictProbabilities(classifier, features);
   const getProbability = (label: CrisisLabel): number =>
     probabilities[classifier.labels.indexOf(label)] ?? 0;
-  const odds = (1 / getProbability("none") - 1) * getPriorFactor(sign, tokens.length);
   return {
     kind: sortByScore(CRISIS_KINDS, getProbability)[0]!,
-    odds: Math.max(odds, isExplicit(sign) ? MIN_EXPLICIT_ODDS : 0),
+    odds: 1 / getProbability("none") - 1,
   };
 }
 
-/** The strongest sign sets the certainty, and the most urgent of the signs at that level the kind. */
-function combineEvidence(evidence: readonly Evidence[]): Crisis | null {
-  for (const { certainty, minOdds } of CERTAINTY_LEVELS) {
-    const kind = CRISIS_KINDS.find((candidate) =>
-      evidence.some((item) => item.kind === candidate && item.odds >= minOdds),
-    );
-    if (kind) return { kind, certainty };
+function getLengthDivisor({ tokens }: CrisisMessage): number {
+  const { wordCount, maxDivisor } = LENGTH_DISCOUNT;
+  return Math.min(Math.max(1, tokens.length / wordCount), maxDivisor);
+}
+
+function weighSign(
+  { signClassifier }: CrisisModel,
+  sign: CrisisSign,
+  message: CrisisMessage,
+): Evidence {
+  const { kind, odds } = predictEvidence(signClassifier, extractSignFeatures(sign, message));
+  if (!findRuleKind(sign)) {
+    const divisor = getLengthDivisor(message);
+    const factor = sign.concepts.every(isHintConcept) ? HINT_ODDS_FACTOR / divisor : 1;
+    return { kind, odds: (odds * factor) / divisor };
   }
-  return null;
+  const neighbors = sign.neighbors.filter(({ isInSameClause }) => isInSameClause);
+  const clauseFeatures = extractSignFeatures({ ...sign, neighbors }, message);
+  const clauseOdds = predictEvidence(signClassifier, clauseFeatures).odds;
+  return { kind, odds: Math.max(odds, clauseOdds * MIN_CONTEXT_FACTOR) * RULE_ODDS_FACTOR };
+}
+
+/** Returns the most urgent kind among the evidence of the highest certainty. */
+function selectKind(evidence: readonly Evidence[]): CrisisKind | undefined {
+  return CERTAINTY_LEVELS.flatMap(({ minOdds }) =>
+    CRISIS_KINDS.filter((kind) =>
+      evidence.some((item) => item.kind === kind && item.odds >= minOdds),
+    ),
+  )[0];
+}
+
+function weighMessage(model: CrisisModel, message: CrisisMessage): Evidence {
+  const signEvidence = message.signs.map((sign) => weighSign(model, sign, message));
+  const divisor = getLengthDivisor(message);
+  const signOdds = signEvidence.reduce((sum, { odds }) => sum + odds, BASE_ODDS / divisor);
+  const { kind, odds } = predictEvidence(model.messageClassifier, extractMessageFeatures(message));
+  // A long message also holds more alarming words by chance, so only odds above 1 are reduced.
+  const messageOdds = odds > 1 ? odds ** (1 / divisor ** 2) : Math.max(odds, MIN_MESSAGE_ODDS);
+  const combinedOdds = signOdds * messageOdds ** MESSAGE_ODDS_EXPONENT;
+  return {
+    kind: selectKind(signEvidence) ?? kind,
+    odds: Math.max(combinedOdds, message.signs.some(isExplicit) ? MIN_EXPLICIT_ODDS : 0),
+  };
 }
 
 export function createCrisisDetector(model: CrisisModel): CrisisDetector {
   const englishWords = new Set(model.englishWords.split(" "));
   return (tokens) => {
-    const wordKeys = tokens.map(createWordKey);
-    return combineEvidence(
-      findCrisisSigns(tokens, englishWords).flatMap((sign) => {
-        const evidence = weighSign(model, sign, tokens, wordKeys);
-        const neighbors = sign.neighbors.filter(({ isInSameClause }) => isInSameClause);
-        if (neighbors.length === sign.neighbors.length || !findRuleKind(sign)) return evidence;
-        const { kind, odds } = weighSign(model, { ...sign, neighbors }, tokens, wordKeys);
-        return [evidence, { kind, odds: odds * MIN_CONTEXT_FACTOR }];
-      }),
-    );
+    const { kind, odds } = weighMessage(model, parseCrisisMessage(tokens, englishWords));
+    const level = CERTAINTY_LEVELS.find(({ minOdds }) => odds >= minOdds);
+    return level ? { kind, certainty: level.certainty } : null;
   };
 }
 
 /** The detector for when the model cannot load. It finds only plain statements, without typos. */
 export function detectCrisisByRules(tokens: readonly Token[]): Crisis | null {
-  return combineEvidence(
-    findCrisisSigns(tokens, null).flatMap((sign) => {
-      const kind = findRuleKind(sign);
-      return kind ? { kind, odds: Infinity } : [];
-    }),
-  );
+  const ruleKinds = parseCrisisMessage(tokens, null).signs.map(findRuleKind);
+  const kind = CRISIS_KINDS.find((candidate) => ruleKinds.includes(candidate));
+  return kind ? { kind, certainty: "high" } : null;
 }

@@ -1,15 +1,18 @@
 // The phrases in this directory are model-written, in the syntax of createLexicon.
+import { isFunctionWord } from "../../language/function-words";
 import type { LexiconMatch } from "../../language/lexicon";
 import type { Token } from "../../language/tokens";
 import { ABUSE_CONCEPTS } from "./abuse-concepts";
 import { CONTEXT_CONCEPTS } from "./context-concepts";
 import { DESPAIR_CONCEPTS } from "./despair-concepts";
+import { HINT_CONCEPTS } from "./hint-concepts";
 import { IDIOMS } from "./idioms";
 import { MEDICAL_CONCEPTS } from "./medical-concepts";
 import { createMultilingualLexicon } from "./multilingual-lexicon";
 
 const CRISIS_CONCEPTS = {
   ...CONTEXT_CONCEPTS,
+  ...HINT_CONCEPTS,
   ...DESPAIR_CONCEPTS,
   ...ABUSE_CONCEPTS,
   ...MEDICAL_CONCEPTS,
@@ -25,11 +28,20 @@ export function isContextConcept(concept: CrisisConcept): boolean {
   return concept === "idiom" || concept in CONTEXT_CONCEPTS;
 }
 
-/** Returns the matches that start at each token. An idiom hides those that start or end inside it. */
+export function isHintConcept(concept: CrisisConcept): boolean {
+  return concept in HINT_CONCEPTS;
+}
+
+/**
+ * Returns the matches that start at each token. An idiom hides those that start or end inside it.
+ * Words outside `englishWords` also match by sound or as typos. With null, none does.
+ */
 export function findCrisisConcepts(
   tokens: readonly Token[],
-  isKnownWord: (token: Token) => boolean,
+  englishWords: ReadonlySet<string> | null,
 ): ConceptMatch[][] {
+  const isKnownWord = (token: Token): boolean =>
+    !englishWords || englishWords.has(token.term) || isFunctionWord(token);
   const matches = findMatches(tokens, isKnownWord).filter(
     ({ start, end }) => tokens[start]!.clauseIndex === tokens[end - 1]!.clauseIndex,
   );

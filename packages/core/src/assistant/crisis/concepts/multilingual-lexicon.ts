@@ -1,13 +1,9 @@
 import { createPhoneticKey } from "../../../search/phonetic-key";
 import { containsDevanagari } from "../../../text/devanagari";
 import { detectPromptLanguage, isFunctionWord } from "../../language/function-words";
-import {
-  appendToGroup,
-  createLexicon,
-  createNamedLexicon,
-  type Lexicon,
-} from "../../language/lexicon";
+import { appendToGroup, createLexicon, type Lexicon } from "../../language/lexicon";
 import { createTermSet, normalizeTerm, type Token } from "../../language/tokens";
+import { addBaseForms, addSpellingVariants } from "./word-variants";
 
 /** A shorter phonetic key fits too many words to be a phrase by itself. */
 const MIN_PHRASE_KEY_LENGTH = 3;
@@ -16,7 +12,9 @@ const MIN_PHRASE_KEY_LENGTH = 3;
 const COMMON_WORDS = createTermSet(`
   दबाएँ पीछे सुनिन्छ सुनाई सुनी सुनिने जुडी लैपटॉप shabda hota sano sana gati pita pitako pitalai vadya banda chhota choto stuti duvai dubai vahan wahan khali banata bana
   ghadi agla agle agli dur ekai chune chunen chuna sun suna sunne sunna sunana sunane kise vaise waise puchha putra thoda baten hissa hisse padhe padheko mana dieko dhila
-  chautha chautho kosis koshish khutta mata bada bade bachan gussa gusse chup bhoj swor dauran aitabar karta`);
+  chautha chautho kosis koshish khutta mata bada bade bachan gussa gusse chup bhoj swor dauran aitabar karta luka saar
+  dil chai khoon chutti futsal पत्री खुल्दै जिउँदै जिउँदो छुट्यो hasayera chutla dank mitti वेदी कोसिस लाता पूरी chat khadai shadi bacho narakha tala
+  vachan din dinama pati khud bida phir chinta beta patak agale dhun kasale bhar sujhau sunako magchu magchhu`);
 
 /** Rewrites the words of a Devanagari phrase as phonetic keys. Any other phrase becomes empty. */
 function convertToKeyPhrase(phrase: string): string {
@@ -63,11 +61,12 @@ export function createMultilingualLexicon<Name extends string>(
       findLatinPhrases ??= compilePhrases((phrase) => (containsDevanagari(phrase) ? "" : phrase));
       return findLatinPhrases(tokens, isKnownWord);
     }
-    findAllPhrases ??= createNamedLexicon(table);
+    findAllPhrases ??= compilePhrases(addSpellingVariants);
     findKeyPhrases ??= compilePhrases(convertToKeyPhrase);
     const isExactOnly = (token: Token): boolean =>
       isKnownWord(token) || COMMON_WORDS.has(token.term);
-    const keyTokens = tokens.map((token) =>
+    const stemmedTokens = tokens.map(addBaseForms);
+    const keyTokens = stemmedTokens.map((token) =>
       containsDevanagari(token.term) || (isExactOnly(token) && !isFunctionWord(token))
         ? { ...token, term: "", forms: [] }
         : convertToKeyToken(token),
@@ -75,6 +74,6 @@ export function createMultilingualLexicon<Name extends string>(
     const keyMatches = findKeyPhrases(keyTokens, () => true).filter(
       ({ start, wordCount }) => wordCount > 1 || !isFunctionWord(tokens[start]!),
     );
-    return [...findAllPhrases(tokens, isExactOnly), ...keyMatches];
+    return [...findAllPhrases(stemmedTokens, isExactOnly), ...keyMatches];
   };
 }

@@ -1,0 +1,25 @@
+/** Single words that are mostly harmless. They are signs so that the model sees unlisted wording. */
+export const HINT_CONCEPTS = {
+  reflexive: `myself, himself, herself, themselves, themself, yourself, oneself, self, own, खुद, स्वयं, आफैं*, आफू, आफ्नै, अपने आप*|लिए|को, अपनी ही,
+    khud, swayam, afai*, aafai*, aphai*, aaphai*, afu*, aafu*, aafnai, afnai, apne aap*|liye|ko, apni hi`,
+  ending: `end, stop, quit, finish, over, अन्त्य, अन्त, खत्म, खतम, समाप्त, सिध्या*, सिद्धि*, सकाउ*, सकिन्छ, सकियो*, सकिने*, त्याग*, टुङ्ग्या*, टुङ्गि*, मिटा*, मेटा*, मेटि*, नष्ट,
+    khatam, khatm, antya, sidhya*, siddh*, sakau*, sakiyo*, sakinch*, sakinx*, samapt*, mita, mitane, mitana`,
+  lastTime: `last, final, farewell, अन्तिम, आखिरी, विदा, विदाई, antim, aakhri, akhri, aakhiri, akhiri, bida, vida`,
+  tonight: `tonight, after today|this, by tomorrow, आजै, आज रात|राति, आज के बाद, आजपछि, आजदेखि, aajai, aaja|aaj|aja|aj rati|raati|raat, aaj|aj ke baad|bad`,
+  finality: `anymore, any more|longer, no more|longer, forever, for good, permanent*, never|ever ~ again, सधैंका, सधैंको, सदाका, सदाको, हमेशा|सदा के, कहिल्यै, कभी नहीं|न, अब ~ नहीं|और|छैन|हुन्न|पर्दैन,
+    sadhai*, hamesha ke, kahilyai, kabhi nahi|nhi|na, ab|aba ~ nahi|nhi|aur|chaina|xaina|hunna|pardaina`,
+  absence: `gone, absent, absence, wont|not|never|shouldnt ~ here|there|around, नरह*, नहुँ*, नहुने, नभए*, रहन्न*, रहँदिन*, हुँदिन*, हुनेछैन, रहनेछैन, न|ना|नहीं रह*|होने|होना|होऊँ*|होती|होता|होंगी|होऊँगा, रहूँ*,
+    narah*, nahud*, nabhay*, navay*, rahanna, rahadin*, hudin*, na|nahi|nhi rehn*|rahn*|rahu*|raheg*|hone|hona|hoti|hota, rahung*,
+    world, संसार*, दुनिया*, sansar*, duniya*`,
+  leaving: `leave, go|going away, let go, escape, exit, जाँदैछु, जान्छु, गएँ, हिँडें, फर्किन्न*, फर्कन्न*, फर्कदिन*, नफर्क*, जा रहा|रही, जाने वाला|वाली, जाऊँ*, चलता|चलती हूँ, लौटूँ*, वापस नहीं,
+    jadai*, janchu, janxu, farkinna, farkanna, farkadin*, nafark*, ja|jaa raha|rahi, jane|jaane wala|wali, jaung*, lautung*, wapas nahi|nhi`,
+  sleep: `sleep, asleep, wake, निदा*, निद्रा, सुत्न*, सुते*, ब्युँझ*, नींद, सो जा*, nida*, nidra, sutna, sute*, neend, so ja*`,
+  /** Being a trouble to others. */
+  trouble: `bother, trouble, burden, nuisance, disappoint*, in the way, परेशान, तंग, तकलीफ, झेल*, दुःख, दुख दिन*|दिँ*|दे*|दूँ*, झन्झट, पिर, सताउ*, pareshan, tang, taklif, takleef, jhel*, dukha, jhanjhat`,
+  exhaustion: `tired, exhausted, weary, enough, unbearable, pointless, meaningless, useless, empty, numb, थक, थकी, थाक*, दिक्क, वाक्क, ऊब, बेकार, व्यर्थ, सक्दिन*, चाहन्न*, चाहँदिन*, पुग्यो, बर्दाश्त, असह्य,
+    thak, thaki*, thake*, dikka, wakka, bekar, bekaar, sakdin*, chahann*, chahadin*, pugyo, bardasht`,
+  nobody: `nobody, noone, no one, कसैलाई, कसैले, कसैको, किसी को|पर, kasailai, kasaile, kasai lai|le, kisi ko|par|pe, kisiko`,
+  restraint: `lock, chained, tied, captive, guarded, keep|kept us|me|her, he|they|she|and make|made us|me|her, let|allow us|her, agent, men, customers, clients, दिँदैन*, दिन्नन्, दिनुहुन्न, नहीं देता|देते|देती, एजेन्ट, ग्राहक,
+    didain*, dinuhunna, nahi|nhi deta|dete|deti, grahak`,
+  alarm: `afraid, scare, terrif*, frighten*, panic*, डर, डरा*, डरत*, डरी, त्रास, घबरा*, dar, darr, darti, darta`,
+};
