@@ -38,7 +38,7 @@ const MIN_CONTEXT_FACTOR = 0.3;
 /** The model cannot dismiss an explicit sign: its message keeps at least low certainty. */
 const MIN_EXPLICIT_ODDS = 1;
 /** The odds of the signs of a message that has none. */
-const BASE_ODDS = 0.08;
+const BASE_ODDS = 0.04;
 /** The message classifier's odds, to this power, multiply the odds of the signs. */
 const MESSAGE_ODDS_EXPONENT = 0.8;
 /** The message classifier's odds count as at least this, so other requests cannot hide a crisis. */
