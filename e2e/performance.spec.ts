@@ -31,9 +31,14 @@ test("a mapped pedal scrolls to the end of the chart, then moves to the next ite
   await page.keyboard.press("x");
   await page.goto("/perform");
   await expect(getVisibleByTestId(page, "chord").first()).toBeInViewport();
+  // A press is ignored until the chart has been measured.
+  await expect(async () => {
+    await page.keyboard.press("x");
+    expect(await getScrollTop(page)).toBeGreaterThan(0);
+  }).toPass();
   await page.keyboard.press("x");
-  await page.keyboard.press("x");
-  await expect(page.getByTestId("performance-section").last()).toBeInViewport({ ratio: 1 });
+  const lastWord = page.getByTestId("performance-section").last().getByText(/\w/).last();
+  await expect(lastWord).toBeInViewport({ ratio: 1 });
   await page.keyboard.press("x");
   await expectItem(page, "धन्यवाद येशू");
 });
