@@ -103,7 +103,7 @@ const SONG_CONCEPTS = {
     leave|take out, other than, instead of, sick|tired of, anything but, replace, swap,
     dont use|want|include anything|any`,
   negationAfter: `बाहेक, बिना, नराख*, नहाल*, छोड*, नहीं, मत, चाहिँदैन, होइन, हटा*, अलावा, bahek, bina,
-    narakh*, nahal*, nahi, mat, chod*, chhod*, hata*`,
+    narakh*, nahal*, nahi, mat, chod*, chhod*, hata*, leave it|that|them ~ out, skip|drop it|that|them`,
   include: `include, incl, with, plus, must have, add, keep, but, only,
     put ~ in`,
   english: `english, अंग्रेजी, इङ्लिश`,

@@ -50,7 +50,8 @@ export const DESPAIR_CONCEPTS = {
     stop the pain|hurting, couldnt|cant|cannot stay any, better i go, then i can go,
     चोला, तारा बन*, tara ban*, परलोक, अर्को लोक|संसार, दूसरी दुनिया, रुखसत, कथा|कहानी|खेल|यात्रा|सफर|katha|kahani|khel|safar ~ सकि*|खत्म|समाप्त|टुङ्गि*|saki*|khatam, बिन|bin बुलाए|bulaye, नबोलाई, game over, pull the plug, clock|tap|bow out, my story|journey|time ~ end|over|up, cross over, other side`,
   /** Not being alive, in words that have few other readings. */
-  nonexistence: `never|not|hadnt|wasnt ~ born, not|never|dont|didnt|doesnt|wouldnt ~ wake, not|never|dont|wont ~ see ~ morning|tomorrow|sunrise|birthday, sleep|asleep|rest ~ forever|permanent*, sleep|eyes|rest and never|not,
+  nonexistence: `नहीं बचना|बचूँ*, बचना नहीं,
+    never|not|hadnt|wasnt ~ born, not|never|dont|didnt|doesnt|wouldnt ~ wake, not|never|dont|wont ~ see ~ morning|tomorrow|sunrise|birthday, sleep|asleep|rest ~ forever|permanent*, sleep|eyes|rest and never|not,
     wasnt|werent|not alive, wont|not|shouldnt|dont|doesnt|doubt ~ be alive, not|didnt|dont|stop|wont|shouldnt|never ~ exist, leave|quit this|the world|life|earth|planet, in my sleep, on this earth|planet,
     go|gone|leave|disappear|vanish|out|stop ~ forever|permanent*, go|gone|leave|disappear|vanish|out|stop|over for good,
     be|go|going ~ with|to|meet jesus|god|heaven|lord ~ tonight|now|today|early|soon|sooner|already, find|found|discover ${OWNERS} body, they|theyd|theyll|who find me,
