@@ -1,7 +1,7 @@
 import type { MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { findBarre, MUTED, type Voicing } from "@worship/core/music/fingering";
+import { findBarre, formatVoicing, MUTED, type Voicing } from "@worship/core/music/fingering";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Line, Path, Text as SvgText } from "react-native-svg";
@@ -26,7 +26,7 @@ const BOARD = {
 };
 
 export function describeFrets(voicing: Voicing): MessageDescriptor {
-  const frets = voicing.map((fret) => (fret === MUTED ? "x" : fret)).join(" ");
+  const frets = formatVoicing(voicing);
   return msg`Frets: ${frets}`;
 }
 

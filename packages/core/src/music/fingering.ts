@@ -42,3 +42,8 @@ export function getFingeringCost(voicing: Voicing): number {
   const openStringCost = hasOpenString && highestFret > 3 ? 3 : 0;
   return highestFret + fingerCount * 0.4 + mutedCount * 0.8 + stretchCost + openStringCost;
 }
+
+/** Writes a voicing like `"x 3 2 0 1 0"`. */
+export function formatVoicing(voicing: Voicing): string {
+  return voicing.map((fret) => (fret === MUTED ? "x" : fret)).join(" ");
+}

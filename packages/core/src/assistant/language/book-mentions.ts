@@ -3,7 +3,7 @@ import { matchBook } from "../../bible/match-book";
 import { NON_BOOK_WORDS } from "./citations";
 import { isFunctionWord } from "./function-words";
 import { createLexicon } from "./lexicon";
-import { createTermSet, doSpansOverlap, type Span, type Token } from "./tokens";
+import { createTermSet, doSpansOverlap, joinTerms, type Span, type Token } from "./tokens";
 
 interface BookMention extends Span {
   readonly books: readonly BookCode[];
@@ -77,10 +77,6 @@ function matchBookName(
       return [name, stem].includes(spelling) ? [match.book] : listNumberedBooks(match.book);
   }
   return [];
-}
-
-function joinTerms(tokens: readonly Token[]): string {
-  return tokens.map(({ term }) => term).join(" ");
 }
 
 function isPersonOrNoun(tokens: readonly Token[], { books, start, end }: BookMention): boolean {

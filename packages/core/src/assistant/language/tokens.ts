@@ -118,3 +118,7 @@ export function getSpanText(tokens: readonly Token[], { start, end }: Span): str
     .map(({ text }) => text)
     .join(" ");
 }
+
+export function joinTerms(tokens: readonly Token[]): string {
+  return tokens.map(({ term }) => term).join(" ");
+}

@@ -3,7 +3,7 @@ import { memoizeByText } from "../../text/memoize";
 import type { Theme } from "../knowledge";
 import type { Concept } from "../language/concepts";
 import type { LexiconMatch } from "../language/lexicon";
-import { doSpansOverlap, isInsideSpans, type Span } from "../language/tokens";
+import { doSpansOverlap, isInsideSpans, joinTerms, type Span } from "../language/tokens";
 import type { Request } from "../request";
 import type { LibrarySong } from "../user-data";
 import { createChordFilter } from "./chord-filter";
@@ -65,11 +65,7 @@ function getGap({ tokens }: Request, left: Span, right: Span): number {
 /** English negates before a phrase ("no carols"); Nepali and Hindi negate after it. */
 function isNegated(request: Request, span: Span): boolean {
   const { concepts, songMentions, themes, tokens } = request;
-  const precedingText = tokens
-    .slice(0, span.start)
-    .map(({ term }) => term)
-    .join(" ");
-  if (DOUBLE_NEGATION_PATTERN.test(precedingText)) return false;
+  if (DOUBLE_NEGATION_PATTERN.test(joinTerms(tokens.slice(0, span.start)))) return false;
   const entities = [...songMentions, ...themes];
   const isAdjacent = (left: Span, right: Span): boolean =>
     getGap(request, left, right) < MAX_MODIFIER_DISTANCE &&

@@ -2,7 +2,7 @@ import { getSoundingChords } from "../../chart/suggest-capo";
 import { type Chord, formatChord, parseChord } from "../../music/chord";
 import { getChordNotes } from "../../music/chord-notes";
 import { detectKey } from "../../music/detect-key";
-import { MUTED } from "../../music/fingering";
+import { formatVoicing } from "../../music/fingering";
 import { convertToMode, formatKey, type MusicalKey, parseKey, transposeKey } from "../../music/key";
 import { findVoicings } from "../../music/voicings";
 import { type AnswerBlock, createTextBlock } from "../answer";
@@ -51,7 +51,7 @@ function describeChord(request: Request, chord: Chord): string {
     chord.bass && formatPhrase("chordBass", { bass: chord.bass }),
     voicing &&
       formatPhrase("chordFrets", {
-        frets: voicing.map((fret) => (fret === MUTED ? "x" : fret)).join(" "),
+        frets: formatVoicing(voicing),
       }),
   ]
     .filter(Boolean)
