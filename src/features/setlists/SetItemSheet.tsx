@@ -8,12 +8,13 @@ import type { Song } from "@worship/core/songs/song";
 import { formatDuration } from "@worship/core/text/duration";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
-import { TranslationField } from "@/src/components/bible/TranslationField";
+import { TranslationChips } from "@/src/components/bible/TranslationChips";
 import { Button } from "@/src/components/controls/Button";
 import { FieldRow } from "@/src/components/forms/FieldRow";
 import { FormSheet } from "@/src/components/forms/FormSheet";
 import { FormTextField } from "@/src/components/forms/FormTextField";
 import { KeyField } from "@/src/components/forms/KeyField";
+import { Section } from "@/src/components/layout/Section";
 
 interface SetItemSheetProps {
   readonly title: string;
@@ -94,11 +95,20 @@ export function SetItemSheet({
         )}
       </FieldRow>
       {fields.type === "verse" && (
-        <Controller
-          control={control}
-          name="translationId"
-          render={({ field }) => <TranslationField value={field.value} onChange={field.onChange} />}
-        />
+        <Section title={t`Bible translation`}>
+          <Controller
+            control={control}
+            name="translationId"
+            render={({ field }) => (
+              <TranslationChips
+                label={t`Bible translation`}
+                emptyLabel={t`Default translation`}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </Section>
       )}
       <FormTextField
         control={control}

@@ -12,7 +12,7 @@ import {
   listLocalBibles,
 } from "@/lib/bible/use-bible-library";
 import { SearchResults } from "@/src/components/bible/SearchResults";
-import { ChoiceChips } from "@/src/components/controls/ChoiceChips";
+import { TranslationChips } from "@/src/components/bible/TranslationChips";
 import { SearchField } from "@/src/components/forms/SearchField";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Section } from "@/src/components/layout/Section";
@@ -35,7 +35,6 @@ export function SearchSheet({
   onClose,
 }: SearchSheetProps): ReactNode {
   const { t } = useLingui();
-  const localBibles = listLocalBibles(library);
   // An online translation has no index, so one on the device is searched instead.
   const initialBible = findClosestLocalBible(library, readerBible);
   const [translationId, setTranslationId] = useState<string>();
@@ -58,12 +57,8 @@ export function SearchSheet({
           onChangeText={setQuery}
           onSubmitEditing={openTypedReference}
         />
-        <ChoiceChips
+        <TranslationChips
           label={t`Choose a translation`}
-          options={localBibles.map(({ translation }) => ({
-            value: translation.id,
-            label: translation.abbreviation,
-          }))}
           value={bible.translation.id}
           onChange={setTranslationId}
         />
@@ -71,7 +66,7 @@ export function SearchSheet({
       {query.trim() ? (
         <SearchResults
           bible={bible}
-          fallbackBibles={localBibles}
+          fallbackBibles={listLocalBibles(library)}
           query={query}
           onPick={(reference, resultBible) =>
             onPick(reference, query, resultBible === initialBible ? undefined : resultBible)
