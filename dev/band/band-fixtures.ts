@@ -16,6 +16,17 @@ export function createSampleSet(songCount: number): LiveSet {
   return { id: "set-1", name: "Saturday", serviceDate: null, items };
 }
 
+export function createReadingSet(translationId: string): LiveSet {
+  const item = createLiveItem({
+    id: "reading",
+    type: "verse",
+    label: "Psalm 23",
+    verseRef: "PSA 23",
+    translationId,
+  });
+  return { ...createSampleSet(0), items: [item] };
+}
+
 export function createPosition(itemIndex: number, scrollPos: number = 0): Position {
   return { currentItemId: `item-${itemIndex}`, scrollPos, transposeSemis: 0 };
 }

@@ -1,12 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
-import { DOWNLOAD_TABLES } from "@/lib/bible/download-repository";
-import { listLocalTranslations } from "@/lib/bible/local-bibles";
 import { useBibleLibrary } from "@/lib/bible/use-bible-library";
 import { useBibleSettings } from "@/lib/bible/use-bible-settings";
-import { useDatabaseQuery } from "@/lib/storage/use-database";
-import { ChoiceChips } from "@/src/components/controls/ChoiceChips";
+import { TranslationChips } from "@/src/components/bible/TranslationChips";
 import { Section } from "@/src/components/layout/Section";
+import { Text } from "@/src/components/text/Text";
 import { AudienceControls } from "@/src/features/audience";
 import { useHostAddress } from "@/src/features/band";
 import { PanelContent } from "./ToolPanel";
@@ -15,34 +13,30 @@ import { usePerformanceSettings } from "./use-performance-settings";
 export function AudiencePanel(): ReactNode {
   const { t } = useLingui();
   const selectedId = usePerformanceSettings((settings) => settings.secondTranslationId);
-  const { data: translations = [] } = useDatabaseQuery({
-    queryKey: ["second-translations"],
-    tables: DOWNLOAD_TABLES,
-    load: listLocalTranslations,
-  });
-  const defaultId = useBibleLibrary().data?.defaultBible.translation.id ?? null;
-  const options = translations.map(({ id, abbreviation, languageName }) => ({
-    value: id,
-    label: `${languageName} ${abbreviation}`,
-  }));
+  const defaultId = useBibleLibrary().data?.defaultBible.translation.id ?? "";
   return (
     <PanelContent>
       <AudienceControls localHost={useHostAddress()} />
       <Section title={t`Bible translation for readings`}>
-        <ChoiceChips
+        <TranslationChips
+          showsLanguage
           label={t`Bible translation for readings`}
-          options={options}
           value={defaultId}
           onChange={(defaultTranslationId) => useBibleSettings.setState({ defaultTranslationId })}
         />
+        <Text
+          variant="supporting"
+          color="textMuted"
+        >{t`A reading that has its own translation keeps it.`}</Text>
       </Section>
       <Section title={t`Second Bible translation`}>
-        <ChoiceChips
+        <TranslationChips
+          showsLanguage
           label={t`Second Bible translation`}
-          options={[{ value: null, label: t`None` }, ...options]}
-          value={selectedId}
-          onChange={(secondTranslationId) =>
-            usePerformanceSettings.setState({ secondTranslationId })
+          emptyLabel={t`None`}
+          value={selectedId ?? ""}
+          onChange={(translationId) =>
+            usePerformanceSettings.setState({ secondTranslationId: translationId || null })
           }
         />
       </Section>

@@ -5,6 +5,7 @@ import { preventBreakBeforeDanda } from "@worship/core/text/devanagari";
 import { MAX_WIDTHS, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { listLocalBibles, useBibleLibrary } from "@/lib/bible/use-bible-library";
 import { useSettings } from "@/lib/settings/use-settings";
 import { Notice } from "@/src/components/states/Notice";
 import { QueryView } from "@/src/components/states/QueryView";
@@ -32,6 +33,20 @@ function PassageStatus({ query }: { query: LivePassageResult }): ReactNode {
           </View>
         )}
       </QueryView>
+    </View>
+  );
+}
+
+/** Explains why a reading differs from the planner's, such as on a band member's phone. */
+function MissingTranslationNotice({ translationId }: { translationId: string }): ReactNode {
+  const { t } = useLingui();
+  const { data: library } = useBibleLibrary();
+  if (!library) return null;
+  if (listLocalBibles(library).some(({ translation }) => translation.id === translationId))
+    return null;
+  return (
+    <View style={styles.notice}>
+      <Notice message={t`This reading was planned in a translation that is not on this device.`} />
     </View>
   );
 }
@@ -64,6 +79,7 @@ export function PerformedVerse({ item }: { item: LiveItem }): ReactNode {
         details={[...translationNames, ...item.servingPeople].join(" · ")}
         notes={item.notes}
       />
+      {item.translationId ? <MissingTranslationNotice translationId={item.translationId} /> : null}
       {verses.length > 0 ? (
         <SectionScroller sections={verseViews} />
       ) : (

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { createSampleSet } from "@/dev/band/band-fixtures";
+import { createReadingSet, createSampleSet } from "@/dev/band/band-fixtures";
 import { createMemoryDatabase } from "@/dev/testing/memory-database";
 import { getServicePlan } from "@/lib/sets/service-plan";
 import { DEFAULT_SONG_PREFERENCES, getSongPreferences } from "@/lib/songs/song-preferences";
@@ -22,6 +22,13 @@ test("the member's own version of a song is not replaced", async () => {
   await database.write(["songs"], (transaction) => saveSongs(transaction, [ownSong]));
   await keepSetCopy(database, SET, {});
   expect(await getSong(database, SONG.id)).toEqual(ownSong);
+});
+
+test("a kept verse item keeps a translation id that the member lacks", async () => {
+  const database = await createMemoryDatabase();
+  const set = createReadingSet("not_downloaded");
+  await keepSetCopy(database, set, {});
+  expect((await getServicePlan(database, set.id)).items[0].translationId).toBe("not_downloaded");
 });
 
 test("a kept song keeps the capo that the member chose", async () => {

@@ -11,9 +11,7 @@ export async function showItemSlide(
   item: PlannedItem,
   slideIndex: number,
 ): Promise<boolean> {
-  const passage = item.verseRef
-    ? await loadLivePassage(reader, item.verseRef, item.translationId ?? undefined)
-    : null;
+  const passage = await loadLivePassage(reader, item);
   const slides = item.song ? buildSongSlides(item.song) : buildVerseSlides(passage?.verses ?? []);
   const slide = slides[slideIndex];
   if (!slide) return false;

@@ -1,56 +1,42 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { LiveItem } from "@worship/core/performance/live-set";
 import { type LivePassage, pairPassages } from "@worship/core/performance/pair-passages";
+import { DOWNLOAD_TABLES } from "@/lib/bible/download-repository";
 import { loadPassage } from "@/lib/bible/local-bibles";
-import { usePassage } from "@/lib/bible/use-passage";
+import { useDefaultTranslationKey } from "@/lib/bible/use-passage";
 import type { SqlReader } from "@/lib/storage/database";
-import { useMemo } from "react";
+import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { usePerformanceSettings } from "./use-performance-settings";
 
-export type LivePassageResult = Pick<UseQueryResult<LivePassage | null>, "data" | "error"> & {
-  readonly refetch: () => unknown;
-};
+export type LivePassageResult = UseQueryResult<LivePassage | null>;
 
-/** An item that is already in the second translation is paired with the default one. */
-function getPairedTranslationId(
-  translationId: string | undefined,
-  secondTranslationId: string | null,
-): string | undefined {
-  return secondTranslationId && secondTranslationId !== translationId
-    ? secondTranslationId
-    : undefined;
-}
-
+/**
+ * Reads a verse item from the Bibles on this device, so that no licensed text is shown or sent.
+ * Returns null for any other item.
+ */
 export async function loadLivePassage(
   reader: SqlReader,
-  verseRef: string,
-  translationId: string | undefined,
+  { verseRef, translationId }: Pick<LiveItem, "verseRef" | "translationId">,
 ): Promise<LivePassage | null> {
+  if (!verseRef) return null;
   const { secondTranslationId } = usePerformanceSettings.getState();
-  const passage = await loadPassage(reader, verseRef, translationId);
-  const secondPassage = secondTranslationId
-    ? await loadPassage(
-        reader,
-        verseRef,
-        getPairedTranslationId(translationId, secondTranslationId),
-      )
-    : null;
-  return passage && pairPassages(passage, secondPassage);
+  const passage = await loadPassage(reader, verseRef, translationId ?? undefined);
+  if (!passage) return null;
+  if (!secondTranslationId) return pairPassages(passage, null);
+  // An item that is already in the second translation is paired with the default one.
+  const pairedTranslationId =
+    secondTranslationId === translationId ? undefined : secondTranslationId;
+  return pairPassages(passage, await loadPassage(reader, verseRef, pairedTranslationId));
 }
 
-/** Reads a verse item from the Bibles on this device, so that no licensed text is shown or sent. */
+/** The result of loadLivePassage, which follows the translation settings. */
 export function useLivePassage(item: LiveItem | null): LivePassageResult {
-  const verseRef = item?.verseRef ?? "";
+  const { verseRef = null, translationId = null } = item ?? {};
   const secondTranslationId = usePerformanceSettings((settings) => settings.secondTranslationId);
-  const translationId = item?.translationId ?? undefined;
-  const { data: passage, error, refetch } = usePassage(verseRef, translationId);
-  const { data: secondPassage = null, isPending } = usePassage(
-    secondTranslationId ? verseRef : "",
-    getPairedTranslationId(translationId, secondTranslationId),
-  );
-  const data = useMemo(
-    () => (isPending ? undefined : passage && pairPassages(passage, secondPassage)),
-    [passage, secondPassage, isPending],
-  );
-  return { data, error, refetch };
+  const defaultTranslationKey = useDefaultTranslationKey();
+  return useDatabaseQuery({
+    queryKey: ["live-passage", verseRef, translationId, secondTranslationId, defaultTranslationKey],
+    tables: DOWNLOAD_TABLES,
+    load: (database) => loadLivePassage(database, { verseRef, translationId }),
+  });
 }

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import {
   createPosition,
+  createReadingSet,
   createSampleSet,
   createTestHost,
   joinLocalTestMember,
@@ -53,6 +54,12 @@ async function joinOverLink() {
   await vi.advanceTimersByTimeAsync(0);
   return { link, member };
 }
+
+test("a member receives the translation id of a verse item", async () => {
+  host.publish({ set: createReadingSet("NPIULB") });
+  const { member } = await joinOverLink();
+  expect(member.snapshot.topics.set.items[0].translationId).toBe("NPIULB");
+});
 
 test("an idle host never makes a member reconnect", async () => {
   const { member } = await joinOverLink();
