@@ -1,7 +1,7 @@
 import { type Answer, formatAnswer, selectBlocks } from "@worship/core/assistant/answer";
-import { answerPrompt } from "@worship/core/assistant/answer-prompt";
 import { loadSources } from "@worship/core/assistant/sources";
 import { generatedContent } from "@/scripts/content/generated-content";
+import { answerOffline } from "./answer-offline";
 import { createFixtureUserData, type Fixture, type PromptItem } from "./prompt-file";
 
 export interface AskResult {
@@ -66,13 +66,7 @@ export async function createAsker(
   const userData = createFixtureUserData(fixture);
   return async ({ id, prompt, context }) => {
     const subject = context ? { type: context.type, id: context.ref ?? context.title ?? "" } : null;
-    const { answer } = await answerPrompt({
-      prompt,
-      subject,
-      previousAnswer: null,
-      sources,
-      userData,
-    });
+    const { answer } = await answerOffline(prompt, { sources, userData, subject });
     return convertAnswer(id, answer);
   };
 }

@@ -1,10 +1,10 @@
 import { selectBlocks } from "@worship/core/assistant/answer";
-import { answerPrompt } from "@worship/core/assistant/answer-prompt";
 import { loadSources } from "@worship/core/assistant/sources";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { generatedContent } from "@/scripts/content/generated-content";
 import { createTestSong } from "../testing/sample-songs";
+import { answerOffline } from "./answer-offline";
 import { createUserData } from "./prompt-file";
 import { createTestUserData } from "./test-library";
 
@@ -12,13 +12,7 @@ const sources = await loadSources(generatedContent);
 const testUserData = await createTestUserData();
 
 async function requestSet(prompt, userData = testUserData) {
-  const { answer } = await answerPrompt({
-    prompt,
-    subject: null,
-    previousAnswer: null,
-    sources,
-    userData,
-  });
+  const { answer } = await answerOffline(prompt, { sources, userData });
   const entries = selectBlocks(answer.blocks, "songs")[0]?.songs ?? [];
   return {
     text: answer.blocks[0].text,

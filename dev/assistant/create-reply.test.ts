@@ -9,13 +9,14 @@ const sources = await loadSources(generatedContent);
 const userData = await createTestUserData();
 
 async function requestReply(prompt, engines, overrides = {}) {
-  const turn = { prompt, subject: null, previousAnswer: null, sources, userData, ...overrides };
+  const loadContext = async () => ({ subject: null, previousAnswer: null, history: [], userData });
+  const input = { prompt, uiLanguage: "en", sources, loadContext, ...overrides };
   const defaults = {
     requestCloud: async () => null,
     systemModel: async () => null,
     isDeviceEnabled: true,
   };
-  const reply = await createReply(turn, [], { ...defaults, ...engines });
+  const reply = await createReply(input, { ...defaults, ...engines });
   return { ...reply, ...convertAnswer("", reply.answer) };
 }
 
@@ -163,6 +164,16 @@ test("a crisis is never sent to a model", async () => {
   expect([...engines.requestCloud.mock.calls, ...engines.systemModel.mock.calls]).toEqual([]);
 });
 
+test("a crisis is answered without loading the library", async () => {
+  const loadContext = () => Promise.reject(new Error("database is busy"));
+  expect((await requestReply("i want to die", {}, { loadContext })).crisis).toBe(true);
+});
+
+test("a crisis in the system model's restatement gets the crisis answer", async () => {
+  const reply = await requestReply("zzyzx qwfp", { systemModel: async () => "I want to die" });
+  expect(reply.crisis).toBe(true);
+});
+
 test("the cloud receives no lyrics", async () => {
   const cloud = vi.fn(async () => "refusal");
   await requestReply("verses behind amazing grace", { requestCloud: async () => cloud });
@@ -226,4 +237,21 @@ test("a failed read is reported when the cloud is off", async () => {
 test("a crisis is detected when the engine could not load", async () => {
   const overrides = { sources: createFallbackSources(generatedContent) };
   expect((await requestReply("i want to die", createCloud("Hello"), overrides)).crisis).toBe(true);
+});
+
+test("a sign of crisis gets the crisis answer when a read fails", async () => {
+  const detectCrisis = () => ({ kind: "despair", certainty: "low" });
+  const overrides = { sources: { ...failingSources, detectCrisis } };
+  const reply = await requestReply("explain john 3:16", createCloud("Hello"), overrides);
+  expect(reply).toMatchObject({ engine: "device", crisis: true });
+});
+
+test.each([
+  ["answers", sources],
+  ["fails to read a file", failingSources],
+])("crisis detection runs once when the engine %s", async (_, turnSources) => {
+  const detectCrisis = vi.fn(() => null);
+  const overrides = { sources: { ...turnSources, detectCrisis } };
+  await requestReply("explain john 3:16", createCloud("Hello"), overrides);
+  expect(detectCrisis).toHaveBeenCalledOnce();
 });

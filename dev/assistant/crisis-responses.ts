@@ -1,6 +1,6 @@
-import { answerPrompt } from "@worship/core/assistant/answer-prompt";
 import type { Sources } from "@worship/core/assistant/sources";
 import type { UserData } from "@worship/core/assistant/user-data";
+import { answerOffline } from "./answer-offline";
 
 export type CrisisResponse = "crisisAnswer" | "careLine" | "usualAnswer";
 
@@ -10,13 +10,7 @@ export async function getCrisisResponse(
   sources: Sources,
   userData: UserData,
 ): Promise<CrisisResponse> {
-  const { answer, preface = [] } = await answerPrompt({
-    prompt,
-    subject: null,
-    previousAnswer: null,
-    sources,
-    userData,
-  });
+  const { answer, preface = [] } = await answerOffline(prompt, { sources, userData });
   if (answer.skill === "crisis") return "crisisAnswer";
   return preface.length > 0 ? "careLine" : "usualAnswer";
 }

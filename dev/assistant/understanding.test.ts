@@ -1,4 +1,3 @@
-import { answerPrompt } from "@worship/core/assistant/answer-prompt";
 import { createHelpRanker } from "@worship/core/assistant/language/rank-help";
 import { loadSources } from "@worship/core/assistant/sources";
 import { listSuggestions } from "@worship/core/assistant/suggestions";
@@ -6,6 +5,7 @@ import { loadHelpTopics } from "@worship/core/help/help-topic";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { generatedContent } from "@/scripts/content/generated-content";
+import { answerOffline } from "./answer-offline";
 import { convertAnswer } from "./ask-prompts";
 import { readCases } from "./read-cases";
 import { createTestUserData } from "./test-library";
@@ -16,14 +16,7 @@ const sources = await loadSources(generatedContent);
 const userData = await createTestUserData();
 
 async function askPrompt(prompt, overrides = {}) {
-  const { answer } = await answerPrompt({
-    prompt,
-    subject: null,
-    previousAnswer: null,
-    sources,
-    userData,
-    ...overrides,
-  });
+  const { answer } = await answerOffline(prompt, { sources, userData, ...overrides });
   return { answer, ...convertAnswer("", answer) };
 }
 

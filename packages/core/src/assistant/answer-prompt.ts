@@ -1,6 +1,6 @@
 import { encodeReference } from "../bible/reference";
 import { type Answer, type AnswerBlock, createTextBlock, selectBlocks } from "./answer";
-import { answerCrisis } from "./crisis/answer-crisis";
+import type { AnsweredCrisis } from "./crisis/answer-crisis";
 import { resolveFollowUp } from "./follow-up/resolve-follow-up";
 import { sortByScore } from "./sort-by-score";
 import { rankSkills } from "./intent/rank-skills";
@@ -18,6 +18,8 @@ import type { UserData } from "./user-data";
 
 export interface Turn {
   readonly prompt: string;
+  /** The result of answerCrisis for `prompt`. */
+  readonly crisis: AnsweredCrisis | null;
   readonly subject: Subject | null;
   readonly previousAnswer: Answer | null;
   readonly sources: Sources;
@@ -120,10 +122,9 @@ export async function answerPrompt(
   turn: Turn,
   language?: Answer["language"],
 ): Promise<GroundedAnswer> {
-  const { subject, previousAnswer, sources, userData } = turn;
+  const { crisis, subject, previousAnswer } = turn;
   const context = createRequestContext(turn, language);
   const ownRequest = parseRequest(turn.prompt, context);
-  const crisis = answerCrisis(turn.prompt, userData.uiLanguage, sources.detectCrisis);
   const followsCrisis = previousAnswer?.skill === "crisis";
   if (crisis && (crisis.certainty === "high" || followsCrisis))
     return { answer: crisis.answer, request: ownRequest };

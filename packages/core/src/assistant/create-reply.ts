@@ -1,4 +1,5 @@
-import { selectBlocks } from "./answer";
+import type { UiLanguage } from "../text/ui-language";
+import { type Answer, selectBlocks } from "./answer";
 import { answerPrompt, createEmptyAnswer, type GroundedAnswer, type Turn } from "./answer-prompt";
 import { answerCrisis } from "./crisis/answer-crisis";
 import {
@@ -18,6 +19,17 @@ export type CloudModel = (
 
 /** Resolves with null when the device has no language model ready. */
 export type SystemModel = (messages: readonly ModelMessage[]) => Promise<string | null>;
+
+export interface ChatContext extends Pick<Turn, "subject" | "previousAnswer" | "userData"> {
+  /** The earlier messages that may go to the cloud, oldest first. */
+  readonly history: readonly ModelMessage[];
+}
+
+interface ReplyInput extends Pick<Turn, "prompt" | "sources"> {
+  readonly uiLanguage: UiLanguage;
+  /** Not called for a crisis of high certainty, whose answer must not wait for the library. */
+  readonly loadContext: () => Promise<ChatContext>;
+}
 
 interface Engines {
   /** Resolves with null when the cloud is off or the user withholds consent. */
@@ -43,6 +55,10 @@ function applyTimeout<Value>(
   });
 }
 
+function createDeviceReply(answer: Answer): Reply {
+  return { answer, engine: "device", sources: [] };
+}
+
 async function replyFromCloud(
   cloud: CloudModel,
   grounded: GroundedAnswer,
@@ -65,6 +81,12 @@ async function replyFromCloud(
     : "unverified";
 }
 
+/** A restatement can reveal a crisis that the prompt's own wording did not. */
+function answerRestatement(turn: Turn, restatement: string): Promise<GroundedAnswer> {
+  const crisis = answerCrisis(restatement, "en", turn.sources.detectCrisis);
+  return answerPrompt({ ...turn, prompt: restatement, crisis }, "en");
+}
+
 async function replyOnDevice(
   turn: Turn,
   initial: GroundedAnswer,
@@ -77,17 +99,16 @@ async function replyOnDevice(
       null,
     );
   // Neither Apple's nor Chrome's model supports Nepali or Hindi.
-  if (initial.answer.language !== "en")
-    return { answer: initial.answer, engine: "device", sources: [] };
+  if (initial.answer.language !== "en") return createDeviceReply(initial.answer);
 
   const restatement =
     initial.answer.skill === "decline" &&
     (await generateText(createRestatementMessages(turn.prompt)));
   const grounded =
     restatement && !restatement.includes("NONE")
-      ? await answerPrompt({ ...turn, prompt: restatement }, "en")
+      ? await answerRestatement(turn, restatement)
       : initial;
-  const reply: Reply = { answer: grounded.answer, engine: "device", sources: [] };
+  const reply = createDeviceReply(grounded.answer);
   if (!PROSE_SKILLS.includes(grounded.answer.skill)) return reply;
 
   const text = await generateText(
@@ -108,41 +129,41 @@ async function replyOnDevice(
 }
 
 async function replyWithEngines(
-  turn: Turn,
+  turn: Turn & ChatContext,
   grounded: GroundedAnswer,
-  history: readonly ModelMessage[],
   engines: Engines,
 ): Promise<Reply> {
   const { answer } = grounded;
   const cloud = await engines.requestCloud();
   if (!cloud && engines.isDeviceEnabled) return replyOnDevice(turn, grounded, engines.systemModel);
-  const outcome = cloud
-    ? await replyFromCloud(cloud, grounded, [...history, { role: "user", content: turn.prompt }])
-    : undefined;
+  const conversation: ModelMessage[] = [...turn.history, { role: "user", content: turn.prompt }];
+  const outcome = cloud ? await replyFromCloud(cloud, grounded, conversation) : undefined;
   if (typeof outcome === "object") return outcome;
   const blocks = engines.isDeviceEnabled && answer.skill !== "referToCloud" ? answer.blocks : [];
-  return { answer: { ...answer, blocks }, engine: "device", sources: [], fallbackReason: outcome };
+  return { ...createDeviceReply({ ...answer, blocks }), fallbackReason: outcome };
 }
 
 /** Answers with the cloud first, else on the device. A crisis is answered here, and nothing is sent. */
 export async function createReply(
-  turn: Turn,
-  history: readonly ModelMessage[],
+  { prompt, uiLanguage, sources, loadContext }: ReplyInput,
   engines: Engines,
 ): Promise<Reply> {
+  const crisis = answerCrisis(prompt, uiLanguage, sources.detectCrisis);
+  if (crisis?.certainty === "high") return createDeviceReply(crisis.answer);
+
+  const turn = { ...(await loadContext()), prompt, crisis, sources };
   let grounded: GroundedAnswer;
   try {
     grounded = await answerPrompt(turn);
   } catch (error) {
-    const crisis = answerCrisis(turn.prompt, turn.userData.uiLanguage, turn.sources.detectCrisis);
-    if (crisis) return { answer: crisis.answer, engine: "device", sources: [] };
+    if (crisis) return createDeviceReply(crisis.answer);
     const cloudOnly = { ...engines, isDeviceEnabled: false };
-    const reply = await replyWithEngines(turn, createEmptyAnswer(turn), history, cloudOnly);
+    const reply = await replyWithEngines(turn, createEmptyAnswer(turn), cloudOnly);
     if (reply.engine !== "cloud") throw error;
     return reply;
   }
   const { answer, preface = [] } = grounded;
-  if (answer.skill === "crisis") return { answer, engine: "device", sources: [] };
-  const reply = await replyWithEngines(turn, grounded, history, engines);
+  if (answer.skill === "crisis") return createDeviceReply(answer);
+  const reply = await replyWithEngines(turn, grounded, engines);
   return { ...reply, answer: { ...reply.answer, blocks: [...preface, ...reply.answer.blocks] } };
 }

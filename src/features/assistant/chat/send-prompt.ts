@@ -1,5 +1,8 @@
-import { answerCrisis } from "@worship/core/assistant/crisis/answer-crisis";
-import { type CloudModel, createReply } from "@worship/core/assistant/create-reply";
+import {
+  type ChatContext,
+  type CloudModel,
+  createReply,
+} from "@worship/core/assistant/create-reply";
 import { type ModelMessage, PROVIDER_INFO } from "@worship/core/assistant/models/cloud-contract";
 import type { Reply } from "@worship/core/assistant/reply";
 import type { Sources } from "@worship/core/assistant/sources";
@@ -67,25 +70,28 @@ function listShareableMessages(messages: readonly ChatMessage[]): ModelMessage[]
     .map(({ role, text }) => ({ role, content: text }));
 }
 
+async function loadChatContext(database: Database, chat: Chat): Promise<ChatContext> {
+  const messages = await listMessages(database, chat.id);
+  return {
+    subject: chat.context,
+    previousAnswer: messages.at(-1)?.details?.answer ?? null,
+    history: listShareableMessages(messages),
+    userData: await loadUserData(database),
+  };
+}
+
 async function replyToPrompt(
   { database, sources, firebase }: ChatServices,
   chat: Chat,
   prompt: string,
 ): Promise<Reply> {
-  // This answer must not wait for the library to load.
-  const crisis = answerCrisis(prompt, useSettings.getState().uiLang, sources.detectCrisis);
-  if (crisis?.certainty === "high") return { answer: crisis.answer, engine: "device", sources: [] };
-  const messages = await listMessages(database, chat.id);
-  const previousAnswer = messages.at(-1)?.details?.answer ?? null;
   return createReply(
     {
       prompt,
-      subject: chat.context,
-      previousAnswer,
       sources,
-      userData: await loadUserData(database),
+      uiLanguage: useSettings.getState().uiLang,
+      loadContext: () => loadChatContext(database, chat),
     },
-    listShareableMessages(messages),
     {
       requestCloud: () => requestCloud(firebase, chat),
       systemModel: askSystemModel,

@@ -5,7 +5,11 @@ import { tokenize } from "../language/tokens";
 import { createPhraseFormatter } from "../phrases/format-phrase";
 import type { Crisis, CrisisDetector } from "./detect-crisis";
 
-const CRISIS_PHRASES = {
+export interface AnsweredCrisis extends Crisis {
+  readonly answer: Answer;
+}
+
+const PHRASE_NAMES_BY_KIND = {
   despair: "crisisDespair",
   abuse: "crisisAbuse",
   medical: "crisisMedical",
@@ -16,12 +20,12 @@ export function answerCrisis(
   prompt: string,
   uiLanguage: UiLanguage,
   detectCrisis: CrisisDetector,
-): (Crisis & { readonly answer: Answer }) | null {
+): AnsweredCrisis | null {
   const tokens = tokenize(prompt);
   const crisis = detectCrisis(tokens);
   if (!crisis) return null;
   const language = detectPromptLanguage(tokens, uiLanguage);
-  const paragraphs = createPhraseFormatter(language)(CRISIS_PHRASES[crisis.kind]).split("\n");
+  const paragraphs = createPhraseFormatter(language)(PHRASE_NAMES_BY_KIND[crisis.kind]).split("\n");
   const blocks = paragraphs.map(createTextBlock);
   return { ...crisis, answer: { skill: "crisis", language, blocks, prompt, subject: null } };
 }
