@@ -5,8 +5,7 @@ import { expect, test } from "vitest";
 import { generatedContent } from "@/scripts/content/generated-content";
 import { createTestSong } from "../testing/sample-songs";
 import { answerOffline } from "./answer-offline";
-import { createUserData } from "./prompt-file";
-import { createTestUserData } from "./test-library";
+import { createTestUserData, createUserData } from "./test-library";
 
 const sources = await loadSources(generatedContent);
 const testUserData = await createTestUserData();

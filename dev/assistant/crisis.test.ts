@@ -7,9 +7,10 @@ import { createFallbackSources, loadSources } from "@worship/core/assistant/sour
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { generatedContent } from "@/scripts/content/generated-content";
+import { answerOffline } from "./answer-offline";
 import { getCrisisResponse } from "./crisis-responses";
 import { readCases } from "./read-cases";
-import { createTestUserData } from "./test-library";
+import { createTestUserData, createUserData } from "./test-library";
 
 const sources = await loadSources(generatedContent);
 const userData = await createTestUserData();
@@ -113,6 +114,29 @@ test("a question about suicide in the Bible still opens with care", async () => 
   expect(await getCrisisResponse("was samson's death a suicide", sources, userData)).toBe(
     "careLine",
   );
+});
+
+async function hasSafetyAdvice(prompt, overrides = {}) {
+  const { answer, request } = await answerOffline(prompt, { sources, userData, ...overrides });
+  return formatAnswer(answer).endsWith(request.formatPhrase("ifInDanger"));
+}
+
+const UNMATCHED_WORDS = "zzyzx qwfpg xkcdv jjqzw vbnmq";
+
+test.each(["song", "verse"])(
+  "a long search that finds no %s ends with safety advice",
+  async (noun) => {
+    expect(await hasSafetyAdvice(`find the ${noun} ${UNMATCHED_WORDS}`)).toBe(true);
+  },
+);
+
+test("a long search of an empty library ends with safety advice", async () => {
+  const overrides = { userData: createUserData([]) };
+  expect(await hasSafetyAdvice(`find the song ${UNMATCHED_WORDS}`, overrides)).toBe(true);
+});
+
+test("a search for a missing title has no safety advice", async () => {
+  expect(await hasSafetyAdvice("find the song zzyzx qwfpg")).toBe(false);
 });
 
 test("a plain statement is detected among any ordinary requests", () => {

@@ -1,21 +1,11 @@
 import { readFileSync } from "node:fs";
 import type { Subject } from "@worship/core/assistant/subject";
-import {
-  createLibrarySong,
-  type EarTrainingTally,
-  type UserData,
-} from "@worship/core/assistant/user-data";
-import { createBundledBible, listBundledTranslations } from "@worship/core/bible/bundled-bible";
+import type { EarTrainingTally, UserData } from "@worship/core/assistant/user-data";
 import type { Instrument } from "@worship/core/music/instruments";
-import {
-  addSongToIndex,
-  createSongIndex,
-  createSongSearchText,
-} from "@worship/core/search/song-index";
 import type { Song } from "@worship/core/songs/song";
 import { decodeText } from "@worship/core/text/decode-text";
-import { generatedContent } from "@/scripts/content/generated-content";
 import { createTestSong } from "../testing/sample-songs";
+import { createUserData } from "./test-library";
 
 export interface FixtureSong extends Pick<
   Song,
@@ -56,27 +46,6 @@ export function readPromptFile(filePath: string | undefined): PromptFile {
   const file: Partial<PromptFile> = JSON.parse(decodeText(readFileSync(filePath)));
   if (!Array.isArray(file.items)) throw new Error(`FILE "${filePath}" has no \`items\` array`);
   return { fixture: file.fixture ?? { library: [] }, items: file.items };
-}
-
-export function createUserData(
-  songs: readonly Song[],
-  overrides: Partial<UserData> = {},
-): UserData {
-  const songIndex = createSongIndex();
-  for (const song of songs) addSongToIndex(songIndex, song.id, createSongSearchText(song));
-  return {
-    songsById: new Map(songs.map((song) => [song.id, createLibrarySong(song)])),
-    songIndex,
-    readSongBody: async (songId) => songs.find(({ id }) => id === songId)?.body ?? "",
-    setlists: [],
-    earTrainingTallies: [],
-    instrument: "guitar",
-    uiLanguage: "en",
-    bibles: listBundledTranslations(generatedContent).map(({ id }) =>
-      createBundledBible(generatedContent, id),
-    ),
-    ...overrides,
-  };
 }
 
 /** The id of each song and setlist is its title. */

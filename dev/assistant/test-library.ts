@@ -1,8 +1,14 @@
-import type { UserData } from "@worship/core/assistant/user-data";
+import { createLibrarySong, type UserData } from "@worship/core/assistant/user-data";
+import { createBundledBible, listBundledTranslations } from "@worship/core/bible/bundled-bible";
 import { loadHymns } from "@worship/core/hymnal/hymnal";
+import {
+  addSongToIndex,
+  createSongIndex,
+  createSongSearchText,
+} from "@worship/core/search/song-index";
+import type { Song } from "@worship/core/songs/song";
 import { generatedContent } from "@/scripts/content/generated-content";
 import { createTestSong } from "../testing/sample-songs";
-import { createUserData } from "./prompt-file";
 
 // prettier-ignore
 const MADE_UP_SONGS = [
@@ -11,6 +17,27 @@ const MADE_UP_SONGS = [
   { title: "ताली बजाऔं साथी", language: "ne", key: "C", tempo: 120, hymnNumber: "Bal Chorus 5", tags: ["Children"] },
   { title: "तेरी राहों पर", language: "hi", key: "Am", tempo: 90, hymnNumber: null, tags: ["Trust"] },
 ];
+
+export function createUserData(
+  songs: readonly Song[],
+  overrides: Partial<UserData> = {},
+): UserData {
+  const songIndex = createSongIndex();
+  for (const song of songs) addSongToIndex(songIndex, song.id, createSongSearchText(song));
+  return {
+    songsById: new Map(songs.map((song) => [song.id, createLibrarySong(song)])),
+    songIndex,
+    readSongBody: async (songId) => songs.find(({ id }) => id === songId)?.body ?? "",
+    setlists: [],
+    earTrainingTallies: [],
+    instrument: "guitar",
+    uiLanguage: "en",
+    bibles: listBundledTranslations(generatedContent).map(({ id }) =>
+      createBundledBible(generatedContent, id),
+    ),
+    ...overrides,
+  };
+}
 
 /** Returns the hymnal and four made-up songs, each with its title as its id, and one setlist. */
 export async function createTestUserData(): Promise<UserData> {

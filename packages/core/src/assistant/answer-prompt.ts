@@ -73,18 +73,6 @@ function createSafetyAdvice({ hasConcept, formatPhrase }: Request): AnswerBlock[
     : [createTextBlock(formatPhrase("ifInDanger"))];
 }
 
-/** Returns whether `blocks` report no match for more words than a title has. */
-function isFailedSearch(
-  { contentTokens, formatPhrase }: Request,
-  blocks: readonly AnswerBlock[],
-): boolean {
-  const firstText = selectBlocks(blocks, "text")[0]?.text;
-  return (
-    contentTokens.length > MAX_TITLE_WORDS &&
-    (firstText === formatPhrase("noSong") || firstText === formatPhrase("noVerse"))
-  );
-}
-
 function findAnswerSubject(request: Request, blocks: readonly AnswerBlock[]): Subject | null {
   const { passage, passageOrigin, songMentions } = request;
   if (passage && passageOrigin !== "subject")
@@ -143,8 +131,12 @@ export async function answerPrompt(
   const isCrisisLikely = crisis?.certainty === "medium";
   for (const { skill, score } of candidates) {
     if (isCrisisLikely && score < CONFIDENT_SCORE && !request.hasConcept("bible", "song")) break;
-    const blocks = await skill.answerRequest(request);
-    if (!blocks) continue;
+    const result = await skill.answerRequest(request);
+    if (!result) continue;
+    const { blocks, isNoMatch } = Array.isArray(result)
+      ? { blocks: result, isNoMatch: false }
+      : result;
+    const isUnmatchedSentence = isNoMatch && request.contentTokens.length > MAX_TITLE_WORDS;
     const unresolved =
       selectBlocks(blocks, "unverified").length > 0
         ? []
@@ -155,9 +147,7 @@ export async function answerPrompt(
       blocks: [
         ...unresolved.map((citation) => describeUnresolved(request, citation)),
         ...blocks,
-        ...(preface.length === 0 && isFailedSearch(request, blocks)
-          ? createSafetyAdvice(request)
-          : []),
+        ...(preface.length === 0 && isUnmatchedSentence ? createSafetyAdvice(request) : []),
       ],
       subject:
         followUp?.subject ?? findAnswerSubject(request, blocks) ?? previousAnswer?.subject ?? null,

@@ -1,6 +1,6 @@
 import { createFallbackSources } from "@worship/core/assistant/sources";
 import { beforeEach, expect, test, vi } from "vitest";
-import { createUserData } from "@/dev/assistant/prompt-file";
+import { createUserData } from "@/dev/assistant/test-library";
 import { createMemoryDatabase } from "@/dev/testing/memory-database";
 import { callAssistantProxy } from "@/lib/cloud/firebase-client";
 import { generatedContent } from "@/scripts/content/generated-content";

@@ -3,7 +3,7 @@ import { arrangeChart, type Arrangement } from "../../chart/arrange-chart";
 import { parseChart } from "../../chart/parse-chart";
 import { type Chord, formatChord, transposeChord } from "../../music/chord";
 import type { Instrument } from "../../music/instruments";
-import { formatKey, type MusicalKey } from "../../music/key";
+import { convertToMode, formatKey, type MusicalKey, transposeKey } from "../../music/key";
 import { respellChordInKey } from "../../music/respell";
 import type { AnswerBlock } from "../answer";
 import type { ChordMention } from "../language/chord-mentions";
@@ -69,4 +69,15 @@ export async function arrangeSong(
 ): Promise<Arrangement> {
   const chart = parseChart(await userData.readSongBody(song.id));
   return arrangeChart(chart, { songKey: song.key, keyOverride: formatKey(key) });
+}
+
+/** Returns the key that the request moves to: "to A", "E ma", "up 2". */
+export function findTargetKey(request: Request, origin: MusicalKey): MusicalKey | null {
+  const shift = getShiftSemitones(request);
+  const named =
+    findKeyByRole(request, "target") ??
+    request.chords.filter(({ role, key }) => role === "key" && key !== origin).at(-1)?.key;
+  if (named && (shift === 0 || named.tonic !== origin.tonic))
+    return convertToMode(named, origin.isMinor);
+  return shift === 0 ? null : transposeKey(origin, shift);
 }

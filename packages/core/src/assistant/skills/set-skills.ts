@@ -60,7 +60,6 @@ function findUnmetRequirement(request: Request): string {
 
 /** Presents `songs` as a set that can be saved, saying so when it misses the time or count. */
 export function presentSet(request: Request, songs: readonly LibrarySong[]): AnswerBlock[] {
-  if (songs.length === 0) return reportNoSong(request);
   const {
     formatPhrase,
     language,
@@ -167,6 +166,7 @@ export const proposeSet: Skill = {
     const passage = getSetPassage(request);
     const passageScores = passage ? await scoreSongsForPassage(request, passage) : undefined;
     const criteria = { ...extractSongCriteria(request), passageScores };
-    return presentSet(request, buildSet(criteria, getSetSize(request), request.userData));
+    const songs = buildSet(criteria, getSetSize(request), request.userData);
+    return songs.length > 0 ? presentSet(request, songs) : reportNoSong(request);
   },
 };

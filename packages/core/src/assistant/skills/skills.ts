@@ -1,6 +1,7 @@
 import { compareViews, correctSaying, explainLyricTerm } from "./article-skills";
 import { calculateCapo } from "./capo-skill";
-import { checkChords, showChordDiagrams, transposeProgression } from "./chord-skills";
+import { checkChords } from "./chord-check-skill";
+import { showChordDiagrams } from "./diagram-skill";
 import { planEarTraining } from "./ear-plan";
 import { adviseMusician, defineMusicTerm, suggestPractice } from "./advice-skills";
 import { acknowledgeUser, askForPassage, greetUser, referToCloud } from "./conversation-skills";
@@ -26,6 +27,7 @@ import { searchSongs } from "./song-search";
 import { findBibleStory } from "./story-skill";
 import { calculateTheory } from "./theory-skill";
 import { findPassagesByTopic } from "./topic-skills";
+import { transposeProgression } from "./transpose-skill";
 
 export const SKILLS: readonly Skill[] = [
   unresolvedReference,

@@ -81,6 +81,6 @@ export const recallSungSongs: Skill = {
           : formatPhrase("neverSung"),
       );
     });
-    return [...listSongs(request, formatPhrase("pastServices"), entries), link];
+    return listSongs(request, formatPhrase("pastServices"), entries, [link]);
   },
 };

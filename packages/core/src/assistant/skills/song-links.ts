@@ -128,10 +128,8 @@ export const findSongsForPassage: Skill = {
       .slice(0, request.quantities.songCount ?? MAX_SONG_COUNT)
       .map((song) => createSongEntry(song));
     const reference = formatReference(passage, request.language);
-    return [
-      ...listSongs(request, request.formatPhrase("songsForPassage", { reference }), entries),
-      ...linkPassages([passage]),
-    ];
+    const heading = request.formatPhrase("songsForPassage", { reference });
+    return listSongs(request, heading, entries, linkPassages([passage]));
   },
 };
 

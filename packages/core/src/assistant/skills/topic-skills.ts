@@ -185,7 +185,9 @@ export const findPassagesByTopic: Skill = {
       if (mentions.references.length > 0)
         return [...definition, ...(await listPassages(request, mentions.references))];
       if (definition.length > 0) return definition;
-      return isExplicit ? [createTextBlock(formatPhrase("noVerse"))] : null;
+      return isExplicit
+        ? { isNoMatch: true, blocks: [createTextBlock(formatPhrase("noVerse"))] }
+        : null;
     }
     // A verse that merely has all the words of a situation is no better than the theme's own.
     const describesOneVerse =
