@@ -1,3 +1,4 @@
+import { mapInTimeSlices } from "@worship/core/async/time-slicer";
 import {
   addSongToIndex,
   createSongIndex,
@@ -6,7 +7,7 @@ import {
 } from "@worship/core/search/song-index";
 import type { Song, SongSummary } from "@worship/core/songs/song";
 import { createSortKey } from "@worship/core/songs/song-list";
-import { forEachWhenIdle } from "../device/for-each-when-idle";
+import { IDLE_SCHEDULE } from "../device/idle-schedule";
 import { queryJsonItems, type TableDefinition, upsertRows } from "../storage/bulk-rows";
 import type { SqlReader, Transaction } from "../storage/database";
 
@@ -70,8 +71,10 @@ export async function loadSongIndex(reader: SqlReader, signal?: AbortSignal): Pr
       "SELECT json_array(rowid, id, searchText) AS item FROM songs WHERE rowid > ? ORDER BY rowid LIMIT ?",
       [lastRowId, INDEX_PAGE_SIZE],
     );
-    await forEachWhenIdle(page, ([, songId, searchText]) =>
-      addSongToIndex(index, songId, searchText),
+    await mapInTimeSlices(
+      page,
+      ([, songId, searchText]) => addSongToIndex(index, songId, searchText),
+      IDLE_SCHEDULE,
     );
     if (page.length < INDEX_PAGE_SIZE) return index;
     [lastRowId] = page[page.length - 1]!;

@@ -1,27 +1,46 @@
 import { yieldToEventLoop } from "./timers";
 
-const TIME_SLICE_MS = 30;
+export interface SliceSchedule {
+  /** How long a task may run before its first wait. */
+  readonly firstSliceMs: number;
+  /** Yields the thread, then resolves with the length of the next slice in milliseconds. */
+  readonly waitForNextSlice: () => Promise<number>;
+}
 
-/** Returns a function to await between the steps of a long task. It yields once per TIME_SLICE_MS. */
-export function createTimeSlicer(): () => Promise<void> {
-  let sliceStartMs = Date.now();
-  return async () => {
-    if (Date.now() - sliceStartMs < TIME_SLICE_MS) return;
+const FOREGROUND_SLICE_MS = 30;
+
+/** For a task that the user is waiting for. */
+const FOREGROUND_SCHEDULE: SliceSchedule = {
+  firstSliceMs: FOREGROUND_SLICE_MS,
+  waitForNextSlice: async () => {
     await yieldToEventLoop();
-    sliceStartMs = Date.now();
+    return FOREGROUND_SLICE_MS;
+  },
+};
+
+/** Returns a function to await between the steps of a long task. It yields when a slice has ended. */
+export function createTimeSlicer(
+  schedule: SliceSchedule = FOREGROUND_SCHEDULE,
+): () => Promise<void> {
+  let sliceEndMs = Date.now() + schedule.firstSliceMs;
+  return async () => {
+    if (Date.now() < sliceEndMs) return;
+    const sliceMs = await schedule.waitForNextSlice();
+    sliceEndMs = Date.now() + sliceMs;
   };
 }
 
-/** Maps `items` in order, and yields to the event loop between time slices. */
+/** Maps `items` in order, and yields between time slices. */
 export async function mapInTimeSlices<Input, Output>(
   items: Iterable<Input>,
   mapItem: (item: Input) => Output | Promise<Output>,
+  schedule?: SliceSchedule,
 ): Promise<Output[]> {
-  const yieldIfDue = createTimeSlicer();
+  const yieldIfDue = createTimeSlicer(schedule);
   const outputs: Output[] = [];
   for (const item of items) {
-    outputs.push(await mapItem(item));
     await yieldIfDue();
+    outputs.push(await mapItem(item));
   }
   return outputs;
 }

@@ -1,9 +1,10 @@
+import { mapInTimeSlices } from "@worship/core/async/time-slicer";
 import { afterEach, expect, test, vi } from "vitest";
-import { forEachWhenIdle } from "./for-each-when-idle";
+import { IDLE_SCHEDULE } from "./idle-schedule";
 
 afterEach(() => {
   vi.unstubAllGlobals();
-  vi.restoreAllMocks();
+  vi.useRealTimers();
 });
 
 test.each([
@@ -11,22 +12,20 @@ test.each([
   [5, [5, 5]],
   [50, [8, 2]],
 ])("with %i ms idle, ten items of 1 ms run in slices of %j", async (idleMs, expected) => {
+  vi.useFakeTimers({ toFake: ["Date"] });
   const sliceLengths = [];
-  let nowMs = 0;
-  vi.spyOn(performance, "now").mockImplementation(() => nowMs);
   vi.stubGlobal("requestIdleCallback", (callback) => {
     sliceLengths.push(0);
     callback({ timeRemaining: () => idleMs });
   });
-  await forEachWhenIdle(Array(10).fill(1), (durationMs) => {
-    nowMs += durationMs;
+  const processItem = (durationMs) => {
+    vi.setSystemTime(Date.now() + durationMs);
     sliceLengths[sliceLengths.length - 1]++;
-  });
+  };
+  await mapInTimeSlices(Array(10).fill(1), processItem, IDLE_SCHEDULE);
   expect(sliceLengths).toEqual(expected);
 });
 
-test("without requestIdleCallback, every item is processed in order", async () => {
-  const processedItems = [];
-  await forEachWhenIdle([1, 2, 3], (item) => processedItems.push(item));
-  expect(processedItems).toEqual([1, 2, 3]);
+test("without requestIdleCallback, every item is mapped in order", async () => {
+  expect(await mapInTimeSlices([1, 2, 3], String, IDLE_SCHEDULE)).toEqual(["1", "2", "3"]);
 });

@@ -1,3 +1,5 @@
+import type { SliceSchedule } from "@worship/core/async/time-slicer";
+
 /** A slice runs after this delay even if the thread is still busy. */
 const IDLE_TIMEOUT_MS = 200;
 const MIN_SLICE_MS = 2;
@@ -16,17 +18,9 @@ function waitUntilIdle(): Promise<number> {
   });
 }
 
-/** Processes `items` in order, in slices short enough to delay neither a tap nor a frame. */
-export async function forEachWhenIdle<Item>(
-  items: readonly Item[],
-  processItem: (item: Item) => void,
-): Promise<void> {
-  let sliceEndMs = -Infinity;
-  for (const item of items) {
-    if (performance.now() >= sliceEndMs) {
-      const idleMs = await waitUntilIdle();
-      sliceEndMs = performance.now() + Math.min(Math.max(idleMs, MIN_SLICE_MS), MAX_SLICE_MS);
-    }
-    processItem(item);
-  }
-}
+/** For background work: slices in idle time, short enough to delay neither a tap nor a frame. */
+export const IDLE_SCHEDULE: SliceSchedule = {
+  firstSliceMs: 0,
+  waitForNextSlice: async () =>
+    Math.min(Math.max(await waitUntilIdle(), MIN_SLICE_MS), MAX_SLICE_MS),
+};
