@@ -15,9 +15,11 @@ async function insertRows<Row>(
   rows: readonly Row[],
   conflictClause: string,
 ): Promise<void> {
+  // Without MATERIALIZED, SQLite would print and parse the JSON of a row again for each column.
   const sql = `
+    WITH jsonRows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
     INSERT INTO ${table.name} (${table.columns.map((column) => `"${column}"`).join()})
-    SELECT ${table.columns.map((column) => `value ->> '${column}'`).join()} FROM json_each(?) WHERE true
+    SELECT ${table.columns.map((column) => `value ->> '${column}'`).join()} FROM jsonRows WHERE true
     ${conflictClause}`;
   for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
     await transaction.run(sql, [JSON.stringify(rows.slice(offset, offset + ROWS_PER_STATEMENT))]);

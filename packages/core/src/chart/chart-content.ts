@@ -13,12 +13,15 @@ export function getDirectiveValue(chart: Pick<Chart, "directives">, name: string
   return getDirectiveValues(chart, name)[0] ?? null;
 }
 
+/** Skips single spaces, because Hermes is slow at each replacement. */
+const IRREGULAR_SPACE_PATTERN = /\s\s+|[^\S ]/g;
+
 /** Returns a line's words without chords or padding, with split syllables ("Ome - ga") joined. */
 export function getLyricText(segments: readonly ChartSegment[]): string {
   return segments
     .map(({ lyric }) => lyric)
     .join("")
-    .replace(/\s+/g, " ")
+    .replace(IRREGULAR_SPACE_PATTERN, " ")
     .replace(/([A-Za-zÀ-ÿ]) - (?=[a-zß-ÿ])/g, "$1")
     .trim();
 }
