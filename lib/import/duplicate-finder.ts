@@ -1,3 +1,4 @@
+import { mapInTimeSlices } from "@worship/core/async/time-slicer";
 import { createDuplicateIndex, type DuplicateMatch } from "@worship/core/import/duplicates";
 import type { SongFields } from "@worship/core/songs/song";
 import { getSongs, listSongSummaries } from "../songs/song-repository";
@@ -11,7 +12,7 @@ type IdentifiedFields = SongFields & { readonly id: string };
 export type DuplicateFinder = (
   song: IdentifiedFields,
   fileId: string,
-) => DuplicateMatch<IdentifiedFields> | null;
+) => Promise<DuplicateMatch<IdentifiedFields> | null>;
 
 /**
  * Returns a finder over the library, the drafts under review and the songs that it is asked about.
@@ -20,7 +21,7 @@ export type DuplicateFinder = (
 export async function loadDuplicateFinder(reader: SqlReader): Promise<DuplicateFinder> {
   const index = createDuplicateIndex<IdentifiedFields>([]);
   for (const songIds of splitIntoPages((await listSongSummaries(reader)).map(({ id }) => id))) {
-    (await getSongs(reader, songIds)).forEach(index.add);
+    await mapInTimeSlices(await getSongs(reader, songIds), index.add);
   }
   const [interruptedJob] = await reader.query<{ fileId: string }>(
     "SELECT fileId FROM importJobs WHERE status = 'parsing'",
@@ -34,8 +35,8 @@ export async function loadDuplicateFinder(reader: SqlReader): Promise<DuplicateF
     }
   }
 
-  return (song, fileId) => {
-    if (fileId !== currentFile.id) currentFile.songs.splice(0).forEach(index.add);
+  return async (song, fileId) => {
+    if (fileId !== currentFile.id) await mapInTimeSlices(currentFile.songs.splice(0), index.add);
     currentFile.id = fileId;
     const match = index.find(song);
     if (!match) currentFile.songs.push(song);

@@ -59,18 +59,18 @@ async function createSource(storage: ImportStorage, file: ImportFile): Promise<I
     : { name: file.name, readBytes: () => readFileBytes(storage, file) };
 }
 
-function createJobs(
+async function createJobs(
   result: ImportResult,
   fileId: string,
   findDuplicate: DuplicateFinder,
-): NewJob[] {
+): Promise<NewJob[]> {
   if (result.type === "companion") return [];
   const job = { id: randomUUID(), fileId, fileName: result.name };
   if (result.type === "failure")
     return [{ ...job, status: "failed", error: result.code, errorDetail: result.detail }];
   const { draft } = result;
   const fields = getProposedFields(draft);
-  const duplicate = findDuplicate({ ...fields, id: job.id }, fileId);
+  const duplicate = await findDuplicate({ ...fields, id: job.id }, fileId);
   return [
     {
       ...job,
@@ -131,7 +131,7 @@ async function importSongFiles(
     fileIndex = result.sourceIndex;
     const file = files[fileIndex]!;
     if (resultCount > (file.resultCount ?? Infinity))
-      jobs.push(...createJobs(result, file.id, findDuplicate));
+      jobs.push(...(await createJobs(result, file.id, findDuplicate)));
     if (jobs.length >= PAGE_SIZE || Date.now() - flushedAtMs > FLUSH_INTERVAL_MS) await flushJobs();
   }
   if (signal.aborted) return;

@@ -68,6 +68,7 @@ export function createDuplicateIndex<Entry extends SongFields>(
   }
 
   function find(fields: SongFields): DuplicateMatch<Entry> | null {
+    if (songsByText.size === 0) return null;
     const identicalSong = songsByText.get(printSong(fields));
     if (identicalSong) return { song: identicalSong, isIdentical: true };
     const candidates = new Set(
