@@ -1,4 +1,4 @@
-import { beforeEach, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { printSong } from "@worship/core/songs/song-chart";
 import { createMemoryDatabase } from "@/dev/testing/memory-database";
 import { createTestSong } from "@/dev/testing/sample-songs";
@@ -8,6 +8,7 @@ import { countJobs, getReviewJobs, listJobIds, listJobs } from "./job-repository
 import { processQueue } from "./process-queue";
 import { queueSources } from "./queue-sources";
 import { correctDrafts, saveDrafts, saveReviewedDraft } from "./save-drafts";
+import { PAGE_SIZE } from "./split-into-pages";
 
 vi.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
 
@@ -23,6 +24,8 @@ beforeEach(async () => {
   storage = { database, mediaStore: null };
 });
 
+afterEach(() => vi.useRealTimers());
+
 function createFile(name, text) {
   return { name, byteCount: null, readBytes: async () => new TextEncoder().encode(text) };
 }
@@ -37,7 +40,9 @@ async function importFiles(...files) {
 }
 
 test("an interrupted import resumes without repeating or losing a song", async () => {
-  const songs = Array.from({ length: 450 }, (_, index) =>
+  // With a fixed clock, the second write is the first full page.
+  vi.useFakeTimers({ toFake: ["Date"] });
+  const songs = Array.from({ length: PAGE_SIZE + 10 }, (_, index) =>
     createTestSong({ title: `Song ${index}` }),
   );
   await queueSources(storage, [createFile("empty.txt", ""), createSongFile(...songs)], signal);
@@ -46,7 +51,7 @@ test("an interrupted import resumes without repeating or losing a song", async (
   const unsubscribe = database.subscribe(() => ++writeCount === 2 && controller.abort());
   await processQueue({ ...storage, readers, signal: controller.signal });
   unsubscribe();
-  expect((await countJobs(database)).pending).toBeGreaterThan(0);
+  expect(await countJobs(database)).toMatchObject({ pending: 1, clean: PAGE_SIZE - 1 });
 
   await importFiles();
   const titles = (await listJobs(database, null, 1000)).map(
@@ -60,6 +65,14 @@ test("an oversized file fails without being read", async () => {
   await importFiles({ name: "huge.zip", byteCount: 2 ** 31, readBytes });
   expect(await listJobs(database, null, 10)).toMatchObject([{ error: "file-too-large" }]);
   expect(readBytes).not.toHaveBeenCalled();
+});
+
+test("a failed write returns only the sources that are not stored", async () => {
+  const largeFile = { name: "a.jpg", byteCount: null, readBytes: async () => new Uint8Array(5e6) };
+  const pastedText = { name: "Pasted text", text: "Amazing grace" };
+  storage.mediaStore = { put: async () => undefined };
+  database.subscribe(() => vi.spyOn(database, "write").mockRejectedValue(new Error("SQLITE_FULL")));
+  expect(await queueSources(storage, [largeFile, pastedText], signal)).toEqual([pastedText]);
 });
 
 test("a file's copy is deleted once it has been read", async () => {
@@ -77,6 +90,11 @@ test.each([
   await saveDrafts(storage, "duplicate", action);
   expect(await listSongSummaries(database)).toHaveLength(expectedCount);
   expect((await getSong(database, "song-1")).tempo).toBe(expectedTempo);
+});
+
+test("songs of one file are not duplicates of each other", async () => {
+  await importFiles(createSongFile(createTestSong(), createTestSong()));
+  expect(await countJobs(database)).toMatchObject({ clean: 2, duplicate: 0 });
 });
 
 test("a draft is no longer a duplicate once its original is discarded", async () => {

@@ -83,37 +83,46 @@ function saveEntries(database: Database, entries: readonly QueueEntry[]): Promis
   });
 }
 
-/** Stores a copy of each source with a queued job, so that the import survives a restart. */
+/** A source that cannot be read gives a failed job. */
+async function createEntry(
+  source: SelectedSource,
+  batchId: string,
+  mediaStore: MediaStore | null,
+): Promise<QueueEntry> {
+  const id = randomUUID();
+  const job = { id, fileId: id, fileName: source.name };
+  try {
+    const file = await readSource(source, id, batchId, mediaStore);
+    return { job: { ...job, status: "queued", resultCount: 0 }, file };
+  } catch (error) {
+    const errorCode = error instanceof ImportError ? error.code : "unreadable-file";
+    return { job: { ...job, status: "failed", error: errorCode }, file: null };
+  }
+}
+
+/**
+ * Stores a copy of each source with a queued job, so that the import survives a restart. When a
+ * write fails, it stops and returns the sources that are not stored.
+ */
 export async function queueSources(
   { database, mediaStore }: ImportStorage,
   sources: readonly SelectedSource[],
   signal: AbortSignal,
-): Promise<void> {
+): Promise<SelectedSource[]> {
   const batchId = randomUUID();
   const entries: QueueEntry[] = [];
-  let byteCount = 0;
-  for (const source of sources) {
-    if (signal.aborted) return;
-    const id = randomUUID();
-    const job = { id, fileId: id, fileName: source.name };
+  let storedCount = 0;
+  for (const [index, source] of sources.entries()) {
+    entries.push(await createEntry(source, batchId, mediaStore));
+    if (signal.aborted) break;
+    const byteCount = entries.reduce((sum, { file }) => sum + (file?.bytes.length ?? 0), 0);
+    if (byteCount <= MAX_TRANSACTION_BYTES && index < sources.length - 1) continue;
     try {
-      const file = await readSource(source, id, batchId, mediaStore);
-      entries.push({ job: { ...job, status: "queued", resultCount: 0 }, file });
-      byteCount += file.bytes?.length ?? 0;
-    } catch (error) {
-      entries.push({
-        job: {
-          ...job,
-          status: "failed",
-          error: error instanceof ImportError ? error.code : "unreadable-file",
-        },
-        file: null,
-      });
-    }
-    if (byteCount > MAX_TRANSACTION_BYTES) {
       await saveEntries(database, entries.splice(0));
-      byteCount = 0;
+    } catch {
+      return sources.slice(storedCount);
     }
+    storedCount = index + 1;
   }
-  if (!signal.aborted) await saveEntries(database, entries);
+  return [];
 }

@@ -1,7 +1,9 @@
 import { type ColorRole, PRESSED_SCALES, RADII, SIZES, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
+import { Spinner } from "../states/Spinner";
 import { Icon, type IconName } from "../text/Icon";
 import { Text } from "../text/Text";
+import { VoiceOverAnnouncement } from "../text/VoiceOverAnnouncement";
 import { createThemedStyles } from "../theme/use-theme";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -11,6 +13,8 @@ interface ButtonProps extends Omit<TouchableProps, "children"> {
   readonly label: string;
   readonly variant?: ButtonVariant;
   readonly icon?: IconName;
+  /** Shows a spinner and ignores presses. Unlike `disabled`, it keeps `label` readable. */
+  readonly isBusy?: boolean;
 }
 
 const LABEL_COLORS: Record<ButtonVariant, ColorRole> = {
@@ -25,6 +29,8 @@ export function Button({
   label,
   variant = "filled",
   icon,
+  isBusy,
+  onPress,
   style,
   ...props
 }: ButtonProps): ReactNode {
@@ -32,13 +38,17 @@ export function Button({
   return (
     <Touchable
       {...props}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
       pressedScale={PRESSED_SCALES.button}
       style={[styles.button, styles[variant], style]}
     >
-      {icon && <Icon name={icon} size={20} color={LABEL_COLORS[variant]} />}
+      {isBusy && <Spinner color={LABEL_COLORS[variant]} />}
+      {icon && !isBusy && <Icon name={icon} size={20} color={LABEL_COLORS[variant]} />}
       <Text variant="button" color={LABEL_COLORS[variant]} style={styles.label}>
         {label}
       </Text>
+      {isBusy && <VoiceOverAnnouncement speaksOnMount text={label} />}
     </Touchable>
   );
 }

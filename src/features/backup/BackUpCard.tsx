@@ -1,5 +1,7 @@
+import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useMutation } from "@tanstack/react-query";
+import { BackupError } from "@worship/core/backup/backup-error";
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -28,7 +30,10 @@ export function BackUpCard(): ReactNode {
     scope: { id: "backup" },
     mutationFn: async (passphrase: string | null) => {
       if (provider && !(await provider.hasAccess()) && !(await provider.requestAccess())) {
-        throw new Error(`Access to media store "${provider.id}" was declined`);
+        throw new BackupError(
+          "access-declined",
+          `Access to media store "${provider.id}" was declined`,
+        );
       }
       await runBackup(database, { store: provider?.store ?? null, passphrase });
     },
@@ -38,6 +43,9 @@ export function BackUpCard(): ReactNode {
     else if (storedPassphrase) backup.mutate(storedPassphrase);
     else setIsPassphraseSheetOpen(true);
   };
+  const failureMessage = provider
+    ? msg`The backup was not saved. Check the free space and the folder, then try again.`
+    : msg`The backup was not made. Check the free space, then try again.`;
 
   return (
     <Card style={styles.card}>
@@ -50,8 +58,8 @@ export function BackUpCard(): ReactNode {
       >{t`One file holds your songs, setlists, notes, plans, chats, progress and settings.`}</Text>
       <Button
         icon="cloud-upload-outline"
-        label={backup.isPending ? t`Backing up` : t`Back up now`}
-        disabled={backup.isPending}
+        label={backup.isPending ? t`Backing up…` : t`Back up now`}
+        isBusy={backup.isPending}
         onPress={startBackup}
       />
       {backup.isSuccess && (
@@ -64,7 +72,9 @@ export function BackUpCard(): ReactNode {
           }
         />
       )}
-      {backup.error && <Notice tone="error" message={t(describeBackupError(backup.error))} />}
+      {backup.error && (
+        <Notice tone="error" message={t(describeBackupError(backup.error, failureMessage))} />
+      )}
       {isPassphraseSheetOpen && (
         <PassphraseSheet onSaved={backup.mutate} onClose={() => setIsPassphraseSheetOpen(false)} />
       )}

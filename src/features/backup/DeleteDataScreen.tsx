@@ -54,8 +54,8 @@ export function DeleteDataScreen(): ReactNode {
         <Button
           variant="destructive"
           icon="trash-can-outline"
-          label={t`Delete everything`}
-          disabled={deletion.isPending}
+          label={deletion.isPending ? t`Deleting…` : t`Delete everything`}
+          isBusy={deletion.isPending}
           onPress={() => setIsDialogOpen(true)}
         />
       </ScrollContent>

@@ -18,7 +18,7 @@ export function ExportDataButton({ database }: { database: Database }): ReactNod
       variant="tonal"
       icon="export-variant"
       label={t`Export my data`}
-      disabled={dataExport.isPending}
+      isBusy={dataExport.isPending}
       onPress={() => dataExport.mutate()}
     />
   );

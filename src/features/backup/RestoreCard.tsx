@@ -7,10 +7,10 @@ import { type PickedFile, pickFiles } from "@/lib/device/pick-files";
 import { formatDate } from "@/lib/i18n/format-date";
 import type { MediaStoreProvider } from "@/lib/media/media-store";
 import { useMediaStoreProvider } from "@/lib/media/use-media-store";
+import { Button } from "@/src/components/controls/Button";
 import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Notice } from "@/src/components/states/Notice";
-import { describeBackupError } from "./backup-error-messages";
 import { useBackupSettings } from "./use-backup-settings";
 import { useRestoreFile } from "./use-restore-file";
 
@@ -42,9 +42,11 @@ export function RestoreCard(): ReactNode {
     mutationFn: () => pickFiles({ multiple: false }),
     onSuccess: ([file = null]) => useRestoreFile.setState({ file }),
   });
-  const error = filePicker.error ?? storedBackups.error;
   return (
     <Card>
+      {filePicker.isError && (
+        <Notice tone="error" message={t`The file picker could not be opened. Try again.`} />
+      )}
       <ListRow
         icon="folder-open-outline"
         title={t`Choose a backup file`}
@@ -62,7 +64,15 @@ export function RestoreCard(): ReactNode {
           />
         );
       })}
-      {error && <Notice tone="error" message={t(describeBackupError(error))} />}
+      {storedBackups.isError && (
+        <Notice tone="error" message={t`The backups in your folder could not be listed.`}>
+          <Button
+            variant="outlined"
+            label={t`Try again`}
+            onPress={() => void storedBackups.refetch()}
+          />
+        </Notice>
+      )}
     </Card>
   );
 }

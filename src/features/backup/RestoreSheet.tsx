@@ -1,4 +1,4 @@
-import { plural } from "@lingui/core/macro";
+import { msg, plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { BackupError } from "@worship/core/backup/backup-error";
 import { type ReactNode, useState } from "react";
@@ -13,6 +13,9 @@ import { Notice } from "@/src/components/states/Notice";
 import { describeBackupError } from "./backup-error-messages";
 import { BackupSummary } from "./BackupSummary";
 import { useOpenBackup, useRestoreBackup } from "./use-restore";
+
+const READ_FAILURE_MESSAGE = msg`The file could not be read. Check that it is on this device, then try again.`;
+const WRITE_FAILURE_MESSAGE = msg`Nothing was restored, and your library is unchanged. Check the free space, then try again.`;
 
 /** Shows what is inside `file`, and merges it into the library when the user confirms. */
 export function RestoreSheet({
@@ -61,7 +64,12 @@ export function RestoreSheet({
         {...sheetProps}
         footer={<Button label={t`Restore`} onPress={() => restore.mutate(backup)} />}
       >
-        {restore.error && <Notice tone="error" message={t(describeBackupError(restore.error))} />}
+        {restore.error && (
+          <Notice
+            tone="error"
+            message={t(describeBackupError(restore.error, WRITE_FAILURE_MESSAGE))}
+          />
+        )}
         {invalidRecordCount > 0 && (
           <Notice
             tone="error"
@@ -79,10 +87,15 @@ export function RestoreSheet({
     );
   }
   const errorCode = opening.error instanceof BackupError ? opening.error.code : null;
-  const errorMessage = t(describeBackupError(opening.error));
+  const errorMessage = t(describeBackupError(opening.error, READ_FAILURE_MESSAGE));
   if (errorCode !== "passphrase-required" && errorCode !== "wrong-passphrase")
     return (
-      <Sheet {...sheetProps}>
+      <Sheet
+        {...sheetProps}
+        footer={
+          errorCode === null && <Button label={t`Try again`} onPress={() => opening.mutate(null)} />
+        }
+      >
         <Notice tone="error" message={errorMessage} />
       </Sheet>
     );

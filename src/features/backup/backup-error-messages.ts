@@ -10,11 +10,14 @@ const ERROR_MESSAGES: Record<BackupErrorCode, MessageDescriptor> = {
   "newer-format": msg`This backup was made by a newer version. Update the app, then restore it.`,
   "passphrase-required": msg`This backup is protected. Enter its passphrase.`,
   "wrong-passphrase": msg`That is not this backup's passphrase. Nothing was changed.`,
+  "access-declined": msg`No folder was chosen, so nothing was backed up. Try again and choose one.`,
   "not-verified": msg`The backup could not be read back. Choose another folder and try again.`,
 };
 
-export function describeBackupError(error: Error): MessageDescriptor {
-  return error instanceof BackupError
-    ? ERROR_MESSAGES[error.code]
-    : msg`That did not finish, and your library is unchanged. Check the free space and the folder, then try again.`;
+/** Returns the message for a BackupError, and `fallbackMessage` for a failure of the device. */
+export function describeBackupError(
+  error: Error,
+  fallbackMessage: MessageDescriptor,
+): MessageDescriptor {
+  return error instanceof BackupError ? ERROR_MESSAGES[error.code] : fallbackMessage;
 }

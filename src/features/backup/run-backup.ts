@@ -42,6 +42,11 @@ async function hasUserData(database: Database): Promise<boolean> {
   return rows.length > 0;
 }
 
+async function removeExpiredBackups(store: MediaStore, deviceId: string): Promise<void> {
+  const names = listExpiredBackups(await store.list(), deviceId);
+  await Promise.all(names.map((name) => store.remove(name)));
+}
+
 /** Backs up once per calendar day, when that needs no question, and removes surplus daily backups. */
 export async function runDailyBackup(
   database: Database,
@@ -59,5 +64,6 @@ export async function runDailyBackup(
   const deviceId = settings.deviceId ?? randomUUID().slice(0, DEVICE_ID_LENGTH);
   useBackupSettings.setState({ deviceId });
   await runBackup(database, { store, passphrase, deviceId });
-  for (const name of listExpiredBackups(await store.list(), deviceId)) await store.remove(name);
+  // The backup has succeeded, and the next daily backup retries a failed removal.
+  await removeExpiredBackups(store, deviceId).catch(() => undefined);
 }

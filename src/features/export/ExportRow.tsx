@@ -1,7 +1,10 @@
-import { type ReactNode, useState } from "react";
+import { useLingui } from "@lingui/react/macro";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
 import { ListRow, type ListRowProps } from "@/src/components/layout/ListRow";
+import { Notice } from "@/src/components/states/Notice";
 import { Spinner } from "@/src/components/states/Spinner";
-import { type ExportAction, runExport } from "./run-export";
+import { EXPORT_FAILURE_MESSAGE, type ExportAction, runExport } from "./run-export";
 
 interface ExportRowProps extends Pick<ListRowProps, "icon" | "title" | "subtitle"> {
   readonly action: ExportAction;
@@ -10,20 +13,23 @@ interface ExportRowProps extends Pick<ListRowProps, "icon" | "title" | "subtitle
 
 /** Its sheet stays open during `action`, because iOS cannot present from a modal that is closing. */
 export function ExportRow({ action, onExported, ...rowProps }: ExportRowProps): ReactNode {
-  const [isExporting, setIsExporting] = useState(false);
-  const startExport = async (): Promise<void> => {
-    setIsExporting(true);
-    const hasSucceeded = await runExport(action);
-    setIsExporting(false);
-    if (hasSucceeded) onExported();
-  };
+  const { t } = useLingui();
+  const fileExport = useMutation({
+    mutationFn: () => runExport(action),
+    onSuccess: () => onExported(),
+  });
   return (
-    <ListRow
-      {...rowProps}
-      aria-busy={isExporting}
-      disabled={isExporting}
-      trailing={isExporting && <Spinner />}
-      onPress={() => void startExport()}
-    />
+    <>
+      {fileExport.isError && (
+        <Notice tone="error" message={`${rowProps.title}: ${t(EXPORT_FAILURE_MESSAGE)}`} />
+      )}
+      <ListRow
+        {...rowProps}
+        aria-busy={fileExport.isPending}
+        disabled={fileExport.isPending}
+        trailing={fileExport.isPending && <Spinner />}
+        onPress={() => fileExport.mutate()}
+      />
+    </>
   );
 }

@@ -5,20 +5,16 @@ import { showToast } from "@/src/components/overlays/toast";
 
 export type ExportAction = (actions: typeof import("./export-actions")) => Promise<void>;
 
-/** Loads the export code and runs `action`. On failure it shows a toast and resolves with false. */
-export async function runExport(action: ExportAction): Promise<boolean> {
-  try {
-    await action(await import("./export-actions"));
-    return true;
-  } catch {
-    showToast(
-      i18n._(msg`The file could not be made. Check that there is free space, then try again.`),
-    );
-    return false;
-  }
+export const EXPORT_FAILURE_MESSAGE = msg`The file could not be made. Check that there is free space, then try again.`;
+
+/** Loads the export code and runs `action`. */
+export async function runExport(action: ExportAction): Promise<void> {
+  await action(await import("./export-actions"));
 }
 
-/** Opens the share sheet with the service's set file. Never rejects. */
-export async function shareSetFile(plan: ServicePlan): Promise<void> {
-  await runExport(({ exportSetFile }) => exportSetFile(plan));
+/** Opens the share sheet with the service's set file. Shows a toast instead of rejecting. */
+export function shareSetFile(plan: ServicePlan): Promise<void> {
+  return runExport(({ exportSetFile }) => exportSetFile(plan)).catch(() =>
+    showToast(i18n._(EXPORT_FAILURE_MESSAGE)),
+  );
 }

@@ -11,7 +11,7 @@ export function AddHymnalButton(): ReactNode {
       variant="tonal"
       icon="book-music-outline"
       label={addition.isPending ? t`Adding hymns…` : t`Add public-domain hymnal`}
-      disabled={addition.isPending}
+      isBusy={addition.isPending}
       onPress={() => addition.mutate()}
     />
   );

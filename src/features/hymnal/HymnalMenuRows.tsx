@@ -5,9 +5,10 @@ import { bundledContent } from "@/lib/content/bundled-content";
 import { getHymnalStatus } from "@/lib/hymnal/hymnal-commands";
 import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { Button } from "@/src/components/controls/Button";
-import { Notice } from "@/src/components/states/Notice";
 import { ListRow } from "@/src/components/layout/ListRow";
 import type { SlotProps } from "@/src/components/slots/FeatureSlot";
+import { Notice } from "@/src/components/states/Notice";
+import { Spinner } from "@/src/components/states/Spinner";
 import { RemoveHymnalRow } from "./RemoveHymnalRow";
 import { useAddHymnal } from "./use-add-hymnal";
 
@@ -29,6 +30,7 @@ export function HymnalMenuRows({ closeMenu }: SlotProps["libraryMenu"]): ReactNo
         icon="book-music-outline"
         title={t`Public-domain hymnal`}
         subtitle={t`Checking your library…`}
+        trailing={<Spinner />}
       />
     );
   if (statusQuery.isError)
@@ -44,6 +46,9 @@ export function HymnalMenuRows({ closeMenu }: SlotProps["libraryMenu"]): ReactNo
 
   const status = statusQuery.data;
   const { missingCount } = status;
+  const addHymns = (): void => {
+    if (!addition.isPending) addition.mutate(undefined, { onSuccess: closeMenu });
+  };
   return (
     <>
       {missingCount > 0 && (
@@ -51,8 +56,9 @@ export function HymnalMenuRows({ closeMenu }: SlotProps["libraryMenu"]): ReactNo
           icon="book-music-outline"
           title={addition.isPending ? t`Adding hymns…` : t`Add public-domain hymnal`}
           subtitle={t`${plural(missingCount, { one: "# English hymn with chords", other: "# English hymns with chords" })}`}
-          disabled={addition.isPending}
-          onPress={() => addition.mutate(undefined, { onSuccess: closeMenu })}
+          aria-busy={addition.isPending}
+          trailing={addition.isPending && <Spinner />}
+          onPress={addHymns}
         />
       )}
       {status.removableIds.length > 0 && <RemoveHymnalRow status={status} onRemoved={closeMenu} />}

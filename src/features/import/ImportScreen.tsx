@@ -3,7 +3,7 @@ import { MAX_IMPORT_FILE_COUNT } from "@worship/core/import/import-limits";
 import { MAX_WIDTHS, SPACING } from "@worship/tokens";
 import { router } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { countJobs } from "@/lib/import/job-repository";
 import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { IconButton } from "@/src/components/controls/IconButton";
@@ -89,7 +89,13 @@ export function ImportScreen(): ReactNode {
               </>
             ) : (
               <>
-                <View style={styles.block}>{sourceButtons}</View>
+                <ScrollView
+                  bounces={false}
+                  style={styles.sources}
+                  contentContainerStyle={styles.block}
+                >
+                  {sourceButtons}
+                </ScrollView>
                 {isBusy ? (
                   <Skeleton />
                 ) : (
@@ -124,6 +130,8 @@ export function ImportScreen(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   column: { flex: 1, width: "100%", maxWidth: MAX_WIDTHS.content, alignSelf: "center" },
   list: { flex: 1 },
+  // With large text, a notice below the buttons can be taller than the screen.
+  sources: { flexGrow: 0, flexShrink: 0, maxHeight: "100%" },
   block: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   bar: { paddingVertical: SPACING.md, borderTopWidth: 1, borderTopColor: colors.divider },
 }));

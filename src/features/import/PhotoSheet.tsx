@@ -1,20 +1,14 @@
 import { useLingui } from "@lingui/react/macro";
+import { useMutation } from "@tanstack/react-query";
+import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
-import {
-  type CropArea,
-  cropPhoto,
-  type Photo,
-  pickPhoto,
-  rotatePhoto,
-} from "@/lib/import/pick-photo";
+import { StyleSheet, View } from "react-native";
+import { type CropArea, cropPhoto, type Photo, rotatePhoto } from "@/lib/import/pick-photo";
 import { Button } from "@/src/components/controls/Button";
-import { ListRow } from "@/src/components/layout/ListRow";
 import { Sheet } from "@/src/components/overlays/Sheet";
-import { showToast } from "@/src/components/overlays/toast";
-import { PermissionNotice } from "@/src/components/states/PermissionNotice";
-import { Text } from "@/src/components/text/Text";
+import { Notice } from "@/src/components/states/Notice";
 import { CropEditor } from "./CropEditor";
+import { PhotoSourceList } from "./PhotoSourceList";
 import { selectSources } from "./start-import";
 
 const WHOLE_PHOTO: CropArea = { left: 0, right: 1, top: 0, bottom: 1 };
@@ -24,45 +18,12 @@ export function PhotoSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useLingui();
   const [photo, setPhoto] = useState<Photo | null>(null);
   const [cropArea, setCropArea] = useState(WHOLE_PHOTO);
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const [isBusy, setIsBusy] = useState(false);
-
-  const runTask = (task: () => Promise<void>): void => {
-    setIsBusy(true);
-    task()
-      .catch(() => showToast(t`The photo could not be opened. Try again, or use another one.`))
-      .finally(() => setIsBusy(false));
-  };
-  const choosePhoto = async (source: "camera" | "gallery"): Promise<void> => {
-    const result = await pickPhoto(source);
-    setIsCameraDenied(result === "permission-denied");
-    if (typeof result !== "string") setPhoto(result);
-  };
+  const photoEdit = useMutation({ mutationFn: (editPhoto: () => Promise<void>) => editPhoto() });
 
   if (!photo) {
     return (
       <Sheet title={t`Scan a page`} onClose={onClose}>
-        {isCameraDenied ? (
-          <PermissionNotice
-            message={t`The camera is needed to photograph a chord sheet. Allow it in settings, or choose a photo that you already have.`}
-          />
-        ) : (
-          <Text color="textMuted">{t`Lay a printed sheet flat and fill the frame with it. The photo is read on this device.`}</Text>
-        )}
-        <View>
-          <ListRow
-            icon="camera-outline"
-            title={t`Take a photo`}
-            disabled={isBusy}
-            onPress={() => runTask(() => choosePhoto("camera"))}
-          />
-          <ListRow
-            icon="image-outline"
-            title={t`Choose a photo`}
-            disabled={isBusy}
-            onPress={() => runTask(() => choosePhoto("gallery"))}
-          />
-        </View>
+        <PhotoSourceList onPicked={setPhoto} />
       </Sheet>
     );
   }
@@ -81,15 +42,28 @@ export function PhotoSheet({ onClose }: { onClose: () => void }): ReactNode {
         variant="text"
         icon="rotate-right"
         label={t`Rotate`}
-        disabled={isBusy}
-        onPress={() => runTask(turnPhoto)}
+        disabled={photoEdit.isPending}
+        onPress={() => photoEdit.mutate(turnPhoto)}
       />
-      <Button label={t`Read the page`} disabled={isBusy} onPress={() => runTask(importPhoto)} />
+      <Button
+        label={t`Read the page`}
+        disabled={photoEdit.isPending}
+        onPress={() => photoEdit.mutate(importPhoto)}
+      />
     </>
   );
   return (
     <Sheet hasOwnList title={t`Crop to one song`} footer={footer} onClose={onClose}>
+      {photoEdit.isError && (
+        <View style={styles.notice}>
+          <Notice tone="error" message={t`Not saved. Check the free space, then try again.`} />
+        </View>
+      )}
       <CropEditor photo={photo} area={cropArea} setArea={setCropArea} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm },
+});

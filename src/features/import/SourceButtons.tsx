@@ -6,6 +6,7 @@ import { TileButtons } from "@/src/components/controls/TileButtons";
 import { showToast } from "@/src/components/overlays/toast";
 import { Notice } from "@/src/components/states/Notice";
 import { selectSources, useSelection } from "./start-import";
+import { UnsavedSourcesNotice } from "./UnsavedSourcesNotice";
 
 export function SourceButtons({
   onOpenSheet,
@@ -26,6 +27,7 @@ export function SourceButtons({
   return (
     <>
       <TileButtons buttons={buttons} />
+      <UnsavedSourcesNotice />
       {fileCount > 0 && (
         <Notice
           tone="error"

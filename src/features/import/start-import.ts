@@ -7,11 +7,17 @@ import type { SelectedSource } from "@/lib/import/queue-sources";
 interface Selection {
   /** Sources that the Import screen has not queued yet. */
   readonly sources: readonly SelectedSource[];
+  /** Sources that could not be stored. Typed text and a camera photo exist nowhere else. */
+  readonly unsavedSources: readonly SelectedSource[];
   /** The size of the latest selection when it exceeded MAX_IMPORT_FILE_COUNT, or 0. */
   readonly rejectedFileCount: number;
 }
 
-export const useSelection = create<Selection>(() => ({ sources: [], rejectedFileCount: 0 }));
+export const useSelection = create<Selection>(() => ({
+  sources: [],
+  unsavedSources: [],
+  rejectedFileCount: 0,
+}));
 
 export function selectSources(newSources: readonly SelectedSource[]): void {
   useSelection.setState(({ sources }) =>
@@ -19,6 +25,19 @@ export function selectSources(newSources: readonly SelectedSource[]): void {
       ? { rejectedFileCount: newSources.length }
       : { sources: [...sources, ...newSources], rejectedFileCount: 0 },
   );
+}
+
+export function keepUnsavedSources(sources: readonly SelectedSource[]): void {
+  useSelection.setState(({ unsavedSources }) => ({
+    unsavedSources: [...unsavedSources, ...sources],
+  }));
+}
+
+export function retryUnsavedSources(): void {
+  useSelection.setState(({ sources, unsavedSources }) => ({
+    sources: [...sources, ...unsavedSources],
+    unsavedSources: [],
+  }));
 }
 
 /** Opens the Import screen and imports `files` there: songs, archives, photos or set files. */

@@ -12,6 +12,7 @@ import type { DuplicateAction, ReviewedDraft } from "@/lib/import/save-drafts";
 import { useMediaStore } from "@/lib/media/use-media-store";
 import { invalidateTables, useDatabase } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
+import { keepUnsavedSources } from "./start-import";
 
 interface ImportActions {
   /** Queues `sources`, then reads the whole queue, including what a restart interrupted. */
@@ -63,7 +64,7 @@ function createImportActions(storage: ImportStorage): ImportActions {
       // Files are listed and stored at once, even while an earlier run is still reading.
       const queueing = loadCommands()
         .then(({ queueSources }) => queueSources(storage, sources, signal))
-        .catch(reportWriteFailure);
+        .then(keepUnsavedSources, () => keepUnsavedSources(sources));
       scheduleRun(async () => {
         await queueing;
         const { processQueue, deviceReaders } = await loadCommands();

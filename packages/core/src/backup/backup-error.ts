@@ -5,6 +5,7 @@ export type BackupErrorCode =
   | "newer-format"
   | "passphrase-required"
   | "wrong-passphrase"
+  | "access-declined"
   | "not-verified";
 
 export class BackupError extends Error {
