@@ -2,9 +2,9 @@ import { createCanvas } from "@napi-rs/canvas";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { readPdf, recognizeImage } from "./page-readers";
+import { importFiles } from "./run-import";
 import { createSamplePhoto } from "./sample-photos";
 
-const RECOGNITION_TIMEOUT_MS = 60_000;
 const SONG_CONTENT = `BT /F 18 Tf 50 700 Td (Doxology) Tj /F 10 Tf 0 -40 Td (G) Tj 42 0 Td (D7) Tj
 -42 -12 Td (Praise God from whom all blessings flow) Tj ET`;
 
@@ -45,28 +45,21 @@ test("an encrypted PDF is reported as locked", async () => {
   });
 });
 
-test(
-  "a PDF with a changed byte gives text or an error",
-  async () => {
-    const pdf = createPdf(SONG_CONTENT);
-    const property = fc.asyncProperty(fc.nat(pdf.length - 1), fc.nat(255), async (index, value) => {
-      const result = await readPdf(pdf.with(index, value)).catch((error) => error);
-      expect(result.text ?? result.message).toBeTypeOf("string");
-    });
-    await fc.assert(property, { numRuns: 12 });
-  },
-  RECOGNITION_TIMEOUT_MS,
-);
+test("a PDF with a changed byte gives a song or a failure that is no programming error", async () => {
+  const pdf = createPdf(SONG_CONTENT);
+  const property = fc.asyncProperty(fc.nat(pdf.length - 1), fc.nat(255), async (index, value) => {
+    const [{ draft, message }] = await importFiles({ "song.pdf": pdf.with(index, value) });
+    if (draft) expect(draft.fields.body).toMatch(/Praise|blessings/);
+    else expect(message).not.toMatch(/TypeError|ReferenceError|call stack/);
+  });
+  await fc.assert(property, { numRuns: 12 });
+});
 
-test(
-  "a scanned Nepali PDF is read by recognition",
-  async () => {
-    const { jpegBytes, expectedChords } = createSamplePhoto(3, 4);
-    const { text } = await readPdf(createPdf("600 0 0 800 0 0 cm /I Do", { jpegBytes }));
-    expect(text.match(/(?<=\[)[^\]]+/g)).toEqual(expectedChords);
-  },
-  RECOGNITION_TIMEOUT_MS,
-);
+test("a scanned Nepali PDF is read by recognition", async () => {
+  const { jpegBytes, expectedChords } = createSamplePhoto(3, 4);
+  const { text } = await readPdf(createPdf("600 0 0 800 0 0 cm /I Do", { jpegBytes }));
+  expect(text.match(/(?<=\[)[^\]]+/g)).toEqual(expectedChords);
+});
 
 test("a picture without text is refused", async () => {
   await expect(recognizeImage(createCanvas(300, 200).toBuffer("image/png"))).rejects.toMatchObject({

@@ -118,8 +118,10 @@ function photographPage(page: Canvas, random: () => number): Buffer {
   context.fillRect(0, 0, PAGE_WIDTH, PAGE_HEIGHT);
 
   const image = context.getImageData(0, 0, PAGE_WIDTH, PAGE_HEIGHT);
-  for (let index = 0; index < image.data.length; index++)
-    if (index % 4 !== 3) image.data[index]! += pickSigned(10);
+  // `data` is a native getter, so it is read once.
+  const { data } = image;
+  for (let index = 0; index < data.length; index++)
+    if (index % 4 !== 3) data[index]! += pickSigned(10);
   context.putImageData(image, 0, 0);
   return photo.toBuffer("image/jpeg", 80);
 }

@@ -4,7 +4,9 @@ import { expo } from "@/dev/libraries/expo";
 import { expoFileSystem, File, filesByUri } from "@/dev/libraries/expo-file-system";
 import { asyncStorage, expoSecureStore } from "@/dev/libraries/storage";
 import { createMemoryDatabase } from "@/dev/testing/memory-database";
+import { createTestSong } from "@/dev/testing/sample-songs";
 import { readSecret, writeSecret } from "../settings/secret-storage";
+import { listSongSummaries, saveSongs } from "../songs/song-repository";
 import { deleteAllData } from "./delete-all-data";
 
 vi.mock("@react-native-async-storage/async-storage", () => ({ default: asyncStorage }));
@@ -21,14 +23,35 @@ beforeEach(async () => {
   database = await createMemoryDatabase();
 });
 
-test("no setting, secret or file remains", async () => {
+test("no song remains", async () => {
+  await database.write([], (transaction) => saveSongs(transaction, [createTestSong()]));
+  await deleteAllData(database, []);
+  expect(await listSongSummaries(database)).toEqual([]);
+});
+
+test("no setting remains", async () => {
   await asyncStorage.setItem("settings/general", "{}");
-  await writeSecret("backupPassphrase", "selah");
-  new File("file:///documents/cue-videos/welcome.mp4").create();
   await deleteAllData(database, []);
   expect(await asyncStorage.getAllKeys()).toEqual([]);
+});
+
+test("no secret remains", async () => {
+  await writeSecret("backupPassphrase", "selah");
+  await deleteAllData(database, []);
   expect(await readSecret("backupPassphrase")).toBeNull();
+});
+
+test("no cue video remains", async () => {
+  new File("file:///documents/cue-videos/welcome.mp4").create();
+  await deleteAllData(database, []);
   expect(filesByUri.size).toBe(0);
+});
+
+test("only import photos are removed from a media store", async () => {
+  const names = ["import-photo-1.jpg", "library.wmbbackup", "wedding.jpg"];
+  const store = { list: async () => names, remove: vi.fn() };
+  await deleteAllData(database, [{ store, hasAccess: async () => true }]);
+  expect(store.remove.mock.calls).toEqual([["import-photo-1.jpg"]]);
 });
 
 test("a media store without access does not stop the deletion", async () => {

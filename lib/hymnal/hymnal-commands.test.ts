@@ -1,4 +1,4 @@
-import { createHymnId, getHymn } from "@worship/core/hymnal/hymnal";
+import { createHymnId, getHymn, HYMNAL_PATH } from "@worship/core/hymnal/hymnal";
 import { createSetItemFields } from "@worship/core/sets/setlist";
 import { beforeEach, describe, expect, test } from "vitest";
 import { generatedContent } from "@/scripts/content/generated-content";
@@ -10,10 +10,12 @@ import { getSong, listSongSummaries, saveSongs } from "../songs/song-repository"
 import { deleteWithUndo } from "../storage/undoable-delete";
 import { addHymnal, getHymnalStatus } from "./hymnal-commands";
 
-const HYMN_COUNT = 64;
+const HYMN_COUNT = 3;
 const FIRST_HYMN_ID = createHymnId(1);
 const SECOND_HYMN_ID = createHymnId(2);
 const EDIT_TIME = "2030-01-01T00:00:00.000Z";
+const hymns = (await generatedContent.readJson(HYMNAL_PATH)).slice(0, HYMN_COUNT);
+const content = { readJson: async () => hymns };
 let database;
 
 function saveSong(song) {
@@ -46,7 +48,7 @@ function createSetlist(setlistId, songIds) {
 }
 
 async function removeHymnal() {
-  const { removableIds } = await getHymnalStatus(database, generatedContent);
+  const { removableIds } = await getHymnalStatus(database, content);
   return deleteWithUndo(database, "songs", removableIds);
 }
 
@@ -67,14 +69,19 @@ test.each(["other-song", createHymnId(999)])("the id %s resolves to no hymn", as
   expect(await getHymn(generatedContent, songId)).toBeNull();
 });
 
+test("every bundled hymn is removable after it is added", async () => {
+  await addHymnal(database, generatedContent);
+  expect((await getHymnalStatus(database, generatedContent)).removableIds).toHaveLength(64);
+});
+
 test("concurrent additions save each hymn once", async () => {
-  const additions = [addHymnal(database, generatedContent), addHymnal(database, generatedContent)];
+  const additions = [addHymnal(database, content), addHymnal(database, content)];
   expect((await Promise.all(additions)).sort()).toEqual([0, HYMN_COUNT]);
 });
 
 describe("after the hymnal is added", () => {
   beforeEach(async () => {
-    await addHymnal(database, generatedContent);
+    await addHymnal(database, content);
   });
 
   test("the library holds every hymn", async () => {
@@ -82,18 +89,18 @@ describe("after the hymnal is added", () => {
   });
 
   test("adding again adds nothing", async () => {
-    expect(await addHymnal(database, generatedContent)).toBe(0);
+    expect(await addHymnal(database, content)).toBe(0);
   });
 
   test("adding again keeps an edit", async () => {
     await editSong(FIRST_HYMN_ID, { body: "[G]Edited" });
-    await addHymnal(database, generatedContent);
+    await addHymnal(database, content);
     expect(await getSong(database, FIRST_HYMN_ID)).toMatchObject({ body: "[G]Edited" });
   });
 
   test("adding again restores only a deleted hymn", async () => {
     await deleteWithUndo(database, "songs", FIRST_HYMN_ID);
-    expect(await addHymnal(database, generatedContent)).toBe(1);
+    expect(await addHymnal(database, content)).toBe(1);
   });
 
   test("removal keeps the user's own songs", async () => {
@@ -114,14 +121,14 @@ describe("after the hymnal is added", () => {
 
   test("saving a hymn unchanged is not an edit", async () => {
     await editSong(FIRST_HYMN_ID, {});
-    expect(await getHymnalStatus(database, generatedContent)).toMatchObject({ editedCount: 0 });
+    expect(await getHymnalStatus(database, content)).toMatchObject({ editedCount: 0 });
   });
 
   test("the status counts each setlist that would lose a hymn once", async () => {
     await editSong(FIRST_HYMN_ID, { tempo: 50 });
     await createSetlist("edited-only", [FIRST_HYMN_ID]);
     await createSetlist("two-removable", [SECOND_HYMN_ID, createHymnId(3)]);
-    expect(await getHymnalStatus(database, generatedContent)).toMatchObject({ setlistCount: 1 });
+    expect(await getHymnalStatus(database, content)).toMatchObject({ setlistCount: 1 });
   });
 
   test("undoing the removal restores set items", async () => {

@@ -3,6 +3,7 @@ import { gunzipSync } from "node:zlib";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { createLargeBackupContent } from "@/dev/testing/large-backup";
+import { computeChecksum } from "@/dev/testing/node-checksum";
 import { BACKUP_SIGNATURE, createBackupFileName, listExpiredBackups } from "./backup-files";
 import { decodeBackup } from "./decode-backup";
 import { encodeBackup } from "./encode-backup";
@@ -19,7 +20,7 @@ const encryptedBytes = await encodeBackup(CONTENT, {
   getRandomBytes: randomBytes,
 });
 
-test("any text survives encoding and decoding", async () => {
+test("any text round-trips", async () => {
   await fc.assert(
     fc.asyncProperty(fc.string({ unit: "binary" }), async (title) => {
       const content = { ...CONTENT, tables: { songs: [{ title }] } };
@@ -38,20 +39,15 @@ test.each([0, Infinity])(
   },
 );
 
-test("an uncompressed backup of any length decodes", async () => {
-  const lengthsAtChunkEdges = fc
-    .tuple(fc.integer({ min: 1, max: 8 }), fc.integer({ min: -3, max: 3 }))
-    .map(([chunkCount, offset]) => chunkCount * 32 * 1024 + offset);
-  await fc.assert(
-    fc.asyncProperty(lengthsAtChunkEdges, async (jsonLength) => {
-      const createContent = (general) => ({ ...CONTENT, tables: {}, settings: { general } });
-      const content = createContent(
-        "x".repeat(jsonLength - JSON.stringify(createContent("")).length),
-      );
-      const bytes = await encodeBackup(content, null, { maxCompressedByteCount: 0 });
-      expect(await decodeBackup(bytes, null)).toEqual(content);
-    }),
-  );
+const lengthsAtChunkBoundaries = [1, 2, 3, 4, 5, 6, 7, 8].flatMap((chunkCount) =>
+  [-3, -2, -1, 0, 1, 2, 3].map((offset) => chunkCount * 32 * 1024 + offset),
+);
+
+test.each(lengthsAtChunkBoundaries)("uncompressed JSON of %i bytes round-trips", async (length) => {
+  const createContent = (general) => ({ ...CONTENT, tables: {}, settings: { general } });
+  const content = createContent("x".repeat(length - JSON.stringify(createContent("")).length));
+  const bytes = await encodeBackup(content, null, { computeChecksum, maxCompressedByteCount: 0 });
+  expect(await decodeBackup(bytes, null, computeChecksum)).toEqual(content);
 });
 
 test("the right passphrase opens an encrypted backup", async () => {

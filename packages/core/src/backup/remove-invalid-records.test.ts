@@ -55,7 +55,7 @@ test("a settings store that is not JSON is left out", async () => {
   expect(settings).toEqual({});
 });
 
-test("no JSON in a cue costs another table a row", async () => {
+test("an invalid cue action removes no row of another table", async () => {
   await fc.assert(
     fc.asyncProperty(fc.json(), async (json) => {
       const { tables } = await removeInvalidRecords(replaceValue("cues", "action", `[${json}]`));

@@ -15,7 +15,7 @@ test("warns when the chords are not in the stated key", async () => {
   expect(warnings).toEqual([{ code: "key-mismatch", lineNumber: 0 }]);
 });
 
-test("a sounding key above a capo gives way to the key of the written chords", async () => {
+test("a sounding key above a capo is replaced by the key of the written chords", async () => {
   const draft = await importDraft("{key: Bb}\n{capo: 3}\n[G]Praise [C]God [D]from [G]whom");
   expect(draft).toMatchObject({ fields: { key: "G" }, warnings: [] });
 });

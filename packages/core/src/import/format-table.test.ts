@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 import { CHORD_BINARY_FIXTURES, createLyricBinaryFixtures } from "@/dev/import/binary-fixtures";
 import { getDraftLines, importDraft, importDrafts, importFiles } from "@/dev/import/run-import";
 import {
@@ -38,17 +38,23 @@ test.each(lyricFixtures)("reads the words of %s", async (_, files) => {
   ]);
 });
 
-describe.each([
-  ["a byte-order mark", (text) => `\uFEFF${text}`],
-  ["UTF-16LE", (text) => Buffer.from(`\uFEFF${text}`, "utf16le")],
-  ["UTF-16BE", (text) => Buffer.from(`\uFEFF${text}`, "utf16le").swap16()],
-  ["Windows-1252", (text) => Buffer.from(text, "latin1")],
-  ["CRLF", (text) => text.replaceAll("\n", "\r\n")],
-  ["CR", (text) => text.replaceAll("\n", "\r")],
-])("with %s", (_, encodeText) => {
-  test.each(textFixtures)("%s gives the clean file's song", async (_, fixture) => {
-    const text = fixture.replace("saved", "savèd");
-    expect((await importDraft(encodeText(text))).fields).toEqual((await importDraft(text)).fields);
+describe.each(textFixtures)("%s", (_, fixture) => {
+  const text = fixture.replace("saved", "savèd");
+  let expectedFields;
+
+  beforeAll(async () => {
+    expectedFields = (await importDraft(text)).fields;
+  });
+
+  test.each([
+    ["a byte-order mark", `\uFEFF${text}`],
+    ["UTF-16LE", Buffer.from(`\uFEFF${text}`, "utf16le")],
+    ["UTF-16BE", Buffer.from(`\uFEFF${text}`, "utf16le").swap16()],
+    ["Windows-1252", Buffer.from(text, "latin1")],
+    ["CRLF", text.replaceAll("\n", "\r\n")],
+    ["CR", text.replaceAll("\n", "\r")],
+  ])("with %s gives the clean file's song", async (_, content) => {
+    expect((await importDraft(content)).fields).toEqual(expectedFields);
   });
 });
 
@@ -84,7 +90,7 @@ function mutateBytes(content, random) {
 }
 
 test.each([...chordFixtures, ...lyricFixtures])(
-  "each mutated %s file gives a song or a reasoned failure",
+  "each mutated %s file gives a song or a failure that is no programming error",
   async (_, files) => {
     const random = createRandom(4);
     for (let round = 0; round < 30; round++) {

@@ -7,6 +7,6 @@ test.each([
   ["an unmapped conjunct", "ध\u0000वाद येशू", true],
   ["a vowel sign in drawing order", "िदन येशू", true],
   ["a font without a Unicode map", "\u0001\u0002 \u0003\u0004", true],
-])("%s", (_, text, expected) => {
+])("detects whether %s is broken text", (_, text, expected) => {
   expect(hasBrokenText(text.split(" "))).toBe(expected);
 });

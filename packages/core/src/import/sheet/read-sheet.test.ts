@@ -59,7 +59,7 @@ test("a sung phrase after 'by' stays in the title", async () => {
   expect(draft.fields).toMatchObject({ title: "Saved by Grace", artist: null });
 });
 
-test("double-spaced chord rows meet their lyrics", async () => {
+test("double-spaced chord rows are merged with their lyrics", async () => {
   expect(getDraftLines(await importDraft(SHEET_LINES.join("\n\n")))).toEqual([
     CHORDED_LINE,
     SECOND_LINE,
@@ -82,7 +82,7 @@ test("a key line inside the song is a key change", async () => {
   expect(draft.fields).toMatchObject({ key: "G", body: "[G]Praise God\n{key: A}\n[A]Praise Him" });
 });
 
-test("drops and records page furniture", async () => {
+test("records each dropped page header and footer", async () => {
   const [draft] = await importPages(
     `Amazing Grace\n\n${CHORDED_VERSE}\nPage 1 of 2\fAmazing Grace - 2\n\n${CHORDED_VERSE}\nwww.example.org`,
   );
@@ -105,12 +105,18 @@ test("the header block of a printed page is not lyrics", async () => {
   expect([draft.fields.title, getDraftLines(draft)[0]]).toEqual(["अनुग्रह", CHORDED_LINE]);
 });
 
-test("repairs and records scan errors in recognised text", async () => {
+test("repairs scan errors in recognised text", async () => {
   const [draft] = await importPages("Ern    8b\nPraise the L0rd", true);
-  expect([
-    getDraftLines(draft),
-    draft.changes.map(({ before, after }) => `${before} ${after}`),
-  ]).toEqual([["[Em]Praise [Bb]the Lord"], ["Ern Em", "8b Bb", "L0rd Lord"]]);
+  expect(getDraftLines(draft)).toEqual(["[Em]Praise [Bb]the Lord"]);
+});
+
+test("records each repaired scan error", async () => {
+  const [{ changes }] = await importPages("Ern    8b\nPraise the L0rd", true);
+  expect(changes).toMatchObject([
+    { before: "Ern", after: "Em" },
+    { before: "8b", after: "Bb" },
+    { before: "L0rd", after: "Lord" },
+  ]);
 });
 
 test("leaves the same text alone when it was not recognised", async () => {
