@@ -1,7 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
-import { useQuery } from "@tanstack/react-query";
+import { queryOptions, useQuery } from "@tanstack/react-query";
 import type { Sources } from "@worship/core/assistant/sources";
 import type { ReactNode } from "react";
+import { queryClient } from "@/lib/storage/use-database";
 import { Button } from "@/src/components/controls/Button";
 import { Sheet } from "@/src/components/overlays/Sheet";
 import { EmptyState } from "@/src/components/states/EmptyState";
@@ -10,34 +11,49 @@ import { SafetyNote } from "./SafetyNote";
 import { useAssistantSettings } from "./use-assistant-settings";
 import { closeAssistant, openRouteFromChat, useChatSession } from "./use-chat-session";
 
-async function loadAssistant(): Promise<{
-  Panel: (props: { sources: Sources }) => ReactNode;
-  sources: Sources;
-}> {
-  const { ChatPanel, loadBundledSources } = await import("./chat/ChatPanel");
-  return { Panel: ChatPanel, sources: await loadBundledSources() };
+function importChat(): Promise<typeof import("./chat/ChatPanel")> {
+  return import("./chat/ChatPanel");
 }
 
-/** Loads the engine and the chat on first use, or explains why there is no assistant. */
+const CHAT_PANEL_QUERY = queryOptions({
+  queryKey: ["assistant-chat-panel"],
+  queryFn: async () => (await importChat()).ChatPanel,
+  gcTime: Infinity,
+});
+
+const SOURCES_QUERY = queryOptions({
+  queryKey: ["assistant-sources"],
+  queryFn: async () => (await importChat()).loadBundledSources(),
+  // waitForSources starts the first load. After a failed one, each opening of the sheet tries again.
+  enabled: ({ state }) => state.data?.hasKnowledge === false,
+  refetchOnMount: "always",
+  gcTime: Infinity,
+  structuralSharing: false,
+});
+
+function waitForSources(): Promise<Sources> {
+  return queryClient.ensureQueryData(SOURCES_QUERY);
+}
+
+/** Loads the chat and then its content on first use, or explains why there is no assistant. */
 function AssistantSheet(): ReactNode {
   const { t } = useLingui();
   const isEnabled = useAssistantSettings(({ onDevice, cloudAI }) => onDevice || cloudAI);
   const isCloudEnabled = useAssistantSettings(({ cloudAI }) => cloudAI);
-  const query = useQuery({
-    queryKey: ["assistant"],
-    queryFn: loadAssistant,
-    enabled: isEnabled,
-    // After a failed load, each opening of the sheet tries again.
-    refetchOnMount: ({ state }) => (state.data?.sources.hasKnowledge ? false : "always"),
-    gcTime: Infinity,
-    structuralSharing: false,
-  });
-  const hasEngine = !query.isError && query.data?.sources.hasKnowledge !== false;
+  const panelQuery = useQuery({ ...CHAT_PANEL_QUERY, enabled: isEnabled });
+  const sourcesQuery = useQuery(SOURCES_QUERY);
+  const hasEngine = !panelQuery.isError && sourcesQuery.data?.hasKnowledge !== false;
   const isAvailable = isCloudEnabled || (isEnabled && hasEngine);
   return (
-    <Sheet title={t`Assistant`} hasOwnList={isAvailable && !query.isError} onClose={closeAssistant}>
+    <Sheet
+      title={t`Assistant`}
+      hasOwnList={isAvailable && !panelQuery.isError}
+      onClose={closeAssistant}
+    >
       {isAvailable && (
-        <QueryView query={query}>{({ Panel, sources }) => <Panel sources={sources} />}</QueryView>
+        <QueryView query={panelQuery}>
+          {(ChatPanel) => <ChatPanel waitForSources={waitForSources} />}
+        </QueryView>
       )}
       {!isAvailable && (
         <EmptyState
@@ -51,11 +67,15 @@ function AssistantSheet(): ReactNode {
         >
           <Button label={t`Open Settings`} onPress={() => openRouteFromChat("/settings")} />
           {isEnabled && (
-            <Button variant="text" label={t`Try again`} onPress={() => void query.refetch()} />
+            <Button
+              variant="text"
+              label={t`Try again`}
+              onPress={() => void (panelQuery.isError ? panelQuery : sourcesQuery).refetch()}
+            />
           )}
         </EmptyState>
       )}
-      {(!isAvailable || query.isError) && <SafetyNote />}
+      {(!isAvailable || panelQuery.isError) && <SafetyNote />}
     </Sheet>
   );
 }

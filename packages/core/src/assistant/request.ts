@@ -13,7 +13,7 @@ import { type Concept, findConcepts } from "./language/concepts";
 import { detectPromptLanguage, isFunctionWord } from "./language/function-words";
 import { type Lexicon, type LexiconMatch, rankMatches } from "./language/lexicon";
 import { extractQuantities, type Quantities } from "./language/quantities";
-import { findAppFeatures } from "./language/rank-help";
+import { findAppFeatures } from "./language/app-features";
 import { findRelativeCitations, findSpokenChapter } from "./language/relative-references";
 import {
   findHymnNumberMentions,
@@ -40,6 +40,7 @@ export interface Request {
   readonly language: UiLanguage;
   readonly concepts: readonly LexiconMatch<Concept>[];
   readonly themes: readonly LexiconMatch<Theme>[];
+  readonly appFeatures: Readonly<ReturnType<typeof findAppFeatures>>;
   readonly quantities: Quantities;
   readonly chords: readonly ChordMention[];
   readonly citations: readonly Citation[];
@@ -140,6 +141,7 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
   const subjectPassage = decodeReference(getSubjectId("passage"));
   const allConcepts = findConcepts(tokens, isKnownWord);
   const allThemes = sources.findThemes(tokens, isKnownWord);
+  const appFeatures = findAppFeatures(tokens, isKnownWord);
 
   // "Bhajan 23" is a hymn when the library has it, and otherwise a psalm.
   const hymnMentions = findHymnNumberMentions(tokens, userData);
@@ -223,7 +225,7 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
       [quantityName ?? "NUM", quantityName ? quantities.spans : []],
     ]),
     concepts: concepts.map(({ value }) => value),
-    namesAppFeature: findAppFeatures(tokens, isKnownWord).length > 0,
+    namesAppFeature: appFeatures.length > 0,
     subjectType: subjects[0]?.type ?? null,
   });
   const skills = sources.intentModel.labels;
@@ -247,6 +249,7 @@ export function parseRequest(fullPrompt: string, context: RequestContext): Reque
     language,
     concepts,
     themes,
+    appFeatures,
     quantities,
     chords,
     citations,

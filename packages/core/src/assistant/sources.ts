@@ -31,10 +31,11 @@ import {
 import { isFunctionWord } from "./language/function-words";
 import { createHelpRanker, type HelpRanker } from "./language/rank-help";
 import { createLexicon, type Lexicon } from "./language/lexicon";
-import { type Token, tokenize } from "./language/tokens";
+import { joinTerms, type Token, tokenize } from "./language/tokens";
+import { createLazyFunction } from "./lazy-function";
 import { createLibrarySong } from "./user-data";
 
-/** The bundled content that answers are drawn from, compiled for lookup. */
+/** The bundled content that answers are drawn from. Each lookup compiles on its first call. */
 export interface Sources {
   /** False for createFallbackSources. */
   readonly hasKnowledge: boolean;
@@ -62,23 +63,30 @@ export interface Sources {
   readonly loadHymnReferences: () => Promise<ReadonlyMap<string, readonly Reference[]>>;
 }
 
-function compileEntries<Entry extends { phrases: string }>(
+function createPhraseLexicon<Entry extends { phrases: string }>(
   entries: readonly Entry[],
 ): Lexicon<Entry> {
   return createLexicon(entries.map((entry) => [entry, entry.phrases]));
 }
 
-function compileTopics<Entry extends TopicalEntry>(entries: readonly Entry[]): Lexicon<Entry> {
+function createTopicLexicon<Entry extends TopicalEntry>(entries: readonly Entry[]): Lexicon<Entry> {
   return createLexicon(entries.map((entry) => [entry, entry.topicPhrases]));
 }
 
 function convertToPhrase(name: string): string {
-  return tokenize(name)
-    .map(({ term }) => term)
-    .join(" ");
+  return joinTerms(tokenize(name));
 }
 
-function compileSources(
+function createGlossaryLexicon(glossary: readonly GlossaryTerm[]): Lexicon<GlossaryTerm> {
+  return createLexicon(
+    glossary.map((term) => [
+      term,
+      [...Object.values(term.title), ...term.keywords].map(convertToPhrase).join(),
+    ]),
+  );
+}
+
+function createSources(
   content: ContentReader,
   knowledge: Knowledge,
   directory: Pick<PassageDirectory, "names" | "headings">,
@@ -91,27 +99,22 @@ function compileSources(
     hasKnowledge: true,
     detectCrisis,
     themes: knowledge.themes,
-    findThemes: compileEntries(knowledge.themes),
-    findDoctrines: compileEntries(knowledge.doctrines),
-    findMusicArticles: compileEntries(knowledge.musicArticles),
-    findDoctrinesByTopic: compileTopics(knowledge.doctrines),
-    findMusicArticlesByTopic: compileTopics(knowledge.musicArticles),
+    findThemes: createPhraseLexicon(knowledge.themes),
+    findDoctrines: createPhraseLexicon(knowledge.doctrines),
+    findMusicArticles: createPhraseLexicon(knowledge.musicArticles),
+    findDoctrinesByTopic: createTopicLexicon(knowledge.doctrines),
+    findMusicArticlesByTopic: createTopicLexicon(knowledge.musicArticles),
     intentModel: knowledge.intentModel,
-    findSayings: compileEntries(knowledge.sayings),
-    findLyricTerms: compileEntries(knowledge.lyricTerms),
+    findSayings: createPhraseLexicon(knowledge.sayings),
+    findLyricTerms: createPhraseLexicon(knowledge.lyricTerms),
     findNamedPassages: createLexicon(
       directory.names.map(([code, nameKey]) => [code, nameKey.trim().replace(/ /g, " ~ ")]),
     ),
     passageTitles: [...directory.names, ...directory.headings],
-    findGlossaryTerms: createLexicon(
-      glossary.map((term) => [
-        term,
-        [...Object.values(term.title), ...term.keywords].map(convertToPhrase).join(),
-      ]),
-    ),
+    findGlossaryTerms: createLazyFunction(() => createGlossaryLexicon(glossary)),
     loadPlanTemplates: () => loadPlanTemplates(content),
     isKnownWord: (token) => englishWords.has(token.term) || isFunctionWord(token),
-    rankHelpTopics: createHelpRanker(helpTopics, knowledge.helpWords),
+    rankHelpTopics: createLazyFunction(() => createHelpRanker(helpTopics, knowledge.helpWords)),
     study: createStudyLibrary(content),
     searchBible: createBibleSearch(content),
     loadHymnReferences: createPromiseCache<void, Map<string, readonly Reference[]>>(1, async () => {
@@ -129,7 +132,7 @@ export async function loadSources(content: ContentReader): Promise<Sources> {
     loadGlossary(content),
     content.readJson<CrisisModel>(CRISIS_MODEL_PATH).then(createCrisisDetector),
   ]);
-  return compileSources(content, ...files);
+  return createSources(content, ...files);
 }
 
 /** For when loadSources fails: enough to detect a crisis and to check the cloud's quotations. */
@@ -145,7 +148,7 @@ export function createFallbackSources(content: ContentReader): Sources {
     intentModel: { labels: [], weights: {} },
   };
   return {
-    ...compileSources(content, knowledge, { names: [], headings: [] }, [], [], detectCrisisByRules),
+    ...createSources(content, knowledge, { names: [], headings: [] }, [], [], detectCrisisByRules),
     hasKnowledge: false,
     // Without the word list, a correct word cannot be told from a typo.
     isKnownWord: () => true,

@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
-import { useMutation, usePrefetchQuery } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 import { formatAnswer } from "@worship/core/assistant/answer";
+import { precompileLookups } from "@worship/core/assistant/precompile-lookups";
 import { createFallbackSources, loadSources, type Sources } from "@worship/core/assistant/sources";
 import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
@@ -21,6 +22,7 @@ import { ConsentDialog } from "./ConsentDialog";
 import { Conversation } from "./Conversation";
 import { SavedChats } from "./SavedChats";
 import { sendPrompt } from "./send-prompt";
+import { useChatMessages } from "./use-chat-messages";
 import { useSubjectLabel } from "./use-subject-label";
 
 const SUBJECT_ICONS = {
@@ -33,7 +35,11 @@ export function loadBundledSources(): Promise<Sources> {
   return loadSources(bundledContent).catch(() => createFallbackSources(bundledContent));
 }
 
-export function ChatPanel({ sources }: { sources: Sources }): ReactNode {
+export function ChatPanel({
+  waitForSources,
+}: {
+  waitForSources: () => Promise<Sources>;
+}): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const database = useDatabase();
@@ -43,10 +49,18 @@ export function ChatPanel({ sources }: { sources: Sources }): ReactNode {
   const resolveConsent = useChatSession((session) => session.resolveConsent);
   const subjectLabel = useSubjectLabel(subject);
   const [showsSavedChats, setShowsSavedChats] = useState(false);
-  // Reads the library while the user types.
-  usePrefetchQuery({ queryKey: ["assistant-user-data"], queryFn: () => loadUserData(database) });
+  const isConversationLoaded = useChatMessages(chatId).isSuccess;
+  // Prepares the engine and reads the library while the user types, after the chat has appeared.
+  useQuery({
+    queryKey: ["assistant-preparation"],
+    queryFn: async () => {
+      await Promise.all([waitForSources().then(precompileLookups), loadUserData(database)]);
+      return null;
+    },
+    enabled: isConversationLoaded,
+  });
   const { mutate: submitPrompt, data: newReply } = useMutation({
-    mutationFn: (prompt: string) => sendPrompt({ database, sources, firebase }, prompt),
+    mutationFn: (prompt: string) => sendPrompt({ database, waitForSources, firebase }, prompt),
     onError: () => showToast(t`The assistant could not answer. Try again.`),
   });
 

@@ -4,9 +4,8 @@ import { SPACING } from "@worship/tokens";
 import { type ComponentProps, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GiftedChat, type IMessage } from "react-native-gifted-chat";
-import { CHAT_TABLES, type ChatMessage, listMessages } from "@/lib/assistant/chat-repository";
+import type { ChatMessage } from "@/lib/assistant/chat-repository";
 import { useSettings } from "@/lib/settings/use-settings";
-import { useDatabaseQuery } from "@/lib/storage/use-database";
 import { createKeyBindingProps } from "@/src/components/controls/key-bindings";
 import { QueryView } from "@/src/components/states/QueryView";
 import { Text } from "@/src/components/text/Text";
@@ -15,6 +14,7 @@ import { useChatSession } from "../use-chat-session";
 import { Composer } from "./Composer";
 import { PromptMessage, ReplyMessage } from "./Messages";
 import { Suggestions } from "./Suggestions";
+import { useChatMessages } from "./use-chat-messages";
 
 interface ListMessage extends IMessage {
   readonly reply?: ChatMessage;
@@ -51,11 +51,7 @@ export function Conversation({
   );
   const listRef = useRef(null) as unknown as ListRef;
   const scrollOffset = useRef(0);
-  const messagesQuery = useDatabaseQuery({
-    queryKey: ["messages", chatId],
-    tables: CHAT_TABLES,
-    load: (database) => listMessages(database, chatId),
-  });
+  const messagesQuery = useChatMessages(chatId);
   const savedMessages = (messagesQuery.data ?? []).map(convertMessage).reverse();
   const messages = pendingText
     ? [{ _id: "pending", text: pendingText, createdAt: 0, user: USER }, ...savedMessages]

@@ -21,7 +21,7 @@ vi.mock("../use-assistant-settings", () => ({
 
 const services = {
   database: await createMemoryDatabase(),
-  sources: createFallbackSources(generatedContent),
+  waitForSources: async () => createFallbackSources(generatedContent),
   firebase: {},
 };
 const grantConsent = vi.fn((resolveConsent) => resolveConsent(true));

@@ -19,7 +19,7 @@ import { useChatSession } from "../use-chat-session";
 
 interface ChatServices {
   readonly database: Database;
-  readonly sources: Sources;
+  readonly waitForSources: () => Promise<Sources>;
   readonly firebase: FirebaseSettings | null;
 }
 
@@ -81,10 +81,11 @@ async function loadChatContext(database: Database, chat: Chat): Promise<ChatCont
 }
 
 async function replyToPrompt(
-  { database, sources, firebase }: ChatServices,
+  { database, waitForSources, firebase }: ChatServices,
   chat: Chat,
   prompt: string,
 ): Promise<Reply> {
+  const sources = await waitForSources();
   return createReply(
     {
       prompt,

@@ -1,6 +1,6 @@
-import { createPhoneticKey } from "../../search/phonetic-key";
+import { memoizeByText } from "../../text/memoize";
 import { isFunctionWord } from "../language/function-words";
-import type { Token } from "../language/tokens";
+import { getPhoneticKey } from "../language/tokens";
 import type { CrisisConcept } from "./concepts/crisis-concepts";
 import type { CrisisMessage } from "./crisis-message";
 import { findRuleKind } from "./crisis-rules";
@@ -56,28 +56,25 @@ export function extractSignFeatures(
   return [...features];
 }
 
-function listPhoneticNgrams({ term }: Token): string[] {
-  const key = `^${createPhoneticKey(term)}$`;
-  return Array.from({ length: Math.max(0, key.length - NGRAM_LENGTH + 1) }, (_, index) =>
-    key.slice(index, index + NGRAM_LENGTH),
+const listNgramFeatures = memoizeByText((term): readonly string[] => {
+  const key = `^${getPhoneticKey(term)}$`;
+  return Array.from(
+    { length: Math.max(0, key.length - NGRAM_LENGTH + 1) },
+    (_, index) => `ngram:${key.slice(index, index + NGRAM_LENGTH)}`,
   );
-}
+});
 
 /** Describes a message by its length, character n-grams, and words and concepts alone and paired. */
 export function extractMessageFeatures({ tokens, wordKeys, concepts }: CrisisMessage): string[] {
-  const contentTokens = tokens.filter((token) => !isFunctionWord(token));
   const bucketIndex = Math.floor(tokens.length / LENGTH_BUCKETS.wordCount);
-  return [
-    ...new Set([
-      "bias",
-      `length:${Math.min(bucketIndex, LENGTH_BUCKETS.maxIndex)}`,
-      ...tokens.map(({ term }) => `word:${term}`),
-      ...wordKeys.map((key) => `sound:${key}`),
-      ...wordKeys.slice(1).map((key, index) => `${wordKeys[index]}+${key}`),
-      ...contentTokens.flatMap(listPhoneticNgrams).map((ngram) => `ngram:${ngram}`),
-      ...concepts.flatMap((concept, index) =>
-        concepts.slice(index).map((otherConcept) => `${concept}&${otherConcept}`),
-      ),
-    ]),
-  ];
+  const features = new Set(["bias", `length:${Math.min(bucketIndex, LENGTH_BUCKETS.maxIndex)}`]);
+  for (const { term } of tokens) features.add(`word:${term}`);
+  for (const key of wordKeys) features.add(`sound:${key}`);
+  wordKeys.slice(1).forEach((key, index) => features.add(`${wordKeys[index]}+${key}`));
+  for (const { term } of tokens.filter((token) => !isFunctionWord(token)))
+    for (const feature of listNgramFeatures(term)) features.add(feature);
+  concepts.forEach((concept, index) => {
+    for (const otherConcept of concepts.slice(index)) features.add(`${concept}&${otherConcept}`);
+  });
+  return [...features];
 }

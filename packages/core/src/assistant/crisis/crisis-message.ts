@@ -1,5 +1,4 @@
-import { createPhoneticKey } from "../../search/phonetic-key";
-import { getShortestForm, type Token } from "../language/tokens";
+import { getPhoneticKey, getShortestForm, type Token } from "../language/tokens";
 import { type CrisisConcept, findCrisisConcepts } from "./concepts/crisis-concepts";
 import { type CrisisSign, findCrisisSigns } from "./crisis-signs";
 
@@ -19,7 +18,7 @@ export function parseCrisisMessage(
   const matchesByStart = findCrisisConcepts(tokens, englishWords);
   return {
     tokens,
-    wordKeys: tokens.map((token) => createPhoneticKey(getShortestForm(token))),
+    wordKeys: tokens.map((token) => getPhoneticKey(getShortestForm(token))),
     concepts: [...new Set(matchesByStart.flat().map(({ value }) => value))].sort(),
     signs: findCrisisSigns(tokens, matchesByStart),
   };

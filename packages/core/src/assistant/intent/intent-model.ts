@@ -1,7 +1,6 @@
-import { createPhoneticKey } from "../../search/phonetic-key";
 import type { Concept } from "../language/concepts";
 import { isFunctionWord } from "../language/function-words";
-import { getShortestForm, type Token } from "../language/tokens";
+import { getPhoneticKey, getShortestForm, type Token } from "../language/tokens";
 import type { Subject } from "../subject";
 
 /** The placeholders that stand for an entity in an example request. */
@@ -23,7 +22,7 @@ export function extractFeatures({
   subjectType,
 }: IntentInput): string[] {
   const keys = words.map((word) =>
-    typeof word === "string" ? word : createPhoneticKey(getShortestForm(word).replace(/e$/, "")),
+    typeof word === "string" ? word : getPhoneticKey(getShortestForm(word).replace(/e$/, "")),
   );
   return [
     ...new Set([

@@ -1,7 +1,7 @@
 import type { LinearClassifier } from "../classifier/linear-classifier";
 import { type Sample, trainClassifier } from "../classifier/train-classifier";
 import { findConcepts } from "../language/concepts";
-import { findAppFeatures } from "../language/rank-help";
+import { findAppFeatures } from "../language/app-features";
 import { type Token, tokenize } from "../language/tokens";
 import type { Subject } from "../subject";
 import { ENTITY_NAMES, extractFeatures } from "./intent-model";

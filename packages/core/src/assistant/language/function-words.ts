@@ -37,14 +37,20 @@ const HINDI_WORDS = createTermSet(`
 const SHARED_WORDS = createTermSet(`
   को का की के हो कहाँ न त कि या एक आज ko ka ki ke k ho kaha kahan na ta ya ek bare baare aaj aaja`);
 
+const FUNCTION_WORDS = new Set([
+  ...ENGLISH_WORDS,
+  ...NEPALI_WORDS,
+  ...HINDI_WORDS,
+  ...SHARED_WORDS,
+]);
+
 const ENGLISH_AND_HINDI_WORDS = createTermSet("me is do to he");
 
 const HINDI_ENDING_PATTERN = /.(?:ाओ|िए|इए|ों|ेगा|ेगि|ुंगा|ुंगि)$/;
 const NEPALI_ENDING_PATTERN = /.(?:को|मा|लाइ|हरु|नुस|नुहोस|छ|छु|्ने|्नु|देउ|यो|ैन)$/;
 
 export function isFunctionWord(token: Pick<Token, "term">): boolean {
-  const { term } = expandChatSpelling(token);
-  return [ENGLISH_WORDS, NEPALI_WORDS, HINDI_WORDS, SHARED_WORDS].some((words) => words.has(term));
+  return FUNCTION_WORDS.has(expandChatSpelling(token).term);
 }
 
 /** Detects English, Nepali or Hindi in either script. `fallback` settles a prompt with no clue. */

@@ -1,8 +1,8 @@
 import { isWithinEditDistance } from "../../search/edit-distance";
-import { createPhoneticKey } from "../../search/phonetic-key";
 import { containsDevanagari } from "../../text/devanagari";
+import { createLazyFunction } from "../lazy-function";
 import { expandChatSpelling } from "./chat-spellings";
-import { normalizeTerm, type Span, type Token } from "./tokens";
+import { getPhoneticKey, normalizeTerm, type Span, type Token } from "./tokens";
 
 export interface LexiconMatch<Value> extends Span {
   readonly value: Value;
@@ -21,6 +21,13 @@ interface Slot {
   readonly maxGap: number;
 }
 
+interface Phrase<Value> {
+  readonly value: Value;
+  readonly slots: readonly Slot[];
+}
+
+type LexiconEntries<Value> = readonly (readonly [value: Value, phrases: string])[];
+
 interface Vocabulary {
   readonly words: ReadonlySet<string>;
   readonly wordsByPhoneticKey: ReadonlyMap<string, string[]>;
@@ -37,18 +44,23 @@ export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, ite
   else groups.set(key, [item]);
 }
 
+function normalizePhraseWord(word: string): string {
+  return word.endsWith("*") ? `${normalizeTerm(word.slice(0, -1))}*` : normalizeTerm(word);
+}
+
 function parsePhrase(phrase: string): Slot[] {
-  const parts = phrase.trim().split(/\s+/);
-  return parts.flatMap((part, index) => {
-    if (part === "~" || part === "") return [];
-    const words = part.split("|").map((word) => word.replace(/[^*]+/, normalizeTerm));
-    return { words, maxGap: parts[index - 1] === "~" ? MAX_GAP : 0 };
-  });
+  const slots: Slot[] = [];
+  let maxGap = 0;
+  for (const part of phrase.match(/\S+/g) ?? []) {
+    if (part !== "~") slots.push({ words: part.split("|").map(normalizePhraseWord), maxGap });
+    maxGap = part === "~" ? MAX_GAP : 0;
+  }
+  return slots;
 }
 
 /** Short keys collide easily, so they keep an initial aspirate: `theek` is not टीका. */
 function createSoundKey(term: string): string {
-  const key = createPhoneticKey(term);
+  const key = getPhoneticKey(term);
   return key.length <= 3 && /^(?:[kgtd]h|[खघठढथध])/.test(term) ? key.toUpperCase() : key;
 }
 
@@ -116,32 +128,32 @@ function resolveToken(token: Token, vocabulary: Vocabulary, isKnown: boolean): s
   );
 }
 
-/** Returns the index after the last slot, or null when `slots` do not match from `index`. */
-function matchSlots(slots: readonly Slot[], tokenWords: string[][], index: number): number | null {
-  const [slot, ...remainingSlots] = slots;
-  if (!slot) return index;
-  for (let position = index; position <= index + slot.maxGap; position++) {
-    if (!tokenWords[position]?.some((word) => slot.words.includes(word))) continue;
-    const end = matchSlots(remainingSlots, tokenWords, position + 1);
+/** Returns the token index after the last slot, or null when the slots from `slotIndex` do not match. */
+function matchSlots(
+  slots: readonly Slot[],
+  slotIndex: number,
+  tokenWords: readonly string[][],
+  tokenIndex: number,
+): number | null {
+  const slot = slots[slotIndex];
+  if (!slot) return tokenIndex;
+  const lastIndex = Math.min(tokenIndex + slot.maxGap, tokenWords.length - 1);
+  for (let index = tokenIndex; index <= lastIndex; index++) {
+    if (!tokenWords[index]!.some((word) => slot.words.includes(word))) continue;
+    const end = matchSlots(slots, slotIndex + 1, tokenWords, index + 1);
     if (end !== null) return end;
   }
   return null;
 }
 
-/**
- * Compiles comma-separated phrases for each value. In a phrase, `a|b` is either word, `stem*` is a
- * prefix and `~` skips up to MAX_GAP words. A Devanagari word also matches its romanisations.
- */
-export function createLexicon<Value>(
-  entries: readonly (readonly [value: Value, phrases: string])[],
-): Lexicon<Value> {
-  const phrasesByFirstWord = new Map<string, { value: Value; slots: Slot[] }[]>();
+function compileLexicon<Value>(entries: LexiconEntries<Value>): Lexicon<Value> {
+  const phrasesByFirstWord = new Map<string, Phrase<Value>[]>();
   const words = new Set<string>();
   for (const [value, phrases] of entries) {
     for (const slots of phrases.split(",").map(parsePhrase)) {
       const phrase = { value, slots };
       for (const word of slots[0]?.words ?? []) appendToGroup(phrasesByFirstWord, word, phrase);
-      for (const word of slots.flatMap((slot) => slot.words)) words.add(word);
+      for (const slot of slots) for (const word of slot.words) words.add(word);
     }
   }
   const vocabulary = createVocabulary(words);
@@ -150,17 +162,33 @@ export function createLexicon<Value>(
     const tokenWords = tokens
       .map(expandChatSpelling)
       .map((token) => resolveToken(token, vocabulary, isKnownWord(token)));
-    return tokenWords.flatMap((firstWords, start) => {
-      const phrases = new Set(firstWords.flatMap((word) => phrasesByFirstWord.get(word) ?? []));
-      return [...phrases].flatMap(({ value, slots }) => {
-        const end = matchSlots(slots, tokenWords, start);
-        return end === null ? [] : { value, start, end, wordCount: slots.length };
-      });
+    const matches: LexiconMatch<Value>[] = [];
+    tokenWords.forEach((firstWords, start) => {
+      // A token can stand for several of a phrase's first words.
+      const matchedPhrases: Phrase<Value>[] = [];
+      for (const word of firstWords) {
+        for (const phrase of phrasesByFirstWord.get(word) ?? []) {
+          const end = matchSlots(phrase.slots, 1, tokenWords, start + 1);
+          if (end === null || matchedPhrases.includes(phrase)) continue;
+          matchedPhrases.push(phrase);
+          matches.push({ value: phrase.value, start, end, wordCount: phrase.slots.length });
+        }
+      }
     });
+    return matches;
   };
 }
 
-/** Compiles a table whose keys are the values to find. */
+/**
+ * Finds comma-separated phrases for each value, and compiles them on the first call. In a phrase,
+ * `a|b` is either word, `stem*` is a prefix and `~` skips up to MAX_GAP words. A Devanagari word
+ * also matches its romanisations.
+ */
+export function createLexicon<Value>(entries: LexiconEntries<Value>): Lexicon<Value> {
+  return createLazyFunction(() => compileLexicon(entries));
+}
+
+/** Creates a lexicon from a table whose keys are the values to find. */
 export function createNamedLexicon<Name extends string>(
   table: Record<Name, string>,
 ): Lexicon<Name> {

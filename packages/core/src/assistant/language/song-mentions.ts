@@ -1,12 +1,17 @@
-import { createPhoneticKey } from "../../search/phonetic-key";
 import type { SongIndex } from "../../search/song-index";
 import { convertDigitsToAscii } from "../../text/devanagari";
-import { memoizeByText } from "../../text/memoize";
 import { sortByScore } from "../sort-by-score";
 import type { LibrarySong, UserData } from "../user-data";
 import { isFunctionWord } from "./function-words";
 import { appendToGroup } from "./lexicon";
-import { createTermSet, doSpansOverlap, type Span, type Token, tokenize } from "./tokens";
+import {
+  createTermSet,
+  doSpansOverlap,
+  getPhoneticKey,
+  type Span,
+  type Token,
+  tokenize,
+} from "./tokens";
 
 export interface SongMention extends Span {
   readonly song: LibrarySong;
@@ -28,8 +33,7 @@ const SERIES_SYNONYMS = new Map(
 const HYMN_NUMBER_PATTERN = /^(.*?)([\d०-९]+)$/;
 const NUMBER_WORDS = createTermSet("no number num नं नम्बर");
 
-const getWordKey = memoizeByText((term) => createPhoneticKey(term));
-const getSeriesKey = (term: string): string => getWordKey(SERIES_SYNONYMS.get(term) ?? term);
+const getSeriesKey = (term: string): string => getPhoneticKey(SERIES_SYNONYMS.get(term) ?? term);
 const titleIndexes = new WeakMap<SongIndex, Map<string, TitlePosition[]>>();
 
 /** Indexes each title by its pairs of adjacent words, or by its only word. */
@@ -40,7 +44,7 @@ function getTitleIndex(songIndex: SongIndex): Map<string, TitlePosition[]> {
   for (const { songId, title } of songIndex.documents) {
     // People who romanise Nepali often type a postposition as its own word.
     for (const spelling of new Set([title, title.replace(/(\S)(को|मा|ले|लाई)(?= |$)/g, "$1 $2")])) {
-      const titleKeys = spelling.split(" ").map(getWordKey);
+      const titleKeys = spelling.split(" ").map(getPhoneticKey);
       for (let position = 0; position < Math.max(1, titleKeys.length - 1); position++) {
         const pair = titleKeys.slice(position, position + 2).join(" ");
         appendToGroup(titleIndex, pair, { songId, titleKeys, position });
@@ -59,7 +63,7 @@ export function findTitleMentions(
   isThemeWord: (tokenIndex: number) => boolean,
 ): SongMention[] {
   const titleIndex = getTitleIndex(songIndex);
-  const tokenKeys = tokens.map(({ forms }) => [...new Set(forms.map(getWordKey))]);
+  const tokenKeys = tokens.map(({ forms }) => [...new Set(forms.map(getPhoneticKey))]);
   const isDistinctive = tokens.map(
     (token, index) =>
       !isFunctionWord(token) && !isCommandWord(index) && !DIVINE_NAMES.has(token.term),

@@ -1,6 +1,8 @@
 import { parseChord } from "../../music/chord";
 import { foldText } from "../../search/fold-text";
+import { createPhoneticKey } from "../../search/phonetic-key";
 import { containsDevanagari, convertDigitsToAscii } from "../../text/devanagari";
+import { memoizeByText } from "../../text/memoize";
 
 export interface Token {
   /** As typed, with ASCII digits. */
@@ -22,16 +24,21 @@ export interface Span {
   readonly end: number;
 }
 
+export type Replacements = readonly (readonly [pattern: RegExp, replacement: string])[];
+
 const WORD_PATTERN =
   /[A-Za-zÀ-ÿ][A-Za-zÀ-ÿ0-9#♯♭'’/+°]*|\d+(?:[./:]\d+)?|(?:[\u0900-\u0963]|[\u0971-\u097F]|\u200C|\u200D)+|[,.;!?।\n]/g;
 const CLAUSE_END_PATTERN = /^[,.;!?।\n]$/;
-const POSTPOSITION_PATTERN =
-  /(?:हरु)?(?:को|का|कि|मा|लाइ|ले|बाट|संग|सित|देखि|बारे|सम्म|मै|कै)?$|(?:haru)?(?:ko|ma|lai|bata|sanga)$|haru$/;
-const INFLECTIONS: readonly (readonly [RegExp, string])[] = [
+const DEVANAGARI_SUFFIXES: Replacements = [
+  // The Nepali plural and postpositions.
+  [/(?:हरु)?(?:को|का|कि|मा|लाइ|ले|बाट|संग|सित|देखि|बारे|सम्म|मै|कै)?$/, ""],
   [/(?:ें|ों|ओं|एं)$/, ""],
   // The Hindi oblique and plural: गुस्से is गुस्सा, and बीमारियों is बीमारी.
   [/(...)(?:े|ों)$/, "$1ा"],
   [/(?:ियों|ियां)$/, "ि"],
+];
+const LATIN_SUFFIXES: Replacements = [
+  [/(?:haru)?(?:ko|ma|lai|bata|sanga)$|haru$/, ""],
   [/([^s])s$/, "$1"],
   [/(ch|sh|ss|x|z)es$/, "$1"],
   [/ie[sd]$/, "y"],
@@ -39,30 +46,38 @@ const INFLECTIONS: readonly (readonly [RegExp, string])[] = [
   [/(?:ing|ed)$/, "e"],
   [/(.)\1(?:ing|ed)$/, "$1"],
 ];
-const MIN_ENGLISH_STEM_LENGTH = 3;
+const MIN_STEM_LENGTHS = { devanagari: 2, latin: 3 };
 
 // prettier-ignore
 const DEVANAGARI_VARIANTS: Record<string, string> = {
   "ी": "ि", "ू": "ु", "ई": "इ", "ऊ": "उ", "ँ": "ं", "श": "स", "ष": "स", "व": "ब", "़": "",
 };
+const DEVANAGARI_VARIANT_PATTERN = new RegExp(
+  `[${Object.keys(DEVANAGARI_VARIANTS).join("")}]`,
+  "g",
+);
 
 /** Folds a word, and merges the Devanagari letters that people interchange: शान्ति and सांती. */
-export function normalizeTerm(word: string): string {
+export const normalizeTerm = memoizeByText((word): string => {
   const term = foldText(word);
   if (!containsDevanagari(term)) return term;
-  return [...term.replace(/[ङञणनम]्(?=[क-घच-झट-ढत-धप-भ])/g, "ं").replace(/्$/, "")]
-    .map((letter) => DEVANAGARI_VARIANTS[letter] ?? letter)
-    .join("");
-}
+  return term
+    .replace(/[ङञणनम]्(?=[क-घच-झट-ढत-धप-भ])/g, "ं")
+    .replace(/्$/, "")
+    .replace(DEVANAGARI_VARIANT_PATTERN, (letter) => DEVANAGARI_VARIANTS[letter]!);
+});
 
-function listForms(term: string): string[] {
-  const minLength = containsDevanagari(term) ? 2 : MIN_ENGLISH_STEM_LENGTH;
-  const stems = [
-    term.replace(POSTPOSITION_PATTERN, ""),
-    ...INFLECTIONS.map(([pattern, replacement]) => term.replace(pattern, replacement)),
-  ];
-  return [...new Set([term, ...stems.filter((stem) => stem.length >= minLength)])];
-}
+/** Returns a normalised `term` and its stems. */
+export const listForms = memoizeByText((term): readonly string[] => {
+  const isDevanagari = containsDevanagari(term);
+  const minLength = isDevanagari ? MIN_STEM_LENGTHS.devanagari : MIN_STEM_LENGTHS.latin;
+  const forms = [term];
+  for (const [pattern, replacement] of isDevanagari ? DEVANAGARI_SUFFIXES : LATIN_SUFFIXES) {
+    const stem = term.replace(pattern, replacement);
+    if (stem.length >= minLength && !forms.includes(stem)) forms.push(stem);
+  }
+  return forms;
+});
 
 /** Splits a prompt into words, numbers and chord symbols. `"15mins"` is two tokens, `"D/F#"` one. */
 export function tokenize(prompt: string): Token[] {
@@ -122,3 +137,5 @@ export function getSpanText(tokens: readonly Token[], { start, end }: Span): str
 export function joinTerms(tokens: readonly Token[]): string {
   return tokens.map(({ term }) => term).join(" ");
 }
+
+export const getPhoneticKey = memoizeByText(createPhoneticKey);

@@ -2,7 +2,6 @@ import { formatReference, type Reference } from "../../bible/reference";
 import { formatDuration } from "../../text/duration";
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { MAX_SET_SONGS } from "../language/quantities";
-import { findAppFeatures } from "../language/rank-help";
 import { createTermSet, doSpansOverlap, getSpanText } from "../language/tokens";
 import { buildSet, type SetSize } from "../music/build-set";
 import { isWithinTolerance, sumDurations } from "../music/fit-duration";
@@ -142,15 +141,11 @@ export const proposeSet: Skill = {
     !isOtherRequest(request) &&
     (request.quantities.minutes !== null || request.hasConcept("song", "set", "worship")),
   scoreRequest: (request) => {
-    const { hasConcept, themes, setlist, passageOrigin, tokens, sources } = request;
+    const { hasConcept, themes, setlist, passageOrigin, appFeatures } = request;
     const { minutes, songCount } = request.quantities;
     if (isOtherRequest(request)) return 0;
     // "50 songs in a PDF" counts what to import, and "stop reading after 20 minutes" sets a timer.
-    if (
-      !hasConcept("set", "build", "worship") &&
-      findAppFeatures(tokens, sources.isKnownWord).length > 0 &&
-      (minutes ?? songCount)
-    )
+    if (!hasConcept("set", "build", "worship") && appFeatures.length > 0 && (minutes ?? songCount))
       return 30;
     if (minutes !== null) return scoreTimedRequest(request, minutes);
     if (songCount !== null && songCount > 1)

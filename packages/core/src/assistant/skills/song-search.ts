@@ -2,12 +2,10 @@ import { getLyricLines } from "../../chart/chart-content";
 import { parseChart } from "../../chart/parse-chart";
 import { getTypoAllowance, isWithinEditDistance } from "../../search/edit-distance";
 import { foldText, splitSearchTerms } from "../../search/fold-text";
-import { createPhoneticKey } from "../../search/phonetic-key";
 import { searchSongIndex } from "../../search/song-index";
 import { isFunctionWord } from "../language/function-words";
 import { selectQuotedTokens } from "../language/quoted-tokens";
-import { findAppFeatures } from "../language/rank-help";
-import { isInsideSpans, type Token } from "../language/tokens";
+import { getPhoneticKey, isInsideSpans, type Token } from "../language/tokens";
 import { extractSongCriteria, MAX_SINGLE_SONG_MINUTES } from "../music/song-criteria";
 import { findSongsWithTerm, scoreSongsByThemes, THEME_SCORES } from "../music/theme-scores";
 import { sortByScore } from "../sort-by-score";
@@ -28,7 +26,7 @@ const TRIMMED_QUERY_WORDS = { min: 3, max: 6 };
 function isSameWord(queryTerm: string, term: string): boolean {
   return (
     term.startsWith(queryTerm) ||
-    createPhoneticKey(term) === createPhoneticKey(queryTerm) ||
+    getPhoneticKey(term) === getPhoneticKey(queryTerm) ||
     (queryTerm[0] === term[0] &&
       term.length > 4 &&
       isWithinEditDistance(term, queryTerm, getTypoAllowance(queryTerm)))
@@ -190,8 +188,7 @@ export const searchSongs: Skill = {
     quantities,
     themes,
     chords,
-    tokens,
-    sources,
+    appFeatures,
     likelySkill,
     contentTokens,
   }) => {
@@ -201,9 +198,7 @@ export const searchSongs: Skill = {
     )
       return 0;
     if ((quantities.minutes ?? 0) > MAX_SINGLE_SONG_MINUTES) return 35;
-    const namesFeature = findAppFeatures(tokens, sources.isKnownWord).some(
-      ({ value }) => value !== "import files",
-    );
+    const namesFeature = appFeatures.some(({ value }) => value !== "import files");
     const asksIfSaved =
       hasConcept("possess") &&
       !hasConcept("debate", "bible", "set", "why", "chord") &&

@@ -1,8 +1,8 @@
-import { createPhoneticKey } from "../../../search/phonetic-key";
 import { containsDevanagari } from "../../../text/devanagari";
 import { detectPromptLanguage, isFunctionWord } from "../../language/function-words";
 import { appendToGroup, createLexicon, type Lexicon } from "../../language/lexicon";
-import { createTermSet, normalizeTerm, type Token } from "../../language/tokens";
+import { createTermSet, getPhoneticKey, normalizeTerm, type Token } from "../../language/tokens";
+import { createLazyFunction } from "../../lazy-function";
 import { addBaseForms, addSpellingVariants } from "./word-variants";
 
 /** A shorter phonetic key fits too many words to be a phrase by itself. */
@@ -19,12 +19,12 @@ const COMMON_WORDS = createTermSet(`
 /** Rewrites the words of a Devanagari phrase as phonetic keys. Any other phrase becomes empty. */
 function convertToKeyPhrase(phrase: string): string {
   if (!containsDevanagari(phrase)) return "";
-  const keyPhrase = phrase.replace(/[^\s|*~]+/g, (word) => createPhoneticKey(normalizeTerm(word)));
+  const keyPhrase = phrase.replace(/[^\s|*~]+/g, (word) => getPhoneticKey(normalizeTerm(word)));
   return keyPhrase.trim().replace("*", "").length < MIN_PHRASE_KEY_LENGTH ? "" : keyPhrase;
 }
 
 function convertToKeyToken(token: Token): Token {
-  const forms = token.forms.map(createPhoneticKey);
+  const forms = token.forms.map(getPhoneticKey);
   return { ...token, term: forms[0]!, forms };
 }
 
@@ -44,25 +44,21 @@ function isAllEnglish(tokens: readonly Token[]): boolean {
 export function createMultilingualLexicon<Name extends string>(
   table: Record<Name, string>,
 ): Lexicon<Name> {
-  const compilePhrases = (convertPhrase: (phrase: string) => string): Lexicon<Name> =>
-    createLexicon(
-      Object.entries<string>(table).map(([name, phrases]) => [
-        name as Name,
-        phrases.split(",").map(convertPhrase).join(),
-      ]),
+  const convertTable = (convertPhrase: (phrase: string) => string): Lexicon<Name> =>
+    createLazyFunction(() =>
+      createLexicon(
+        Object.entries<string>(table).map(([name, phrases]) => [
+          name as Name,
+          phrases.split(",").map(convertPhrase).join(),
+        ]),
+      ),
     );
-  // Each is compiled on first use.
-  let findLatinPhrases: Lexicon<Name> | undefined;
-  let findAllPhrases: Lexicon<Name> | undefined;
-  let findKeyPhrases: Lexicon<Name> | undefined;
+  const findLatinPhrases = convertTable((phrase) => (containsDevanagari(phrase) ? "" : phrase));
+  const findAllPhrases = convertTable(addSpellingVariants);
+  const findKeyPhrases = convertTable(convertToKeyPhrase);
 
   return (tokens, isKnownWord) => {
-    if (isAllEnglish(tokens)) {
-      findLatinPhrases ??= compilePhrases((phrase) => (containsDevanagari(phrase) ? "" : phrase));
-      return findLatinPhrases(tokens, isKnownWord);
-    }
-    findAllPhrases ??= compilePhrases(addSpellingVariants);
-    findKeyPhrases ??= compilePhrases(convertToKeyPhrase);
+    if (isAllEnglish(tokens)) return findLatinPhrases(tokens, isKnownWord);
     const isExactOnly = (token: Token): boolean =>
       isKnownWord(token) || COMMON_WORDS.has(token.term);
     const stemmedTokens = tokens.map(addBaseForms);

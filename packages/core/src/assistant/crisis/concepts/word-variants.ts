@@ -1,6 +1,4 @@
-import { type Token, tokenize } from "../../language/tokens";
-
-type Replacements = readonly (readonly [RegExp, string])[];
+import { type Replacements, type Token, tokenize } from "../../language/tokens";
 
 const PHRASE_WORD_VARIANTS: Replacements = [
   // People often omit the nasal mark: नहीं is also नही.
