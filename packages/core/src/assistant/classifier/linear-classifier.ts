@@ -7,14 +7,8 @@ export interface LinearClassifier<Label extends string = string> {
 
 export const WEIGHT_SCALE = 20;
 
-/** Returns the softmax of the sum of `weightRows`. A missing row adds nothing. */
-export function computeProbabilities(
-  weightRows: readonly (readonly number[] | undefined)[],
-  labelCount: number,
-): number[] {
-  const sums = new Array<number>(labelCount).fill(0);
-  for (const row of weightRows)
-    if (row) for (let index = 0; index < labelCount; index++) sums[index]! += row[index]!;
+/** Returns the softmax of `sums`, which are in units of 1 / WEIGHT_SCALE. */
+export function computeProbabilities(sums: readonly number[]): number[] {
   const maxSum = Math.max(...sums);
   const exponentials = sums.map((sum) => Math.exp((sum - maxSum) / WEIGHT_SCALE));
   const total = exponentials.reduce((sum, value) => sum + value, 0);
@@ -26,8 +20,8 @@ export function predictProbabilities(
   { labels, weights }: LinearClassifier,
   features: readonly string[],
 ): number[] {
+  const rows = features.map((feature) => weights[feature]).filter((row) => row !== undefined);
   return computeProbabilities(
-    features.map((feature) => weights[feature]),
-    labels.length,
+    labels.map((_, labelIndex) => rows.reduce((sum, row) => sum + row[labelIndex]!, 0)),
   );
 }

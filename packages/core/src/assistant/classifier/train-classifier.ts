@@ -5,6 +5,11 @@ export interface Sample<Label extends string = string> {
   readonly features: readonly string[];
 }
 
+interface IndexedSample<Label> {
+  readonly label: Label;
+  readonly featureIndexes: readonly number[];
+}
+
 interface TrainingOptions {
   readonly epochCount: number;
   readonly learningRate: number;
@@ -22,9 +27,33 @@ function getQuasiRandom(index: number, increment: number): number {
   return product - Math.floor(product);
 }
 
+/** Returns the distinct features, and the samples with their features as indexes into those. */
+function indexFeatures<Label extends string>(
+  samples: Iterable<Sample<Label>>,
+): { features: string[]; indexedSamples: IndexedSample<Label>[] } {
+  const indexesByFeature = new Map<string, number>();
+  const getIndex = (feature: string): number => {
+    const index = indexesByFeature.get(feature);
+    if (index !== undefined) return index;
+    indexesByFeature.set(feature, indexesByFeature.size);
+    return indexesByFeature.size - 1;
+  };
+  const indexedSamples = Array.from(samples, ({ label, features }) => ({
+    label,
+    featureIndexes: features.map(getIndex),
+  }));
+  return { features: [...indexesByFeature.keys()], indexedSamples };
+}
+
+function sumWeights(weights: Float64Array, featureIndexes: readonly number[]): number {
+  let sum = 0;
+  for (const index of featureIndexes) sum += weights[index]!;
+  return sum;
+}
+
 /** Fits a classifier by stochastic gradient descent. The same samples give the same weights. */
 export function trainClassifier<Label extends string>(
-  samples: readonly Sample<Label>[],
+  samples: Iterable<Sample<Label>>,
   {
     epochCount,
     learningRate,
@@ -33,31 +62,38 @@ export function trainClassifier<Label extends string>(
     minWeight,
   }: TrainingOptions,
 ): LinearClassifier<Label> {
-  const labels = [...new Set(samples.map(({ label }) => label))];
-  const weights: Record<string, number[]> = {};
-  const rowsBySample = samples.map(({ features }) =>
-    features.map((feature) => (weights[feature] ??= labels.map(() => 0))),
+  const { features, indexedSamples } = indexFeatures(samples);
+  const labels = [...new Set(indexedSamples.map(({ label }) => label))];
+  const weightsByLabel = labels.map(() => new Float64Array(features.length));
+  const maxFeatureCount = indexedSamples.reduce(
+    (maxCount, { featureIndexes }) => Math.max(maxCount, featureIndexes.length),
+    0,
   );
-  const dropoutIncrements = Array.from(
-    {
-      length: samples.reduce((maxLength, { features }) => Math.max(maxLength, features.length), 0),
-    },
-    (_, index) => Math.log(index + 2),
+  const dropoutIncrements = Array.from({ length: maxFeatureCount }, (_, position) =>
+    Math.log(position + 2),
   );
-  const stepCount = epochCount * samples.length;
+  const stepCount = epochCount * indexedSamples.length;
   for (let step = 0; step < stepCount; step++) {
     const rate = learningRate + ((finalLearningRate - learningRate) * step) / stepCount;
-    const sampleIndex = Math.floor(getQuasiRandom(step, Math.SQRT2) * samples.length);
-    const rows = rowsBySample[sampleIndex]!.filter(
-      (_, index) => getQuasiRandom(step, dropoutIncrements[index]!) >= dropoutRate,
+    const sampleIndex = Math.floor(getQuasiRandom(step, Math.SQRT2) * indexedSamples.length);
+    const { label, featureIndexes } = indexedSamples[sampleIndex]!;
+    const keptIndexes = featureIndexes.filter(
+      (_, position) => getQuasiRandom(step, dropoutIncrements[position]!) >= dropoutRate,
     );
-    computeProbabilities(rows, labels.length).forEach((probability, index) => {
-      const error = Number(labels[index] === samples[sampleIndex]!.label) - probability;
-      for (const row of rows) row[index]! += error * rate * WEIGHT_SCALE;
+    const probabilities = computeProbabilities(
+      weightsByLabel.map((weights) => sumWeights(weights, keptIndexes)),
+    );
+    weightsByLabel.forEach((weights, labelIndex) => {
+      const error = Number(labels[labelIndex] === label) - probabilities[labelIndex]!;
+      const change = error * rate * WEIGHT_SCALE;
+      for (const index of keptIndexes) weights[index]! += change;
     });
   }
-  const roundedWeights = Object.entries(weights)
-    .map(([feature, row]) => [feature, row.map(Math.round)] as const)
+  const roundedWeights = features
+    .map(
+      (feature, index) =>
+        [feature, weightsByLabel.map((weights) => Math.round(weights[index]!))] as const,
+    )
     .filter(([, row]) => row.some((weight) => Math.abs(weight) >= minWeight));
   return { labels, weights: Object.fromEntries(roundedWeights) };
 }

@@ -1,4 +1,4 @@
-import { trainClassifier } from "../classifier/train-classifier";
+import { type Sample, trainClassifier } from "../classifier/train-classifier";
 import { tokenize } from "../language/tokens";
 import { extractMessageFeatures, extractSignFeatures } from "./crisis-features";
 import { type CrisisMessage, parseCrisisMessage } from "./crisis-message";
@@ -31,7 +31,23 @@ function appendRequest(example: LabelledMessage, request: CrisisMessage): Labell
   };
 }
 
-/** Each sign in an example takes the label of the whole example. */
+/** Each sign takes the label of its whole message. */
+function* generateSignSamples(
+  messages: readonly LabelledMessage[],
+): Generator<Sample<CrisisLabel>> {
+  for (const message of messages)
+    for (const sign of message.signs)
+      yield { label: message.label, features: extractSignFeatures(sign, message) };
+}
+
+/** Yields one sample at a time, because the features of all of them are millions of strings. */
+function* generateMessageSamples(
+  messages: readonly LabelledMessage[],
+): Generator<Sample<CrisisLabel>> {
+  for (const message of messages)
+    yield { label: message.label, features: extractMessageFeatures(message) };
+}
+
 export function trainCrisisModel(data: TrainingData): CrisisModel {
   const parseText = (text: string, label: CrisisLabel): LabelledMessage => ({
     ...parseCrisisMessage(tokenize(text), data.englishWords),
@@ -46,19 +62,12 @@ export function trainCrisisModel(data: TrainingData): CrisisModel {
     .filter((_, index) => index % 2 === 0)
     .map((example, index) => appendRequest(example, requests[index % requests.length]!));
 
-  const signSamples = messages.flatMap((message) =>
-    message.signs.map((sign) => ({
-      label: message.label,
-      features: extractSignFeatures(sign, message),
-    })),
-  );
-  const messageSamples = [...messages, ...examplesWithRequest].map((message) => ({
-    label: message.label,
-    features: extractMessageFeatures(message),
-  }));
   return {
-    signClassifier: trainClassifier(signSamples, TRAINING_OPTIONS),
-    messageClassifier: trainClassifier(messageSamples, TRAINING_OPTIONS),
+    signClassifier: trainClassifier(generateSignSamples(messages), TRAINING_OPTIONS),
+    messageClassifier: trainClassifier(
+      generateMessageSamples([...messages, ...examplesWithRequest]),
+      TRAINING_OPTIONS,
+    ),
     englishWords: [...data.englishWords].join(" "),
   };
 }
