@@ -1,16 +1,12 @@
-import { SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { Card } from "./Card";
+import { RowCard } from "./RowCard";
 import { Section } from "./Section";
 
-/** A heading over a card of list rows, which bring their own vertical padding. */
+/** A heading over a card of list rows. */
 export function RowSection({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <Section title={title}>
-      <Card style={styles.card}>{children}</Card>
+      <RowCard>{children}</RowCard>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: SPACING.xs } });

@@ -1,18 +1,30 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useQuery } from "@tanstack/react-query";
-import { loadHelpTopics } from "@worship/core/help/help-topic";
+import { HELP_SECTIONS, type HelpSection, loadHelpTopics } from "@worship/core/help/help-topic";
 import { createHelpSearch } from "@worship/core/help/search-help";
-import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { bundledContent } from "@/lib/content/bundled-content";
 import { SearchField } from "@/src/components/forms/SearchField";
 import { AppBar } from "@/src/components/layout/AppBar";
+import { RowCard } from "@/src/components/layout/RowCard";
+import { RowSection } from "@/src/components/layout/RowSection";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
 import { EmptyState } from "@/src/components/states/EmptyState";
 import { QueryView } from "@/src/components/states/QueryView";
-import { HelpTopicCard } from "./HelpTopicCard";
+import { HelpTopicRows } from "./HelpTopicRows";
+
+const SECTION_NAMES: Record<HelpSection, MessageDescriptor> = {
+  library: msg`Library`,
+  setlists: msg`Setlists`,
+  performance: msg`Performance`,
+  bible: msg`Bible`,
+  learn: msg`Learn`,
+  stage: msg`Stage`,
+  general: msg`Assistant, settings and your data`,
+};
 
 export function HelpScreen(): ReactNode {
   const { t } = useLingui();
@@ -37,18 +49,20 @@ export function HelpScreen(): ReactNode {
                   message={t`Try another word.`}
                 />
               );
-            return (
-              <View style={styles.topics}>
-                {topics.map((topic) => (
-                  <HelpTopicCard key={topic.id} topic={topic} />
-                ))}
-              </View>
-            );
+            if (query.trim())
+              return (
+                <RowCard>
+                  <HelpTopicRows topics={topics} />
+                </RowCard>
+              );
+            return HELP_SECTIONS.map((section) => (
+              <RowSection key={section} title={t(SECTION_NAMES[section])}>
+                <HelpTopicRows topics={topics.filter((topic) => topic.section === section)} />
+              </RowSection>
+            ));
           }}
         </QueryView>
       </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ topics: { gap: SPACING.sm } });

@@ -13,8 +13,23 @@ export interface HelpTopic {
   readonly keywords: readonly string[];
 }
 
+export const HELP_SECTIONS = [
+  "library",
+  "setlists",
+  "performance",
+  "bible",
+  "learn",
+  "stage",
+  "general",
+] as const;
+export type HelpSection = (typeof HELP_SECTIONS)[number];
+
+export interface SectionedHelpTopic extends HelpTopic {
+  readonly section: HelpSection;
+}
+
 export const HELP_TOPICS_PATH = "help/topics.data";
 
-export function loadHelpTopics(content: ContentReader): Promise<HelpTopic[]> {
+export function loadHelpTopics(content: ContentReader): Promise<SectionedHelpTopic[]> {
   return content.readJson(HELP_TOPICS_PATH);
 }

@@ -5,18 +5,17 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSettings } from "@/lib/settings/use-settings";
 import { Button } from "@/src/components/controls/Button";
-import { Card } from "@/src/components/layout/Card";
 import { openRoute } from "@/src/components/layout/open-route";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Icon } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
 
-export function HelpTopicCard({ topic }: { topic: HelpTopic }): ReactNode {
+function HelpTopicRow({ topic }: { topic: HelpTopic }): ReactNode {
   const { t } = useLingui();
   const language = useSettings((settings) => settings.uiLang);
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <Card style={styles.card}>
+    <>
       <ListRow
         title={topic.title[language]}
         aria-expanded={isExpanded}
@@ -34,11 +33,14 @@ export function HelpTopicCard({ topic }: { topic: HelpTopic }): ReactNode {
           />
         </View>
       )}
-    </Card>
+    </>
   );
 }
 
+export function HelpTopicRows({ topics }: { topics: readonly HelpTopic[] }): ReactNode {
+  return topics.map((topic) => <HelpTopicRow key={topic.id} topic={topic} />);
+}
+
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
   body: { alignItems: "flex-start", gap: SPACING.md, paddingBottom: SPACING.lg },
 });
