@@ -1,6 +1,7 @@
 import { RADII, SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useHasLargeText } from "../text/use-has-large-text";
 import { createThemedStyles } from "../theme/use-theme";
 
 interface ListDetailProps {
@@ -14,9 +15,10 @@ const LIST_PANE_WIDTH = 380;
 
 export function ListDetail({ children, detail }: ListDetailProps): ReactNode {
   const styles = useStyles();
+  const listPaneStyle = [styles.listBesideDetail, useHasLargeText() && styles.largeTextList];
   return (
     <View style={styles.panes}>
-      <View style={detail ? styles.listBesideDetail : styles.list}>{children}</View>
+      <View style={detail ? listPaneStyle : styles.list}>{children}</View>
       {detail ? <View style={styles.detail}>{detail}</View> : null}
     </View>
   );
@@ -26,6 +28,7 @@ const useStyles = createThemedStyles((colors) => ({
   panes: { flex: 1, flexDirection: "row" },
   list: { flex: 1 },
   listBesideDetail: { width: LIST_PANE_WIDTH },
+  largeTextList: { minWidth: "42%" },
   detail: {
     flex: 1,
     margin: SPACING.md,

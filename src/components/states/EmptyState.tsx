@@ -44,7 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
   frame: { alignItems: "center", padding: SPACING.lg },
   card: {
     width: "100%",
-    maxWidth: MAX_WIDTHS.form,
+    maxWidth: MAX_WIDTHS.content - 2 * SPACING.lg,
     alignItems: "center",
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,

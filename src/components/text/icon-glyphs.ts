@@ -78,7 +78,6 @@ export const ICON_GLYPHS = {
   cross: 0xf0953,
   "crosshairs-gps": 0xf01a4,
   crown: 0xf01a5,
-  "delete-outline": 0xf09e7,
   "dots-horizontal": 0xf01d8,
   "dots-vertical": 0xf01d9,
   "download-outline": 0xf0b8f,

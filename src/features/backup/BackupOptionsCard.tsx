@@ -11,7 +11,7 @@ import { saveSecret } from "@/lib/settings/use-secret";
 import { queryClient } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { SwitchRow } from "@/src/components/controls/SwitchRow";
-import { Card } from "@/src/components/layout/Card";
+import { RowCard } from "@/src/components/layout/RowCard";
 import { RadioRow } from "@/src/components/layout/RadioRow";
 import { PassphraseSheet } from "./PassphraseSheet";
 import { STORED_BACKUPS_KEY } from "./RestoreCard";
@@ -40,7 +40,7 @@ export function BackupOptionsCard(): ReactNode {
   const usesPassphrase = useBackupSettings((settings) => settings.usesPassphrase);
   const [isPassphraseSheetOpen, setIsPassphraseSheetOpen] = useState(false);
   return (
-    <Card>
+    <RowCard>
       <View role="radiogroup" aria-label={t`Where backups go`}>
         <RadioRow
           isChecked={!activeProvider}
@@ -66,6 +66,6 @@ export function BackupOptionsCard(): ReactNode {
         }
       />
       {isPassphraseSheetOpen && <PassphraseSheet onClose={() => setIsPassphraseSheetOpen(false)} />}
-    </Card>
+    </RowCard>
   );
 }

@@ -8,7 +8,7 @@ import { formatDate } from "@/lib/i18n/format-date";
 import type { MediaStoreProvider } from "@/lib/media/media-store";
 import { useMediaStoreProvider } from "@/lib/media/use-media-store";
 import { Button } from "@/src/components/controls/Button";
-import { Card } from "@/src/components/layout/Card";
+import { RowCard } from "@/src/components/layout/RowCard";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Notice } from "@/src/components/states/Notice";
 import { useBackupSettings } from "./use-backup-settings";
@@ -43,27 +43,29 @@ export function RestoreCard(): ReactNode {
     onSuccess: ([file = null]) => useRestoreFile.setState({ file }),
   });
   return (
-    <Card>
+    <>
       {filePicker.isError && (
         <Notice tone="error" message={t`The file picker could not be opened. Try again.`} />
       )}
-      <ListRow
-        icon="folder-open-outline"
-        title={t`Choose a backup file`}
-        onPress={() => filePicker.mutate()}
-      />
-      {storedBackups.data?.map((file) => {
-        const date = parseBackupFileDate(file.name);
-        return (
-          <ListRow
-            key={file.name}
-            testID="stored-backup"
-            icon="history"
-            title={date ? `${formatDate(i18n, date)}, ${lightFormat(date, "HH:mm")}` : file.name}
-            onPress={() => useRestoreFile.setState({ file })}
-          />
-        );
-      })}
+      <RowCard>
+        <ListRow
+          icon="folder-open-outline"
+          title={t`Choose a backup file`}
+          onPress={() => filePicker.mutate()}
+        />
+        {storedBackups.data?.map((file) => {
+          const date = parseBackupFileDate(file.name);
+          return (
+            <ListRow
+              key={file.name}
+              testID="stored-backup"
+              icon="history"
+              title={date ? `${formatDate(i18n, date)}, ${lightFormat(date, "HH:mm")}` : file.name}
+              onPress={() => useRestoreFile.setState({ file })}
+            />
+          );
+        })}
+      </RowCard>
       {storedBackups.isError && (
         <Notice tone="error" message={t`The backups in your folder could not be listed.`}>
           <Button
@@ -73,6 +75,6 @@ export function RestoreCard(): ReactNode {
           />
         </Notice>
       )}
-    </Card>
+    </>
   );
 }

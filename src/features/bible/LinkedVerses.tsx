@@ -2,7 +2,6 @@ import { useLingui } from "@lingui/react/macro";
 import { getLinkedVerses, setLinkedVerses } from "@worship/core/bible/linked-verses";
 import { encodeReference, formatReferenceCode } from "@worship/core/bible/reference";
 import type { Song } from "@worship/core/songs/song";
-import { SPACING } from "@worship/tokens";
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { getSong, saveSongs } from "@/lib/songs/song-repository";
@@ -12,7 +11,7 @@ import { openPassage } from "@/src/components/bible/open-passage";
 import { VersePickerSheet } from "@/src/components/bible/VersePickerSheet";
 import { Button } from "@/src/components/controls/Button";
 import { IconButton } from "@/src/components/controls/IconButton";
-import { Card } from "@/src/components/layout/Card";
+import { RowCard } from "@/src/components/layout/RowCard";
 import { Section } from "@/src/components/layout/Section";
 import { showToast } from "@/src/components/overlays/toast";
 import { PassageLink } from "./PassageLink";
@@ -42,7 +41,7 @@ export function LinkedVerses({ song }: { song: Song }): ReactNode {
   return (
     <Section title={t`Linked verses`}>
       {entries.length > 0 && (
-        <Card style={styles.card}>
+        <RowCard>
           {entries.map((entry) => {
             const passageName = formatReferenceCode(entry, i18n.locale);
             return (
@@ -60,7 +59,7 @@ export function LinkedVerses({ song }: { song: Song }): ReactNode {
               />
             );
           })}
-        </Card>
+        </RowCard>
       )}
       <Button
         variant="outlined"
@@ -81,6 +80,5 @@ export function LinkedVerses({ song }: { song: Song }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.sm },
   button: { alignSelf: "flex-start" },
 });

@@ -43,7 +43,7 @@ export function LibraryScreen(): ReactNode {
         >
           <IconButton
             icon="plus"
-            variant="filled"
+            variant={detailSong ? "tonal" : "filled"}
             label={t`Add songs`}
             onPress={() => setIsAddSheetOpen(true)}
           />

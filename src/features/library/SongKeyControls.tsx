@@ -46,7 +46,7 @@ export function SongKeyControls({
         <Text
           variant="title"
           color="textStrong"
-          style={[styles.keyLine, hasLargeText && styles.fullWidth]}
+          style={[styles.keyLine, hasLargeText && styles.largeKeyLine]}
         >
           {describeKeys(i18n, arrangement).replace(UNBREAKABLE_SPACE_PATTERN, "\u00A0")}
         </Text>
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   keyLine: { flexGrow: 1, flexBasis: 120, paddingLeft: SPACING.xs },
-  fullWidth: { flexBasis: "100%" },
+  largeKeyLine: { flexBasis: 280, flexShrink: 1 },
   textButtons: { marginVertical: -SPACING.sm },
   textButton: { paddingHorizontal: SPACING.xs },
 });

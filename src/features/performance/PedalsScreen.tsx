@@ -11,7 +11,7 @@ import { type ReactNode, useState } from "react";
 import { useKeyPresses } from "@/lib/device/use-key-presses";
 import { Button } from "@/src/components/controls/Button";
 import { AppBar } from "@/src/components/layout/AppBar";
-import { Card } from "@/src/components/layout/Card";
+import { RowCard } from "@/src/components/layout/RowCard";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
@@ -49,7 +49,7 @@ export function PedalsScreen(): ReactNode {
       <AppBar title={t`Pedals and keys`} />
       <ScrollContent>
         <Text color="textMuted">{t`Pair your pedal as a keyboard. Then tap an action here and press the pedal.`}</Text>
-        <Card>
+        <RowCard>
           {PEDAL_ACTIONS.map((action) => {
             const isPending = action === pendingAction;
             const keyNames = listBoundKeys(bindings, action).map(formatKeyCode);
@@ -70,7 +70,7 @@ export function PedalsScreen(): ReactNode {
               />
             );
           })}
-        </Card>
+        </RowCard>
         <Button
           variant="outlined"
           label={t`Restore the standard keys`}

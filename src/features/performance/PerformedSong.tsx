@@ -97,7 +97,9 @@ export function PerformedSong({ item, song }: { item: LiveItem; song: Song }): R
           />
         )}
         <View style={styles.tools}>
-          <SectionButtons labels={labels} sungSectionCount={sungSectionCount} />
+          {labels.length > 1 && (
+            <SectionButtons labels={labels} sungSectionCount={sungSectionCount} />
+          )}
           <IconButton
             variant={showsMetronome ? "tonal" : "plain"}
             icon="metronome"
@@ -121,6 +123,7 @@ const styles = StyleSheet.create({
   tools: {
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "flex-end",
     gap: SPACING.xs,
     paddingRight: SPACING.md,
     paddingVertical: SPACING.xs,

@@ -35,11 +35,11 @@ function PlanDetail({ plan }: { plan: ReadingPlan }): ReactNode {
   return (
     <>
       <AppBar>
-        <IconButton icon="delete-outline" label={t`Remove plan`} onPress={deletePlan} />
+        <IconButton icon="trash-can-outline" label={t`Remove plan`} onPress={deletePlan} />
       </AppBar>
       <View style={styles.column}>
         <ScrollView style={styles.headingFrame} contentContainerStyle={styles.heading}>
-          <Text role="heading" variant="sheetTitle" color="textStrong">
+          <Text role="heading" variant="screenTitle" color="textStrong">
             {plan.title}
           </Text>
           <PlanProgressView plan={plan} today={today} />

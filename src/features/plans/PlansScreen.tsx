@@ -1,14 +1,12 @@
 import { useLingui } from "@lingui/react/macro";
 import { useQuery } from "@tanstack/react-query";
 import { loadPlanTemplates, type PlanTemplate } from "@worship/core/plans/plan-template";
-import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
 import { bundledContent } from "@/lib/content/bundled-content";
 import { useReadingPlans } from "@/lib/plans/use-reading-plans";
 import { useSettings } from "@/lib/settings/use-settings";
 import { AppBar } from "@/src/components/layout/AppBar";
-import { Card } from "@/src/components/layout/Card";
+import { RowCard } from "@/src/components/layout/RowCard";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
@@ -66,7 +64,7 @@ export function PlansScreen(): ReactNode {
         <Section title={t`Start a plan`}>
           <QueryView query={templatesQuery}>
             {(templates) => (
-              <Card style={styles.templates}>
+              <RowCard>
                 {templates.map((template) => (
                   <ListRow
                     key={template.id}
@@ -77,7 +75,7 @@ export function PlansScreen(): ReactNode {
                     onPress={() => setPreviewedTemplate(template)}
                   />
                 ))}
-              </Card>
+              </RowCard>
             )}
           </QueryView>
         </Section>
@@ -88,5 +86,3 @@ export function PlansScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ templates: { paddingVertical: SPACING.sm } });

@@ -61,5 +61,5 @@ export function SetlistList({ setlists, selectedId, onPressSetlist }: SetlistLis
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.xl },
-  heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
+  heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
 });

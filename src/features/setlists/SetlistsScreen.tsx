@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { sortSetlistsByRelevance } from "@worship/core/sets/service-dates";
-import { MAX_WIDTHS, SPACING } from "@worship/tokens";
+import { MAX_WIDTHS } from "@worship/tokens";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -51,7 +51,7 @@ export function SetlistsScreen(): ReactNode {
         <TabHeader title={t`Setlists`}>
           <IconButton
             icon="plus"
-            variant="filled"
+            variant={detailSetlist ? "tonal" : "filled"}
             label={t`New service`}
             disabled={!setlistsQuery.data}
             onPress={() => setIsNewSheetOpen(true)}
@@ -96,5 +96,5 @@ export function SetlistsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { width: "100%", maxWidth: MAX_WIDTHS.form + 2 * SPACING.lg, alignSelf: "center" },
+  header: { width: "100%", maxWidth: MAX_WIDTHS.content, alignSelf: "center" },
 });

@@ -37,6 +37,7 @@ function CreditCard({ name, licence, description, notice, url }: Credit): ReactN
       ) : null}
       {url ? (
         <ListRow
+          style={styles.link}
           role="link"
           icon="open-in-new"
           title={new URL(url).hostname}
@@ -65,4 +66,7 @@ export function CreditsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+  link: { marginBottom: -SPACING.md },
+});

@@ -2,7 +2,7 @@ import type { MessageDescriptor } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { StageDevices } from "@worship/core/stage/devices";
-import { RADII, SPACING } from "@worship/tokens";
+import { MAX_WIDTHS, RADII, SPACING } from "@worship/tokens";
 import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 import { useStageDevices } from "@/lib/stage/use-stage-devices";
@@ -53,7 +53,7 @@ export function StageScreen(): ReactNode {
   const DevicePanel = DEVICE_PANELS[deviceSection];
   const tabSections = STAGE_SECTIONS.filter((candidate) => !isWide || candidate !== "cues");
   const tabs = (
-    <View style={styles.tabs}>
+    <View style={isWide ? styles.paneTabs : styles.tabs}>
       <SegmentedControl
         label={t`Stage`}
         options={tabSections.map((value) => ({ value, label: t(SECTION_LABELS[value]) }))}
@@ -97,12 +97,18 @@ export function StageScreen(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   tabs: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  paneTabs: {
+    width: "100%",
+    maxWidth: MAX_WIDTHS.content,
+    alignSelf: "center",
+    padding: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
   panes: { flex: 1, flexDirection: "row" },
   cuePane: { width: CUE_PANE_WIDTH },
   devicePane: {
     marginRight: SPACING.md,
     marginBottom: SPACING.md,
-    paddingTop: SPACING.md,
     borderRadius: RADII.sheet,
     overflow: "hidden",
     backgroundColor: colors.panel,

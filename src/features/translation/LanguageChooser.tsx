@@ -7,7 +7,7 @@ import { type ReactNode, useState } from "react";
 import { deviceTranslator } from "@/lib/translation/device-translator";
 import type { TranslationAvailability } from "@/lib/translation/translator-types";
 import { Button } from "@/src/components/controls/Button";
-import { Card } from "@/src/components/layout/Card";
+import { RowCard } from "@/src/components/layout/RowCard";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
 import { RowSection } from "@/src/components/layout/RowSection";
@@ -84,7 +84,7 @@ export function LanguageChooser({ source, originals, onDraft }: LanguageChooserP
         </Notice>
       )}
       {originals.some(containsDevanagari) && (
-        <Card>
+        <RowCard>
           <ListRow
             icon="alphabetical-variant"
             title={t`Romanised`}
@@ -96,7 +96,7 @@ export function LanguageChooser({ source, originals, onDraft }: LanguageChooserP
               )
             }
           />
-        </Card>
+        </RowCard>
       )}
       <RowSection title={t`Translate into`}>
         {[...TARGET_LANGUAGES]

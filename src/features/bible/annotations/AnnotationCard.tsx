@@ -38,7 +38,7 @@ export function AnnotationCard({ annotation, onEditNote }: AnnotationCardProps):
       />
     ) : (
       <IconButton
-        icon="delete-outline"
+        icon="trash-can-outline"
         label={t`Remove ${passageName}`}
         onPress={() =>
           deleteRow({

@@ -43,7 +43,7 @@ export function ChapterTitle({
           ? `${listing.name} ${chapter}`
           : formatReference(createReference(book, chapter), language)}
       </Text>
-      {uiLang !== "en" && <DownloadOffer language={uiLang} />}
+      {uiLang !== "en" && <DownloadOffer language={uiLang} style={styles.offer} />}
       {notice}
       {translations
         .filter((_, index) => hasRenumberedVerses(rows, index))
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xl,
     paddingBottom: SPACING.sm,
   },
+  offer: { alignSelf: "center", maxWidth: "100%", marginTop: SPACING.sm },
   centered: { textAlign: "center" },
 });

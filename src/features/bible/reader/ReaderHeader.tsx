@@ -10,6 +10,7 @@ import { useReferenceLanguage } from "@/src/components/bible/use-reference-langu
 import { IconButton } from "@/src/components/controls/IconButton";
 import { Touchable } from "@/src/components/controls/Touchable";
 import { navigateBack } from "@/src/components/layout/navigate-back";
+import { useIsWide } from "@/src/components/layout/use-is-wide";
 import { FeatureSlot } from "@/src/components/slots/FeatureSlot";
 import { Icon } from "@/src/components/text/Icon";
 import { Text } from "@/src/components/text/Text";
@@ -67,6 +68,7 @@ export function ReaderHeader({
 }: ReaderHeaderProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const isWide = useIsWide();
   const chapterName = formatReference(
     createReference(location.book, location.chapter),
     useReferenceLanguage(translation),
@@ -75,7 +77,7 @@ export function ReaderHeader({
   const maxFontScale = chapterName.length > MAX_SCALED_NAME_LENGTH ? 1 : MAX_FONT_SCALE;
   return (
     <View style={styles.header}>
-      <View style={[styles.bar, isTab && styles.tabBar]}>
+      <View style={[styles.bar, isTab && (isWide ? styles.wideTabBar : styles.tabBar)]}>
         {!isTab && <IconButton icon="arrow-left" label={t`Back`} onPress={navigateBack} />}
         <View style={styles.pickers}>
           <Touchable
@@ -108,6 +110,7 @@ export function ReaderHeader({
             {isTab && <Icon name="chevron-down" size={18} />}
           </Touchable>
         </View>
+        {isTab && isWide && <TabLinks />}
         <IconButton
           icon="magnify"
           label={t`Search the Bible`}
@@ -123,7 +126,7 @@ export function ReaderHeader({
           <FeatureSlot name="bubble" props={{}} />
         )}
       </View>
-      {isTab && <TabLinks />}
+      {isTab && !isWide && <TabLinks />}
     </View>
   );
 }
@@ -132,6 +135,7 @@ const useStyles = createThemedStyles((colors) => ({
   header: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   bar: { flexDirection: "row", alignItems: "center", padding: SPACING.sm, paddingLeft: SPACING.xs },
   tabBar: { paddingLeft: SPACING.lg, paddingBottom: 0 },
+  wideTabBar: { padding: SPACING.lg, paddingLeft: SPACING.lg, paddingBottom: SPACING.md },
   pickers: { flex: 1, flexDirection: "row", gap: 2 },
   picker: {
     minWidth: SIZES.touchTarget,

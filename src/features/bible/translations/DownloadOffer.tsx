@@ -2,15 +2,18 @@ import { useLingui } from "@lingui/react/macro";
 import { isLocalTranslation } from "@worship/core/bible/bible";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
 import { useBibleLibrary } from "@/lib/bible/use-bible-library";
 import { Button } from "@/src/components/controls/Button";
 
 /** Links to the catalog of `language` when no Bible on the device is in it. */
 export function DownloadOffer({
   language,
+  style,
   onOpen,
 }: {
   language: "ne" | "hi";
+  style?: StyleProp<ViewStyle>;
   onOpen?: () => void;
 }): ReactNode {
   const { t } = useLingui();
@@ -31,6 +34,7 @@ export function DownloadOffer({
       variant="tonal"
       icon="download-outline"
       label={language === "hi" ? t`Download a Hindi Bible` : t`Download a Nepali Bible`}
+      style={style}
       onPress={openCatalog}
     />
   );

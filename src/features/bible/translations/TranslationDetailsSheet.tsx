@@ -91,7 +91,7 @@ export function TranslationDetailsSheet({
         {storage === "downloaded" && (
           <ListRow
             isDestructive
-            icon="delete-outline"
+            icon="trash-can-outline"
             title={t`Remove the download`}
             onPress={() => setIsRemovalDialogOpen(true)}
           />
@@ -101,7 +101,7 @@ export function TranslationDetailsSheet({
       {isRemovalDialogOpen && (
         <Dialog
           isDestructive
-          icon="delete-outline"
+          icon="trash-can-outline"
           title={t`Remove the download?`}
           message={t`You will need a connection to read ${abbreviation} again. Your highlights and notes stay.`}
           confirmLabel={t`Remove`}

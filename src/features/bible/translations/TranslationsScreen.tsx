@@ -126,7 +126,7 @@ export function TranslationsScreen({ initialLanguage }: { initialLanguage?: stri
               <Chip
                 icon="translate"
                 label={t`All languages`}
-                trailingIcon="chevron-down"
+                trailingIcon="menu-down"
                 disabled={!catalog}
                 onPress={() => setIsLanguageSheetOpen(true)}
               />

@@ -95,7 +95,6 @@ export function MannaScreen(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   tile: {
-    flexGrow: 1,
     maxWidth: "100%",
     minHeight: SIZES.row,
     justifyContent: "center",

@@ -1,15 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
 import { useQuery } from "@tanstack/react-query";
 import { getDailyVerse } from "@worship/core/devotion/daily-verse";
-import { SPACING } from "@worship/tokens";
 import { parseISO } from "date-fns/parseISO";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { bundledContent } from "@/lib/content/bundled-content";
 import { useToday } from "@/lib/device/use-today";
 import { formatFullDate } from "@/lib/i18n/format-date";
 import { AppBar } from "@/src/components/layout/AppBar";
-import { Card } from "@/src/components/layout/Card";
+import { RowCard } from "@/src/components/layout/RowCard";
 import { LinkRow } from "@/src/components/layout/LinkRow";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
@@ -33,7 +31,7 @@ export function TodayScreen(): ReactNode {
           <QueryView query={verseQuery}>{(verse) => <DailyVerseView {...verse} />}</QueryView>
         </Section>
         <TodaysReadings />
-        <Card style={styles.links}>
+        <RowCard>
           <LinkRow
             icon="barley"
             title={t`Manna`}
@@ -46,10 +44,8 @@ export function TodayScreen(): ReactNode {
             subtitle={t`From one week to a whole year`}
             href="/plans"
           />
-        </Card>
+        </RowCard>
       </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ links: { paddingVertical: SPACING.sm } });

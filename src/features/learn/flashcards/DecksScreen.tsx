@@ -8,7 +8,7 @@ import {
 } from "@worship/core/learn/flashcards";
 import type { ReactNode } from "react";
 import { AppBar } from "@/src/components/layout/AppBar";
-import { Card } from "@/src/components/layout/Card";
+import { RowCard } from "@/src/components/layout/RowCard";
 import { LinkRow } from "@/src/components/layout/LinkRow";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
@@ -40,11 +40,11 @@ export function DecksScreen(): ReactNode {
       <QueryView query={useDecks()}>
         {(decks) => (
           <ScrollContent>
-            <Card>
+            <RowCard>
               {DECKS.map((deck) => (
                 <DeckRow key={deck} deck={deck} cards={decks[deck]} />
               ))}
-            </Card>
+            </RowCard>
             <MemoryVerseList cards={decks.verses} />
           </ScrollContent>
         )}

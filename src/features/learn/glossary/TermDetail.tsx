@@ -7,6 +7,7 @@ import { useSettings } from "@/lib/settings/use-settings";
 import { Chip } from "@/src/components/controls/Chip";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
 import { Section } from "@/src/components/layout/Section";
+import { useIsWide } from "@/src/components/layout/use-is-wide";
 import { Text } from "@/src/components/text/Text";
 import { CATEGORY_NAMES } from "./category-names";
 import { TermExample } from "./TermExample";
@@ -20,12 +21,13 @@ interface TermDetailProps {
 export function TermDetail({ term, terms, onOpenTerm }: TermDetailProps): ReactNode {
   const { t } = useLingui();
   const language = useSettings((settings) => settings.uiLang);
+  const isWide = useIsWide();
   const otherTitles = [...new Set(Object.values(term.title))].filter(
     (title) => title !== term.title[language],
   );
   return (
     <ScrollContent>
-      <View style={styles.heading}>
+      <View style={[styles.heading, isWide && styles.paneHeading]}>
         <Text variant="eyebrow" color="accent">
           {t(CATEGORY_NAMES[term.category])}
         </Text>
@@ -51,5 +53,6 @@ export function TermDetail({ term, terms, onOpenTerm }: TermDetailProps): ReactN
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.xs, paddingTop: SPACING.md },
+  paneHeading: { paddingTop: SPACING.xxl },
   links: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
 });

@@ -5,8 +5,7 @@ import {
   type GlossaryCategory,
   type GlossaryTerm,
 } from "@worship/core/learn/glossary";
-import { foldText } from "@worship/core/search/fold-text";
-import { SPACING } from "@worship/tokens";
+import { RADII, SPACING } from "@worship/tokens";
 import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useSettings } from "@/lib/settings/use-settings";
@@ -32,12 +31,7 @@ export function TermList({ terms, selectedId, onOpenTerm }: TermListProps): Reac
   const [query, setQuery] = useState("");
   const [category, setCategory] = useState<GlossaryCategory | null>(null);
   const deferredQuery = useDeferredValue(query);
-  const searchTerms = useMemo(() => {
-    const getSortKey = ({ title }: GlossaryTerm): string => foldText(title[language]);
-    return createHelpSearch(
-      [...terms].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1)),
-    );
-  }, [terms, language]);
+  const searchTerms = useMemo(() => createHelpSearch(terms), [terms]);
   const matches = useMemo(
     () => searchTerms(deferredQuery).filter((term) => !category || term.category === category),
     [searchTerms, deferredQuery, category],
@@ -48,6 +42,7 @@ export function TermList({ terms, selectedId, onOpenTerm }: TermListProps): Reac
       <View style={styles.filters}>
         <SearchField label={t`Search the glossary`} value={query} onChangeText={setQuery} />
         <ChipStrip
+          isNarrow
           label={t`Subject`}
           options={[
             { value: null, label: t`All` },
@@ -91,8 +86,13 @@ export function TermList({ terms, selectedId, onOpenTerm }: TermListProps): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  filters: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+  filters: { gap: SPACING.xs, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
   list: { paddingBottom: SPACING.xl },
-  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: {
+    marginHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.row,
+  },
   selectedRow: { backgroundColor: colors.tonal },
 }));

@@ -74,7 +74,7 @@ function SongPractice({
   return (
     <ScrollContent>
       <View>
-        <Text role="heading" aria-level={2} variant="sheetTitle" color="textStrong">
+        <Text role="heading" aria-level={2} variant="screenTitle" color="textStrong">
           {song.title}
         </Text>
         <Text variant="supporting" color="textMuted">

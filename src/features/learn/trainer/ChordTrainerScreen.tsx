@@ -16,6 +16,7 @@ import { AppBar } from "@/src/components/layout/AppBar";
 import { BottomBar } from "@/src/components/layout/BottomBar";
 import { Card } from "@/src/components/layout/Card";
 import { ListRow } from "@/src/components/layout/ListRow";
+import { RowCard } from "@/src/components/layout/RowCard";
 import { Screen } from "@/src/components/layout/Screen";
 import { ScrollContent } from "@/src/components/layout/ScrollContent";
 import { Text } from "@/src/components/text/Text";
@@ -81,7 +82,7 @@ export function ChordTrainerScreen(): ReactNode {
             <Button icon="play" label={t`Start`} onPress={beginRound} />
           </Card>
         )}
-        <Card>
+        <RowCard>
           {isMidiEnabled ? (
             <MidiInputList listener={midiListener} />
           ) : (
@@ -91,7 +92,7 @@ export function ChordTrainerScreen(): ReactNode {
               onPress={() => setIsMidiEnabled(true)}
             />
           )}
-        </Card>
+        </RowCard>
       </ScrollContent>
       <BottomBar style={styles.keys}>
         <Text

@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
+import { SPACING } from "@worship/tokens";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { MidiPort } from "@/lib/midi/midi-transport";
 import { useMidiPorts } from "@/lib/midi/use-midi-ports";
 import { ListRow } from "@/src/components/layout/ListRow";
@@ -76,14 +77,17 @@ export function MidiInputList({ listener }: { listener: MidiInputListener }): Re
           subtitle={t`Plug one in with a USB cable, or use the keys on the screen.`}
         />
       )}
-      {errorKind === "denied" && (
-        <PermissionNotice
-          message={t`The app needs your permission to find MIDI keyboards.`}
-          onRetry={retry}
-        />
-      )}
-      {errorKind && errorKind !== "denied" && (
-        <Notice tone="warning" message={errorMessages[errorKind]} />
+      {errorKind && (
+        <View style={styles.notice}>
+          {errorKind === "denied" ? (
+            <PermissionNotice
+              message={t`The app needs your permission to find MIDI keyboards.`}
+              onRetry={retry}
+            />
+          ) : (
+            <Notice tone="warning" message={errorMessages[errorKind]} />
+          )}
+        </View>
       )}
       {scanBluetooth && (
         <ListRow
@@ -99,3 +103,5 @@ export function MidiInputList({ listener }: { listener: MidiInputListener }): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingVertical: SPACING.md } });

@@ -36,7 +36,10 @@ export function CueCard({
   const styles = useStyles();
   const results = useCueRuns((runs) => runs[cue.id]?.results);
   return (
-    <Card testID="cue" style={[styles.card, isNext && styles.nextCard]}>
+    <Card
+      testID="cue"
+      style={[styles.card, isNext && styles.nextCard, cue.actions.length === 0 && styles.emptyCard]}
+    >
       <View style={styles.header}>
         <Touchable
           aria-label={isNext ? t`${name} is the next cue` : t`Make ${name} the next cue`}
@@ -75,6 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.card,
   },
+  emptyCard: { paddingBottom: SPACING.xs },
   nextCard: { borderColor: colors.primary },
   header: {
     flexDirection: "row",

@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 import { setSongPresetId } from "@/lib/stage/device-repository";
 import { useSongKeyboardPreset, useStageDevices } from "@/lib/stage/use-stage-devices";
 import { useDatabase } from "@/lib/storage/use-database";
@@ -53,7 +54,8 @@ export function SongPresetSection({ song }: SlotProps["songFooter"]): ReactNode 
   return (
     <Section title={t`Keyboard preset`}>
       <Button
-        variant="tonal"
+        variant="outlined"
+        style={styles.button}
         icon="piano"
         label={t`Recall ${name}`}
         onPress={() => recallPresetWithToast(preset)}
@@ -61,3 +63,5 @@ export function SongPresetSection({ song }: SlotProps["songFooter"]): ReactNode 
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ button: { alignSelf: "flex-start" } });
