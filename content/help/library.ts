@@ -13,6 +13,21 @@ export const topics: HelpTopic[] = [
     keywords: ["search", "filter", "sort", "tag", "number", "khojne", "khoj"],
   },
   {
+    id: "library-selection",
+    route: "/",
+    title: {
+      en: "Select several songs at once",
+      ne: "एकैचोटि धेरै गीत छान्ने",
+      hi: "एक साथ कई गीत चुनना",
+    },
+    body: {
+      en: "In the Library, hold a song or tap “Select songs”, then tick the ones you want. Ticks stay while you search or filter, and “Select all” ticks everything listed.\n\nThe buttons at the top change their tags, delete them, or put them in a setlist in the order you ticked them. You can undo a tag change or a deletion for ten seconds.",
+      ne: "सङ्ग्रहमा कुनै गीत थिचिराख्नुहोस् वा “गीतहरू छान्नुहोस्” थिच्नुहोस्, अनि चाहिएकामा टिक लगाउनुहोस्। खोज्दा वा फिल्टर गर्दा पनि टिक रहन्छ, र “सबै छान्नुहोस्” ले सूचीका सबैमा टिक लगाउँछ।\n\nमाथिका बटनले तिनका ट्याग बदल्छन्, तिनलाई मेट्छन्, वा टिक लगाएकै क्रममा सेटलिस्टमा राख्छन्। ट्याग बदलेको वा मेटेको दस सेकेन्डसम्म फर्काउन सकिन्छ।",
+      hi: "संग्रह में किसी गीत को दबाए रखें या “कई गीत चुनें” दबाएँ, फिर जो चाहिए उन पर टिक लगाएँ। खोजने या छाँटने पर भी टिक बने रहते हैं, और “सभी चुनें” सूची में सब पर टिक लगाता है।\n\nऊपर के बटन उनके टैग बदलते हैं, उन्हें मिटाते हैं, या टिक लगाने के क्रम में सेटलिस्ट में रखते हैं। टैग बदलना या मिटाना दस सेकंड तक वापस लिया जा सकता है।",
+    },
+    keywords: ["multiple", "many", "bulk", "batch", "select all", "retag", "dherai", "ek saath"],
+  },
+  {
     id: "library-transpose",
     route: "/",
     title: {

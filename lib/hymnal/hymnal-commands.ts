@@ -2,6 +2,7 @@ import type { ContentReader } from "@worship/core/content/content-reader";
 import { loadHymns } from "@worship/core/hymnal/hymnal";
 import type { Song } from "@worship/core/songs/song";
 import { printSong } from "@worship/core/songs/song-chart";
+import { countSetlistsUsingSongs } from "../sets/setlist-repository";
 import { getSongs, saveSongs } from "../songs/song-repository";
 import type { Database, SqlReader } from "../storage/database";
 
@@ -23,17 +24,6 @@ async function getStoredHymnsById(
   const hymnIds = hymns.map(({ id }) => id);
   const storedHymns = await getSongs(reader, hymnIds);
   return new Map(storedHymns.map((song) => [song.id, song]));
-}
-
-async function countSetlistsUsingSongs(
-  reader: SqlReader,
-  songIds: readonly string[],
-): Promise<number> {
-  const rows = await reader.query(
-    "SELECT DISTINCT setlistId FROM setItems WHERE songId IN (SELECT value FROM json_each(?))",
-    [JSON.stringify(songIds)],
-  );
-  return rows.length;
 }
 
 /** Compares the library with the bundled hymnal. */

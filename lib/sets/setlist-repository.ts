@@ -30,10 +30,14 @@ export function listSetlistSummaries(reader: SqlReader): Promise<SetlistSummary[
     GROUP BY setlists.id ORDER BY serviceDate DESC, createdAt DESC`);
 }
 
-export async function countSetlistsUsingSong(reader: SqlReader, songId: string): Promise<number> {
+export async function countSetlistsUsingSongs(
+  reader: SqlReader,
+  songIds: readonly string[],
+): Promise<number> {
   const [row] = await reader.query<{ setlistCount: number }>(
-    "SELECT count(DISTINCT setlistId) AS setlistCount FROM setItems WHERE songId = ?",
-    [songId],
+    `SELECT count(DISTINCT setlistId) AS setlistCount FROM setItems
+     WHERE songId IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(songIds)],
   );
   return row?.setlistCount ?? 0;
 }

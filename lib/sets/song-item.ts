@@ -5,6 +5,7 @@ import { createSetItemFields, type SetItemFields } from "@worship/core/sets/setl
 import { getSongDuration } from "@worship/core/sets/song-duration";
 import type { Song } from "@worship/core/songs/song";
 import { getSongPreferences } from "../songs/song-preferences";
+import { getSongs } from "../songs/song-repository";
 import type { SqlReader } from "../storage/database";
 
 /** Returns the key that the user transposed `song` to in the library, or null for its own key. */
@@ -29,4 +30,14 @@ export async function createSongItemFields(reader: SqlReader, song: Song): Promi
     keyOverride: await getPreferredKey(reader, song),
     ...getSongDuration(song, lastItem?.durationSec ?? null),
   });
+}
+
+/** Returns the fields of a new set item for each stored song of `songIds`, in that order. */
+export async function loadSongItemFields(
+  reader: SqlReader,
+  songIds: readonly string[],
+): Promise<SetItemFields[]> {
+  const songsById = new Map((await getSongs(reader, songIds)).map((song) => [song.id, song]));
+  const songs = songIds.flatMap((songId) => songsById.get(songId) ?? []);
+  return Promise.all(songs.map((song) => createSongItemFields(reader, song)));
 }

@@ -11,20 +11,16 @@ import { SearchField } from "../forms/SearchField";
 import { EmptyState } from "../states/EmptyState";
 import { QueryView } from "../states/QueryView";
 import { SongFilterBar } from "./SongFilterBar";
-import { SongList } from "./SongList";
+import { SongList, type SongListProps } from "./SongList";
 
-interface SongBrowserProps {
+interface SongBrowserProps extends Omit<SongListProps, "songs" | "scrollResetKey"> {
   readonly allSongs: readonly SongSummary[];
-  readonly selectedSongId?: string;
-  readonly onPressSong: (songId: string) => void;
+  /** Renders above the search field, with the songs that match the search and filters. */
+  readonly renderHeader?: (visibleSongs: readonly SongSummary[]) => ReactNode;
 }
 
 /** The search field, filters and list. Search results are in order of relevance. */
-export function SongBrowser({
-  allSongs,
-  selectedSongId,
-  onPressSong,
-}: SongBrowserProps): ReactNode {
+export function SongBrowser({ allSongs, renderHeader, ...listProps }: SongBrowserProps): ReactNode {
   const { t } = useLingui();
   const sortOrder = useLibrarySettings((settings) => settings.sortOrder);
   const [query, setQuery] = useState("");
@@ -43,6 +39,7 @@ export function SongBrowser({
 
   return (
     <>
+      {renderHeader?.(visibleSongs ?? [])}
       <View style={styles.search}>
         <SearchField
           label={t`Search songs`}
@@ -56,10 +53,9 @@ export function SongBrowser({
         {(songs) =>
           songs.length > 0 ? (
             <SongList
+              {...listProps}
               songs={songs}
               scrollResetKey={JSON.stringify([query, filters, sortOrder])}
-              selectedSongId={selectedSongId}
-              onPressSong={onPressSong}
             />
           ) : (
             <EmptyState

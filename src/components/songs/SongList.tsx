@@ -6,12 +6,15 @@ import { StyleSheet } from "react-native";
 import { VirtualList } from "../layout/VirtualList";
 import { SongRow } from "./SongRow";
 
-interface SongListProps {
+export interface SongListProps {
   readonly songs: readonly SongSummary[];
   /** The list returns to its top when this changes. */
   readonly scrollResetKey: string;
   readonly selectedSongId?: string;
+  /** Makes every row a checkbox, unless undefined. */
+  readonly checkedSongIds?: ReadonlySet<string>;
   readonly onPressSong: (songId: string) => void;
+  readonly onLongPressSong?: (songId: string) => void;
 }
 
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -21,7 +24,9 @@ export function SongList({
   songs,
   scrollResetKey,
   selectedSongId,
+  checkedSongIds,
   onPressSong,
+  onLongPressSong,
 }: SongListProps): ReactNode {
   const listRef = useRef<FlashListRef<SongSummary>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
@@ -33,7 +38,13 @@ export function SongList({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
-        <SongRow song={item} isSelected={item.id === selectedSongId} onPress={onPressSong} />
+        <SongRow
+          song={item}
+          isSelected={item.id === selectedSongId}
+          isChecked={checkedSongIds?.has(item.id)}
+          onPress={onPressSong}
+          onLongPress={onLongPressSong}
+        />
       )}
     />
   );

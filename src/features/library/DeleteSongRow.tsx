@@ -2,7 +2,7 @@ import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { Song } from "@worship/core/songs/song";
 import { type ReactNode, useState } from "react";
-import { countSetlistsUsingSong } from "@/lib/sets/setlist-repository";
+import { countSetlistsUsingSongs } from "@/lib/sets/setlist-repository";
 import { useDatabase } from "@/lib/storage/use-database";
 import { reportWriteFailure } from "@/lib/storage/write-failures";
 import { ListRow } from "@/src/components/layout/ListRow";
@@ -33,7 +33,7 @@ export function DeleteSongRow({
         icon="trash-can-outline"
         title={t`Delete song`}
         onPress={() =>
-          void countSetlistsUsingSong(database, id).then(setSetlistCount, reportWriteFailure)
+          void countSetlistsUsingSongs(database, [id]).then(setSetlistCount, reportWriteFailure)
         }
       />
       {setlistCount !== null && (

@@ -1,9 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
 import { RADII, SPACING } from "@worship/tokens";
-import { useIsFocused } from "expo-router";
-import { type ReactNode, useEffect } from "react";
-import { BackHandler, Platform, ScrollView, View } from "react-native";
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 import { IconButton } from "@/src/components/controls/IconButton";
+import { useHardwareBack } from "@/src/components/layout/use-hardware-back";
 import { Text } from "@/src/components/text/Text";
 import { createThemedStyles } from "@/src/components/theme/use-theme";
 
@@ -18,15 +18,7 @@ interface ToolPanelProps {
 export function ToolPanel({ title, isBeside, onClose, children }: ToolPanelProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (Platform.OS !== "android" || !isFocused) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused, onClose]);
+  useHardwareBack(onClose);
   return (
     <View
       role="region"

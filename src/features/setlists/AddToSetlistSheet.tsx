@@ -18,17 +18,23 @@ import { SetlistList } from "./SetlistList";
 
 interface AddToSetlistSheetProps {
   readonly getItems: () => Promise<readonly SetItemFields[]>;
+  readonly onAdded?: () => void;
   readonly onClose: () => void;
 }
 
 /** Appends items to a setlist that the user picks or creates. */
-export function AddToSetlistSheet({ getItems, onClose }: AddToSetlistSheetProps): ReactNode {
+export function AddToSetlistSheet({
+  getItems,
+  onAdded,
+  onClose,
+}: AddToSetlistSheetProps): ReactNode {
   const { t } = useLingui();
   const database = useDatabase();
   const setlistsQuery = useSetlistSummaries();
   const [isNewSheetOpen, setIsNewSheetOpen] = useState(false);
   const confirmAddition = (name: string): void => {
     showToast(t`Added to ${name}`);
+    onAdded?.();
     onClose();
   };
   const addition = useMutation({
