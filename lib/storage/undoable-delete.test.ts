@@ -1,11 +1,11 @@
 import { createSetItemFields } from "@worship/core/sets/setlist";
 import { beforeEach, expect, test } from "vitest";
 import { createMemoryDatabase } from "@/dev/testing/memory-database";
-import { createTestSong } from "@/dev/testing/sample-songs";
+import { createTestSong, generateSongs } from "@/dev/testing/sample-songs";
 import { getServicePlan } from "../sets/service-plan";
 import { saveSetItems } from "../sets/set-item-repository";
 import { saveSetlist } from "../sets/setlist-repository";
-import { getSong, saveSongs } from "../songs/song-repository";
+import { getSong, listSongSummaries, saveSongs } from "../songs/song-repository";
 import { deleteWithUndo } from "./undoable-delete";
 
 const song = createTestSong({ tags: ["Hymn"] });
@@ -51,6 +51,28 @@ test("undo restores the song when its setlist was deleted in the meantime", asyn
   await deleteWithUndo(database, "setlists", "set");
   await undoDeletion();
   expect(await getSong(database, song.id)).toEqual(song);
+});
+
+async function saveMoreSongs(songCount) {
+  const songs = generateSongs(songCount).map((fields, index) => ({
+    ...fields,
+    id: `more-${index}`,
+  }));
+  await database.write([], (transaction) => saveSongs(transaction, songs));
+  return songs.map(({ id }) => id);
+}
+
+test("deleting several songs leaves the others", async () => {
+  await deleteWithUndo(database, "songs", await saveMoreSongs(3));
+  expect(await listSongSummaries(database)).toMatchObject([{ id: song.id }]);
+});
+
+test("undo restores several songs", async () => {
+  const songIds = await saveMoreSongs(3);
+  const expected = await listSongSummaries(database);
+  const undoDeletion = await deleteWithUndo(database, "songs", songIds);
+  await undoDeletion();
+  expect(await listSongSummaries(database)).toEqual(expected);
 });
 
 test("saving an existing song keeps its set items", async () => {

@@ -26,27 +26,21 @@ async function collectRows(
   foreignKeys: readonly ForeignKey[],
   table: string,
   column: string,
-  value: SqlValue,
+  values: readonly SqlValue[],
 ): Promise<DeletedRow[]> {
-  const collected: DeletedRow[] = [];
-  for (const row of await transaction.query<StoredRow>(
-    `SELECT * FROM "${table}" WHERE "${column}" = ?`,
-    [value],
-  )) {
-    collected.push({ table, row });
-    for (const key of foreignKeys.filter(({ parentTable }) => parentTable === table)) {
-      collected.push(
-        ...(await collectRows(
-          transaction,
-          foreignKeys,
-          key.childTable,
-          key.childColumn,
-          row[key.parentColumn] ?? null,
-        )),
-      );
-    }
+  if (values.length === 0) return [];
+  const rows = await transaction.query<StoredRow>(
+    `SELECT * FROM "${table}" WHERE "${column}" IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(values)],
+  );
+  const rowGroups = [rows.map((row) => ({ table, row }))];
+  for (const key of foreignKeys.filter(({ parentTable }) => parentTable === table)) {
+    const parentValues = rows.map((row) => row[key.parentColumn] ?? null);
+    rowGroups.push(
+      await collectRows(transaction, foreignKeys, key.childTable, key.childColumn, parentValues),
+    );
   }
-  return collected;
+  return rowGroups.flat();
 }
 
 async function restoreRows(
@@ -90,11 +84,11 @@ export async function deleteWithUndo(
   const foreignKeys = await database.query<ForeignKey>(CASCADING_KEYS_SQL);
   const tables = listAffectedTables(foreignKeys, table);
   const deletedRows = await database.write(tables, async (transaction) => {
-    const rows: DeletedRow[] = [];
-    for (const rowId of [id].flat()) {
-      rows.push(...(await collectRows(transaction, foreignKeys, table, "id", rowId)));
-      await transaction.run(`DELETE FROM "${table}" WHERE id = ?`, [rowId]);
-    }
+    const ids = [id].flat();
+    const rows = await collectRows(transaction, foreignKeys, table, "id", ids);
+    await transaction.run(`DELETE FROM "${table}" WHERE id IN (SELECT value FROM json_each(?))`, [
+      JSON.stringify(ids),
+    ]);
     return rows;
   });
   return () =>
