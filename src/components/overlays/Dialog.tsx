@@ -1,12 +1,13 @@
 import { useLingui } from "@lingui/react/macro";
 import { MAX_WIDTHS, RADII, SHADOWS, SPACING } from "@worship/tokens";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { ScrollView, View } from "react-native";
 import { Button } from "../controls/Button";
 import { Icon, type IconName } from "../text/Icon";
 import { Text } from "../text/Text";
 import { createThemedStyles } from "../theme/use-theme";
 import { Overlay } from "./Overlay";
+import { hideToast } from "./toast";
 
 interface DialogProps {
   readonly icon: IconName;
@@ -35,6 +36,8 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  // With large text, an earlier toast would cover the buttons.
+  useEffect(hideToast, []);
   return (
     <Overlay label={title} alignment="center" surfaceStyle={styles.dialog} onClose={onCancel}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -5,6 +5,7 @@ import { useMidiPorts } from "@/lib/midi/use-midi-ports";
 import { Button } from "@/src/components/controls/Button";
 import { RadioRow } from "@/src/components/layout/RadioRow";
 import { Sheet } from "@/src/components/overlays/Sheet";
+import { ActivityRow } from "@/src/components/states/ActivityRow";
 import { Notice } from "@/src/components/states/Notice";
 import { PermissionNotice } from "@/src/components/states/PermissionNotice";
 import { useStageSettings } from "../use-stage-settings";
@@ -27,7 +28,7 @@ export function MidiOutputSheet({ onClose }: { onClose: () => void }): ReactNode
               key={`${transport} ${id}`}
               isChecked={transport === chosenPort?.transport && id === chosenPort.id}
               title={name}
-              subtitle={transport === "bluetooth" ? "Bluetooth" : undefined}
+              subtitle={transport === "bluetooth" ? t`Bluetooth` : undefined}
               onPress={() => {
                 useStageSettings.setState({ midiOutput: { transport, id, name } });
                 onClose();
@@ -48,12 +49,12 @@ export function MidiOutputSheet({ onClose }: { onClose: () => void }): ReactNode
       {ports.length === 0 && !errorKind && (
         <Notice message={t`No keyboard found. Plug it in by USB and switch it on.`} />
       )}
-      {scanBluetooth && (
+      {isScanningBluetooth && <ActivityRow message={t`Searching by Bluetooth…`} />}
+      {scanBluetooth && !isScanningBluetooth && (
         <Button
           variant="tonal"
           icon="bluetooth"
-          label={isScanningBluetooth ? t`Searching by Bluetooth…` : t`Search by Bluetooth`}
-          disabled={isScanningBluetooth}
+          label={t`Search by Bluetooth`}
           onPress={scanBluetooth}
         />
       )}
