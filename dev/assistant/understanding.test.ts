@@ -116,6 +116,20 @@ test("swapping one song of a set keeps the others", async () => {
   expect(songs.filter((title) => !newSongs.includes(title))).toEqual([songs[1]]);
 });
 
+test.each([
+  ["ear training plan banao, progression mat rakho", "interval chord degree"],
+  ["ear training plan bina chords ke", "interval degree progression"],
+  ["कर्ड नराखी कान तालिमको योजना बनाऊ", "interval degree progression"],
+  ["ear plan with no chords or progressions", "interval degree"],
+  ["ear plan for chord progressions", "progression"],
+  ["ear plan, i dont recognise chords", "chord"],
+  ["ear training plan do, mujhe chords nahi aate", "chord"],
+])("%j has the exercises: %s", async (prompt, expected) => {
+  const { answer } = await askPrompt(prompt, { userData: { ...userData, earTrainingTallies: [] } });
+  const exercises = answer.blocks.at(-1).days.map(({ route }) => /exercise=(\w+)/.exec(route)[1]);
+  expect([...new Set(exercises)].join(" ")).toBe(expected);
+});
+
 test("a how-to question links to the feature that the help describes", async () => {
   const { answer } = await askPrompt("how do i import songs");
   expect(answer.blocks).toContainEqual(expect.objectContaining({ type: "link", route: "/import" }));

@@ -67,8 +67,8 @@ function listEnglishWords(): string[] {
     ),
     ...Object.values(readWork("henry")).flatMap(({ comments }) => comments.map(({ text }) => text)),
     ...[...musicArticles, ...doctrines.flatMap(({ views }) => views)].map(({ en }) => en),
-    // Otherwise read as "minus" and पाप.
-    "mins papa",
+    // Otherwise read as "minus", पाप and सङ्कट.
+    "mins papa sakta",
   ];
   return [...new Set(texts.flatMap(splitSearchTerms))]
     .filter((word) => /^[a-z]{3,}$/.test(word))

@@ -13,6 +13,12 @@ test.each([
   ["an alternative", "fast|slow song", "a slow song", "slow song"],
   ["a prefix", "transpos*", "after transposing", "transposing"],
   ["a gap of four words", "turn ~ off", "turn all of the lights off", "turn all of the lights off"],
+  [
+    "a double gap",
+    "turn ~ ~ off",
+    "turn all of the stage lights off",
+    "turn all of the stage lights off",
+  ],
   ["a plural", "hymn", "old hymns", "hymns"],
   ["a Nepali postposition", "गीत", "यो गीतमा", "गीतमा"],
   ["a Hindi oblique", "गुस्सा", "गुस्से पर", "गुस्से"],

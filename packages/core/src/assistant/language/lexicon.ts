@@ -53,7 +53,7 @@ function parsePhrase(phrase: string): Slot[] {
   let maxGap = 0;
   for (const part of phrase.match(/\S+/g) ?? []) {
     if (part !== "~") slots.push({ words: part.split("|").map(normalizePhraseWord), maxGap });
-    maxGap = part === "~" ? MAX_GAP : 0;
+    maxGap = part === "~" ? maxGap + MAX_GAP : 0;
   }
   return slots;
 }
@@ -181,8 +181,8 @@ function compileLexicon<Value>(entries: LexiconEntries<Value>): Lexicon<Value> {
 
 /**
  * Finds comma-separated phrases for each value, and compiles them on the first call. In a phrase,
- * `a|b` is either word, `stem*` is a prefix and `~` skips up to MAX_GAP words. A Devanagari word
- * also matches its romanisations.
+ * `a|b` is either word, `stem*` is a prefix and each `~` skips up to MAX_GAP words. A Devanagari
+ * word also matches its romanisations.
  */
 export function createLexicon<Value>(entries: LexiconEntries<Value>): Lexicon<Value> {
   return createLazyFunction(() => compileLexicon(entries));

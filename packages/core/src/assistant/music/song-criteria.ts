@@ -3,7 +3,8 @@ import { memoizeByText } from "../../text/memoize";
 import type { Theme } from "../knowledge";
 import type { Concept } from "../language/concepts";
 import type { LexiconMatch } from "../language/lexicon";
-import { doSpansOverlap, isInsideSpans, joinTerms, type Span } from "../language/tokens";
+import { getGap, isNegated, MAX_MODIFIER_DISTANCE } from "../language/modifiers";
+import { doSpansOverlap, isInsideSpans, type Span } from "../language/tokens";
 import type { Request } from "../request";
 import type { LibrarySong } from "../user-data";
 import { createChordFilter } from "./chord-filter";
@@ -41,8 +42,6 @@ const LANGUAGE_CODES: Partial<Record<Concept, string[]>> = {
   hindi: ["hi"],
   bilingual: ["en", "ne"],
 };
-const MAX_MODIFIER_DISTANCE = 3;
-const DOUBLE_NEGATION_PATTERN = /\b(?:nothing|none) (?:except|other than)(?: \w+){0,2}$/;
 const BPM_MARGIN = 8;
 const SHORT_SONG_MINUTES = 3;
 /** A time up to this is the length of one song, not of a set. */
@@ -54,35 +53,6 @@ export function hasPace({ tempo }: LibrarySong, pace: Pace | null): boolean {
   if (!pace) return true;
   if (tempo === null) return false;
   return pace === "fast" ? tempo >= TEMPO_BOUNDS.minFast : tempo <= TEMPO_BOUNDS.maxSlow;
-}
-
-/** Returns the number of words between two spans of one clause, or Infinity. */
-function getGap({ tokens }: Request, left: Span, right: Span): number {
-  const isSameClause = tokens[left.end - 1]!.clauseIndex === tokens[right.start]!.clauseIndex;
-  return isSameClause && left.end <= right.start ? right.start - left.end : Infinity;
-}
-
-/** English negates before a phrase ("no carols"); Nepali and Hindi negate after it. */
-function isNegated(request: Request, span: Span): boolean {
-  const { concepts, songMentions, themes, tokens } = request;
-  if (DOUBLE_NEGATION_PATTERN.test(joinTerms(tokens.slice(0, span.start)))) return false;
-  const entities = [...songMentions, ...themes];
-  const isAdjacent = (left: Span, right: Span): boolean =>
-    getGap(request, left, right) < MAX_MODIFIER_DISTANCE &&
-    !entities.some(({ start, end }) => start >= left.end && end <= right.start) &&
-    !tokens
-      .slice(left.end, right.start)
-      .some(({ term }) => /^(?:but|only|just|forget)$/.test(term));
-  const isDirectlyNegated = concepts.some(
-    (concept) =>
-      (concept.value === "negationBefore" && isAdjacent(concept, span)) ||
-      (concept.value === "negationAfter" && isAdjacent(span, concept)),
-  );
-  if (isDirectlyNegated) return true;
-  const isListed = /^(?:or|and|nor)$/.test(tokens[span.start - 1]?.term ?? "");
-  const previousItem =
-    isListed && [...entities, ...request.chords].find(({ end }) => end === span.start - 1);
-  return previousItem ? isNegated(request, previousItem) : false;
 }
 
 /** Returns the end of the set that the nearest word assigns to `span`: "start fast", "slow ending". */

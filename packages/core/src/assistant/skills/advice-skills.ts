@@ -1,3 +1,4 @@
+import { INSTRUMENTS } from "../../music/instruments";
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { rankMatches } from "../language/lexicon";
 import { isInsideSpans } from "../language/tokens";
@@ -19,7 +20,7 @@ export const adviseMusician: Skill = {
     themes,
   }) => {
     if (passageOrigin === "citation" || hasConcept("offTopic")) return 0;
-    const isMusical = hasConcept("musician", "song", "play", "chord", "guitar", "piano", "bass");
+    const isMusical = hasConcept("musician", "song", "play", "chord", ...INSTRUMENTS);
     if (!isMusical && (likelySkill === "decline" || likelySkill === "findPassagesByTopic"))
       return 0;
     const match = findBestMatch(sources.findMusicArticles);

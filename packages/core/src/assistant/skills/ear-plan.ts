@@ -5,6 +5,9 @@ import {
   type EarExercise,
 } from "../../learn/ear-prompts";
 import { createTextBlock } from "../answer";
+import { createNamedLexicon } from "../language/lexicon";
+import { isNegated } from "../language/modifiers";
+import { isInsideSpans } from "../language/tokens";
 import { sortByScore } from "../sort-by-score";
 import type { Request } from "../request";
 import type { Skill } from "./skill";
@@ -13,12 +16,18 @@ const DEFAULTS = { dayCount: 5, minutes: 10 };
 const MAX_DAY_COUNT = 31;
 const MIN_MISS_RATE = 0.25;
 const MAX_FOCUS_COUNT = 4;
-const EXERCISE_PATTERNS: Record<EarExercise, RegExp> = {
-  interval: /interv|अन्तराल|अंतराल|इन्टरभल|इंटरवल/i,
-  chord: /ch?ords?\b(?! prog)|कर्ड|कॉर्ड/i,
-  degree: /degree|sargam|सरगम/i,
-  progression: /progression|प्रोग्रेस/i,
-};
+const findExercises = createNamedLexicon<EarExercise>({
+  interval: "interv*, अन्तराल*, इन्टरभल*, इंटरवल*",
+  chord: "chord, cord, कर्ड*, कॉर्ड*",
+  degree: "degree, sargam, सरगम*",
+  progression: "progression, chord progression, प्रोग्रेस*, कर्ड|कॉर्ड प्रोग्रेस*",
+});
+/** These negations report a weakness, as in "I don't recognise chords", and exclude nothing. */
+const findWeaknesses = createNamedLexicon({
+  weakness: `no|not|dont good|great|sure|idea|confident|get|know|hear|understand|recogni*|identify,
+    नहीं|nahi|nahin आत*|aata|aate|aati|ata|ate|hota|hote|होत*|पता|pata|पहचान*|pehchan*|pahchan*|समझ*|samajh*|सुन*|sun*|पकड*|pakad*,
+    समझ|samajh|पहचान|pehchan|pahchan|पता|pata|सुनाई|sunai|पकड|pakad नहीं|nahi|nahin`,
+});
 // prettier-ignore
 const INTERVAL_PATTERNS = {
   "2nd": /2nds/i, "3rd": /3rds|thirds/i, "4th": /4ths|fourths/i,
@@ -43,6 +52,27 @@ function findNamedIntervals(prompt: string): string[] {
     .filter((id) => sizes.some(([size]) => id.endsWith(size)));
 }
 
+/** Returns the exercises that `request` names, else those that it does not exclude. */
+function selectExercises(request: Request): readonly EarExercise[] {
+  const matches = findExercises(request.tokens, () => true);
+  // "Chord progression" is one mention.
+  const compounds = matches.filter(({ wordCount }) => wordCount > 1);
+  const mentions = [
+    ...compounds,
+    ...matches.filter(({ start }) => !isInsideSpans(start, compounds)),
+  ];
+  const weaknesses = findWeaknesses(request.tokens, () => true);
+  const concepts = request.concepts.filter(({ start }) => !isInsideSpans(start, weaknesses));
+  const excluded = mentions.filter((mention) =>
+    isNegated({ ...request, concepts }, mention, mentions),
+  );
+  const allowed = EAR_EXERCISES.filter(
+    (exercise) => !excluded.some(({ value }) => value === exercise),
+  );
+  const named = allowed.filter((exercise) => mentions.some(({ value }) => value === exercise));
+  return [named, allowed].find(({ length }) => length > 0) ?? EAR_EXERCISES;
+}
+
 export const planEarTraining: Skill = {
   name: "planEarTraining",
   canAnswer: ({ hasConcept }) => hasConcept("ear", "interval", "practice"),
@@ -58,11 +88,7 @@ export const planEarTraining: Skill = {
   },
   answerRequest: (request) => {
     const { quantities, userData, formatPhrase, prompt } = request;
-    const isExcluded = (exercise: EarExercise): boolean =>
-      new RegExp(`\\b(?:no|not|skip|without) ${exercise}`, "i").test(prompt);
-    const allowed = EAR_EXERCISES.filter((exercise) => !isExcluded(exercise));
-    const named = allowed.filter((exercise) => EXERCISE_PATTERNS[exercise].test(prompt));
-    const exercises = [named, allowed].find(({ length }) => length > 0) ?? EAR_EXERCISES;
+    const exercises = selectExercises(request);
     const namedIntervals = findNamedIntervals(prompt);
     const weakest = sortByScore(
       userData.earTrainingTallies.filter(

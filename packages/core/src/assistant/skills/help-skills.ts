@@ -25,11 +25,17 @@ function isArticleDescribed(
   return describingTokens.length > 1 && count > 0 && count >= contentTokens.length / 2;
 }
 
+function isStatementOfFeeling({ hasConcept, themes }: Request): boolean {
+  return !hasConcept("how", "trouble") && themes.some(({ value }) => value.isFeeling);
+}
+
 export const explainApp: Skill = {
   name: "explainApp",
-  canAnswer: ({ sources, tokens }) =>
-    (sources.rankHelpTopics(tokens, sources.isKnownWord).topics[0]?.score ?? 0) >=
-    HELP_SCORES.plausible,
+  canAnswer: (request) => {
+    const { sources, tokens } = request;
+    const [best] = sources.rankHelpTopics(tokens, sources.isKnownWord).topics;
+    return (best?.score ?? 0) >= HELP_SCORES.plausible && !isStatementOfFeeling(request);
+  },
   scoreRequest: (request) => {
     const { sources, tokens, hasConcept, chords, passageOrigin, contentTokens } = request;
     const { topics, featureWeight, isTitleMatch, namingTokens, describingTokens } =
@@ -51,13 +57,9 @@ export const explainApp: Skill = {
       const isAboutPassage = passageOrigin === "citation" && (!isQuestion || hasConcept("explain"));
       if (chords.length > 0 || isAboutPassage) return 49;
       // A worry about "scan results" is not about importing a scan.
-      if (
-        !isQuestion &&
-        request.likelySkill !== "explainApp" &&
-        request.themes.some(({ value }) => value.isFeeling) &&
-        featureWeight === 1
-      )
-        return 0;
+      const isIncidental =
+        hasConcept("bible") || (featureWeight === 1 && request.likelySkill !== "explainApp");
+      if (isIncidental && isStatementOfFeeling(request)) return 0;
       if (hasConcept("possess") && !isQuestion) return 49;
       return isQuestion || hasConcept("app") || request.quantities.songCount !== null
         ? 87

@@ -1,11 +1,8 @@
-import { getLyricLines } from "../../chart/chart-content";
-import { parseChart } from "../../chart/parse-chart";
-import { getTypoAllowance, isWithinEditDistance } from "../../search/edit-distance";
-import { foldText, splitSearchTerms } from "../../search/fold-text";
-import { searchSongIndex } from "../../search/song-index";
-import { isFunctionWord } from "../language/function-words";
+import { foldText } from "../../search/fold-text";
+import { createNamedLexicon } from "../language/lexicon";
 import { selectQuotedTokens } from "../language/quoted-tokens";
-import { getPhoneticKey, isInsideSpans, type Token } from "../language/tokens";
+import { createTermSet, isInsideSpans, type Span } from "../language/tokens";
+import { searchMostWords, searchWordRuns, searchWords } from "../music/search-words";
 import { extractSongCriteria, MAX_SINGLE_SONG_MINUTES } from "../music/song-criteria";
 import { findSongsWithTerm, scoreSongsByThemes, THEME_SCORES } from "../music/theme-scores";
 import { sortByScore } from "../sort-by-score";
@@ -15,106 +12,29 @@ import type { Skill } from "./skill";
 import { createSongEntry, listSongs } from "./song-blocks";
 
 const MAX_RESULT_COUNT = 8;
-/** A search hit may have its words scattered, so this many are checked against their lyrics. */
-const MAX_VERIFIED_HITS = 20;
 /** A longer period than this asks for a reading plan. */
 const DAYS_PER_WEEK = 7;
-const MAX_WORD_GAP = 4;
-const MAX_SEARCHED_RUNS = 8;
-const TRIMMED_QUERY_WORDS = { min: 3, max: 6 };
 
-function isSameWord(queryTerm: string, term: string): boolean {
-  return (
-    term.startsWith(queryTerm) ||
-    getPhoneticKey(term) === getPhoneticKey(queryTerm) ||
-    (queryTerm[0] === term[0] &&
-      term.length > 4 &&
-      isWithinEditDistance(term, queryTerm, getTypoAllowance(queryTerm)))
-  );
-}
+const findAvailabilityQuestions = createNamedLexicon({
+  question:
+    "do you|u have, have you|u got, आपके|तुम्हारे|aapke|apke|tumhare पास|paas|pas, तिमीसँग, तपाईंसँग, timisanga, tapaisanga",
+});
+const NON_TITLE_WORDS = createTermSet("a an any some to कोई कुछ कुनै केही koi kuch kunai kehi");
 
-/** Returns whether all of `queryTerms` occur close together in `text`. */
-function containsPhrase(text: string, queryTerms: readonly string[]): boolean {
-  const terms = splitSearchTerms(text);
-  const radius = queryTerms.length + MAX_WORD_GAP;
-  return terms.some((term, index) => {
-    if (!isSameWord(queryTerms[0]!, term)) return false;
-    const neighbours = terms.slice(Math.max(0, index - radius), index + radius);
-    return queryTerms.every((queryTerm) =>
-      neighbours.some((neighbour) => isSameWord(queryTerm, neighbour)),
-    );
+/** Returns the first words of "do you have Oceans", but not those of "do you have any tips". */
+function findTitleQuestions({
+  tokens,
+  contentTokens,
+  nonThemeTokens,
+  hasConcept,
+}: Request): Span[] {
+  if (hasConcept("about", "something", "musician")) return [];
+  return findAvailabilityQuestions(tokens, () => true).filter(({ end }) => {
+    const nextTerm = tokens[end]?.term ?? "";
+    // A theme is a title in "do you have The Blessing", but not in "do you have hope".
+    const titleTokens = nextTerm === "the" ? contentTokens : nonThemeTokens;
+    return titleTokens.length > 0 && !NON_TITLE_WORDS.has(nextTerm);
   });
-}
-
-async function searchWords(
-  { userData }: Request,
-  tokens: readonly Token[],
-): Promise<LibrarySong[]> {
-  const queryTerms = tokens.flatMap(({ text }) => splitSearchTerms(text));
-  if (queryTerms.length === 0) return [];
-  const songs: LibrarySong[] = [];
-  for (const songId of searchSongIndex(userData.songIndex, queryTerms.join(" ")).slice(
-    0,
-    MAX_VERIFIED_HITS,
-  )) {
-    const song = userData.songsById.get(songId);
-    if (!song) continue;
-    const isMatch =
-      containsPhrase([song.title, song.artist, ...song.tags].join(" "), queryTerms) ||
-      containsPhrase(
-        getLyricLines(parseChart(await userData.readSongBody(songId)), {
-          includeTranslations: true,
-        }).join(" "),
-        queryTerms,
-      );
-    if (isMatch) songs.push(song);
-  }
-  return songs;
-}
-
-/** Tolerates one word that is misremembered or is not part of the lyric. */
-async function searchMostWords(request: Request, tokens: readonly Token[]): Promise<LibrarySong[]> {
-  if (tokens.length < TRIMMED_QUERY_WORDS.min || tokens.length > TRIMMED_QUERY_WORDS.max) return [];
-  for (const omitted of tokens) {
-    const songs = await searchWords(
-      request,
-      tokens.filter((token) => token !== omitted),
-    );
-    if (songs.length > 0) return songs;
-  }
-  return [];
-}
-
-/** Finds a lyric that ends a clause, after words that are not part of it. */
-async function searchWordRuns(request: Request): Promise<LibrarySong[]> {
-  const { tokens, contentTokens, themes } = request;
-  const isDistinctive = (token: Token): boolean =>
-    !isFunctionWord(token) && !isInsideSpans(tokens.indexOf(token), themes);
-  const runs = tokens
-    .map((first, start) =>
-      tokens.slice(start).filter(({ clauseIndex }) => clauseIndex === first.clauseIndex),
-    )
-    .filter(
-      (run) =>
-        run.length >= TRIMMED_QUERY_WORDS.min &&
-        run.length <= TRIMMED_QUERY_WORDS.max &&
-        run.filter((token) => !isFunctionWord(token)).length > 1 &&
-        run.some(isDistinctive) &&
-        run.some((token) => contentTokens.includes(token)),
-    );
-  // Someone who forgot the title may remember only one word.
-  const singleWords =
-    request.hasConcept("recall") && contentTokens.length < TRIMMED_QUERY_WORDS.min
-      ? contentTokens.map((token) => [token])
-      : [];
-  for (const run of sortByScore([...runs, ...singleWords], ({ length }) => length).slice(
-    0,
-    MAX_SEARCHED_RUNS,
-  )) {
-    const songs = await searchWords(request, run);
-    if (songs.length > 0) return songs;
-  }
-  return [];
 }
 
 /** Puts the longest, shortest, fastest or slowest song first, if `request` asks for one of those. */
@@ -131,12 +51,18 @@ async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
   if (includedSongs.length > 0) return [...includedSongs];
   const isExplicit = hasConcept("song", "something") || hasFilter;
   const hasOtherWords = request.nonThemeTokens.length > 0;
+  const titleQuestions = findTitleQuestions(request);
+  const asksIfSaved = hasConcept("possess") || titleQuestions.length > 0;
   // One loose word matches some song in any large library, so it needs other evidence.
   const hasEnoughWords =
-    contentTokens.length > 1 || tokens.length === 1 || (hasConcept("song", "lyric") && !hasFilter);
-  const lyricTokens = selectQuotedTokens(request);
-  const isWholeTitle =
-    hasConcept("possess") && contentTokens.length === 1 && lyricTokens.length > 2;
+    contentTokens.length > 1 ||
+    tokens.length === 1 ||
+    titleQuestions.length > 0 ||
+    (hasConcept("song", "lyric") && !hasFilter);
+  const lyricTokens = selectQuotedTokens(request).filter(
+    (token) => !isInsideSpans(tokens.indexOf(token), titleQuestions),
+  );
+  const isWholeTitle = asksIfSaved && contentTokens.length === 1 && lyricTokens.length > 2;
   const canSearch =
     hasEnoughWords &&
     !isWholeTitle &&
@@ -153,8 +79,7 @@ async function findMatchingSongs(request: Request): Promise<LibrarySong[]> {
       : [];
   if (runMatches.length > 0) return runMatches;
   // "Do we have Goodness of God" asks for one title, and songs on its theme are no answer.
-  if (hasConcept("possess") && hasOtherWords && !hasFilter && !hasConcept("about", "something"))
-    return [];
+  if (asksIfSaved && hasOtherWords && !hasFilter && !hasConcept("about", "something")) return [];
 
   const allowedSongs = [...userData.songsById.values()].filter(isAllowed);
   if (themes.length > 0 && isExplicit) {
@@ -246,7 +171,9 @@ export const searchSongs: Skill = {
         (hasConcept("something") &&
           !hasConcept("chord", "check") &&
           extractSongCriteria(request).hasFilter);
-    const asksForTitle = request.likelySkill === "searchSongs" && hasConcept("search", "lyric");
+    const asksForTitle =
+      findTitleQuestions(request).length > 0 ||
+      (request.likelySkill === "searchSongs" && hasConcept("search", "lyric"));
     if (songs.length === 0 && !asksForSong && !asksForTitle && request.skippedIds.length === 0)
       return null;
     const entries = songs
