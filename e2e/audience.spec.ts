@@ -1,12 +1,15 @@
 import { getButton } from "./support/app";
-import { startService, toggleSwitch } from "./support/live";
+import { LIBRARIES } from "./support/libraries";
+import { resumePerformance, toggleSwitch } from "./support/live";
 import { expect, test } from "./support/multi-device-test";
 import { chooseVerseAction } from "./support/navigation";
 
 const FIRST_SLIDE = "Stanza 1 <b>begins</b> How sweet the sound That saved a wretch like me";
 
+test.use({ storageState: LIBRARIES.performance });
+
 test.beforeEach(async ({ page }) => {
-  await startService(page);
+  await resumePerformance(page);
   await toggleSwitch(page, "Audience display", "Show the words");
 });
 

@@ -1,9 +1,10 @@
 import { getButton, getVisibleByTestId, presetSettings } from "./support/app";
+import { LIBRARIES } from "./support/libraries";
 import {
   expectBadge,
   expectItem,
   hostLocalRoom,
-  startService,
+  resumePerformance,
   submitInvitation,
   toggleSwitch,
 } from "./support/live";
@@ -33,11 +34,13 @@ test("selecting another transport cancels the unfinished join", async ({ page })
 });
 
 test.describe("in a local room", () => {
+  test.use({ storageState: LIBRARIES.performance });
+
   let invitation;
   let member;
 
   test.beforeEach(async ({ page, openDevice }) => {
-    await startService(page);
+    await resumePerformance(page);
     invitation = await hostLocalRoom(page);
     member = await openDevice();
   });

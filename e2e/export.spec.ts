@@ -1,14 +1,9 @@
-import {
-  AMAZING_GRACE,
-  chooseImportFiles,
-  createService,
-  DHANYABAD,
-  getButton,
-  importCharts,
-  openSong,
-} from "./support/app";
+import { chooseImportFiles, getButton, openService, openSong } from "./support/app";
 import { downloadFile } from "./support/download";
-import { expect, test } from "./support/test";
+import { LIBRARIES } from "./support/libraries";
+import { expect, test } from "./support/multi-device-test";
+
+test.use({ storageState: LIBRARIES.service });
 
 async function openShareSheet(page) {
   await getButton(page, "More actions").click();
@@ -37,7 +32,7 @@ async function readImportedBody(page, file) {
 }
 
 test("a chart is shared in the key that is shown", async ({ page }) => {
-  await importCharts(page, [AMAZING_GRACE]);
+  await page.goto("/");
   await openSong(page, "Amazing Grace");
   await getButton(page, "Transpose up").click();
   await openShareSheet(page);
@@ -46,38 +41,35 @@ test("a chart is shared in the key that is shown", async ({ page }) => {
 });
 
 test("a printed chart imports back with each chord on its syllable", async ({ page }) => {
-  await importCharts(page, [AMAZING_GRACE]);
+  await page.goto("/");
   const body = await readImportedBody(page, await printSongToPdf(page, "Amazing Grace"));
   expect(body).toContain("A[G]mazing [G7]grace, how [C]sweet the [G]sound");
 });
 
 test("printed Devanagari is legible to text recognition", async ({ page }) => {
-  await importCharts(page, [DHANYABAD]);
+  await page.goto("/");
   const body = await readImportedBody(page, await printSongToPdf(page, "धन्यवाद"));
   expect(body).toContain("[A]महिमा");
 });
 
 test("a set file opens on another device under the same service id", async ({
   page,
-  browser,
-  baseURL,
+  openDevice,
 }) => {
-  await importCharts(page, [AMAZING_GRACE]);
-  await createService(page, "Saturday", ["Amazing Grace"]);
+  await openService(page, "Morning");
   await openShareSheet(page);
   const setFile = await downloadFile(page, /^Set file/);
 
-  const memberPage = await browser.newPage({ baseURL });
+  const memberPage = await openDevice();
   await memberPage.goto("/import");
   await chooseImportFiles(memberPage, [setFile]);
-  await getButton(memberPage, /^Saturday/).click();
-  await expect(memberPage.getByTestId("set-item")).toContainText("Amazing Grace");
+  await getButton(memberPage, /^Morning/).click();
+  await expect(memberPage.getByTestId("set-item")).toHaveText([/Amazing Grace/, /धन्यवाद/]);
   expect(memberPage.url()).toBe(page.url());
-  await memberPage.close();
 });
 
 test("the library's ZIP imports back as exact duplicates", async ({ page }) => {
-  await importCharts(page, [AMAZING_GRACE, DHANYABAD]);
+  await page.goto("/");
   await getButton(page, "Add songs").click();
   const archive = await downloadFile(page, /^Export all songs/);
   await page.goto("/import");

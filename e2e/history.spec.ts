@@ -1,10 +1,12 @@
 import { readFileSync } from "node:fs";
-import { AMAZING_GRACE, createService, getButton, importCharts, openSong } from "./support/app";
+import { createService, getButton, openSong } from "./support/app";
+import { LIBRARIES } from "./support/libraries";
 import { expect, test } from "./support/test";
+
+test.use({ storageState: LIBRARIES.oneSong });
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install({ time: "2027-01-09T09:00:00" });
-  await importCharts(page, [AMAZING_GRACE]);
   await createService(page, "Today", ["Amazing Grace"]);
   await createService(page, "Next week", ["Amazing Grace"]);
 });

@@ -1,12 +1,7 @@
 import { parseChord } from "@worship/core/music/chord";
 import { listChordShapes } from "@worship/core/music/chord-shapes";
-import {
-  AMAZING_GRACE,
-  getButton,
-  getVisibleByTestId,
-  importCharts,
-  openSong,
-} from "./support/app";
+import { getButton, getVisibleByTestId, openSong } from "./support/app";
+import { LIBRARIES } from "./support/libraries";
 import { expect, test } from "./support/test";
 
 const getRadio = (page, name) => page.getByRole("radio", { name, exact: true });
@@ -94,17 +89,6 @@ test("a memory verse is quoted from the local Bible", async ({ page }) => {
   await expect(page.getByText("God so loved")).toBeVisible();
 });
 
-test("a song's section loops through its chords", async ({ page }) => {
-  await importCharts(page, [AMAZING_GRACE]);
-  await openSong(page, "Amazing Grace");
-  await getButton(page, "More actions").click();
-  await getButton(page, "Practise").click();
-  await getButton(page, /^Verse 1/).click();
-  await getButton(page, "Faster").click();
-  await getButton(page, "Play the loop").click();
-  await expect(page.getByTestId("sounding-chord")).toHaveText("G7");
-});
-
 test("the chord trainer scores an inversion from a MIDI keyboard", async ({ page }) => {
   await connectKeyboard(page);
   await getButton(page, "Start").click();
@@ -127,4 +111,19 @@ test("the on-screen keys name a chord", async ({ page }) => {
   for (const name of ["C", "Eb", "G"])
     await page.getByRole("checkbox", { name, exact: true }).getByText(name).click();
   await expect(page.getByTestId("played-chord")).toHaveText("You are playing Cm");
+});
+
+test.describe("with a song", () => {
+  test.use({ storageState: LIBRARIES.oneSong });
+
+  test("a song's section loops through its chords", async ({ page }) => {
+    await page.goto("/");
+    await openSong(page, "Amazing Grace");
+    await getButton(page, "More actions").click();
+    await getButton(page, "Practise").click();
+    await getButton(page, /^Verse 1/).click();
+    await getButton(page, "Faster").click();
+    await getButton(page, "Play the loop").click();
+    await expect(page.getByTestId("sounding-chord")).toHaveText("G7");
+  });
 });

@@ -1,19 +1,7 @@
 import { TABLET_VIEWPORT } from "../dev/testing/chromium";
-import { AMAZING_GRACE, DHANYABAD, getButton, importCharts, openSong } from "./support/app";
+import { AMAZING_GRACE, getButton, importCharts, openSong } from "./support/app";
+import { LIBRARIES } from "./support/libraries";
 import { expect, test } from "./support/test";
-
-test("romanised Nepali finds a Devanagari title", async ({ page }) => {
-  await importCharts(page, [AMAZING_GRACE, DHANYABAD]);
-  await page.getByRole("searchbox").fill("dhanyabad");
-  await expect(page.getByTestId("song-row")).toHaveText([/धन्यवाद येशू/]);
-});
-
-test("the language filter narrows the list", async ({ page }) => {
-  await importCharts(page, [AMAZING_GRACE, DHANYABAD]);
-  await getButton(page, "Language").click();
-  await page.getByRole("radio", { name: "नेपाली (1)" }).click();
-  await expect(page.getByTestId("song-row")).toHaveText([/धन्यवाद येशू/]);
-});
 
 test("a long list mounts only the rows near the screen", async ({ page }) => {
   await importCharts(
@@ -36,13 +24,6 @@ test("the list keeps its scroll position after a song is opened", async ({ page 
   await expect(getButton(page, /^Song 52/)).toBeInViewport();
 });
 
-test("a wide screen shows the song beside the list", async ({ page }) => {
-  await page.setViewportSize(TABLET_VIEWPORT);
-  await importCharts(page, [AMAZING_GRACE, DHANYABAD]);
-  await openSong(page, "धन्यवाद येशू");
-  await expect(page.getByRole("searchbox")).toBeVisible();
-});
-
 test("a new song takes its language from its lyrics", async ({ page }) => {
   await page.goto("/song/new");
   await page.getByLabel("Lyrics and chords").fill("[D]मेरो प्रभु येशू");
@@ -53,4 +34,28 @@ test("a new song takes its title from pasted ChordPro", async ({ page }) => {
   await page.goto("/song/new");
   await page.getByLabel("Lyrics and chords").fill(AMAZING_GRACE);
   await expect(page.getByLabel("Title", { exact: true })).toHaveValue("Amazing Grace");
+});
+
+test.describe("with an English and a Nepali song", () => {
+  test.use({ storageState: LIBRARIES.service });
+
+  test("romanised Nepali finds a Devanagari title", async ({ page }) => {
+    await page.goto("/");
+    await page.getByRole("searchbox").fill("dhanyabad");
+    await expect(page.getByTestId("song-row")).toHaveText([/धन्यवाद येशू/]);
+  });
+
+  test("the language filter narrows the list", async ({ page }) => {
+    await page.goto("/");
+    await getButton(page, "Language").click();
+    await page.getByRole("radio", { name: "नेपाली (1)" }).click();
+    await expect(page.getByTestId("song-row")).toHaveText([/धन्यवाद येशू/]);
+  });
+
+  test("a wide screen shows the song beside the list", async ({ page }) => {
+    await page.setViewportSize(TABLET_VIEWPORT);
+    await page.goto("/");
+    await openSong(page, "धन्यवाद येशू");
+    await expect(page.getByRole("searchbox")).toBeVisible();
+  });
 });

@@ -1,23 +1,14 @@
 import {
   AMAZING_GRACE,
   createService,
-  DHANYABAD,
   getButton,
   getVisibleText,
   importCharts,
 } from "./support/app";
-import { expectItem, startService } from "./support/live";
+import { LIBRARIES } from "./support/libraries";
+import { expectItem } from "./support/live";
 import { getSpeechState, installFakeSpeech } from "./support/speech";
 import { expect, test } from "./support/test";
-
-test("open-song finds a song by hymn number and by id", async ({ page }) => {
-  await importCharts(page, [AMAZING_GRACE, DHANYABAD]);
-  await page.goto("/action/open-song?song=Bhajan 397");
-  await expectItem(page, "धन्यवाद येशू");
-  const songId = new URL(page.url()).pathname.split("/").pop();
-  await page.goto(`/action/open-song?song=${songId}`);
-  await expectItem(page, "धन्यवाद येशू");
-});
 
 test("open-next-service and start-performance use the upcoming service", async ({ page }) => {
   await importCharts(page, [AMAZING_GRACE]);
@@ -27,18 +18,6 @@ test("open-next-service and start-performance use the upcoming service", async (
   await page.goto("/action/start-performance");
   await expectItem(page, "Amazing Grace");
   await expect(getButton(page, "Start auto-scroll")).toBeVisible();
-});
-
-test("next-item and previous-item move a performance that was restored at launch", async ({
-  page,
-}) => {
-  await startService(page);
-  await page.goto("/action/next-item");
-  await expectItem(page, "धन्यवाद येशू");
-  await page.goto("/action/start-performance");
-  await expectItem(page, "धन्यवाद येशू");
-  await page.goto("/action/previous-item");
-  await expectItem(page, "Amazing Grace");
 });
 
 test("read-aloud speaks the passage", async ({ page }) => {
@@ -75,4 +54,31 @@ test("next-item without a performance leads to Setlists", async ({ page }) => {
   await page.goto("/action/next-item");
   await getButton(page, "Open Setlists").click();
   await expect(getButton(page, "New service")).toBeVisible();
+});
+
+test.describe("during a performance", () => {
+  test.use({ storageState: LIBRARIES.performance });
+
+  test("next-item and previous-item move a performance that was restored at launch", async ({
+    page,
+  }) => {
+    await page.goto("/action/next-item");
+    await expectItem(page, "धन्यवाद येशू");
+    await page.goto("/action/start-performance");
+    await expectItem(page, "धन्यवाद येशू");
+    await page.goto("/action/previous-item");
+    await expectItem(page, "Amazing Grace");
+  });
+});
+
+test.describe("with a hymn number", () => {
+  test.use({ storageState: LIBRARIES.service });
+
+  test("open-song finds a song by hymn number and by id", async ({ page }) => {
+    await page.goto("/action/open-song?song=Bhajan 397");
+    await expectItem(page, "धन्यवाद येशू");
+    const songId = new URL(page.url()).pathname.split("/").pop();
+    await page.goto(`/action/open-song?song=${songId}`);
+    await expectItem(page, "धन्यवाद येशू");
+  });
 });

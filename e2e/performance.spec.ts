@@ -1,8 +1,11 @@
 import { getButton, getVisibleByTestId } from "./support/app";
-import { expectItem, getScrollTop, startService, toggleSwitch } from "./support/live";
+import { LIBRARIES } from "./support/libraries";
+import { expectItem, getScrollTop, resumePerformance, toggleSwitch } from "./support/live";
 import { expect, test } from "./support/multi-device-test";
 
-test.beforeEach(({ page }) => startService(page));
+test.use({ storageState: LIBRARIES.performance });
+
+test.beforeEach(({ page }) => resumePerformance(page));
 
 test("auto-scroll moves the chart", async ({ page }) => {
   await getButton(page, "Start auto-scroll").click();

@@ -1,69 +1,64 @@
-import {
-  AMAZING_GRACE,
-  createService,
-  DHANYABAD,
-  getButton,
-  getVisibleByTestId,
-  importCharts,
-} from "./support/app";
+import { createService, getButton, getVisibleByTestId, openService } from "./support/app";
+import { LIBRARIES } from "./support/libraries";
 import { expect, test } from "./support/test";
 
-test.beforeEach(async ({ page }) => {
-  await importCharts(page, [AMAZING_GRACE, DHANYABAD]);
-  await createService(page, "Morning", ["Amazing Grace", "धन्यवाद"]);
-});
+test.use({ storageState: LIBRARIES.service });
 
-test("an item's duration changes the total and later start times", async ({ page }) => {
-  await page.getByTestId("set-item").first().click();
-  await page.getByLabel("Duration").fill("10");
-  await getButton(page, "Save").click();
-  await expect(page.getByTestId("service-total")).toHaveText("Total about 12 min");
-  await expect(page.getByTestId("set-item").last()).toContainText("10:00");
-});
+test.describe("a service with two songs", () => {
+  test.beforeEach(({ page }) => openService(page, "Morning"));
 
-test("an order set with the move buttons survives a restart", async ({ page }) => {
-  await getButton(page, "Reorder").click();
-  await getButton(page, "Move Amazing Grace down").click();
-  await expect(getButton(page, "Move Amazing Grace down")).toBeDisabled();
-  await page.reload();
-  await expect(page.getByTestId("set-item")).toHaveText([/धन्यवाद/, /Amazing Grace/]);
-});
+  test("an item's duration changes the total and later start times", async ({ page }) => {
+    await page.getByTestId("set-item").first().click();
+    await page.getByLabel("Duration").fill("10");
+    await getButton(page, "Save").click();
+    await expect(page.getByTestId("service-total")).toHaveText("Total about 12 min");
+    await expect(page.getByTestId("set-item").last()).toContainText("10:00");
+  });
 
-test("dragging an item reorders the service", async ({ page }) => {
-  const handle = page.getByTestId("drag-handle").first();
-  await handle.hover();
-  const { x, y } = await handle.boundingBox();
-  await page.mouse.down();
-  // The drag starts a frame after the press, so keep moving until the other item has made room.
-  await expect(async () => {
-    await page.mouse.move(x + 20, y + 60, { steps: 10 });
-    await page.mouse.move(x + 20, y + 130, { steps: 10 });
-    const otherItem = await page
-      .getByTestId("set-item")
-      .filter({ hasText: "धन्यवाद" })
-      .boundingBox();
-    expect(otherItem.y).toBeLessThan(y + 20);
-  }).toPass();
-  await page.mouse.up();
-  await expect(page.getByTestId("set-item")).toHaveText([/धन्यवाद/, /Amazing Grace/]);
-});
+  test("an order set with the move buttons survives a restart", async ({ page }) => {
+    await getButton(page, "Reorder").click();
+    await getButton(page, "Move Amazing Grace down").click();
+    await expect(getButton(page, "Move Amazing Grace down")).toBeDisabled();
+    await page.reload();
+    await expect(page.getByTestId("set-item")).toHaveText([/धन्यवाद/, /Amazing Grace/]);
+  });
 
-test("a key for one service is used in its performance", async ({ page }) => {
-  await page.getByTestId("set-item").first().click();
-  await getButton(page, "Key for this service: As written").click();
-  await page.getByRole("radio", { name: "Bb", exact: true }).click();
-  await getButton(page, "Save").click();
-  await getButton(page, "Perform").click();
-  await expect(getVisibleByTestId(page, "chord").first()).toHaveText("Bb");
-});
+  test("dragging an item reorders the service", async ({ page }) => {
+    const handle = page.getByTestId("drag-handle").first();
+    await handle.hover();
+    const { x, y } = await handle.boundingBox();
+    await page.mouse.down();
+    // The drag starts a frame after the press, so keep moving until the other item has made room.
+    await expect(async () => {
+      await page.mouse.move(x + 20, y + 60, { steps: 10 });
+      await page.mouse.move(x + 20, y + 130, { steps: 10 });
+      const otherItem = await page
+        .getByTestId("set-item")
+        .filter({ hasText: "धन्यवाद" })
+        .boundingBox();
+      expect(otherItem.y).toBeLessThan(y + 20);
+    }).toPass();
+    await page.mouse.up();
+    await expect(page.getByTestId("set-item")).toHaveText([/धन्यवाद/, /Amazing Grace/]);
+  });
 
-test("a duplicate has the same items", async ({ page }) => {
-  await getButton(page, "More actions").click();
-  await getButton(page, "Duplicate").click();
-  await page.getByLabel("Service name").fill("Next week");
-  await getButton(page, "Create").click();
-  await expect(page.getByRole("heading", { name: "Next week" })).toBeVisible();
-  await expect(getVisibleByTestId(page, "set-item")).toHaveText([/Amazing Grace/, /धन्यवाद/]);
+  test("a key for one service is used in its performance", async ({ page }) => {
+    await page.getByTestId("set-item").first().click();
+    await getButton(page, "Key for this service: As written").click();
+    await page.getByRole("radio", { name: "Bb", exact: true }).click();
+    await getButton(page, "Save").click();
+    await getButton(page, "Perform").click();
+    await expect(getVisibleByTestId(page, "chord").first()).toHaveText("Bb");
+  });
+
+  test("a duplicate has the same items", async ({ page }) => {
+    await getButton(page, "More actions").click();
+    await getButton(page, "Duplicate").click();
+    await page.getByLabel("Service name").fill("Next week");
+    await getButton(page, "Create").click();
+    await expect(page.getByRole("heading", { name: "Next week" })).toBeVisible();
+    await expect(getVisibleByTestId(page, "set-item")).toHaveText([/Amazing Grace/, /धन्यवाद/]);
+  });
 });
 
 test("the template fills an empty service from welcome to sermon", async ({ page }) => {

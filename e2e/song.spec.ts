@@ -1,15 +1,11 @@
-import {
-  AMAZING_GRACE,
-  createService,
-  getButton,
-  getVisibleByTestId,
-  importCharts,
-  openSong,
-} from "./support/app";
+import { createService, getButton, getVisibleByTestId, openSong } from "./support/app";
+import { LIBRARIES } from "./support/libraries";
 import { expect, test } from "./support/test";
 
+test.use({ storageState: LIBRARIES.oneSong });
+
 test.beforeEach(async ({ page }) => {
-  await importCharts(page, [AMAZING_GRACE]);
+  await page.goto("/");
   await openSong(page, "Amazing Grace");
 });
 

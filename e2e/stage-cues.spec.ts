@@ -1,11 +1,6 @@
-import {
-  AMAZING_GRACE,
-  createService,
-  DHANYABAD,
-  getButton,
-  importCharts,
-  openSong,
-} from "./support/app";
+import { getButton, openService, openSong } from "./support/app";
+import { LIBRARIES } from "./support/libraries";
+import { openTab } from "./support/navigation";
 import {
   addCamera,
   addCueAction,
@@ -19,6 +14,8 @@ import {
 import { expect, test } from "./support/stage-test";
 
 const PIANO_BYTES = [0xb0, 0x00, 1, 0xb0, 0x20, 2, 0xc0, 3];
+
+test.use({ storageState: LIBRARIES.service });
 
 async function addPianoPreset(page) {
   await selectRadio(page, "Keys");
@@ -45,8 +42,6 @@ test("a cue list runs across mixer, camera and keyboard, past a failed action", 
   const desk = await simulators.startDesk("x32");
   const camera = await simulators.startCamera("sony");
   await installMidiOutput(page);
-  await importCharts(page, [AMAZING_GRACE]);
-  await createService(page, "Saturday", ["Amazing Grace"]);
   await page.goto("/stage");
   await addMixer(page, "x32", desk.port);
   await addCamera(page, "sony", camera.port);
@@ -84,8 +79,7 @@ test("a cue list runs across mixer, camera and keyboard, past a failed action", 
 });
 
 test("cues follow their items when the service is reordered", async ({ page }) => {
-  await importCharts(page, [AMAZING_GRACE, DHANYABAD]);
-  await createService(page, "Saturday", ["Amazing Grace", "धन्यवाद"]);
+  await openService(page, "Morning");
   await openServiceCues(page);
   await addCue(page, "Amazing Grace", "Hymn", () =>
     getButton(page, "Black out the display").click(),
@@ -102,8 +96,7 @@ test("cues follow their items when the service is reordered", async ({ page }) =
 });
 
 test("cues put a slide and then a video on the audience display", async ({ page, context }) => {
-  await importCharts(page, [AMAZING_GRACE]);
-  await createService(page, "Saturday", ["Amazing Grace"]);
+  await openService(page, "Morning");
   const videoBytes = await page.evaluate(async () => {
     const canvas = document.createElement("canvas");
     const painter = setInterval(() => canvas.getContext("2d").fillRect(0, 0, 9, 9), 20);
@@ -150,7 +143,7 @@ test("a song carries its keyboard preset", async ({ page }) => {
   await page.goto("/stage");
   await addPianoPreset(page);
   await page.getByRole("switch", { name: /^Follow the performance/ }).click();
-  await importCharts(page, [AMAZING_GRACE]);
+  await openTab(page, "Library");
   await openSong(page, "Amazing Grace");
   await getButton(page, "More actions").click();
   await getButton(page, "Keyboard preset").click();

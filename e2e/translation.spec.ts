@@ -1,12 +1,8 @@
-import {
-  AMAZING_GRACE,
-  DHANYABAD,
-  getButton,
-  getVisibleText,
-  importCharts,
-  openSong,
-} from "./support/app";
+import { getButton, getVisibleText, openSong } from "./support/app";
+import { LIBRARIES } from "./support/libraries";
 import { expect, test } from "./support/test";
+
+test.use({ storageState: LIBRARIES.service });
 
 test.beforeEach(async ({ page }) => {
   // Headless Chromium has no language packs, so this stands in for its Translator API.
@@ -17,7 +13,7 @@ test.beforeEach(async ({ page }) => {
       create: async () => ({ translate: async (text) => `es: ${text}`, destroy: () => undefined }),
     };
   });
-  await importCharts(page, [AMAZING_GRACE, DHANYABAD]);
+  await page.goto("/");
 });
 
 async function openTranslation(page, title) {

@@ -85,6 +85,12 @@ export async function openSong(page: Page, title: string): Promise<void> {
   await expect(page.getByRole("heading", { name: title })).toBeVisible();
 }
 
+export async function openService(page: Page, name: string): Promise<void> {
+  await page.goto("/setlists");
+  await getButton(page, new RegExp(name)).click();
+  await expect(page.getByTestId("set-item").first()).toBeVisible();
+}
+
 /** Creates a service with the given library songs and stays in its editor. */
 export async function createService(
   page: Page,

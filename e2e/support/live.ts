@@ -17,13 +17,23 @@ That saved a [Em]wretch like [D]me
   )
   .join("\n")}`;
 
+async function expectFirstChart(page: Page): Promise<void> {
+  await expectItem(page, "Amazing Grace");
+  await expect(getVisibleByTestId(page, "chord").first()).toBeVisible();
+}
+
 export async function startService(page: Page): Promise<void> {
   await importCharts(page, [LONG_HYMN, DHANYABAD]);
   await startNewService(page, "Morning");
   await addSongs(page, ["Amazing Grace", "धन्यवाद"]);
   await getButton(page, "Perform").click();
-  await expectItem(page, "Amazing Grace");
-  await expect(getVisibleByTestId(page, "chord").first()).toBeVisible();
+  await expectFirstChart(page);
+}
+
+/** Opens the performance that `LIBRARIES.performance` has in progress. */
+export async function resumePerformance(page: Page): Promise<void> {
+  await page.goto("/perform");
+  await expectFirstChart(page);
 }
 
 export async function expectItem(page: Page, title: string): Promise<void> {
