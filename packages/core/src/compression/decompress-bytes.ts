@@ -9,19 +9,14 @@ export async function decompressBytes(
   compressedBytes: Uint8Array,
   maxByteCount: number,
 ): Promise<Uint8Array> {
-  const { Gunzip, Inflate, inflateSync } = await import("fflate");
+  const { Gunzip, Inflate } = await import("fflate");
   const output = new Uint8Array(maxByteCount);
   let outputLength = 0;
   const appendChunk = (chunk: Uint8Array): void => {
     output.set(chunk, outputLength);
     outputLength += chunk.length;
   };
-  if (format === "deflate-raw" && compressedBytes.length <= CHUNK_LENGTH) {
-    // A stream allocates over 128 kB of buffers, which a ZIP would repeat for each small entry.
-    appendChunk(inflateSync(compressedBytes));
-  } else {
-    const stream = format === "gzip" ? new Gunzip(appendChunk) : new Inflate(appendChunk);
-    await pushInTimeSlices(stream, compressedBytes, CHUNK_LENGTH);
-  }
+  const stream = format === "gzip" ? new Gunzip(appendChunk) : new Inflate(appendChunk);
+  await pushInTimeSlices(stream, compressedBytes, CHUNK_LENGTH);
   return output.subarray(0, outputLength);
 }
