@@ -1,4 +1,4 @@
-import { getPitchClass, normalizeNoteName, wrapPitchClass } from "./note";
+import { getPitchClass, getSemitonesBetween, normalizeNoteName, wrapPitchClass } from "./note";
 
 export interface MusicalKey {
   readonly tonic: string;
@@ -66,7 +66,7 @@ export function findEnharmonicKey(key: MusicalKey): MusicalKey | null {
 
 /** Returns the upward distance between two tonics, 0..11 semitones. */
 export function getKeyDistance(from: MusicalKey, to: MusicalKey): number {
-  return wrapPitchClass(getPitchClass(to.tonic) - getPitchClass(from.tonic));
+  return getSemitonesBetween(from.tonic, to.tonic);
 }
 
 /** Returns `key` when it has the requested mode, else its relative key: G as minor is Em. */

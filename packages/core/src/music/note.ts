@@ -12,6 +12,11 @@ export function getPitchClass(note: string): number {
   return Note.chroma(note);
 }
 
+/** Returns the upward distance between two note names, 0..11 semitones. */
+export function getSemitonesBetween(fromNote: string, toNote: string): number {
+  return wrapPitchClass(getPitchClass(toNote) - getPitchClass(fromNote));
+}
+
 /** Respells a note that has a double accidental. `"F##"` becomes `"G"`; `"E#"` is unchanged. */
 function removeDoubleAccidental(note: string): string {
   return note.length > 2 ? Note.simplify(note) : note;

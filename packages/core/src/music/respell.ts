@@ -1,7 +1,7 @@
 import type { Chord } from "./chord";
 import { getChordNotes, getTriadQuality } from "./chord-notes";
 import type { MusicalKey } from "./key";
-import { getPitchClass, transposeNote, wrapPitchClass } from "./note";
+import { getPitchClass, getSemitonesBetween, transposeNote } from "./note";
 
 /** The usual degree of a chord root by semitones above the tonic. The tritone has none. */
 const ROOT_INTERVALS = ["1P", "2m", "2M", "3m", "3M", "4P", null, "5P", "6m", "6M", "7m", "7M"];
@@ -9,7 +9,7 @@ export const MAJOR_SCALE_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
 const MINOR_SCALE_SEMITONES = [0, 2, 3, 5, 7, 8, 10, 11];
 
 function respellNote(note: string, key: MusicalKey, includeChromatic: boolean): string {
-  const semitones = wrapPitchClass(getPitchClass(note) - getPitchClass(key.tonic));
+  const semitones = getSemitonesBetween(key.tonic, note);
   const isDiatonic = (key.isMinor ? MINOR_SCALE_SEMITONES : MAJOR_SCALE_SEMITONES).includes(
     semitones,
   );

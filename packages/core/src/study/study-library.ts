@@ -32,7 +32,7 @@ export interface PassageList {
   readonly references: readonly string[];
 }
 
-interface KeyTerm {
+export interface KeyTerm {
   readonly source: StudySource;
   readonly language: UiLanguage;
   readonly term: string;

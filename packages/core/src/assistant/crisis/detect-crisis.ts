@@ -62,7 +62,7 @@ function getLengthDivisor({ tokens }: CrisisMessage): number {
   return Math.min(Math.max(1, tokens.length / wordCount), maxDivisor);
 }
 
-function weighSign(
+function scoreSign(
   { signClassifier }: CrisisModel,
   sign: CrisisSign,
   message: CrisisMessage,
@@ -88,8 +88,8 @@ function selectKind(evidence: readonly Evidence[]): CrisisKind | undefined {
   )[0];
 }
 
-function weighMessage(model: CrisisModel, message: CrisisMessage): Evidence {
-  const signEvidence = message.signs.map((sign) => weighSign(model, sign, message));
+function scoreMessage(model: CrisisModel, message: CrisisMessage): Evidence {
+  const signEvidence = message.signs.map((sign) => scoreSign(model, sign, message));
   const divisor = getLengthDivisor(message);
   const signOdds = signEvidence.reduce((sum, { odds }) => sum + odds, BASE_ODDS / divisor);
   const { kind, odds } = predictEvidence(model.messageClassifier, extractMessageFeatures(message));
@@ -105,7 +105,7 @@ function weighMessage(model: CrisisModel, message: CrisisMessage): Evidence {
 export function createCrisisDetector(model: CrisisModel): CrisisDetector {
   const englishWords = new Set(model.englishWords.split(" "));
   return (tokens) => {
-    const { kind, odds } = weighMessage(model, parseCrisisMessage(tokens, englishWords));
+    const { kind, odds } = scoreMessage(model, parseCrisisMessage(tokens, englishWords));
     const level = CERTAINTY_LEVELS.find(({ minOdds }) => odds >= minOdds);
     return level ? { kind, certainty: level.certainty } : null;
   };

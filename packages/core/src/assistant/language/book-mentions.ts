@@ -66,7 +66,8 @@ function matchBookName(
     .join(" ")
     .replace(/^(\d) (?:st|nd|rd) /, "$1 ");
   const stem = name.replace(/(?:मा|लाई|बारे|देखि|सम्म|ko|ma|['’]s|(?<=[yr])s)$/, "");
-  for (const spelling of [name, stem, `1 ${name}`, `1 ${stem}`]) {
+  const numberedSpellings = words.length === 1 ? [`1 ${name}`, `1 ${stem}`] : [];
+  for (const spelling of [name, stem, ...numberedSpellings]) {
     const match = matchBook(spelling);
     const isNumbered = words.length === 1 || /^\d/.test(name) || match?.quality === "phonetic";
     const allowsInexact =

@@ -79,10 +79,10 @@ export function findCitations(prose: string): Citation[] {
       ? !isFunctionWord({ term }) && !TIME_LEADERS.has(term) && term.length > 3
       : NONCANONICAL_NAMES.has(term);
     // "Phil 4" and "Corinthians 13" are too loose for findReferences, but clear in a question.
-    const firstLetter = matchBook(`1 ${name}`);
+    const numberedBook = matchBook(`1 ${name}`);
     const book = isBookName(name)
       ? matchBook(name)?.book
-      : mayBeBook && firstLetter?.quality === "exact" && firstLetter.book;
+      : mayBeBook && numberedBook?.quality === "exact" && numberedBook.book;
     const reference = book ? interpretCaptures(book, [chapter, verse]) : null;
     if (book || mayBeBook)
       found.push({ ...range, reference, exists: Boolean(reference && clampReference(reference)) });
@@ -111,4 +111,8 @@ export function replaceCitation(
   text: string,
 ): string {
   return prose.slice(0, startIndex) + text + prose.slice(endIndex);
+}
+
+export function listCitedReferences(citations: readonly Citation[]): Reference[] {
+  return citations.flatMap(({ exists, reference }) => (exists && reference ? reference : []));
 }

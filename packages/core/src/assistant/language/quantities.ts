@@ -1,6 +1,13 @@
 import type { Concept } from "./concepts";
 import { createLexicon, createNamedLexicon, type LexiconMatch } from "./lexicon";
-import { createTermSet, getSpanText, isInsideSpans, type Span, type Token } from "./tokens";
+import {
+  createTermSet,
+  getSpanText,
+  isInsideSpans,
+  joinTerms,
+  type Span,
+  type Token,
+} from "./tokens";
 
 const SONG_KINDS = ["fast", "slow", "english", "nepali", "hindi"] as const;
 
@@ -143,7 +150,7 @@ export function extractQuantities(
   };
 
   const hourMinutes = readAmount("hour", 60) ?? 0;
-  const text = tokens.map(({ term }) => term).join(" ");
+  const text = joinTerms(tokens);
   const extraMinutes =
     readAmount("minute") ??
     (text.includes("hour and a half") ? 30 : Number(/\b(\d\d) m\b/.exec(text)?.[1] ?? 0));

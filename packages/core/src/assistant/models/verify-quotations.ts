@@ -1,7 +1,7 @@
 import { encodeReference, type Reference } from "../../bible/reference";
 import { createLookupKey } from "../../study/study-files";
 import { type AnswerBlock, createTextBlock, selectBlocks } from "../answer";
-import { type Citation, findCitations } from "../language/citations";
+import { type Citation, findCitations, listCitedReferences } from "../language/citations";
 import type { Request } from "../request";
 import {
   describeUnresolved,
@@ -126,9 +126,7 @@ export async function verifyQuotations(
   appendProse(text.length);
 
   const unquoted = citations.filter((citation) => !quotedCitations.has(citation));
-  const mentioned = removeOverlaps(
-    unquoted.flatMap(({ exists, reference }) => (exists && reference) || []),
-  );
+  const mentioned = removeOverlaps(listCitedReferences(unquoted));
   return [
     ...blocks,
     ...unquoted

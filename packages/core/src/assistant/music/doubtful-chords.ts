@@ -4,7 +4,8 @@ import { getChordNotes, getTriadQuality } from "../../music/chord-notes";
 import { extractChords } from "../../music/chord-text";
 import { detectKey } from "../../music/detect-key";
 import { type MusicalKey, parseKey } from "../../music/key";
-import { getSemitonesBetween, listDiatonicChords, listScaleNotes } from "./scales";
+import { getSemitonesBetween } from "../../music/note";
+import { listDiatonicChords, listScaleNotes } from "./scales";
 
 export interface ChordDoubt {
   readonly chord: string;
@@ -34,12 +35,12 @@ export function findChordDoubt(chord: Chord, key: MusicalKey): ChordDoubt | null
 
   const usualRoots = USUAL_ROOTS[key.isMinor ? "minorKey" : "majorKey"][quality];
   if (!usualRoots.includes(getSemitonesBetween(key.tonic, chord.root))) {
-    const neighbours = listDiatonicChords(key).filter(
+    const neighbors = listDiatonicChords(key).filter(
       ({ root, suffix }) =>
         getTriadQuality(suffix) === quality && isSemitoneApart(root, chord.root),
     );
     // A dropped or stray accidental is the likeliest slip, so the same letter is preferred.
-    const nearest = neighbours.find(({ root }) => root[0] === chord.root[0]) ?? neighbours[0];
+    const nearest = neighbors.find(({ root }) => root[0] === chord.root[0]) ?? neighbors[0];
     const suggestion = nearest ? formatChord({ ...chord, root: nearest.root }) : null;
     return { ...doubt, reason: "outside-key", suggestion };
   }

@@ -90,10 +90,10 @@ export function rateFlow(songs: readonly FlowSong[]): FlowRating | null {
   return { score: Math.max(1, Math.round(score)), transitions, weakestTransition, uniformPace };
 }
 
-function orderBySmoothestJoin(first: FlowSong, songs: readonly FlowSong[]): FlowSong[] {
+function orderByBestTransition(first: FlowSong, songs: readonly FlowSong[]): FlowSong[] {
   const remaining = songs.filter((song) => song !== first);
   const [next] = sortByScore(remaining, (song) => rateTransition(first, song).score);
-  return next ? [first, ...orderBySmoothestJoin(next, remaining)] : [first];
+  return next ? [first, ...orderByBestTransition(next, remaining)] : [first];
 }
 
 /** Returns an order of `songs` that rates at least MIN_REORDER_GAIN higher, or null. */
@@ -101,7 +101,7 @@ export function findBetterOrder(songs: readonly FlowSong[]): FlowSong[] | null {
   if (songs.length > MAX_REORDERED_SONGS) return null;
   const getScore = (order: readonly FlowSong[]): number => rateFlow(order)?.score ?? 0;
   const [best] = sortByScore(
-    songs.map((first) => orderBySmoothestJoin(first, songs)),
+    songs.map((first) => orderByBestTransition(first, songs)),
     getScore,
   );
   return best && getScore(best) >= getScore(songs) + MIN_REORDER_GAIN ? best : null;

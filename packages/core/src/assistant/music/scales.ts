@@ -1,6 +1,6 @@
 import type { Chord } from "../../music/chord";
 import type { MusicalKey } from "../../music/key";
-import { getPitchClass, transposeNote, wrapPitchClass } from "../../music/note";
+import { transposeNote } from "../../music/note";
 
 const MAJOR_SCALE = {
   intervals: ["1P", "2M", "3M", "4P", "5P", "6M", "7M"],
@@ -36,11 +36,6 @@ export function findNamedScale(
     name: `${tonic} ${word}${word.endsWith("ic") ? " minor" : ""}`,
     notes: intervals.split(" ").map((interval) => transposeNote(tonic, interval)),
   };
-}
-
-/** Returns the upward distance between two note names, 0..11 semitones. */
-export function getSemitonesBetween(fromNote: string, toNote: string): number {
-  return wrapPitchClass(getPitchClass(toNote) - getPitchClass(fromNote));
 }
 
 /** Returns the major or natural minor scale of `key`. */

@@ -31,9 +31,9 @@ function containsPhrase(text: string, queryTerms: readonly string[]): boolean {
   const radius = queryTerms.length + MAX_WORD_GAP;
   return terms.some((term, index) => {
     if (!isSameWord(queryTerms[0]!, term)) return false;
-    const neighbours = terms.slice(Math.max(0, index - radius), index + radius);
+    const neighbors = terms.slice(Math.max(0, index - radius), index + radius);
     return queryTerms.every((queryTerm) =>
-      neighbours.some((neighbour) => isSameWord(queryTerm, neighbour)),
+      neighbors.some((neighbor) => isSameWord(queryTerm, neighbor)),
     );
   });
 }

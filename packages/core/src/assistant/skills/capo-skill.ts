@@ -148,13 +148,13 @@ export const calculateCapo: Skill = {
     const typedKey = typed && detectKey(typed);
     const songChords =
       song && !typed ? getSoundingChords(await arrangeSong(request, song, sounding)) : [];
-    const heard = removeRepeatedChords(
+    const soundingChords = removeRepeatedChords(
       typedKey
         ? transposeChords(typed, typedKey, convertToMode(sounding, typedKey.isMinor))
         : songChords,
     );
-    if (heard.length > 0 && getKeyDistance(shapes, sounding) > 0)
-      lines[0] += ` ${formatPhrase("capoChords", { shapes: formatChords(transposeChords(heard, sounding, shapes)), sounding: formatChords(heard) })}`;
+    if (soundingChords.length > 0 && getKeyDistance(shapes, sounding) > 0)
+      lines[0] += ` ${formatPhrase("capoChords", { shapes: formatChords(transposeChords(soundingChords, sounding, shapes)), sounding: formatChords(soundingChords) })}`;
     return lines.map(createTextBlock);
   },
 };

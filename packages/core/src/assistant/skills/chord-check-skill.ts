@@ -2,6 +2,7 @@ import { getSoundingChords } from "../../chart/suggest-capo";
 import { type Chord, formatChord } from "../../music/chord";
 import { detectKey } from "../../music/detect-key";
 import { formatKey, type MusicalKey, parseKey, transposeKey } from "../../music/key";
+import { getSemitonesBetween } from "../../music/note";
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { listProgressions } from "../language/chord-mentions";
 import {
@@ -10,7 +11,6 @@ import {
   findChordDoubt,
   removeRepeatedDoubts,
 } from "../music/doubtful-chords";
-import { getSemitonesBetween } from "../music/scales";
 import type { Request } from "../request";
 import { sortByScore } from "../sort-by-score";
 import {

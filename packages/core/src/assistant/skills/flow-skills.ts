@@ -9,12 +9,13 @@ import { extractSongCriteria, hasPace, MAX_SINGLE_SONG_MINUTES } from "../music/
 import { isOccasionalSong } from "../music/theme-scores";
 import type { Request } from "../request";
 import { sortByScore } from "../sort-by-score";
-import { listSetlistSongs } from "../user-data";
+import { type LibrarySong, listSetlistSongs } from "../user-data";
 import type { Skill } from "./skill";
 import { createSongEntry, listSongs } from "./song-blocks";
 
 const SUGGESTION_COUNT = 3;
 const MIN_SMOOTH_SCORE = 7;
+const FIT_SCORES = { sameOccasion: 6, sharedTag: 1.5, otherOccasion: -4, sameLanguage: 0.5 };
 
 function describeTransition(
   { formatPhrase }: Request,
@@ -24,6 +25,17 @@ function describeTransition(
     formatPhrase(`${keyRelation}Key`),
     ...(isTempoJump ? [formatPhrase("tempoJump")] : []),
   ].join(", ");
+}
+
+function scoreThemeFit(current: LibrarySong, next: LibrarySong): number {
+  if (next.tags.some((tag) => current.tags.includes(tag)))
+    return isOccasionalSong(current) ? FIT_SCORES.sameOccasion : FIT_SCORES.sharedTag;
+  return isOccasionalSong(next) ? FIT_SCORES.otherOccasion : 0;
+}
+
+function scoreNextSong(current: LibrarySong, next: LibrarySong): number {
+  const languageScore = next.language === current.language ? FIT_SCORES.sameLanguage : 0;
+  return rateTransition(current, next).score + scoreThemeFit(current, next) + languageScore;
 }
 
 export const suggestNextSong: Skill = {
@@ -83,21 +95,7 @@ export const suggestNextSong: Skill = {
     );
     const candidates =
       criteria.themes.length > 0 ? tiers.find(({ length }) => length > 0) : tiers.at(-1);
-    const songs = sortByScore(candidates ?? [], (song) => {
-      const sharesTag = song.tags.some((tag) => current.tags.includes(tag));
-      const themeScore = sharesTag
-        ? isOccasionalSong(current)
-          ? 6
-          : 1.5
-        : isOccasionalSong(song)
-          ? -4
-          : 0;
-      return (
-        rateTransition(current, song).score +
-        themeScore +
-        (song.language === current.language ? 0.5 : 0)
-      );
-    });
+    const songs = sortByScore(candidates ?? [], (song) => scoreNextSong(current, song));
     const entries = songs
       .slice(0, SUGGESTION_COUNT)
       .map((song) =>

@@ -1,5 +1,13 @@
+import { getKeySignature } from "../../learn/key-signature";
 import { formatChord } from "../../music/chord";
-import { createKey, formatKey, type MusicalKey, transposeKey } from "../../music/key";
+import {
+  createKey,
+  findEnharmonicKey,
+  formatKey,
+  type MusicalKey,
+  transposeKey,
+} from "../../music/key";
+import { getPitchClass } from "../../music/note";
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { createLexicon, createNamedLexicon } from "../language/lexicon";
 import { findNamedScale, listDiatonicChords, listScaleNotes } from "../music/scales";
@@ -32,9 +40,18 @@ const findWrittenOffsets = createLexicon([
   [7, "french horn"],
 ]);
 
+function getRelativeKey(key: MusicalKey): MusicalKey {
+  return { tonic: listScaleNotes(key)[key.isMinor ? 2 : 5]!, isMinor: !key.isMinor };
+}
+
+/** Respells a key that would need more than seven accidentals: D# is written as Eb. */
+function getWrittenKey(key: MusicalKey): MusicalKey {
+  return findEnharmonicKey(key) ? key : createKey(getPitchClass(key.tonic), key.isMinor);
+}
+
 export const findRelativeKey: Calculator = ({ hasConcept, formatPhrase }, key) => {
   if (!key || !hasConcept("relative")) return null;
-  const relative = { tonic: listScaleNotes(key)[key.isMinor ? 2 : 5]!, isMinor: !key.isMinor };
+  const relative = getRelativeKey(key);
   return [
     createTextBlock(
       formatPhrase("relativeKey", { key: formatKey(key), relative: formatKey(relative) }),
@@ -58,12 +75,10 @@ export const describeSignature: Calculator = (
   const key =
     accidental && chords.length === 0
       ? createKey(fifths * 7, false)
-      : hasConcept("signature") && namedKey;
+      : hasConcept("signature") && namedKey && getWrittenKey(namedKey);
   if (!key || !hasConcept("signature", "key")) return null;
-  const notes = listScaleNotes(key).filter(({ length }) => length > 1);
+  const notes = getKeySignature((key.isMinor ? getRelativeKey(key) : key).tonic).accidentals;
   const isFlat = notes[0]?.endsWith("b");
-  const order = isFlat ? "BEADGCF" : "FCGDAEB";
-  notes.sort((left, right) => order.indexOf(left[0]!) - order.indexOf(right[0]!));
   const phrase = notes.length === 0 ? "noAccidentals" : isFlat ? "flats" : "sharps";
   return [
     createTextBlock(

@@ -2,7 +2,6 @@ import type { Bible } from "../../bible/bible";
 import { isSameChapter } from "../../bible/books";
 import { readVerse } from "../../bible/passage";
 import { createVerseReference, type Reference } from "../../bible/reference";
-import { STUDY_SOURCE_NAMES } from "../../study/study-sources";
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { createNamedLexicon } from "../language/lexicon";
 import type { Token } from "../language/tokens";
@@ -10,7 +9,7 @@ import type { Request } from "../request";
 import { sortByScore } from "../sort-by-score";
 import { decodeReferences, getEnglishBible, listPassages } from "./scripture-blocks";
 import type { Skill } from "./skill";
-import { selectExcerpt, summarizeChapter } from "./study-blocks";
+import { describeKeyTerm, summarizeChapter } from "./study-blocks";
 
 interface BibleName {
   readonly name: string;
@@ -71,14 +70,8 @@ async function describeName(
   const keyPassages =
     topic?.source === "openBible" ? decodeReferences(topic.references.slice(0, 2)) : [];
   const { book, chapter } = references[0]!;
-  const description: AnswerBlock[] = entry
-    ? [
-        {
-          type: "text",
-          text: `${entry.term}: ${selectExcerpt(entry.text)}`,
-          credit: STUDY_SOURCE_NAMES[entry.source],
-        },
-      ]
+  const description = entry
+    ? [describeKeyTerm(entry)]
     : await summarizeChapter(request, book, chapter);
   return [
     ...description,

@@ -3,6 +3,7 @@ import { readPassage } from "../../bible/passage";
 import { createReference, formatReference, type Reference } from "../../bible/reference";
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { AMBIGUOUS_BOOKS } from "../language/book-mentions";
+import { listCitedReferences } from "../language/citations";
 import type { Request } from "../request";
 import { listFrequentNames, outlineBook } from "./book-outline";
 import {
@@ -20,7 +21,7 @@ import {
   noteEnglishSources,
   summarizeChapter,
 } from "./study-blocks";
-import { defineTerm } from "./topic-skills";
+import { defineTerm } from "./find-topic";
 
 const MAX_READ_VERSES = 20;
 const MAX_SUMMARIZED_CHAPTERS = 5;
@@ -46,8 +47,8 @@ async function concatBlocks(
   return (await Promise.all(parts)).flat();
 }
 
-export const unresolvedReference: Skill = {
-  name: "unresolvedReference",
+export const reportUnresolvedReference: Skill = {
+  name: "reportUnresolvedReference",
   scoreRequest: ({ citations, hasConcept }) => {
     if (citations.length === 0 || citations.some(({ exists }) => exists)) return 0;
     // "Meeting 10:30" looks like an unknown book, so a clearer request wins.
@@ -77,9 +78,7 @@ export const showPassage: Skill = {
       ? 62
       : 0,
   answerRequest: async (request) => {
-    const references = request.citations.flatMap(
-      ({ reference, exists }) => (exists && reference) || [],
-    );
+    const references = listCitedReferences(request.citations);
     const language = request.hasConcept("nepali")
       ? "ne"
       : request.hasConcept("english")
@@ -117,7 +116,7 @@ export const explainPassage: Skill = {
     const isApplication = request.hasConcept("apply");
     const isFactual = request.hasConcept("why", "define") && !request.hasConcept("explain");
     const definition = isFactual ? await defineTerm(request) : [];
-    const comparedPassage = request.citations.filter(({ exists }) => exists)[1]?.reference;
+    const comparedPassage = listCitedReferences(request.citations)[1];
     return concatBlocks([
       passage.verse === null ? linkPassages([passage]) : quotePassage(request, passage),
       summarizeChapter(request, passage.book, passage.chapter),

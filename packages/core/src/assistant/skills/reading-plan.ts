@@ -12,7 +12,7 @@ import { createTextBlock } from "../answer";
 import type { Request } from "../request";
 import { decodeReferences, getEnglishBible, removeOverlaps } from "./scripture-blocks";
 import type { Skill } from "./skill";
-import { findTopic } from "./topic-skills";
+import { findTopic } from "./find-topic";
 
 interface Plan {
   readonly topic: string;

@@ -15,7 +15,7 @@ import {
   giveBackground,
   showPassage,
   summarizePassage,
-  unresolvedReference,
+  reportUnresolvedReference,
 } from "./passage-skills";
 import { suggestReadingPlan } from "./reading-plan";
 import { findRelatedPassages } from "./related-passages";
@@ -30,7 +30,7 @@ import { findPassagesByTopic } from "./topic-skills";
 import { transposeProgression } from "./transpose-skill";
 
 export const SKILLS: readonly Skill[] = [
-  unresolvedReference,
+  reportUnresolvedReference,
   showPassage,
   explainPassage,
   giveBackground,

@@ -7,6 +7,7 @@ import {
 } from "../../bible/reference";
 import { splitSearchTerms } from "../../search/fold-text";
 import type { BookSection, Outline } from "../../study/study-files";
+import type { KeyTerm } from "../../study/study-library";
 import { type NoteSource, STUDY_SOURCE_NAMES } from "../../study/study-sources";
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { isFunctionWord } from "../language/function-words";
@@ -109,4 +110,12 @@ export function createOutlineBlocks(outline: Outline | undefined): AnswerBlock[]
 
 export function noteEnglishSources({ language, formatPhrase }: Request): AnswerBlock[] {
   return language === "en" ? [] : [createTextBlock(formatPhrase("englishNotes"))];
+}
+
+export function describeKeyTerm({ term, text, source }: KeyTerm): AnswerBlock {
+  return {
+    type: "text",
+    text: `${term}: ${selectExcerpt(text)}`,
+    credit: STUDY_SOURCE_NAMES[source],
+  };
 }

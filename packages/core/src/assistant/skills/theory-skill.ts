@@ -5,12 +5,17 @@ import { detectKey } from "../../music/detect-key";
 import { identifyChord } from "../../music/identify-chord";
 import { formatKey, type MusicalKey, parseKey } from "../../music/key";
 import { formatNashvilleChord } from "../../music/nashville";
-import { getPitchClass, SEMITONES_PER_OCTAVE, transposeNote } from "../../music/note";
+import {
+  getPitchClass,
+  getSemitonesBetween,
+  SEMITONES_PER_OCTAVE,
+  transposeNote,
+} from "../../music/note";
 import { type AnswerBlock, createTextBlock } from "../answer";
 import { listProgressions } from "../language/chord-mentions";
 import { isInsideSpans } from "../language/tokens";
 import { findChordDoubt } from "../music/doubtful-chords";
-import { getSemitonesBetween, listDiatonicChords } from "../music/scales";
+import { listDiatonicChords } from "../music/scales";
 import type { Request } from "../request";
 import { drawChords, findKeyByRole, formatChords } from "./chord-blocks";
 import {
