@@ -1,3 +1,4 @@
+import { insertMissingRows } from "./bulk-rows";
 import type { Database, SqlValue, Transaction } from "./database";
 
 type StoredRow = Record<string, SqlValue>;
@@ -9,9 +10,9 @@ interface ForeignKey {
   readonly parentColumn: string;
 }
 
-interface DeletedRow {
+interface DeletedRows {
   readonly table: string;
-  readonly row: StoredRow;
+  readonly rows: readonly StoredRow[];
 }
 
 const CASCADING_KEYS_SQL = `
@@ -27,41 +28,54 @@ async function collectRows(
   table: string,
   column: string,
   values: readonly SqlValue[],
-): Promise<DeletedRow[]> {
-  if (values.length === 0) return [];
+): Promise<DeletedRows[]> {
   const rows = await transaction.query<StoredRow>(
     `SELECT * FROM "${table}" WHERE "${column}" IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(values)],
   );
-  const rowGroups = [rows.map((row) => ({ table, row }))];
+  if (rows.length === 0) return [];
+  const collected: DeletedRows[] = [{ table, rows }];
   for (const key of foreignKeys.filter(({ parentTable }) => parentTable === table)) {
     const parentValues = rows.map((row) => row[key.parentColumn] ?? null);
-    rowGroups.push(
-      await collectRows(transaction, foreignKeys, key.childTable, key.childColumn, parentValues),
+    const childRows = await collectRows(
+      transaction,
+      foreignKeys,
+      key.childTable,
+      key.childColumn,
+      parentValues,
     );
+    collected.push(...childRows);
   }
-  return rowGroups.flat();
+  return collected;
+}
+
+/** Returns those of `rows` whose foreign key is null or refers to an existing row. */
+async function excludeOrphanedRows(
+  transaction: Transaction,
+  { childColumn, parentTable, parentColumn }: ForeignKey,
+  rows: readonly StoredRow[],
+): Promise<StoredRow[]> {
+  const parents = await transaction.query<StoredRow>(
+    `SELECT "${parentColumn}" FROM "${parentTable}"
+     WHERE "${parentColumn}" IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(rows.map((row) => row[childColumn]))],
+  );
+  const parentValues = new Set(parents.map((parent) => parent[parentColumn]));
+  return rows.filter((row) => row[childColumn] === null || parentValues.has(row[childColumn]));
 }
 
 async function restoreRows(
   transaction: Transaction,
   foreignKeys: readonly ForeignKey[],
-  deletedRows: readonly DeletedRow[],
+  deletedRows: readonly DeletedRows[],
 ): Promise<void> {
-  for (const { table, row } of deletedRows) {
-    const columns = Object.keys(row);
+  for (const { table, rows } of deletedRows) {
     // A row whose other parent was deleted in the meantime is skipped, so the rest still returns.
-    const parentKeys = foreignKeys.filter(
-      (key) => key.childTable === table && row[key.childColumn] !== null,
-    );
-    const conditions = parentKeys.map(
-      (key) => `EXISTS (SELECT 1 FROM "${key.parentTable}" WHERE "${key.parentColumn}" = ?)`,
-    );
-    await transaction.run(
-      `INSERT OR IGNORE INTO "${table}" (${columns.map((column) => `"${column}"`).join()})
-       SELECT ${columns.map(() => "?").join()} WHERE ${conditions.join(" AND ") || "true"}`,
-      [...Object.values(row), ...parentKeys.map((key) => row[key.childColumn] ?? null)],
-    );
+    let restorableRows = rows;
+    for (const key of foreignKeys.filter(({ childTable }) => childTable === table))
+      restorableRows = await excludeOrphanedRows(transaction, key, restorableRows);
+    const columns = Object.keys(rows[0]!);
+    await insertMissingRows(transaction, { name: table, columns }, restorableRows);
   }
 }
 
@@ -75,7 +89,10 @@ function listAffectedTables(foreignKeys: readonly ForeignKey[], table: string): 
   ];
 }
 
-/** Deletes rows of `table` by `id`. Returns a function that restores them and their dependents. */
+/**
+ * Deletes rows of `table` by `id`. Returns a function that restores them and their dependents.
+ * Rows are restored as JSON, so none of their columns may be a BLOB.
+ */
 export async function deleteWithUndo(
   database: Database,
   table: string,
