@@ -37,25 +37,21 @@ function PassageStatus({ query }: { query: LivePassageResult }): ReactNode {
   );
 }
 
-/** Explains why a reading differs from the planner's, such as on a band member's phone. */
-function MissingTranslationNotice({ translationId }: { translationId: string }): ReactNode {
-  const { t } = useLingui();
+/** True when `item` names a translation that this device lacks, as a band member's may. */
+function useIsTranslationMissing({ translationId }: LiveItem): boolean {
   const { data: library } = useBibleLibrary();
-  if (!library) return null;
-  if (listLocalBibles(library).some(({ translation }) => translation.id === translationId))
-    return null;
-  return (
-    <View style={styles.notice}>
-      <Notice message={t`This reading was planned in a translation that is not on this device.`} />
-    </View>
-  );
+  if (!library || !translationId) return false;
+  return !listLocalBibles(library).some(({ translation }) => translation.id === translationId);
 }
 
 export function PerformedVerse({ item }: { item: LiveItem }): ReactNode {
-  const { i18n } = useLingui();
+  const { t, i18n } = useLingui();
   const scale = useSettings((settings) => (settings.chartTextPercent / 100) * VERSE_SCALE);
   const passageQuery = useLivePassage(item);
   const { verses = [], translationNames = [] } = passageQuery.data ?? {};
+  const translationNote = useIsTranslationMissing(item)
+    ? t`The planned translation is not on this device.`
+    : "";
   const labels = verses.map(({ verseNumber }) => localizeDigits(verseNumber, i18n.locale));
   const verseViews = verses.map(({ primary, secondary }, index) => (
     <View key={index} style={styles.verse}>
@@ -77,9 +73,8 @@ export function PerformedVerse({ item }: { item: LiveItem }): ReactNode {
       <ItemHeading
         title={item.label}
         details={[...translationNames, ...item.servingPeople].join(" · ")}
-        notes={item.notes}
+        notes={[translationNote, item.notes].filter(Boolean).join("\n")}
       />
-      {item.translationId ? <MissingTranslationNotice translationId={item.translationId} /> : null}
       {verses.length > 0 ? (
         <SectionScroller sections={verseViews} />
       ) : (

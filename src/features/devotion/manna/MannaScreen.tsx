@@ -38,6 +38,7 @@ function TopicTiles({ topics }: { topics: readonly MannaTopic[] }): ReactNode {
           </Text>
         </Touchable>
       ))}
+      <View style={styles.lastRowSpacer} />
     </View>
   );
 }
@@ -94,7 +95,10 @@ export function MannaScreen(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  // Takes the free space of the last row, whose few tiles would otherwise stretch.
+  lastRowSpacer: { flexGrow: 100 },
   tile: {
+    flexGrow: 1,
     maxWidth: "100%",
     minHeight: SIZES.row,
     justifyContent: "center",

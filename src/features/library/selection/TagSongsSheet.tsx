@@ -4,7 +4,7 @@ import { useLingui } from "@lingui/react/macro";
 import { listFacetValues } from "@worship/core/songs/song-list";
 import { type TagChanges, tagChangesFormSchema } from "@worship/core/songs/tag-changes";
 import type { ReactNode } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller, useForm, useFormState } from "react-hook-form";
 import { View } from "react-native";
 import { changeSongTags } from "@/lib/songs/change-song-tags";
 import { useSongSummaries } from "@/lib/songs/use-songs";
@@ -15,6 +15,7 @@ import { FormTextField } from "@/src/components/forms/FormTextField";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Section } from "@/src/components/layout/Section";
 import { showToast } from "@/src/components/overlays/toast";
+import { Spinner } from "@/src/components/states/Spinner";
 
 interface CurrentTagsProps {
   readonly songIds: readonly string[];
@@ -69,6 +70,7 @@ export function TagSongsSheet({ songIds, onSaved, onClose }: TagSongsSheetProps)
     resolver: valibotResolver(tagChangesFormSchema),
     defaultValues: { addedTags: "", removedTags: [] },
   });
+  const { isSubmitting } = useFormState({ control: form.control });
   const songCount = songIds.length;
 
   async function saveTags(changes: TagChanges): Promise<void> {
@@ -85,6 +87,7 @@ export function TagSongsSheet({ songIds, onSaved, onClose }: TagSongsSheetProps)
     <FormSheet
       title={t`${plural(songCount, { one: "Tags of # song", other: "Tags of # songs" })}`}
       form={form}
+      secondaryAction={isSubmitting && <Spinner />}
       onSubmit={saveTags}
       onClose={onClose}
     >
