@@ -24,7 +24,7 @@ function listStems(text: string): string[] {
 }
 
 /** Returns the run of sentences in `text` that shares most words with `focusText`. */
-export function selectExcerpt(text: string, focusText: string = ""): string {
+function selectExcerpt(text: string, focusText: string = ""): string {
   const sentences = text.split(/(?<=[.!?।])\s+(?=[A-Z“\u0900-\u097F])/);
   const focusStems = new Set(listStems(focusText));
   const matchedStems = sentences.map((sentence) =>
