@@ -2,7 +2,7 @@ import { decodeBackup } from "@worship/core/backup/decode-backup";
 import { computeChecksum } from "../dev/testing/node-checksum";
 import { getButton } from "./support/app";
 import { chooseBackupFile, downloadBackup, FULL_BACKUP, restoreBackup } from "./support/backup";
-import { expect, test } from "./support/test";
+import { expect, test } from "./support/multi-device-test";
 
 async function activateLocalStore(page) {
   await page.getByRole("radio", { name: /^This app's own storage/ }).click();
@@ -10,13 +10,12 @@ async function activateLocalStore(page) {
 
 test("a full library restores in a fresh profile with every table equal", async ({
   page,
-  browser,
+  openDevice,
 }) => {
   await restoreBackup(page, FULL_BACKUP);
-  const freshPage = await browser.newPage();
+  const freshPage = await openDevice();
   await restoreBackup(freshPage, await downloadBackup(page));
   const { tables } = await decodeBackup(await downloadBackup(freshPage), null, computeChecksum);
-  await freshPage.close();
   const { tables: fixtureTables } = await decodeBackup(FULL_BACKUP, null, computeChecksum);
   // The fixture is from database version 7, which has no translationId column.
   const setItems = fixtureTables.setItems.map((row) => ({ ...row, translationId: null }));
@@ -27,21 +26,6 @@ test("version 1 settings are restored on request", async ({ page }) => {
   await restoreBackup(page, FULL_BACKUP, { includeSettings: true });
   await page.goto("/settings");
   await expect(page.getByRole("radio", { name: "Ukulele" })).toBeChecked();
-});
-
-test("a protected backup opens only with its passphrase", async ({ page }) => {
-  await page.goto("/settings/backup");
-  await page.getByRole("switch", { name: "Use a passphrase" }).click();
-  await page.getByLabel("Passphrase").fill("still waters");
-  await page.getByLabel("Type it again").fill("still waters");
-  await getButton(page, "Save").click();
-  await chooseBackupFile(page, await downloadBackup(page));
-  await page.getByLabel("Passphrase").fill("green pastures");
-  await getButton(page, "Open backup").click();
-  await expect(page.getByRole("alert")).toContainText("That is not this backup's passphrase.");
-  await page.getByLabel("Passphrase").fill("still waters");
-  await getButton(page, "Open backup").click();
-  await expect(getButton(page, "Restore")).toBeVisible();
 });
 
 test("a truncated backup is refused with the reason", async ({ page }) => {

@@ -1,6 +1,7 @@
 import { TABLET_VIEWPORT } from "../dev/testing/chromium";
 import { AMAZING_GRACE, getButton, importCharts, openSong } from "./support/app";
 import { LIBRARIES } from "./support/libraries";
+import { tapButtons } from "./support/navigation";
 import { expect, test } from "./support/test";
 
 test("a long list mounts only the rows near the screen", async ({ page }) => {
@@ -50,6 +51,20 @@ test.describe("with an English and a Nepali song", () => {
     await getButton(page, "Language").click();
     await page.getByRole("radio", { name: "नेपाली (1)" }).click();
     await expect(page.getByTestId("song-row")).toHaveText([/धन्यवाद येशू/]);
+  });
+
+  test("selected songs are deleted together, and Undo restores them", async ({ page }) => {
+    await page.goto("/");
+    await page.getByTestId("song-row").first().hover();
+    await page.mouse.down();
+    await getButton(page, "Select all").waitFor();
+    await page.mouse.up();
+    await tapButtons(page, "Select all", "Delete the selected songs");
+    await expect(page.getByText("will also be removed from 1 setlist")).toBeVisible();
+    await getButton(page, "Delete").click();
+    await expect(page.getByTestId("song-row")).toHaveCount(0);
+    await getButton(page, "Undo").click();
+    await expect(page.getByTestId("song-row")).toHaveCount(2);
   });
 
   test("a wide screen shows the song beside the list", async ({ page }) => {

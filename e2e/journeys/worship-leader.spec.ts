@@ -16,6 +16,7 @@ import { expect, test } from "../support/journey-test";
 import {
   addSongs,
   addVerse,
+  closeSheet,
   expectHeading,
   goBack,
   searchAndOpenSong,
@@ -49,6 +50,14 @@ test("a worship leader moves in, plans, leads with a projector and changes phone
     await saveAllDrafts(page);
     await tapButtons(page, "Open the Library");
     await expect(getVisibleByTestId(page, "song-row")).toHaveCount(4);
+  });
+
+  await test.step("tag every song at once", async () => {
+    await tapButtons(page, "Select songs", "Select all", "Change tags");
+    await page.getByLabel("Tags to add").fill("Youth");
+    await tapButtons(page, "Save", "Tag");
+    await expect(page.getByRole("radio", { name: "Youth (4)" })).toBeVisible();
+    await closeSheet(page);
   });
 
   await test.step("export the library", async () => {
