@@ -74,3 +74,9 @@ export function convertToMode(key: MusicalKey, isMinor: boolean): MusicalKey {
   if (key.isMinor === isMinor) return key;
   return createKey(getPitchClass(key.tonic) + (isMinor ? -3 : 3), isMinor);
 }
+
+/** Returns a signature's notes in order. `alteration` counts its sharps, or its flats when negative. */
+export function listSignatureAccidentals(alteration: number): string[] {
+  const order = alteration > 0 ? "F# C# G# D# A# E# B#" : "Bb Eb Ab Db Gb Cb Fb";
+  return order.split(" ").slice(0, Math.abs(alteration));
+}

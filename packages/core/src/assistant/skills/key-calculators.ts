@@ -1,9 +1,9 @@
-import { getKeySignature } from "../../learn/key-signature";
 import { formatChord } from "../../music/chord";
 import {
   createKey,
   findEnharmonicKey,
   formatKey,
+  listSignatureAccidentals,
   type MusicalKey,
   transposeKey,
 } from "../../music/key";
@@ -77,8 +77,9 @@ export const describeSignature: Calculator = (
       ? createKey(fifths * 7, false)
       : hasConcept("signature") && namedKey && getWrittenKey(namedKey);
   if (!key || !hasConcept("signature", "key")) return null;
-  const notes = getKeySignature((key.isMinor ? getRelativeKey(key) : key).tonic).accidentals;
-  const isFlat = notes[0]?.endsWith("b");
+  const alteredNotes = listScaleNotes(key).filter(({ length }) => length > 1);
+  const isFlat = alteredNotes[0]?.endsWith("b");
+  const notes = listSignatureAccidentals(isFlat ? -alteredNotes.length : alteredNotes.length);
   const phrase = notes.length === 0 ? "noAccidentals" : isFlat ? "flats" : "sharps";
   return [
     createTextBlock(
