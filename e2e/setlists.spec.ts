@@ -25,18 +25,17 @@ test.describe("a service with two songs", () => {
 
   test("dragging an item reorders the service", async ({ page }) => {
     const handle = page.getByTestId("drag-handle").first();
-    await handle.hover();
-    const { x, y } = await handle.boundingBox();
-    await page.mouse.down();
-    // The drag starts a frame after the press, so keep moving until the other item has made room.
+    const otherItem = page.getByTestId("set-item").filter({ hasText: "धन्यवाद" });
+    // The list ignores a press until it has measured its items, so each attempt presses again.
     await expect(async () => {
-      await page.mouse.move(x + 20, y + 60, { steps: 10 });
-      await page.mouse.move(x + 20, y + 130, { steps: 10 });
-      const otherItem = await page
-        .getByTestId("set-item")
-        .filter({ hasText: "धन्यवाद" })
-        .boundingBox();
-      expect(otherItem.y).toBeLessThan(y + 20);
+      await page.mouse.up();
+      await handle.hover();
+      const { x, y } = await handle.boundingBox();
+      await page.mouse.down();
+      await page.mouse.move(x + 20, y + 130, { steps: 20 });
+      await expect
+        .poll(async () => (await otherItem.boundingBox()).y, { timeout: 3000 })
+        .toBeLessThan(y + 20);
     }).toPass();
     await page.mouse.up();
     await expect(page.getByTestId("set-item")).toHaveText([/धन्यवाद/, /Amazing Grace/]);

@@ -1,6 +1,11 @@
 import { AMAZING_GRACE, getButton, importCharts } from "./support/app";
+import { MAX_FIRST_LOAD_KILOBYTES, measureFirstLoadKilobytes } from "./support/first-load";
 import { tapButtons } from "./support/navigation";
 import { expect, test } from "./support/test";
+
+test("the first JavaScript load is under 1 MB gzipped", async ({ page }) => {
+  expect(await measureFirstLoadKilobytes(page)).toBeLessThan(MAX_FIRST_LOAD_KILOBYTES);
+});
 
 test("the interface language survives a restart", async ({ page }) => {
   await page.goto("/settings");

@@ -1,5 +1,5 @@
 /** Often-quoted verses, chosen by a model, which search lists first. Each lies within one chapter. */
-// prettier-ignore
+// oxfmt-ignore
 export const FAMILIAR_PASSAGES: readonly string[] = [
   "GEN 1:1-3", "GEN 1:27", "GEN 12:2", "GEN 50:20", "EXO 14:14", "EXO 20:12", "NUM 6:24-26",
   "DEU 6:4-5", "DEU 31:6", "JOS 1:8-9", "JOS 24:15", "RUT 1:16", "1SA 16:7", "1CH 16:34",

@@ -7,7 +7,7 @@ type NamedPassage = readonly [
 ];
 
 /** Passages that people search for by a traditional name. The names are model-written. */
-// prettier-ignore
+// oxfmt-ignore
 export const NAMED_PASSAGES: readonly NamedPassage[] = [
   ["GEN 1:1-2:3", "The Creation", "सृष्टि", "सृष्टि"],
   ["GEN 2:4-25", "The Garden of Eden", "अदनको बगैँचा", "अदन की वाटिका", "Adam and Eve"],

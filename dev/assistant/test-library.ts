@@ -10,7 +10,7 @@ import type { Song } from "@worship/core/songs/song";
 import { generatedContent } from "@/scripts/content/generated-content";
 import { createTestSong } from "../testing/sample-songs";
 
-// prettier-ignore
+// oxfmt-ignore
 const MADE_UP_SONGS = [
   { title: "धन्यवाद गाउँछौं सधैं", language: "ne", key: "G", tempo: 126, hymnNumber: "Chorus 5", tags: ["Praise"] },
   { title: "बिहानको उज्यालो", language: "ne", key: "D", tempo: 70, hymnNumber: "Bhajan 12", tags: ["Prayer"] },

@@ -17,7 +17,7 @@ const PAGE_WIDTH = 1500;
 const PAGE_HEIGHT = 2000;
 const CHORDS_IN_C = "C C F F G G Am Am Dm Em G7 Am7 Dm7 Fmaj7 Gsus4 C/E G/B F2 Cadd9".split(" ");
 
-// prettier-ignore
+// oxfmt-ignore
 const FONT_FILES = {
   Sans: "inter/400Regular/Inter_400Regular.ttf",
   SansBold: "inter/700Bold/Inter_700Bold.ttf",

@@ -61,7 +61,7 @@ export const JOB_TABLES = ["importJobs", "importDrafts", "importFiles"];
 const JOBS_TABLE: TableDefinition<ImportJob> = {
   name: "importJobs",
   primaryKey: ["id"],
-  // prettier-ignore
+  // oxfmt-ignore
   columns: [
     "id", "fileId", "fileName", "status", "error", "errorDetail", "draftSongId", "setlistId", "title",
     "key", "needsCheck", "isPreeti", "duplicateSongId", "isIdentical", "isSkipped", "resultCount",

@@ -11,7 +11,7 @@ interface SetItemRow extends Omit<SetItem, "servingPeople" | "isDurationEstimate
 const SET_ITEMS_TABLE: TableDefinition<SetItem> = {
   name: "setItems",
   primaryKey: ["id"],
-  // prettier-ignore
+  // oxfmt-ignore
   columns: [
     "id", "setlistId", "position", "type", "songId", "verseRef", "translationId", "label",
     "durationSec", "isDurationEstimated", "keyOverride", "notes", "servingPeople",

@@ -17,7 +17,7 @@ const INDEX_PAGE_SIZE = 150;
 const SONGS_TABLE: TableDefinition<Song & { sortKey: string; searchText: string }> = {
   name: "songs",
   primaryKey: ["id"],
-  // prettier-ignore
+  // oxfmt-ignore
   columns: [
     "id", "title", "artist", "key", "tempo", "timeSig", "language", "hymnNumber", "tags", "source",
     "createdAt", "updatedAt", "sortKey", "searchText", "body",

@@ -44,14 +44,14 @@ export interface ClientContext {
   readonly sendDatagram: (bytes: Uint8Array, port: number) => void;
 }
 
-// prettier-ignore
+// oxfmt-ignore
 const NAMES: Partial<Record<StripKind, readonly string[]>> = {
   channel: ["Pastor", "Lead Vox", "Vox 2", "Guitar", "Bass", "Keys", "Madal", "Cajon"],
   bus: ["Singers", "Band"],
   fxReturn: ["Hall"],
 };
 
-// prettier-ignore
+// oxfmt-ignore
 const INITIAL_VALUES: Record<Exclude<ParameterName, "name" | "eqFrequency" | "fxSourceBus" | "fxType">, ParameterValue> = {
   fader: -10, mute: false, pan: 0, busSend: -20, busSendOn: true, fxSend: -30, fxSendOn: true,
   eqOn: true, eqModel: "STD", eqBandOn: true, eqType: "peq", eqGain: 0, eqQ: 2, rtaSource: "channel/1",

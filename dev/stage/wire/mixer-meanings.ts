@@ -8,7 +8,7 @@ import type { Parameter } from "@worship/core/stage/mixer/parameter-map";
 import { toCamelCase, type WireFields } from "./wire-vector";
 
 /** The field that holds a parameter's value, by the ending of its name. The rest are in `db`. */
-// prettier-ignore
+// oxfmt-ignore
 const VALUE_FIELDS = Object.entries({
   name: "name", mute: "muted", pan: "pan", On: "on", Frequency: "hz", Q: "q", Ratio: "ratio",
   Knee: "knee", Attack: "ms", Hold: "ms", Release: "ms", Type: "type", Mode: "mode", Model: "model",

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { runVector } from "./run-vector";
 
 // The bytes come from the protocol documents and open-source clients that docs/stage-devices.md lists.
-// prettier-ignore
+// oxfmt-ignore
 const VECTORS = [
   {id: "x32-identify", device: "x32", direction: "send", operation: {op: "identify"}, hex: "2f696e666f000000"},
   {id: "x32-info", device: "x32", direction: "receive", meaning: [{event: "identity", name: "osc-server", model: "X32", firmware: "2.10"}], hex: "2f696e666f0000002c7373737300000056322e30350000006f73632d736572766572000058333200322e313000000000"},
@@ -84,7 +84,7 @@ describe("runVector", () => {
     },
   );
 
-  // prettier-ignore
+  // oxfmt-ignore
   it.each([
     ["qu", { op: "setPan", channel: 2, pan: 0 }, { hex: "b06321b06216b00625b02607" }],
     ["qu", { op: "setFxSend", midiChannel: 2, channel: 1, fx: 2, db: -20 }, { hex: "b16320b16220b1062fb12611" }],

@@ -9,7 +9,7 @@ import { describe, expect, test } from "vitest";
 import { parseHymn, readHymnFiles } from "./hymnal";
 
 /** Diatonic chords, the cadential 1/5, and the secondary dominants. */
-// prettier-ignore
+// oxfmt-ignore
 const MAJOR_KEY_CHORDS = ["1", "1/5", "2m", "3m", "4", "5", "5(7)", "5/2", "6m", "1(7)", "2", "2(7)", "3", "3(7)", "6(7)"];
 /** Natural-minor chords and the Dorian 4. */
 const MINOR_KEY_CHORDS = ["1m", "b3", "4m", "5m", "b6", "b7", "4"];

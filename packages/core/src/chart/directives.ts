@@ -1,6 +1,6 @@
 import type { Directive } from "./chart";
 
-// prettier-ignore
+// oxfmt-ignore
 const DIRECTIVE_ALIASES = new Map(Object.entries({
   t: "title", st: "subtitle", su: "subtitle", a: "artist", k: "key", bpm: "tempo",
   c: "comment", ci: "comment", comment_italic: "comment", comment_box: "comment",
@@ -12,7 +12,7 @@ const DIRECTIVE_ALIASES = new Map(Object.entries({
 }));
 
 /** Directives that describe the whole song wherever they appear in the text. */
-// prettier-ignore
+// oxfmt-ignore
 export const METADATA_DIRECTIVES: ReadonlySet<string> = new Set([
   "title", "subtitle", "artist", "author", "composer", "lyricist", "album", "year", "copyright",
   "ccli", "ccli_license", "footer", "duration", "tag",

@@ -7,7 +7,7 @@ import { parseChart } from "./parse-chart";
 import { printChart } from "./print-chart";
 import { getSungOrder } from "./section-order";
 
-// prettier-ignore
+// oxfmt-ignore
 const FRAGMENTS = [
   "\n", "\n", "\n", "\n\n", "\r\n", " ", "[", "]", "{", "}", ":", "#", "[G]", "[D/F#]", "[N.C.]", "grace",
   "धन्यवाद", "Chorus", "[Verse 1]", "{soc}", "{eoc}", "{sot}", "{eot}", "{chorus}", "{key: A}",

@@ -1,5 +1,5 @@
 /** Section names in English, Nepali, Hindi, German, Polish and Spanish, by section kind. */
-// prettier-ignore
+// oxfmt-ignore
 const SECTION_NAMES: Record<string, readonly string[]> = {
   verse: ["verse", "vers", "strophe", "stanza", "verso", "estrofa", "पद", "अन्तरा", "अंतरा"],
   chorus: ["chorus", "refrain", "refren", "coro", "कोरस", "स्थायी", "टेक"],

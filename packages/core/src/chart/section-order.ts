@@ -3,7 +3,7 @@ import type { Chart, ChartSection } from "./chart";
 import { getDirectiveValue } from "./chart-content";
 import { getSectionName } from "./section-labels";
 
-// prettier-ignore
+// oxfmt-ignore
 const ORDER_ABBREVIATIONS = new Map(Object.entries({
   v: "verse", c: "chorus", ch: "chorus", b: "bridge", br: "bridge", p: "prechorus", pc: "prechorus",
   i: "intro", o: "outro", e: "ending", t: "tag",

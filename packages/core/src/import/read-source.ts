@@ -13,7 +13,8 @@ import type { FormatContext, FormatEntry, SongFormat } from "./song-format";
 
 /** The outcomes of a song file, converted on demand, or the entries of a ZIP of such files. */
 export type FileContent =
-  { readonly outcomes: Iterable<ImportOutcome> } | { readonly archive: ZipArchive };
+  | { readonly outcomes: Iterable<ImportOutcome> }
+  | { readonly archive: ZipArchive };
 
 export function createFailure(error: unknown, formatName: string = ""): ImportOutcome {
   const { code, detail, message } = wrapError(error, "damaged-file", formatName);

@@ -23,7 +23,14 @@ export interface DraftWarning {
 
 /** A value that the file does not state. `capo` and `sections` are parts of the body. */
 export type GuessedField =
-  "title" | "artist" | "key" | "tempo" | "capo" | "language" | "hymnNumber" | "sections";
+  | "title"
+  | "artist"
+  | "key"
+  | "tempo"
+  | "capo"
+  | "language"
+  | "hymnNumber"
+  | "sections";
 
 /** One edit that the import made to the source's text. An empty `after` is a removal. */
 export interface DraftChange {

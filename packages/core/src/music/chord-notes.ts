@@ -20,7 +20,7 @@ const TRIAD_INTERVALS: Record<TriadQuality, readonly [string, string]> = {
 };
 
 /** Tonal interval names by written chord degree. */
-// prettier-ignore
+// oxfmt-ignore
 const DEGREE_INTERVALS: Record<string, string> = {
   "2": "2M", "4": "4P", "6": "6M", "9": "9M", "11": "11P", "13": "13M",
   b2: "2m", b5: "5d", b6: "6m", b9: "9m", b13: "13m",

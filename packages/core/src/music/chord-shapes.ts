@@ -15,7 +15,7 @@ interface ChordShape {
 }
 
 /** The qualities of the chord library, most common first. */
-// prettier-ignore
+// oxfmt-ignore
 export const LIBRARY_SUFFIXES = [
   "", "m", "7", "m7", "maj7", "sus4", "sus2", "add9", "5", "6", "m6", "7sus4", "9", "dim", "dim7", "m7b5", "aug",
 ];

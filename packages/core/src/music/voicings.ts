@@ -13,7 +13,7 @@ const COMPACT_STRING_COUNT = 3;
 const OMISSION_ORDER = ["5P", "9M", "11P", "1P"];
 
 /** Guitar shapes that players learn first, though the fingering cost ranks another shape lower. */
-// prettier-ignore
+// oxfmt-ignore
 const CONVENTIONAL_SHAPES = new Set([
   "x35543", "355333", "x24232", "242222", "xx3210", "330013", "x32033",
 ]);

@@ -1,4 +1,4 @@
-// prettier-ignore
+// oxfmt-ignore
 const CONSONANTS: Record<string, string> = {
   क: "k", ख: "kh", ग: "g", घ: "gh", ङ: "n", च: "ch", छ: "chh", ज: "j", झ: "jh", ञ: "n",
   ट: "t", ठ: "th", ड: "d", ढ: "dh", ण: "n", त: "t", थ: "th", द: "d", ध: "dh", न: "n",
@@ -6,13 +6,13 @@ const CONSONANTS: Record<string, string> = {
   श: "sh", ष: "sh", स: "s", ह: "h",
 };
 
-// prettier-ignore
+// oxfmt-ignore
 const VOWEL_SIGNS: Record<string, string> = {
   "ा": "aa", "ि": "i", "ी": "i", "ु": "u", "ू": "u", "ृ": "ri", "े": "e", "ै": "ai",
   "ो": "o", "ौ": "au", "ॅ": "e", "ॉ": "o", "्": "",
 };
 
-// prettier-ignore
+// oxfmt-ignore
 const OTHER_CHARACTERS: Record<string, string> = {
   अ: "a", आ: "aa", इ: "i", ई: "i", उ: "u", ऊ: "u", ऋ: "ri", ए: "e", ऐ: "ai", ओ: "o", औ: "au",
   ऑ: "o", "ं": "n", "ँ": "n", "ः": "", "।": ".", "॥": ".", "ऽ": "",

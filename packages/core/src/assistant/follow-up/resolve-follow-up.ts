@@ -63,7 +63,7 @@ const FILLER_CONCEPTS: readonly Concept[] = [
   "next",
 ];
 
-// prettier-ignore
+// oxfmt-ignore
 const findItemIndexes = createLexicon([
   [0, "first, 1 st, number 1|one, पहिलो, पहला, pahilo, pehla"], [1, "second, 2 nd, number 2|two, दोस्रो, दूसरा वाला|गीत|गाना, dosro, dusra wala"],
   [2, "third, 3 rd, number 3|three, तेस्रो, तीसरा, tesro, teesra"], [3, "fourth, 4 th, number 4|four, चौथो, चौथा"],

@@ -14,7 +14,7 @@ export interface ChordMention extends Span {
   readonly role: "key" | "shape" | "origin" | "target" | "chord";
 }
 
-// prettier-ignore
+// oxfmt-ignore
 const SPOKEN_SUFFIXES = new Map(Object.entries({
   sharp: "#", शार्प: "#", flat: "b", फ्ल्याट: "b", फ्लैट: "b", minor: "m", min: "m", माइनर: "m",
   major: "maj", maj: "maj", मेजर: "maj", diminished: "dim", dim: "dim", augmented: "aug", aug: "aug",

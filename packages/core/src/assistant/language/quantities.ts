@@ -30,7 +30,7 @@ export interface Quantities {
   readonly spans: readonly Span[];
 }
 
-// prettier-ignore
+// oxfmt-ignore
 const findNumberWords = createLexicon<number>([
   [0.25, "quarter, quarter of an"], [0.5, "half, half a|an, आधा, आधे, aadha, adha, aadhe, adhe"],
   [1, "one, a, an, whole, full, this, एक, एउटा, ek, euta"], [1.5, "डेढ, dedh"],
@@ -66,7 +66,7 @@ export const MAX_SET_SONGS = 60;
 const TIME_SIGNATURE_PATTERN = /^(?:[2-79]|12)\/[248]$/;
 const ARTICLE_PATTERN = /^(?:an?|this|whole|full|do|ek|euta|एक|एउटा)$/;
 
-// prettier-ignore
+// oxfmt-ignore
 const findSpokenTimeSignatures = createNamedLexicon({
   "2/4": "two four time", "3/4": "waltz, three four time|beat|feel|meter|metre, in three four, triple time|meter|metre, three quarter time",
   "4/4": "four four, common time", "6/8": "six eight", "9/8": "nine eight", "12/8": "twelve eight",

@@ -48,7 +48,7 @@ const LATIN_SUFFIXES: Replacements = [
 ];
 const MIN_STEM_LENGTHS = { devanagari: 2, latin: 3 };
 
-// prettier-ignore
+// oxfmt-ignore
 const DEVANAGARI_VARIANTS: Record<string, string> = {
   "ी": "ि", "ू": "ु", "ई": "इ", "ऊ": "उ", "ँ": "ं", "श": "स", "ष": "स", "व": "ब", "़": "",
 };

@@ -38,7 +38,7 @@ const KEY_PENALTIES: Record<KeyRelation, number> = {
   distant: 4,
 };
 /** By upward semitones between the two keys' relative majors. */
-// prettier-ignore
+// oxfmt-ignore
 const KEY_RELATIONS: readonly KeyRelation[] = [
   "same", "step", "step", "distant", "distant", "close",
   "distant", "close", "distant", "distant", "step", "distant",

@@ -35,7 +35,7 @@ const OPEN_KEYS = Object.entries({ G: 0, C: 1, D: 1, A: 3, E: 4, Em: 0, Am: 0, D
 const MAX_COMFORTABLE_FRET = 7;
 const OPTION_COUNT = 2;
 
-// prettier-ignore
+// oxfmt-ignore
 const findFretWords = createLexicon([
   [1, "one, first, पहिलो, पहले"], [2, "two, second, दुई, दोस्रो, दूसरे, dui"], [3, "three, third, तीन, तेस्रो, तीसरे"],
   [4, "four, fourth, चार, चौथो, चौथे, char"], [5, "five, fifth, पाँच, पाँचौं, panch"], [6, "six, sixth"], [7, "seven, seventh, सात"],

@@ -28,7 +28,7 @@ const findWeaknesses = createNamedLexicon({
     नहीं|nahi|nahin आत*|aata|aate|aati|ata|ate|hota|hote|होत*|पता|pata|पहचान*|pehchan*|pahchan*|समझ*|samajh*|सुन*|sun*|पकड*|pakad*,
     समझ|samajh|पहचान|pehchan|pahchan|पता|pata|सुनाई|sunai|पकड|pakad नहीं|nahi|nahin`,
 });
-// prettier-ignore
+// oxfmt-ignore
 const INTERVAL_PATTERNS = {
   "2nd": /2nds/i, "3rd": /3rds|thirds/i, "4th": /4ths|fourths/i,
   "5th": /5ths|fifths/i, "6th": /6ths|sixths/i, "7th": /7ths|sevenths/i,

@@ -28,7 +28,7 @@ const findKeyColors = createNamedLexicon({
   white: "सेतो, सफेद, seto, safed",
   black: "कालो, काली, काला, kalo, kali, kaali",
 });
-// prettier-ignore
+// oxfmt-ignore
 const findKeyIndexes = createLexicon([
   [0, "1, पहिलो, पहली, एक, pahilo, pehli, ek"], [1, "2, दोस्रो, दूसरी, दुई, दो, dosro, dusri"], [2, "3, तेस्रो, तीसरी, तीन, tesro, teesri"],
   [3, "4, चौथो, चौथी, चार, char"], [4, "5, पाँचौं, पाँचवीं, पाँच, panch"], [5, "6"], [6, "7"],

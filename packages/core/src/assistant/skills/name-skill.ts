@@ -23,7 +23,7 @@ const SAMPLED_VERSE_COUNT = 4;
 const MAX_RANKED_VERSES = 60;
 
 /** The study data is indexed by English names. */
-// prettier-ignore
+// oxfmt-ignore
 const findEnglishNames = createNamedLexicon({
   aaron: "हारून", abraham: "अब्राहाम, अब्राहम, इब्राहीम", adam: "आदम", david: "दाऊद, dawood, daud", elijah: "एलिया, एलिय्याह", elisha: "एलीशा",
   eve: "हव्वा", gideon: "गिदोन", goliath: "गोल्यत, गोलियत", isaac: "इसहाक", jacob: "याकूब", jerusalem: "यरूशलेम", joseph: "योसेफ, यूसुफ",

@@ -9,7 +9,7 @@ import { excerptNotes, noteEnglishSources, summarizeChapter } from "./study-bloc
 const MAX_QUOTED_VERSES = 12;
 const MAX_ACCOUNT_COUNT = 4;
 /** How section headings word what people ask, as regular expressions. */
-// prettier-ignore
+// oxfmt-ignore
 const HEADING_WORDS = new Map(Object.entries({
   5000: "five thousand", 4000: "four thousand", 12: "twelve", 10: "ten", born: "birth", die: "death|dies|hangs|stoning|beheading",
   died: "death|dies", killed: "death|kills|murder|slays", fed: "feed", disciples: "disciples|apostles", baptised: "baptism", baptized: "baptism",

@@ -57,7 +57,7 @@ export function canJoinPreviousVerse(verseId: number): boolean {
   );
 }
 
-// prettier-ignore
+// oxfmt-ignore
 const PSALMS_WITH_ONE_TITLE_VERSE = [
   3, 4, 5, 6, 7, 8, 9, 11, 12, 13, 18, 19, 20, 21, 22, 30, 31, 34, 36, 38, 39, 40, 41, 42, 44, 45,
   46, 47, 48, 49, 53, 55, 56, 57, 58, 59, 61, 62, 63, 64, 65, 67, 68, 69, 70, 75, 76, 77, 80, 81,

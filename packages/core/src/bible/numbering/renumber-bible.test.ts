@@ -8,7 +8,7 @@ import { CHAPTER_SPANS } from "./numbering-differences";
 import { renumberBible } from "./renumber-bible";
 
 // Each chapter has its last verse number, or its first and last.
-// prettier-ignore
+// oxfmt-ignore
 const NUMBERINGS = {
   standard: { "PSA 3": 8, "PSA 13": 6, "PSA 117": 2, "GEN 31": 55, "GEN 32": 32 },
   joinedEnding: { "PSA 3": 8, "NEH 7": 72, "GEN 31": 54, "GEN 32": 32 },

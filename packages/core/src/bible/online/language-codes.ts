@@ -1,5 +1,5 @@
 /** The languages that phones commonly have a voice for. */
-// prettier-ignore
+// oxfmt-ignore
 const TWO_LETTER_CODES = new Map(Object.entries({
   afr: "af", amh: "am", ara: "ar", arb: "ar", asm: "as", ben: "bn", bod: "bo", bul: "bg", ces: "cs",
   cmn: "zh", dan: "da", deu: "de", ell: "el", eng: "en", fas: "fa", fin: "fi", fra: "fr", guj: "gu",

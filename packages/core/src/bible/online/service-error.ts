@@ -1,5 +1,9 @@
 export type BibleServiceErrorKind =
-  "offline" | "refused-key" | "throttled" | "bad-response" | "broken-download";
+  | "offline"
+  | "refused-key"
+  | "throttled"
+  | "bad-response"
+  | "broken-download";
 
 /** A failure of an online Bible service. The interface shows a message for each `kind`. */
 export class BibleServiceError extends Error {

@@ -25,7 +25,7 @@ const MIN_MARKER_COUNT = 2;
 const MIN_MARKER_LETTER_RATIO = 0.01;
 
 /** Letters that suggest a language when its words do not. */
-// prettier-ignore
+// oxfmt-ignore
 const MARKER_LETTERS = Object.entries({
   pl: /[łęąśż]/, vi: /[ơưạếệ]/, de: /ß/, ru: /[а-я]/, el: /[α-ω]/, ar: /[\u0627-\u064A]/,
   bn: /[\u0995-\u09B9]/, ta: /[\u0B95-\u0BB9]/, te: /[\u0C15-\u0C39]/, ml: /[\u0D15-\u0D39]/,

@@ -3,7 +3,7 @@ import { memoizeByText } from "../../text/memoize";
 import type { DraftChange } from "../song-draft";
 
 /** Characters that text recognition returns in place of a note letter. */
-// prettier-ignore
+// oxfmt-ignore
 const NOTE_CONFUSIONS = new Map(Object.entries({
   "8": "B", "ß": "B", "6": "G", "0": "D", O: "D", "4": "A", "£": "E", "€": "C", "¢": "C", "©": "C",
   c: "C",

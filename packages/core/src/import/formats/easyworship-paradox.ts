@@ -24,7 +24,7 @@ const MEMO_POINTER_LENGTH = 10;
 const SINGLE_MEMO_BLOCK_TYPE = 2;
 
 /** The Windows code page of the text, by the DOS code page in the header. */
-// prettier-ignore
+// oxfmt-ignore
 const WINDOWS_CODE_PAGES = new Map([
   [737, 1253], [775, 1257], [852, 1250], [855, 1251], [857, 1254], [862, 1255], [866, 1251],
   [869, 1253], [874, 874],

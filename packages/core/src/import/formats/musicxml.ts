@@ -19,7 +19,7 @@ const TONICS = "Cb Gb Db Ab Eb Bb F C G D A E B F# C# G# D# A#".split(" ");
 const C_MAJOR_INDEX = 7;
 const A_MINOR_INDEX = 10;
 
-// prettier-ignore
+// oxfmt-ignore
 const SUFFIX_BY_KIND = new Map(Object.entries({
   major: "", minor: "m", augmented: "aug", diminished: "dim", dominant: "7", power: "5",
   "major-seventh": "maj7", "minor-seventh": "m7", "diminished-seventh": "dim7",

@@ -21,7 +21,7 @@ import {
 } from "../song-format";
 
 /** Chord suffixes, each with its version 0.9 `structure` by name and by intervals. */
-// prettier-ignore
+// oxfmt-ignore
 const CHORD_STRUCTURES: Record<string, readonly string[]> = {
   "": ["maj", "3-5"], "5": ["power"], m: ["min", "m3-5"], aug: ["3-a5"], dim: ["m3-d5"],
   "7": ["dom7", "3-5-m7"], maj7: ["3-5-7"], m7: ["min7", "m3-5-m7"], dim7: ["m3-d5-d7"],

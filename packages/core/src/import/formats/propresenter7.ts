@@ -9,7 +9,7 @@ import { joinValues, type SongFormat, type SourceSection, type SourceSong } from
 type FieldPath = readonly number[];
 
 // Paths of protocol buffer field numbers, by the message that they start in.
-// prettier-ignore
+// oxfmt-ignore
 const PRESENTATION = {
   name: [3], arrangements: [11], groups: [12], cues: [13], author: [14, 1], artist: [14, 2],
   title: [14, 3], publisher: [14, 4], year: [14, 5], songNumber: [14, 6], key: [22],

@@ -9,7 +9,7 @@ interface Block<Value> {
   readonly values: Value[];
 }
 
-// prettier-ignore
+// oxfmt-ignore
 const BLOCK_TYPES = {
   title: 1, author: 2, copyright: 3, ccli: 5, keys: 11, topic: 29, order: 31, book: 35, number: 36,
 };

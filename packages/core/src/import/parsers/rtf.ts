@@ -19,13 +19,13 @@ interface RtfState {
 const TOKEN_PATTERN =
   /\\([a-zA-Z]{1,32})(-?\d{1,10})? ?|\\'([\da-fA-F]{2})|\\([^])|([{}])|([^\\{}\r\n]+)/g;
 
-// prettier-ignore
+// oxfmt-ignore
 const HIDDEN_DESTINATIONS = new Set([
   "*", "fonttbl", "colortbl", "stylesheet", "info", "pict", "object", "fldinst", "listtable",
   "header", "headerl", "headerr", "headerf", "footer", "footerl", "footerr", "footerf", "footnote",
 ]);
 
-// prettier-ignore
+// oxfmt-ignore
 const CONTROL_TEXTS = new Map(Object.entries({
   par: "\n", line: "\n", sect: "\n", cell: "\n", "\n": "\n", "\r": "\n", page: "\n\f", tab: "\t",
   lquote: "‘", rquote: "’", ldblquote: "“", rdblquote: "”", endash: "–", emdash: "—", bullet: "•",
@@ -37,7 +37,7 @@ const CONTROL_TEXTS = new Map(Object.entries({
 const SINGLE_BYTE_ENCODING_PATTERN = /^windows-(?:874|125[0-8])$/;
 
 /** Windows code pages by `\fcharset` number. */
-// prettier-ignore
+// oxfmt-ignore
 const CHARSET_CODE_PAGES = new Map([
   [161, 1253], [162, 1254], [163, 1258], [177, 1255], [178, 1256], [186, 1257], [204, 1251],
   [222, 874], [238, 1250], [128, 932], [129, 949], [134, 936], [136, 950],

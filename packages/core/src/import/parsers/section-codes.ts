@@ -1,5 +1,5 @@
 /** The codes and keywords that presentation programs use, by section name. */
-// prettier-ignore
+// oxfmt-ignore
 const SECTION_CODES: Record<string, readonly string[]> = {
   Verse: ["", "v", "verse", "vers", "strophe", "teil"],
   Chorus: ["c", "ch", "r", "chorus", "refrain"],

@@ -49,7 +49,7 @@ export const QU_COMMANDS = {
 };
 
 // The published points end at -40 dB; the first point continues their slope.
-// prettier-ignore
+// oxfmt-ignore
 const LEVEL_SCALE = addOffPosition(quantizeScale(createPiecewiseScale([
   [-50, 0x01], [-40, 0x10], [-30, 0x1f], [-20, 0x2f], [-10, 0x3f], [-5, 0x4f], [0, 0x62], [5, 0x72], [10, 0x7f],
 ])));
@@ -73,7 +73,7 @@ const INPUT_ROWS: readonly ParameterRow[] = [
   { name: "fxSend", count: 4, path: (fx) => `/${0x20}/${0x10 + fx - 1}`, scale: LEVEL_SCALE },
 ];
 
-// prettier-ignore
+// oxfmt-ignore
 const PROCESSING_ROWS: readonly ParameterRow[] = [
   { name: "eqOn", path: `/${0x11}`, scale: UNCONFIRMED_SWITCH_SCALE },
   { name: "eqGain", count: 4, path: (band) => `/${4 * band - 3}`, scale: markUnconfirmed(quantizeScale(createPiecewiseScale([[-12, 0], [0, 0x40], [12, 0x7f]]))) },
@@ -88,7 +88,7 @@ const PROCESSING_ROWS: readonly ParameterRow[] = [
   { name: "compGain", path: `/${0x67}`, scale: createEndPointScale(createLinearScale(0, 18)) },
 ];
 
-// prettier-ignore
+// oxfmt-ignore
 const TABLES: readonly StripTable[] = [
   { kind: "channel", count: 32, getPrefix: (strip) => `${0x20 + strip - 1}`, rows: [...INPUT_ROWS, ...PROCESSING_ROWS] },
   { kind: "aux", count: 3, getPrefix: (strip) => `${0x40 + strip - 1}`, rows: [...INPUT_ROWS, ...PROCESSING_ROWS] },

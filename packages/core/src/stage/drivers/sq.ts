@@ -29,7 +29,7 @@ function joinBytePair(bytePair: number): number {
 }
 
 const AUDIO_LAW_STEP = 64;
-// prettier-ignore
+// oxfmt-ignore
 const AUDIO_LAW_CURVE = createPiecewiseScale(([
   [-60, 0x0600], [-50, 0x0800], [-40, 0x0f40], [-30, 0x1f00], [-20, 0x2e40], [-12, 0x3b00],
   [-10, 0x3e00], [-5, 0x4e40], [0, 0x6200], [5, 0x7340], [10, 0x7f40],
@@ -49,7 +49,7 @@ const LEVEL_SCALES: Record<DriverOptions["faderLaw"], Scale> = {
       AUDIO_LAW_STEP * Math.round(Number(AUDIO_LAW_CURVE.encode(db)) / AUDIO_LAW_STEP),
   },
 };
-// prettier-ignore
+// oxfmt-ignore
 const PAN_SCALE = quantizeScale(createPiecewiseScale([[-100, 0], [0, 8191], [100, 16383]]));
 const MAIN_FADER = 0x4f00;
 

@@ -20,7 +20,7 @@ import {
 
 // Sources: featherbear/presonus-studiolive-api; scales from zarfld/presonus-studiolive-mcp.
 
-// prettier-ignore
+// oxfmt-ignore
 const LEVEL_SCALE = {
   ...addOffPosition(createPiecewiseScale([[-84, 0], [-28.4, 0.238], [-5.4, 0.593], [0, 0.734], [10, 1]])),
   isApproximate: true,
@@ -32,7 +32,7 @@ const BASIC_ROWS: readonly ParameterRow[] = [
   { name: "mute", path: "mute", scale: SWITCH_SCALE },
 ];
 
-// prettier-ignore
+// oxfmt-ignore
 const CHANNEL_ROWS: readonly ParameterRow[] = [
   ...BASIC_ROWS,
   { name: "pan", path: "pan", scale: createLinearScale(-100, 100) },

@@ -41,7 +41,7 @@ export function parseUbjson(bytes: Uint8Array): unknown {
   function readValue(depth: number): unknown {
     if (depth > MAX_DEPTH) throw new RangeError(`UBJSON nesting exceeds ${MAX_DEPTH} levels`);
     const marker = String.fromCharCode(view.getUint8(consumeBytes(1)));
-    // prettier-ignore
+    // oxfmt-ignore
     switch (marker) {
       case "{": return readObject(depth);
       case "[": return readArray(depth);

@@ -66,7 +66,7 @@ const BASIC_ROWS: readonly ParameterRow[] = [
   { name: "mute", path: ".mute", scale: SWITCH_SCALE },
 ];
 
-// prettier-ignore
+// oxfmt-ignore
 const CHANNEL_ROWS: readonly ParameterRow[] = [
   ...BASIC_ROWS,
   PAN_ROW,

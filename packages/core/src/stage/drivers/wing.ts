@@ -55,7 +55,7 @@ const INPUT_ROWS: readonly ParameterRow[] = [
   { name: "busSendOn", count: 16, path: (bus) => `/send/${bus}/on`, scale: SWITCH_SCALE },
 ];
 
-// prettier-ignore
+// oxfmt-ignore
 const EQ_ROWS: readonly ParameterRow[] = [
   { name: "eqOn", path: "/eq/on", scale: SWITCH_SCALE },
   { name: "eqModel", path: "/eq/mdl", scale: TEXT_SCALE },
@@ -64,7 +64,7 @@ const EQ_ROWS: readonly ParameterRow[] = [
   { name: "eqQ", count: 4, path: (band) => `/eq/${band}q`, scale: createUnitScale(0.44, 10), condition: STANDARD_EQ },
 ];
 
-// prettier-ignore
+// oxfmt-ignore
 const GATE_ROWS: readonly ParameterRow[] = [
   { name: "gateOn", path: "/gate/on", scale: SWITCH_SCALE },
   { name: "gateModel", path: "/gate/mdl", scale: TEXT_SCALE },
@@ -75,7 +75,7 @@ const GATE_ROWS: readonly ParameterRow[] = [
   { name: "gateRelease", path: "/gate/rel", scale: createUnitScale(4, 4000), condition: STANDARD_GATE },
 ];
 
-// prettier-ignore
+// oxfmt-ignore
 const COMPRESSOR_ROWS: readonly ParameterRow[] = [
   { name: "compOn", path: "/dyn/on", scale: SWITCH_SCALE },
   { name: "compModel", path: "/dyn/mdl", scale: TEXT_SCALE },
@@ -90,7 +90,7 @@ const COMPRESSOR_ROWS: readonly ParameterRow[] = [
 
 const OUTPUT_ROWS = [...BASIC_ROWS, PAN_ROW, ...EQ_ROWS, ...COMPRESSOR_ROWS];
 
-// prettier-ignore
+// oxfmt-ignore
 const TABLES: readonly StripTable[] = [
   { kind: "channel", count: 40, getPrefix: (strip) => `/ch/${strip}`, rows: [...INPUT_ROWS, ...EQ_ROWS, ...GATE_ROWS, ...COMPRESSOR_ROWS] },
   { kind: "aux", count: 8, getPrefix: (strip) => `/aux/${strip}`, rows: INPUT_ROWS },

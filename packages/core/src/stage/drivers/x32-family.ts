@@ -73,7 +73,7 @@ export function createGateRows(modes: readonly string[]): ParameterRow[] {
   ];
 }
 
-// prettier-ignore
+// oxfmt-ignore
 export function createEqRows(count: number, qScale: Scale): ParameterRow[] {
   return [
     { name: "eqOn", path: "/eq/on", scale: SWITCH_SCALE },

@@ -17,7 +17,7 @@ import {
   Q_SCALE,
 } from "./x32-family";
 
-// prettier-ignore
+// oxfmt-ignore
 const INPUT_ROWS: readonly ParameterRow[] = [
   ...BASIC_ROWS,
   PAN_ROW,
@@ -47,7 +47,7 @@ const DESK_ROWS: readonly ParameterRow[] = [
   },
 ];
 
-// prettier-ignore
+// oxfmt-ignore
 const TABLES: readonly StripTable[] = [
   { kind: "channel", count: 32, getPrefix: (strip) => `/ch/${padTwoDigits(strip)}`, rows: [...INPUT_ROWS, ...GATE_ROWS, ...COMPRESSOR_ROWS] },
   { kind: "fxReturn", count: 8, getPrefix: (strip) => `/fxrtn/${padTwoDigits(strip)}`, rows: INPUT_ROWS },

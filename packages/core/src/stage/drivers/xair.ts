@@ -20,7 +20,7 @@ import {
 /** The sources disagree on whether Q runs upward or downward. */
 const XAIR_Q_SCALE = markUnconfirmed(Q_SCALE);
 
-// prettier-ignore
+// oxfmt-ignore
 const INPUT_ROWS: readonly ParameterRow[] = [
   ...BASIC_ROWS,
   PAN_ROW,
@@ -37,7 +37,7 @@ const RTA_SOURCE_ROW: ParameterRow = {
   scale: createLookupScale([...listRtaSources("channel", 16, 0), ...listRtaSources("main", 1, 31)]),
 };
 
-// prettier-ignore
+// oxfmt-ignore
 const TABLES: readonly StripTable[] = [
   { kind: "channel", count: 16, getPrefix: (strip) => `/ch/${padTwoDigits(strip)}`, rows: [...INPUT_ROWS, ...GATE_ROWS, ...COMPRESSOR_ROWS] },
   { kind: "fxReturn", count: 4, getPrefix: (strip) => `/rtn/${strip}`, rows: INPUT_ROWS },

@@ -49,7 +49,7 @@ const THRESHOLD_ROWS: readonly RcpRow[] = [
   { name: "compThreshold", path: "Dyna2/Threshold", scale: createRcpScale(-54, 0, 10) },
 ];
 
-// prettier-ignore
+// oxfmt-ignore
 const MIX_EQ_ROWS: readonly RcpRow[] = [
   { name: "eqFrequency", count: 4, path: "PEQ/Band/Freq", scale: markUnconfirmed(createRcpScale(20, 20_000, 10)) },
   { name: "eqGain", count: 4, path: "PEQ/Band/Gain", scale: markUnconfirmed(createRcpScale(-18, 18, 100)) },

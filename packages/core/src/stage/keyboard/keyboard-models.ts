@@ -2,7 +2,12 @@ import { isIntegerInRange, type NumberRange } from "../numbers";
 import type { ProgramSelection } from "./program-selection";
 
 export type SoundFieldName =
-  "bank" | "page" | "slot" | "scene" | "setList" | keyof ProgramSelection;
+  | "bank"
+  | "page"
+  | "slot"
+  | "scene"
+  | "setList"
+  | keyof ProgramSelection;
 
 /** One of the numbers by which a keyboard's own panel names a sound. A `bank` of 1 is bank A. */
 interface SoundField extends NumberRange {

@@ -6,7 +6,7 @@ interface BrandFacts {
   readonly scenes: SceneFormat;
 }
 
-// prettier-ignore
+// oxfmt-ignore
 export const MIXER_BRANDS = {
   x32: { label: "Behringer X32 / Midas M32", defaultPort: 10023, scenes: { type: "numbered", min: 0, max: 99 } },
   xair: { label: "Behringer X Air / Midas MR", defaultPort: 10024, scenes: { type: "numbered", min: 1, max: 64 } },

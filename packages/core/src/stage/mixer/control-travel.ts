@@ -5,7 +5,16 @@ import type { NumericParameterName, ParameterName } from "./model";
 import { createLinearScale, createLogScale, findNearestIndex, type Scale } from "./scales";
 
 export type ParameterUnit =
-  "level" | "db" | "attenuation" | "pan" | "hz" | "ms" | "seconds" | "percent" | "ratio" | "plain";
+  | "level"
+  | "db"
+  | "attenuation"
+  | "pan"
+  | "hz"
+  | "ms"
+  | "seconds"
+  | "percent"
+  | "ratio"
+  | "plain";
 
 /** A desk parameter or an effect control. */
 export interface ScaledControl {
