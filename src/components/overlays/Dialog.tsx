@@ -7,7 +7,7 @@ import { Icon, type IconName } from "../text/Icon";
 import { Text } from "../text/Text";
 import { createThemedStyles } from "../theme/use-theme";
 import { Overlay } from "./Overlay";
-import { hideToast } from "./toast";
+import { suspendToast } from "./toast";
 
 interface DialogProps {
   readonly icon: IconName;
@@ -37,7 +37,7 @@ export function Dialog({
   const { t } = useLingui();
   const styles = useStyles();
   // With large text, an earlier toast would cover the buttons.
-  useEffect(hideToast, []);
+  useEffect(suspendToast, []);
   return (
     <Overlay label={title} alignment="center" surfaceStyle={styles.dialog} onClose={onCancel}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -41,3 +41,13 @@ export function hideToast(): void {
   activeToast = null;
   Toast.hide();
 }
+
+/** Hides the active toast. The returned function shows it again, unless it has expired or been replaced. */
+export function suspendToast(): () => void {
+  const suspendedToast = activeToast;
+  hideToast();
+  return () => {
+    activeToast ??= suspendedToast;
+    presentActiveToast();
+  };
+}
