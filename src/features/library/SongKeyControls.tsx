@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   keyLine: { flexGrow: 1, flexBasis: 120, paddingLeft: SPACING.xs },
   largeKeyLine: { flexBasis: 280, flexShrink: 1 },
   textButtons: { marginVertical: -SPACING.sm },
-  textButton: { paddingHorizontal: SPACING.xs },
+  textButton: { maxWidth: "100%", paddingHorizontal: SPACING.xs },
 });

@@ -82,7 +82,7 @@ export function AnnotationsScreen(): ReactNode {
       ) : (
         <View style={styles.column}>
           <View style={styles.filters}>
-            <SearchField label={t`Search notes and verses`} value={query} onChangeText={setQuery} />
+            <SearchField label={t`Find a note or verse`} value={query} onChangeText={setQuery} />
             <View style={styles.chips}>
               {kindOptions.map(({ kind, label }) => (
                 <Chip

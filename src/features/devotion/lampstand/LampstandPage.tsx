@@ -19,7 +19,7 @@ export function LampstandPage({ candle, controls, children }: LampstandPageProps
         {candle}
         <View style={styles.text}>{children}</View>
       </ScrollView>
-      <View style={styles.controls}>{controls}</View>
+      {controls}
     </>
   );
 }
@@ -33,13 +33,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: SPACING.lg,
     paddingVertical: SPACING.xl,
-  },
-  controls: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACING.xl,
-    padding: SPACING.lg,
   },
 });

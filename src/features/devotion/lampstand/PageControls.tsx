@@ -1,6 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import { localizeDigits } from "@worship/core/bible/reference";
+import { SPACING } from "@worship/tokens";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/src/components/controls/IconButton";
 import { Text } from "@/src/components/text/Text";
 
@@ -14,7 +16,7 @@ export function PageControls({ pageIndex, pageCount, onChange }: PageControlsPro
   const { t, i18n } = useLingui();
   if (pageCount < 2) return null;
   return (
-    <>
+    <View style={styles.controls}>
       <IconButton
         icon="chevron-left"
         label={t`Previous`}
@@ -31,6 +33,17 @@ export function PageControls({ pageIndex, pageCount, onChange }: PageControlsPro
         disabled={pageIndex === pageCount - 1}
         onPress={() => onChange(pageIndex + 1)}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.xl,
+    padding: SPACING.lg,
+  },
+});

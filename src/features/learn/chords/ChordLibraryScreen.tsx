@@ -54,11 +54,7 @@ export function ChordLibraryScreen(): ReactNode {
       <AppBar title={t`Chord library`} />
       <ScrollContent>
         <View style={styles.browser}>
-          <SearchField
-            label={t`Type a chord, such as D/F#`}
-            value={query}
-            onChangeText={changeQuery}
-          />
+          <SearchField label={t`Chord, such as D/F#`} value={query} onChangeText={changeQuery} />
           {query.trim() !== "" && !parseQuery(query) && (
             <Notice message={t`That is not a chord yet. Try G, Em7 or D/F#.`} />
           )}
