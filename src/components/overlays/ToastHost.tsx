@@ -13,6 +13,9 @@ import { hideToast, presentActiveToast, type ToastAction } from "./toast";
 /** Clears a sheet's footer, and the controls of a performance. */
 const MIN_BOTTOM_OFFSET = 80;
 
+/** A sliding toast crosses the controls below it, and takes a tap that was aimed at one. */
+const NO_ANIMATION = { type: "timing", duration: 0 } as const;
+
 function Snackbar({
   text1,
   isVisible,
@@ -55,6 +58,7 @@ export function ToastHost(): ReactNode {
   return (
     <Toast
       config={TOAST_CONFIG}
+      animationConfig={NO_ANIMATION}
       type="snackbar"
       position="bottom"
       bottomOffset={insets.bottom + Math.max(barsHeight + SPACING.xl, MIN_BOTTOM_OFFSET)}
