@@ -4,7 +4,7 @@ import type { SongFields } from "@worship/core/songs/song";
 import { getSongs, listSongSummaries } from "../songs/song-repository";
 import type { SqlReader } from "../storage/database";
 import { getProposedFields, getReviewJobs, listJobIds } from "./job-repository";
-import { splitIntoPages } from "./split-into-pages";
+import { splitIntoPages } from "../storage/split-into-pages";
 
 type IdentifiedFields = SongFields & { readonly id: string };
 

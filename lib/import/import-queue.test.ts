@@ -8,7 +8,7 @@ import { countJobs, getReviewJobs, listJobIds, listJobs } from "./job-repository
 import { processQueue } from "./process-queue";
 import { queueSources } from "./queue-sources";
 import { correctDrafts, saveDrafts, saveReviewedDraft } from "./save-drafts";
-import { PAGE_SIZE } from "./split-into-pages";
+import { PAGE_SIZE } from "../storage/split-into-pages";
 
 vi.mock("expo-crypto", () => ({ randomUUID: () => crypto.randomUUID() }));
 

@@ -16,7 +16,7 @@ import {
 } from "./file-repository";
 import { getProposedFields, type ImportJob, JOB_TABLES, saveJobs } from "./job-repository";
 import { mergeSetFile, SET_FILE_TABLES } from "./merge-set-file";
-import { PAGE_SIZE } from "./split-into-pages";
+import { PAGE_SIZE } from "../storage/split-into-pages";
 
 interface PendingFile extends ImportFile {
   /** Null once all of the file's results are stored. */

@@ -20,7 +20,7 @@ import {
   type ReviewJob,
   saveJobs,
 } from "./job-repository";
-import { splitIntoPages } from "./split-into-pages";
+import { splitIntoPages } from "../storage/split-into-pages";
 
 export type DuplicateAction = "skip" | "replace" | "keep-both";
 

@@ -1,6 +1,7 @@
 import type { Song } from "@worship/core/songs/song";
 import { applyTagChanges, type TagChanges } from "@worship/core/songs/tag-changes";
 import type { Database } from "../storage/database";
+import { splitIntoPages } from "../storage/split-into-pages";
 import { getSongs, saveSongs } from "./song-repository";
 
 /** Bounds the song bodies in memory, and the time for which saving blocks the JavaScript thread. */
@@ -13,8 +14,8 @@ function updateSongs(
   updateSong: (song: Song) => Song,
 ): Promise<void> {
   return database.write(["songs"], async (transaction) => {
-    for (let offset = 0; offset < songIds.length; offset += PAGE_SIZE) {
-      const songs = await getSongs(transaction, songIds.slice(offset, offset + PAGE_SIZE));
+    for (const pageIds of splitIntoPages(songIds, PAGE_SIZE)) {
+      const songs = await getSongs(transaction, pageIds);
       await saveSongs(transaction, songs.map(updateSong));
     }
   });
