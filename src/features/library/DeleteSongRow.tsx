@@ -1,13 +1,10 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { Song } from "@worship/core/songs/song";
-import { type ReactNode, useState } from "react";
-import { countSetlistsUsingSongs } from "@/lib/sets/setlist-repository";
-import { useDatabase } from "@/lib/storage/use-database";
-import { reportWriteFailure } from "@/lib/storage/write-failures";
+import type { ReactNode } from "react";
 import { ListRow } from "@/src/components/layout/ListRow";
 import { Dialog } from "@/src/components/overlays/Dialog";
-import { useUndoableDelete } from "@/src/components/overlays/use-undoable-delete";
+import { useSongDeletion } from "./use-song-deletion";
 
 /** The delete action, with a confirmation that states how many setlists use the song. */
 export function DeleteSongRow({
@@ -18,23 +15,17 @@ export function DeleteSongRow({
   onDeleted: () => void;
 }): ReactNode {
   const { t } = useLingui();
-  const database = useDatabase();
-  const deleteRow = useUndoableDelete();
-  // Null while the dialog is closed.
-  const [setlistCount, setSetlistCount] = useState<number | null>(null);
-  const deleteSong = (): void => {
-    setSetlistCount(null);
-    deleteRow({ table: "songs", id, message: t`Deleted “${title}”`, onDeleted });
-  };
+  const { setlistCount, requestDeletion, confirmDeletion, cancelDeletion } = useSongDeletion(
+    [id],
+    onDeleted,
+  );
   return (
     <>
       <ListRow
         isDestructive
         icon="trash-can-outline"
         title={t`Delete song`}
-        onPress={() =>
-          void countSetlistsUsingSongs(database, [id]).then(setSetlistCount, reportWriteFailure)
-        }
+        onPress={requestDeletion}
       />
       {setlistCount !== null && (
         <Dialog
@@ -47,8 +38,8 @@ export function DeleteSongRow({
               : t`${plural(setlistCount, { one: "# setlist uses this song. It will be removed from that setlist too.", other: "# setlists use this song. It will be removed from them too." })}`
           }
           confirmLabel={t`Delete`}
-          onConfirm={deleteSong}
-          onCancel={() => setSetlistCount(null)}
+          onConfirm={() => confirmDeletion(t`Deleted “${title}”`)}
+          onCancel={cancelDeletion}
         />
       )}
     </>
