@@ -62,12 +62,11 @@ export function filterSongs(
   { tag, language, key }: SongFilters,
 ): readonly SongSummary[] {
   if (tag === null && language === null && key === null) return songs;
-  const lowerCaseTag = tag?.toLowerCase();
   return songs.filter(
     (song) =>
       (language === null || song.language === language) &&
       (key === null || song.key === key) &&
-      (tag === null || song.tags.some((songTag) => songTag.toLowerCase() === lowerCaseTag)),
+      (tag === null || includesTag(song.tags, tag)),
   );
 }
 
@@ -87,4 +86,10 @@ export function listFacetValues(songs: readonly SongSummary[], facet: SongFacet)
     }
   }
   return [...facetValues.keys()].sort().map((lowerCaseValue) => facetValues.get(lowerCaseValue)!);
+}
+
+/** Compares tags ignoring case. */
+export function includesTag(tags: readonly string[], tag: string): boolean {
+  const lowerCaseTag = tag.toLowerCase();
+  return tags.some((candidate) => candidate.toLowerCase() === lowerCaseTag);
 }

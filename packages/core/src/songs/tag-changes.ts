@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { songFormSchema } from "./song-form";
+import { includesTag } from "./song-list";
 
 export interface TagChanges {
   readonly addedTags: readonly string[];
@@ -10,10 +11,6 @@ export const tagChangesFormSchema = v.object({
   addedTags: songFormSchema.entries.tags,
   removedTags: v.array(v.string()),
 });
-
-function includesTag(tags: readonly string[], tag: string): boolean {
-  return tags.some((candidate) => candidate.toLowerCase() === tag.toLowerCase());
-}
 
 /** Removes, then adds, ignoring case. A tag in both lists takes its spelling from `addedTags`. */
 export function applyTagChanges(
