@@ -4,6 +4,7 @@ import {
   importCharts,
   openSong,
   AMAZING_GRACE,
+  chooseFiles,
   chooseImportFiles,
   createTextFile,
   getButton,
@@ -116,11 +117,11 @@ test("a photo is read with the app's own files", async ({ page }) => {
   const { jpegBytes, expectedChords } = createSamplePhoto(1, 4);
   await page.goto("/import");
   await getButton(page, "Scan a page").click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Take a photo").click();
-  await (
-    await fileChooser
-  ).setFiles({ name: "page.jpg", mimeType: "image/jpeg", buffer: jpegBytes });
+  await chooseFiles(page, "Take a photo", {
+    name: "page.jpg",
+    mimeType: "image/jpeg",
+    buffer: jpegBytes,
+  });
   await getButton(page, "Read the page").click();
   await getButton(page, /Photo\.jpg/).click({ timeout: 40_000 });
   const body = await page.getByLabel("Lyrics and chords").inputValue();

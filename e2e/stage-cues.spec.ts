@@ -1,4 +1,4 @@
-import { getButton, openService, openSong } from "./support/app";
+import { chooseFiles, getButton, openService, openSong } from "./support/app";
 import { LIBRARIES } from "./support/libraries";
 import { openTab } from "./support/navigation";
 import {
@@ -115,11 +115,11 @@ test("cues put a slide and then a video on the audience display", async ({ page,
   });
   await addCue(page, "Amazing Grace", "Welcome", async () => {
     await getButton(page, "Play a video").click();
-    const fileChooser = page.waitForEvent("filechooser");
-    await getButton(page, /^Video file/).click();
-    await (
-      await fileChooser
-    ).setFiles({ name: "welcome.webm", mimeType: "video/webm", buffer: Buffer.from(videoBytes) });
+    await chooseFiles(page, /^Video file/, {
+      name: "welcome.webm",
+      mimeType: "video/webm",
+      buffer: Buffer.from(videoBytes),
+    });
     await getButton(page, "Video file: welcome.webm").waitFor();
     await getButton(page, "Done").click();
   });

@@ -51,10 +51,19 @@ export async function presetSettings(page: Page, state: object, name = "general"
   );
 }
 
-export async function chooseImportFiles(page: Page, files: UploadedFile[]): Promise<void> {
+/** Taps `buttonName` and answers its file picker with `files`, given as contents or as paths. */
+export async function chooseFiles(
+  page: Page,
+  buttonName: string | RegExp,
+  files: UploadedFile | UploadedFile[] | string[],
+): Promise<void> {
   const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose files").click();
+  await getButton(page, buttonName).click();
   await (await fileChooser).setFiles(files);
+}
+
+export function chooseImportFiles(page: Page, files: UploadedFile[]): Promise<void> {
+  return chooseFiles(page, "Choose files", files);
 }
 
 /** Saves the clean drafts, then those that need a check, and keeps both of any duplicate. */

@@ -1,17 +1,17 @@
 import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
-import { getButton } from "./app";
+import { chooseFiles, getButton } from "./app";
 import { downloadFile } from "./download";
 
 /** A backup with a row in every table. Its ids are `song-1`, `set-1`, `plan-1` and so on. */
 export const FULL_BACKUP = readFileSync("lib/backup/fixtures/plain-1.wmbbackup");
 
 export async function chooseBackupFile(page: Page, buffer: Buffer): Promise<void> {
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose a backup file").click();
-  await (
-    await fileChooser
-  ).setFiles({ name: "library.wmbbackup", mimeType: "application/octet-stream", buffer });
+  await chooseFiles(page, "Choose a backup file", {
+    name: "library.wmbbackup",
+    mimeType: "application/octet-stream",
+    buffer,
+  });
 }
 
 export async function restoreBackup(
